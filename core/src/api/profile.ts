@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {withoutSeparators} from '../text';
+import {id, instant, name} from './fields';
+import {problem} from './problems';
+
+const choices = z.object({
+  monthStartDay: z.int().min(1).max(LIMITS.lastMonthStartDay),
+  /** A preset's name, or `photo:<id>` for a picture that is kept on the phone. */
+  wallpaperKey: name.nullable(),
+  reviewSharing: z.boolean(),
+});
+
+export const profileChangeSchema = choices.partial();
+
+export const profileSchema = choices.extend({
+  id,
+  authUserId: z.string(),
+  /** Empty until a card has been linked once. It stays after unlinking. */
+  cardNumberMasked: z.string(),
+  /** Null while no card is linked. */
+  cardLinkedAt: instant.nullable(),
+  createdAt: instant,
+});
+
+export const cardLinkSchema = z.object({
+  cardNumber: z
+    .string()
+    .overwrite(withoutSeparators)
+    .refine(digits => /^\d{16}$/.test(digits), problem('card_digits')),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+export type ProfileChange = z.infer<typeof profileChangeSchema>;

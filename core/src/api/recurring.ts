@@ -1,0 +1,31 @@
+import {z} from 'zod';
+import {day, id, kind, memo, monthKey, name, positiveYen} from './fields';
+import {problem} from './problems';
+
+/** A day that a month lacks falls on its last day, so the 31st is always the month's end. */
+export const MONTH_END = 31;
+
+export const recurringFields = z.object({
+  kind,
+  amountYen: positiveYen,
+  categoryId: id,
+  storeName: name.nullable(),
+  memo,
+  dayOfMonth: z.int().min(1).max(MONTH_END),
+  startMonth: monthKey,
+  endMonth: monthKey.nullable(),
+});
+
+export const recurringChangeSchema = recurringFields.refine(
+  rule => rule.endMonth === null || rule.endMonth >= rule.startMonth,
+  problem('ends_before_start', 'endMonth'),
+);
+
+/** `nextDate` is null once the last occurrence has been made. */
+export const recurringSchema = recurringFields.extend({
+  id,
+  nextDate: day.nullable(),
+});
+
+export type RecurringChange = z.infer<typeof recurringChangeSchema>;
+export type Recurring = z.infer<typeof recurringSchema>;

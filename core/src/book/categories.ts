@@ -1,0 +1,60 @@
+import {CATEGORY_COLOURS, type Category} from '../api/categories';
+import type {Kind} from '../api/fields';
+import {
+  STARTER_CATEGORIES,
+  STARTER_KEYS,
+  type Language,
+} from './starter-categories';
+
+const GREY = 0;
+
+export const isUncategorised = (
+  category: Pick<Category, 'starterKey'>,
+): boolean => category.starterKey === 'uncategorised';
+
+/** A starter category follows the app's language until it is renamed. */
+export const categoryName = (category: Category, language: Language): string =>
+  category.starterKey && !category.renamed
+    ? STARTER_CATEGORIES[category.starterKey][language]
+    : category.name;
+
+export function uncategorisedOf<
+  C extends Pick<Category, 'kind' | 'starterKey'>,
+>(categories: readonly C[], kind: Kind): C {
+  const found = categories.find(
+    category => category.kind === kind && isUncategorised(category),
+  );
+  if (!found) {
+    throw new Error(`The book has no Uncategorised for ${kind}`);
+  }
+  return found;
+}
+
+/** The least used colour among the categories of one kind. Grey is kept for Uncategorised. */
+export function freeColour(
+  siblings: readonly Pick<Category, 'colour'>[],
+): number {
+  const uses = Array.from({length: CATEGORY_COLOURS}, (_, colour) =>
+    colour === GREY
+      ? Infinity
+      : siblings.filter(sibling => sibling.colour === colour).length,
+  );
+  return uses.indexOf(Math.min(...uses));
+}
+
+export const newBookCategories = (newId: () => string): Category[] =>
+  (['expense', 'income'] as const).flatMap(kind =>
+    STARTER_KEYS.filter(key =>
+      STARTER_CATEGORIES[key].kinds.some(own => own === kind),
+    ).map((starterKey, sortOrder) => ({
+      id: newId(),
+      kind,
+      name: STARTER_CATEGORIES[starterKey].ja,
+      icon: STARTER_CATEGORIES[starterKey].icon,
+      colour: isUncategorised({starterKey}) ? GREY : sortOrder + 1,
+      sortOrder,
+      hidden: false,
+      starterKey,
+      renamed: false,
+    })),
+  );

@@ -1,0 +1,21 @@
+/** Above any real use. The app and the server refuse anything past these. */
+export const LIMITS = {
+  linesPerEntry: 500,
+  entryYen: 99_999_999,
+  quantity: 9_999,
+  nameLength: 100,
+  memoLength: 200,
+  categoryNameLength: 20,
+  categories: 200,
+  recurringEntries: 200,
+  searchLength: 100,
+  receiptAgeDays: 90,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  jsonBytes: 1024 * 1024,
+  importBytes: 20 * 1024 * 1024,
+  importRows: 100_000,
+  lastMonthStartDay: 28,
+  firstDate: '1970-01-01',
+  lastDate: '2099-12-31',
+} as const;

@@ -1,0 +1,33 @@
+import moment from 'moment';
+import {dayOfMonth, monthOf, type Day, type MonthKey} from './dates';
+
+/** A member's own month. Both days are included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+const FORMAT = 'YYYY-MM-DD';
+
+const startingOn = (start: moment.Moment): Period => ({
+  from: start.format(FORMAT),
+  to: start.add(1, 'month').subtract(1, 'day').format(FORMAT),
+});
+
+export function periodContaining(day: Day, monthStartDay: number): Period {
+  const monthsBack = dayOfMonth(day) < monthStartDay ? 1 : 0;
+  return startingOn(
+    moment.utc(day).date(monthStartDay).subtract(monthsBack, 'months'),
+  );
+}
+
+export const shiftPeriod = (period: Period, months: number): Period =>
+  startingOn(moment.utc(period.from).add(months, 'months'));
+
+export const isInPeriod = (day: Day, period: Period): boolean =>
+  day >= period.from && day <= period.to;
+
+/** The one or two calendar months that a period touches. */
+export const monthsOfPeriod = (period: Period): MonthKey[] => [
+  ...new Set([monthOf(period.from), monthOf(period.to)]),
+];
