@@ -1,0 +1,150 @@
+import type {
+  Partners,
+  Session,
+  SignIn,
+  Tokens,
+} from '@tsumoreshi/core/api/auth';
+import type {Budget, BudgetChange} from '@tsumoreshi/core/api/budgets';
+import type {
+  Category,
+  CategoryChange,
+  CategoryOrder,
+  NewCategory,
+} from '@tsumoreshi/core/api/categories';
+import type {Corrections} from '@tsumoreshi/core/api/corrections';
+import type {
+  Entry,
+  EntryChange,
+  EntryPage,
+  EntryQuery,
+  NewEntry,
+  Registration,
+} from '@tsumoreshi/core/api/entries';
+import type {FaqItem} from '@tsumoreshi/core/api/faq';
+import type {
+  Import,
+  ImportedEntry,
+  ImportProgress,
+  NewImport,
+} from '@tsumoreshi/core/api/imports';
+import type {Upload} from '@tsumoreshi/core/api/media';
+import type {AwardPage, PointSummary} from '@tsumoreshi/core/api/points';
+import type {Product} from '@tsumoreshi/core/api/products';
+import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
+import type {Recurring, RecurringChange} from '@tsumoreshi/core/api/recurring';
+import type {
+  PriceQuery,
+  Purchase,
+  SearchPage,
+  SearchQuery,
+} from '@tsumoreshi/core/api/search';
+import type {Language} from '@tsumoreshi/core/book/starter-categories';
+import type {FilePart} from './device/files';
+
+/** One member's tokens, so that a call can never go out under another member's. */
+export interface TokenSource {
+  /** An access token that is not about to lapse. */
+  current(): Promise<string>;
+  /** A new access token, after the server refused this one. */
+  renew(refused: string): Promise<string>;
+}
+
+/** The calls that need a signed-in member. */
+export interface MemberApi {
+  /** GET /profile */
+  readProfile(): Promise<Profile>;
+  /** PUT /profile */
+  changeProfile(change: ProfileChange): Promise<Profile>;
+  /** DELETE /account */
+  deleteAccount(): Promise<void>;
+  /** POST /card/link. Replaces a card that is already linked. */
+  linkCard(cardNumber: string): Promise<Profile>;
+  /** DELETE /card/link */
+  unlinkCard(): Promise<Profile>;
+
+  /** GET /categories, by kind and then in the member's order. */
+  listCategories(): Promise<Category[]>;
+  /** POST /categories */
+  addCategory(category: NewCategory): Promise<Category>;
+  /** PUT /categories/:id */
+  changeCategory(id: string, change: CategoryChange): Promise<Category>;
+  /** PUT /categories/order. Answers with every category. */
+  orderCategories(order: CategoryOrder): Promise<Category[]>;
+  /** DELETE /categories/:id */
+  deleteCategory(id: string): Promise<void>;
+
+  /** GET /budgets */
+  listBudgets(): Promise<Budget[]>;
+  /** PUT /budgets */
+  setBudget(change: BudgetChange): Promise<Budget>;
+  /** DELETE /budgets/:id */
+  deleteBudget(id: string): Promise<void>;
+
+  /** GET /entries */
+  listEntries(query: EntryQuery): Promise<EntryPage>;
+  /** GET /entries/:id */
+  readEntry(id: string): Promise<Entry>;
+  /** POST /entries */
+  addEntry(entry: NewEntry): Promise<Registration>;
+  /** PUT /entries/:id */
+  changeEntry(id: string, change: EntryChange): Promise<Entry>;
+  /** DELETE /entries/:id. Succeeds again for an entry that is already deleted. */
+  deleteEntry(id: string): Promise<void>;
+
+  /** POST /media, as the multipart field `file`. */
+  uploadPhoto(photo: FilePart): Promise<Upload>;
+  /** GET /media/:key */
+  downloadPhoto(key: string): Promise<Blob>;
+  /** DELETE /media/:key */
+  deletePhoto(key: string): Promise<void>;
+
+  /** GET /points/summary */
+  readPointSummary(): Promise<PointSummary>;
+  /** GET /points/awards */
+  listAwards(cursor?: string): Promise<AwardPage>;
+  /** GET /faq */
+  listFaq(language: Language): Promise<FaqItem[]>;
+  /** GET /products/barcode/:code. Null when it can't be looked up. */
+  lookUpProduct(barcode: string): Promise<Product | null>;
+  /** GET /corrections */
+  listCorrections(): Promise<Corrections>;
+
+  /** GET /search */
+  search(query: SearchQuery): Promise<SearchPage>;
+  /** GET /search/prices, newest first. */
+  listPurchases(query: PriceQuery): Promise<Purchase[]>;
+
+  /** GET /imports, newest first. */
+  listImports(): Promise<Import[]>;
+  /** POST /imports/known-rows. Answers with those that the book already has. */
+  findKnownRows(rowKeys: string[]): Promise<string[]>;
+  /** POST /imports */
+  startImport(start: NewImport): Promise<Import>;
+  /** POST /imports/:id/entries */
+  addImportedEntries(
+    id: string,
+    entries: ImportedEntry[],
+  ): Promise<ImportProgress>;
+  /** DELETE /imports/:id. Removes its entries, and the categories it made unless they are now in use. */
+  undoImport(id: string): Promise<void>;
+
+  /** GET /recurring */
+  listRecurring(): Promise<Recurring[]>;
+  /** PUT /recurring/:id. Adds or changes. */
+  saveRecurring(id: string, change: RecurringChange): Promise<Recurring>;
+  /** DELETE /recurring/:id. Entries it has made stay. */
+  deleteRecurring(id: string): Promise<void>;
+}
+
+/** The server as the app sees it. A call rejects with a `Refusal` or an `Unreachable`. */
+export interface Backend {
+  /** GET /partners */
+  readPartners(): Promise<Partners>;
+  /** POST /auth/session */
+  openSession(signIn: SignIn): Promise<Session>;
+  /** POST /auth/refresh */
+  refreshSession(refreshToken: string): Promise<Tokens>;
+  /** POST /auth/sign-out */
+  closeSession(refreshToken: string): Promise<void>;
+  forMember(tokens: TokenSource): MemberApi;
+}
