@@ -1,0 +1,57 @@
+import type {ShopKind} from '../categoriser/shop-kind';
+import type {Day} from '../dates';
+
+/** Why a line deserves a second look. */
+export type LineDoubt =
+  /** An amount was found with no name beside it. */
+  | 'name_missing'
+  /** The name does not look like real words. */
+  | 'name_unclear'
+  /** The amount was hard to read, and the receipt's sums don't confirm it. */
+  | 'amount_unclear'
+  /** The printed count times the printed unit price is not the amount. */
+  | 'quantity_unclear'
+  /** The receipt would balance without this line. */
+  | 'maybe_extra';
+
+/** `guessed` is a heading taken for the name of a shop that the reader doesn't know. */
+export type StoreDoubt = 'missing' | 'guessed';
+
+/** `unclear` is a date that was incomplete or disagreed with its printed weekday. */
+export type DateDoubt = 'missing' | 'unclear';
+
+export interface ReadLine {
+  /** `tax` is only tax added on top of the prices. */
+  role: 'item' | 'discount' | 'tax';
+  /** Empty if none was read. */
+  name: string;
+  quantity: number;
+  /** For the whole quantity, and below zero for a discount. */
+  amountYen: number;
+  taxRate: number | null;
+  barcode: string | null;
+  /** For an item's own discount, that item's index among the lines. */
+  parent: number | null;
+  /** From 0 to 1. */
+  confidence: number;
+  doubt: LineDoubt | null;
+}
+
+export interface ReadStore {
+  /** Empty if none was read. */
+  name: string;
+  kind: ShopKind;
+  doubt: StoreDoubt | null;
+  /** The shop's phone and invoice registration numbers, which outlast a misread logo. */
+  keys: string[];
+}
+
+/** What a receipt says, before any member's categories or corrections. */
+export interface Reading {
+  store: ReadStore;
+  date: Day | null;
+  dateDoubt: DateDoubt | null;
+  /** As printed: never a sum of the lines. */
+  totalYen: number | null;
+  lines: ReadLine[];
+}
