@@ -16,3 +16,23 @@ export class Unreachable extends Error {}
 
 export const isRefusal = (error: unknown, code: ErrorCode): error is Refusal =>
   error instanceof Refusal && error.body.code === code;
+
+const WORTH_REPEATING = [401, 408, 429];
+
+/** The server judged the request itself, so sending it again would change nothing. */
+export const isFinalRefusal = (error: unknown): error is Refusal =>
+  error instanceof Refusal &&
+  error.status < 500 &&
+  !WORTH_REPEATING.includes(error.status);
+
+/** The record was deleted, or never was this member's. */
+export const isGone = (error: unknown): boolean =>
+  isRefusal(error, 'not_found') || isRefusal(error, 'entry_deleted');
+
+/** For `catch` after reading a record that may be gone. */
+export function nullIfGone(error: unknown): null {
+  if (isGone(error)) {
+    return null;
+  }
+  throw error;
+}

@@ -57,8 +57,8 @@ export interface MemberApi {
   changeProfile(change: ProfileChange): Promise<Profile>;
   /** DELETE /account */
   deleteAccount(): Promise<void>;
-  /** POST /card/link. Replaces a card that is already linked. */
-  linkCard(cardNumber: string): Promise<Profile>;
+  /** POST /card/link. Replaces a card that is already linked. A rejection's reason comes in that language. */
+  linkCard(cardNumber: string, language: Language): Promise<Profile>;
   /** DELETE /card/link */
   unlinkCard(): Promise<Profile>;
 

@@ -1,0 +1,43 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {createContext, useEffect, type PropsWithChildren} from 'react';
+import {AppState} from 'react-native';
+import {keepInSync} from '../sync/keep-in-sync';
+import type {Member} from '../sync/member';
+import {useRequired} from './required';
+import {useServices} from './services.context';
+import {useSessionState} from './session.context';
+
+const MemberContext = createContext<Member | null>(null);
+
+/** Provides the signed-in member's data and keeps it in step with the server. Renders nothing for nobody. */
+export function MemberProvider({children}: PropsWithChildren) {
+  const {network} = useServices();
+  const {member} = useSessionState();
+
+  useEffect(() => {
+    if (!member) {
+      return;
+    }
+    const sync = keepInSync(member, network);
+    const foreground = AppState.addEventListener(
+      'change',
+      state => state === 'active' && sync.wake(),
+    );
+    return () => {
+      foreground.remove();
+      sync.stop();
+    };
+  }, [member, network]);
+
+  return (
+    member && (
+      <MemberContext value={member}>
+        <QueryClientProvider client={member.queryClient}>
+          {children}
+        </QueryClientProvider>
+      </MemberContext>
+    )
+  );
+}
+
+export const useMember = (): Member => useRequired(MemberContext);

@@ -1,0 +1,29 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import type {BudgetChange} from '@tsumoreshi/core/api/budgets';
+import {useMember} from '../context/member.context';
+import {without} from '../sync/record-lists';
+
+export const useBudgets = () => useQuery(useMember().queries.budgets);
+
+export function useSetBudget() {
+  const {api, queries, records} = useMember();
+  return useMutation({
+    mutationFn: (change: BudgetChange) => api.setBudget(change),
+    onSuccess: budget =>
+      records.change(queries.budgets, all => [
+        ...all.filter(other => other.categoryId !== budget.categoryId),
+        budget,
+      ]),
+    onError: () => records.doubt(queries.budgets),
+  });
+}
+
+export function useDeleteBudget() {
+  const {api, queries, records} = useMember();
+  return useMutation({
+    mutationFn: (id: string) => api.deleteBudget(id),
+    onSuccess: (_nothing, id) =>
+      records.change(queries.budgets, all => without(all, id)),
+    onError: () => records.doubt(queries.budgets),
+  });
+}

@@ -1,0 +1,84 @@
+import {replaceEqualDeep, useQueries} from '@tanstack/react-query';
+import {useCallback, useMemo, useRef} from 'react';
+import type {Entry} from '@tsumoreshi/core/api/entries';
+import type {Period} from '@tsumoreshi/core/periods';
+import {useMember} from '../context/member.context';
+import type {BookEntry} from '../models/book-entry';
+import {monthsCovering, overlay} from '../sync/overlay';
+import {useOutbox} from './use-outbox';
+
+export interface PeriodEntries {
+  /** Newest first. Only some of them unless the state is `ready`, so no total may be shown before. */
+  entries: BookEntry[];
+  /** `unavailable`: not cached, and the server cannot be reached. */
+  state: 'loading' | 'ready' | 'unavailable';
+  refetch: () => Promise<void>;
+}
+
+type Month = Entry[] | 'loading' | 'unavailable';
+
+/** The array of the last render, for as long as it has the same items. */
+function useSameArray<Item>(items: Item[]): Item[] {
+  const last = useRef(items);
+  if (
+    last.current.length !== items.length ||
+    items.some((item, at) => item !== last.current[at])
+  ) {
+    last.current = items;
+  }
+  return last.current;
+}
+
+/** One result for each period, in their order. It stays the same object until the entries change. */
+export function useEntriesByPeriod(wanted: readonly Period[]): PeriodEntries[] {
+  const {months: monthCache, outbox, queryClient} = useMember();
+  const unsent = useOutbox();
+  const lastPeriods = useRef(wanted);
+  const periods = (lastPeriods.current = replaceEqualDeep(
+    lastPeriods.current,
+    wanted,
+  ));
+  const keys = useMemo(
+    () => [...new Set(periods.flatMap(monthsCovering))],
+    [periods],
+  );
+  const queries = useMemo(() => keys.map(monthCache.query), [keys, monthCache]);
+  const months = useSameArray(
+    useQueries({queries}).map(
+      ({data, isError}): Month => data ?? (isError ? 'unavailable' : 'loading'),
+    ),
+  );
+
+  const refetch = useCallback(async () => {
+    await Promise.all([
+      outbox.load(),
+      ...queries.map(({queryKey}) => queryClient.refetchQueries({queryKey})),
+    ]);
+  }, [outbox, queries, queryClient]);
+
+  return useMemo(
+    () =>
+      periods.map(period => {
+        const own = monthsCovering(period).map(
+          key => months[keys.indexOf(key)],
+        );
+        const cached = own.flatMap(month =>
+          Array.isArray(month) ? month : [],
+        );
+        const states = [unsent.state, ...own];
+        return {
+          entries: overlay(cached, unsent.pending, period),
+          state:
+            (['unavailable', 'loading'] as const).find(state =>
+              states.includes(state),
+            ) ?? 'ready',
+          refetch,
+        };
+      }),
+    [periods, keys, months, unsent, refetch],
+  );
+}
+
+/** The entries of a range of days, with unsent changes laid over them. */
+export const useEntries = ({from, to}: Period) =>
+  useEntriesByPeriod([{from, to}])[0] as PeriodEntries;

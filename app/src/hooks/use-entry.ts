@@ -1,0 +1,38 @@
+import {notifyManager, useQuery} from '@tanstack/react-query';
+import {useCallback, useSyncExternalStore} from 'react';
+import {useMember} from '../context/member.context';
+import type {BookEntry} from '../models/book-entry';
+import {nullIfGone} from '../services/backend-errors';
+import {unsentEntry} from '../sync/overlay';
+import {usePending} from './use-outbox';
+
+interface OneEntry {
+  entry: BookEntry | undefined;
+  /** `gone`: deleted. `unavailable`: not on this phone, and the server cannot be reached. */
+  state: 'loading' | 'ready' | 'gone' | 'unavailable';
+  refetch: () => Promise<unknown>;
+}
+
+/** One entry, from the outbox, a cached month or the server, in that order. */
+export function useEntry(id: string): OneEntry {
+  const {api, months, queryClient} = useMember();
+  const pending = usePending(id);
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    [queryClient],
+  );
+  const cached = useSyncExternalStore(subscribe, () => months.find(id));
+  const {data, isError, refetch} = useQuery({
+    queryKey: ['entry', id],
+    queryFn: () => api.readEntry(id).catch(nullIfGone),
+    enabled: !pending && !cached,
+    gcTime: 0,
+  });
+
+  const entry = pending ? unsentEntry(pending) : (cached ?? data ?? undefined);
+  if (entry || pending || data === null) {
+    return {entry, state: entry ? 'ready' : 'gone', refetch};
+  }
+  return {entry, state: isError ? 'unavailable' : 'loading', refetch};
+}

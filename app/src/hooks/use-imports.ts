@@ -1,0 +1,12 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {useMember} from '../context/member.context';
+
+export const useImports = () => useQuery(useMember().queries.imports);
+
+export function useUndoImport() {
+  const {api, refreshBook} = useMember();
+  return useMutation({
+    mutationFn: (id: string) => api.undoImport(id),
+    onSuccess: refreshBook,
+  });
+}

@@ -1,0 +1,17 @@
+import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import type {AwardPage} from '@tsumoreshi/core/api/points';
+import {useMember} from '../context/member.context';
+
+export const usePointSummary = () => useQuery(useMember().queries.pointSummary);
+
+/** Newest first, a page at a time. */
+export function useAwards() {
+  const {api, records} = useMember();
+  return useInfiniteQuery<AwardPage>({
+    queryKey: ['points', 'awards'],
+    queryFn: ({pageParam}) => api.listAwards(pageParam as string | undefined),
+    initialPageParam: undefined,
+    getNextPageParam: page => page.nextCursor,
+    persister: records.persister,
+  });
+}

@@ -1,0 +1,37 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
+import type {Language} from '@tsumoreshi/core/book/starter-categories';
+import {useMember} from '../context/member.context';
+import type {MemberApi} from '../services/backend';
+
+export const useProfile = () => useQuery(useMember().queries.profile);
+
+function useProfileMutation<Input = void>(
+  call: (api: MemberApi, input: Input) => Promise<Profile>,
+) {
+  const {api, queries, queryClient, records} = useMember();
+  return useMutation({
+    mutationFn: (input: Input) => call(api, input),
+    onSuccess(profile) {
+      const before = queryClient.getQueryData<Profile>(
+        queries.profile.queryKey,
+      );
+      if (before?.cardLinkedAt !== profile.cardLinkedAt) {
+        void queryClient.invalidateQueries({queryKey: ['points']});
+      }
+      return records.put(queries.profile, profile);
+    },
+    onError: () => records.doubt(queries.profile),
+  });
+}
+
+export const useChangeProfile = () =>
+  useProfileMutation((api, change: ProfileChange) => api.changeProfile(change));
+
+/** A rejection's reason comes in `language`. */
+export const useLinkCard = () =>
+  useProfileMutation((api, card: {cardNumber: string; language: Language}) =>
+    api.linkCard(card.cardNumber, card.language),
+  );
+
+export const useUnlinkCard = () => useProfileMutation(api => api.unlinkCard());

@@ -1,0 +1,30 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import type {RecurringChange} from '@tsumoreshi/core/api/recurring';
+import {useMember} from '../context/member.context';
+import {withItem, without} from '../sync/record-lists';
+
+export const useRecurring = () => useQuery(useMember().queries.recurring);
+
+/** Adds or changes. The server makes the occurrences that are already due, so the book is fetched again. */
+export function useSaveRecurring() {
+  const {api, queries, records, refreshBook} = useMember();
+  return useMutation({
+    mutationFn: ({id, ...change}: RecurringChange & {id: string}) =>
+      api.saveRecurring(id, change),
+    async onSuccess(saved) {
+      await records.change(queries.recurring, all => withItem(all, saved));
+      void refreshBook();
+    },
+    onError: () => records.doubt(queries.recurring),
+  });
+}
+
+export function useDeleteRecurring() {
+  const {api, queries, records} = useMember();
+  return useMutation({
+    mutationFn: (id: string) => api.deleteRecurring(id),
+    onSuccess: (_nothing, id) =>
+      records.change(queries.recurring, all => without(all, id)),
+    onError: () => records.doubt(queries.recurring),
+  });
+}

@@ -1,0 +1,47 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import {useCallback} from 'react';
+import type {PriceQuery} from '@tsumoreshi/core/api/search';
+import {useMember} from '../context/member.context';
+import {
+  fetchPurchases,
+  fetchSearchPage,
+  searchResults,
+  type Page,
+} from '../sync/search';
+import {useOutbox} from './use-outbox';
+
+/** `data` has the matches of every page so far. It is the last search's until this one is answered, and undefined for an empty one. */
+export function useSearchResults(typed: string) {
+  const member = useMember();
+  const {pending} = useOutbox();
+  const q = typed.trim();
+  return useInfiniteQuery({
+    queryKey: ['search', 'entries', q],
+    queryFn: ({pageParam}) => fetchSearchPage(member, q, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: useCallback(
+      ({pages}: {pages: Page[]}) => searchResults(pages, pending, q),
+      [pending, q],
+    ),
+    enabled: q !== '',
+    placeholderData: q === '' ? undefined : keepPreviousData,
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+/** `data` is `{purchases, offline}`, newest first. */
+export function usePurchases(query: PriceQuery) {
+  const member = useMember();
+  return useQuery({
+    queryKey: ['search', 'purchases', query],
+    queryFn: () => fetchPurchases(member, query),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,60 @@
+import {jwtDecode} from 'jwt-decode';
+import type {Backend, TokenSource} from '../services/backend';
+import {isFinalRefusal, Refusal, Unreachable} from '../services/backend-errors';
+import type {HeldTokens, TokenVault} from '../services/token-vault.service';
+
+const MARGIN_MS = 60_000;
+
+/** Compares the token's age with its lifetime, so it does not matter how wrong the phone's clock is. */
+function isLapsing({accessToken, receivedAt}: HeldTokens): boolean {
+  const {exp = Infinity, iat = receivedAt / 1000} = jwtDecode(accessToken);
+  const lifetime = (exp - iat) * 1000;
+  const age = Date.now() - receivedAt;
+  return age < 0 || age > lifetime - Math.min(MARGIN_MS, lifetime / 2);
+}
+
+const endsSession = (error: unknown) =>
+  (error instanceof Refusal && error.status === 401) || isFinalRefusal(error);
+
+/** `onEnded` is called when the session cannot go on: the server refused it, or its tokens are gone. */
+export function createTokenSource(
+  backend: Pick<Backend, 'refreshSession'>,
+  vault: TokenVault,
+  onEnded: () => void,
+): TokenSource {
+  let refreshing: Promise<string> | null = null;
+
+  // Not the server's own refusal, which a caller would take for a verdict on its request.
+  function end(): never {
+    onEnded();
+    throw new Unreachable('Signed out');
+  }
+
+  async function exchange(refreshToken: string): Promise<string> {
+    try {
+      const tokens = await backend.refreshSession(refreshToken);
+      await vault.keep(tokens);
+      return tokens.accessToken;
+    } catch (error) {
+      if (endsSession(error)) {
+        end();
+      }
+      throw error;
+    }
+  }
+
+  async function accessToken(isSpent: (held: HeldTokens) => boolean) {
+    const held = (await vault.read()) ?? end();
+    if (!refreshing && isSpent(held)) {
+      refreshing = exchange(held.refreshToken).finally(() => {
+        refreshing = null;
+      });
+    }
+    return refreshing ?? held.accessToken;
+  }
+
+  return {
+    current: () => accessToken(isLapsing),
+    renew: refused => accessToken(held => held.accessToken === refused),
+  };
+}

@@ -1,0 +1,46 @@
+import {
+  partnersSchema,
+  sessionSchema,
+  tokensSchema,
+} from '@tsumoreshi/core/api/auth';
+import {withBearer} from '../middleware/bearer.middleware';
+import {
+  asJson,
+  asNothing,
+  createSend,
+  type Fetch,
+} from '../middleware/request.middleware';
+import type {Backend} from './backend';
+import {createMemberApi} from './member-api.service';
+
+interface HttpOptions {
+  baseUrl: string;
+  fetch?: Fetch;
+}
+
+export function createHttpBackend(options: HttpOptions): Backend {
+  const send = createSend(
+    options.baseUrl.replace(/\/+$/, ''),
+    options.fetch ?? fetch,
+  );
+  return {
+    readPartners: () => send('GET', '/partners', asJson(partnersSchema)),
+    openSession: json =>
+      send('POST', '/auth/session', asJson(sessionSchema), {json}),
+    refreshSession: refreshToken =>
+      send('POST', '/auth/refresh', asJson(tokensSchema), {
+        json: {refreshToken},
+      }),
+    closeSession: refreshToken =>
+      send('POST', '/auth/sign-out', asNothing, {json: {refreshToken}}),
+    forMember: tokens =>
+      createMemberApi((method, path, read, request) =>
+        withBearer(tokens, token =>
+          send(method, path, read, {
+            ...request,
+            headers: {...request?.headers, Authorization: `Bearer ${token}`},
+          }),
+        ),
+      ),
+  };
+}

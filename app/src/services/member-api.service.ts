@@ -1,0 +1,131 @@
+import type {z} from 'zod';
+import {budgetSchema} from '@tsumoreshi/core/api/budgets';
+import {categorySchema} from '@tsumoreshi/core/api/categories';
+import {correctionsSchema} from '@tsumoreshi/core/api/corrections';
+import {
+  entryPageSchema,
+  entrySchema,
+  registrationSchema,
+} from '@tsumoreshi/core/api/entries';
+import {faqItemSchema} from '@tsumoreshi/core/api/faq';
+import {
+  importProgressSchema,
+  importSchema,
+  rowKeysSchema,
+} from '@tsumoreshi/core/api/imports';
+import {uploadSchema} from '@tsumoreshi/core/api/media';
+import {awardPageSchema, pointSummarySchema} from '@tsumoreshi/core/api/points';
+import {productSchema} from '@tsumoreshi/core/api/products';
+import {profileSchema} from '@tsumoreshi/core/api/profile';
+import {recurringSchema} from '@tsumoreshi/core/api/recurring';
+import {purchaseSchema, searchPageSchema} from '@tsumoreshi/core/api/search';
+import {
+  asImage,
+  asJson,
+  asNothing,
+  type RequestOptions,
+  type Send,
+} from '../middleware/request.middleware';
+import type {MemberApi} from './backend';
+import {isRefusal} from './backend-errors';
+
+/** For calls that carry a photo or touch the whole book. */
+const SLOW = {timeoutMs: 90_000};
+
+export function createMemberApi(send: Send): MemberApi {
+  const get = <Reply>(
+    path: string,
+    reply: z.ZodType<Reply>,
+    query?: RequestOptions['query'],
+  ) => send('GET', path, asJson(reply), {query});
+  const post = <Reply>(
+    path: string,
+    reply: z.ZodType<Reply>,
+    options: RequestOptions,
+  ) => send('POST', path, asJson(reply), options);
+  const put = <Reply>(path: string, reply: z.ZodType<Reply>, json: unknown) =>
+    send('PUT', path, asJson(reply), {json});
+  const remove = (path: string, options?: RequestOptions) =>
+    send('DELETE', path, asNothing, options);
+
+  return {
+    readProfile: () => get('/profile', profileSchema),
+    changeProfile: change => put('/profile', profileSchema, change),
+    deleteAccount: () => remove('/account', SLOW),
+    linkCard: (cardNumber, language) =>
+      post('/card/link', profileSchema, {
+        json: {cardNumber},
+        headers: {'Accept-Language': language},
+      }),
+    unlinkCard: () => send('DELETE', '/card/link', asJson(profileSchema)),
+
+    listCategories: () => get('/categories', categorySchema.array()),
+    addCategory: json => post('/categories', categorySchema, {json}),
+    changeCategory: (id, change) =>
+      put(`/categories/${id}`, categorySchema, change),
+    orderCategories: order =>
+      put('/categories/order', categorySchema.array(), order),
+    deleteCategory: id => remove(`/categories/${id}`, SLOW),
+
+    listBudgets: () => get('/budgets', budgetSchema.array()),
+    setBudget: change => put('/budgets', budgetSchema, change),
+    deleteBudget: id => remove(`/budgets/${id}`),
+
+    listEntries: query => get('/entries', entryPageSchema, query),
+    readEntry: id => get(`/entries/${id}`, entrySchema),
+    addEntry: json => post('/entries', registrationSchema, {json}),
+    changeEntry: (id, change) => put(`/entries/${id}`, entrySchema, change),
+    deleteEntry: id => remove(`/entries/${id}`),
+
+    uploadPhoto(photo) {
+      const form = new FormData();
+      form.append('file', photo as Blob);
+      return post('/media', uploadSchema, {form, ...SLOW});
+    },
+    downloadPhoto: key => send('GET', `/media/${key}`, asImage, SLOW),
+    deletePhoto: key => remove(`/media/${key}`),
+
+    readPointSummary: () => get('/points/summary', pointSummarySchema),
+    listAwards: cursor => get('/points/awards', awardPageSchema, {cursor}),
+    listFaq: language => get('/faq', faqItemSchema.array(), {language}),
+    async lookUpProduct(barcode) {
+      try {
+        return await get(
+          `/products/barcode/${encodeURIComponent(barcode)}`,
+          productSchema,
+        );
+      } catch (error) {
+        if (isRefusal(error, 'product_unknown')) {
+          return null;
+        }
+        throw error;
+      }
+    },
+    listCorrections: () => get('/corrections', correctionsSchema),
+
+    search: query => get('/search', searchPageSchema, query),
+    listPurchases: query =>
+      get('/search/prices', purchaseSchema.array(), query),
+
+    listImports: () => get('/imports', importSchema.array()),
+    async findKnownRows(rowKeys) {
+      const known = await post('/imports/known-rows', rowKeysSchema, {
+        json: {rowKeys},
+        ...SLOW,
+      });
+      return known.rowKeys;
+    },
+    startImport: json => post('/imports', importSchema, {json}),
+    addImportedEntries: (id, entries) =>
+      post(`/imports/${id}/entries`, importProgressSchema, {
+        json: {entries},
+        ...SLOW,
+      }),
+    undoImport: id => remove(`/imports/${id}`, SLOW),
+
+    listRecurring: () => get('/recurring', recurringSchema.array()),
+    saveRecurring: (id, change) =>
+      put(`/recurring/${id}`, recurringSchema, change),
+    deleteRecurring: id => remove(`/recurring/${id}`),
+  };
+}
