@@ -1,0 +1,48 @@
+import {Body, Controller, HttpCode, Post} from '@nestjs/common';
+import {ApiOkResponse} from '@nestjs/swagger';
+import {
+  refreshSchema,
+  sessionSchema,
+  signInSchema,
+  tokensSchema,
+  type Session,
+  type Tokens,
+} from '@tsumoreshi/core/api/auth';
+import {createZodDto} from 'nestjs-zod';
+import {RateLimit} from '../rate-limits/rate-limit.decorator';
+import {Public} from './public.decorator';
+import {SessionsService} from './sessions.service';
+
+class SignInDto extends createZodDto(signInSchema) {}
+class RefreshDto extends createZodDto(refreshSchema) {}
+class SessionDto extends createZodDto(sessionSchema) {}
+class TokensDto extends createZodDto(tokensSchema) {}
+
+@Controller('auth')
+export class AuthController {
+  constructor(private readonly sessions: SessionsService) {}
+
+  @Post('session')
+  @Public()
+  @RateLimit('signIn')
+  @HttpCode(200)
+  @ApiOkResponse({type: SessionDto})
+  open(@Body() signIn: SignInDto): Promise<Session> {
+    return this.sessions.open(signIn);
+  }
+
+  @Post('refresh')
+  @Public()
+  @HttpCode(200)
+  @ApiOkResponse({type: TokensDto})
+  refresh(@Body() {refreshToken}: RefreshDto): Promise<Tokens> {
+    return this.sessions.refresh(refreshToken);
+  }
+
+  @Post('sign-out')
+  @Public()
+  @HttpCode(204)
+  close(@Body() {refreshToken}: RefreshDto): Promise<void> {
+    return this.sessions.close(refreshToken);
+  }
+}

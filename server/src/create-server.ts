@@ -1,0 +1,45 @@
+import 'reflect-metadata';
+import {access, constants} from 'node:fs/promises';
+import {NestFactory} from '@nestjs/core';
+import type {NestFastifyApplication} from '@nestjs/platform-fastify';
+import type {Clock} from '@tsumoreshi/core/dates';
+import type {DestinationStream} from 'pino';
+import {AppModule} from './app.module';
+import {SurroundingsModule} from './common/surroundings.module';
+import {createAdapter} from './http/create-adapter';
+import {serveOpenApi} from './http/open-api';
+import {createLog, nestLogger} from './logging/log';
+import type {Settings} from './settings/settings';
+
+interface ServerOptions {
+  settings: Settings;
+  clock: Clock;
+  /** Standard output unless given. */
+  logStream?: DestinationStream;
+}
+
+/** Sets the whole server up, for production and tests alike. It is ready for `listen`. */
+export async function createServer({
+  settings,
+  clock,
+  logStream,
+}: ServerOptions): Promise<NestFastifyApplication> {
+  // Never created here: a volume that failed to mount would then lose photos unnoticed.
+  await access(settings.mediaDirectory, constants.W_OK).catch(() => {
+    throw new Error(
+      'MEDIA_DIRECTORY must be an existing directory that this user can write to.',
+    );
+  });
+  const log = createLog(settings.logLevel, logStream);
+  const app = await NestFactory.create<NestFastifyApplication>(
+    {
+      module: AppModule,
+      imports: [SurroundingsModule.of({settings, clock, log})],
+    },
+    createAdapter(settings, log),
+    {logger: false, abortOnError: false, bodyParser: false},
+  );
+  app.useLogger(nestLogger(log));
+  serveOpenApi(app);
+  return app.init();
+}

@@ -1,0 +1,18 @@
+import {Reflector} from '@nestjs/core';
+
+export const DeclaredJob = Reflector.createDecorator<{
+  name: string;
+  schedule?: string;
+}>();
+
+/**
+ * Makes a provider's method the handler of jobs of that name. It gets the payload, and is
+ * retried with back-off while it throws. It can run more than once, so it must be idempotent.
+ * Queued jobs outlive a release: a payload of another shape needs another name.
+ */
+export const JobHandler = (name: string): MethodDecorator =>
+  DeclaredJob({name});
+
+/** Runs a provider's method on a crontab schedule, in UTC, in one of the job processes. */
+export const CronJob = (name: string, schedule: string): MethodDecorator =>
+  DeclaredJob({name, schedule});
