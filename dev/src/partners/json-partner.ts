@@ -1,0 +1,68 @@
+import type {IncomingMessage, ServerResponse} from 'node:http';
+import {json} from 'node:stream/consumers';
+import {isDeepStrictEqual} from 'node:util';
+import {z} from 'zod';
+import type {FaultSwitch} from './fault-switch';
+
+type Reply = [status: number, body: object];
+type Route = (body: unknown, request: IncomingMessage) => Reply;
+
+/** A route that keeps one record per Idempotency-Key, and refuses another body under a key it knows. */
+export function recordOnce<Body extends object>(
+  schema: z.ZodType<Body>,
+  records: (Body & {key: string})[],
+): Route {
+  const byKey = new Map<string, Body>();
+  return (sent, {headers}) => {
+    const key = z.string().min(1).parse(headers['idempotency-key']);
+    const body = schema.parse(sent);
+    if (byKey.has(key)) {
+      return [isDeepStrictEqual(byKey.get(key), body) ? 200 : 409, {}];
+    }
+    byKey.set(key, body);
+    records.push({...body, key});
+    return [201, {}];
+  };
+}
+
+/** Serves JSON posts under a bearer key, as badly as the switch says. */
+export function jsonPartner(
+  faults: FaultSwitch,
+  apiKey: string,
+  routes: Record<string, Route>,
+) {
+  async function answer(request: IncomingMessage): Promise<Reply> {
+    const route = request.method === 'POST' && routes[request.url ?? ''];
+    if (!route) {
+      return [404, {}];
+    }
+    if (request.headers.authorization !== `Bearer ${apiKey}`) {
+      return [401, {}];
+    }
+    try {
+      return route(await json(request), request);
+    } catch {
+      return [400, {}];
+    }
+  }
+
+  return async (request: IncomingMessage, response: ServerResponse) => {
+    const mode = faults.admit();
+    if (mode === 'down') {
+      response.destroy();
+      return;
+    }
+    const [status, body] =
+      mode === 'refusing' ? [403, {}] : await answer(request);
+    if (mode === 'reply-lost') {
+      response.destroy();
+      return;
+    }
+    if (mode === 'slow') {
+      await faults.dawdle();
+    }
+    response
+      .writeHead(status, {'content-type': 'application/json'})
+      .end(JSON.stringify(body));
+  };
+}
