@@ -1,0 +1,44 @@
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  readdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import type {Files} from './files';
+
+// A folder of our own, because libraries keep files in the documents folder too.
+const FOLDER = `${DocumentDirectoryPath}/pictures`;
+
+const pathOf = (name: string) => `${FOLDER}/${name}`;
+
+async function locate(name: string): Promise<string | null> {
+  return (await exists(pathOf(name))) ? `file://${pathOf(name)}` : null;
+}
+
+async function remove(name: string): Promise<void> {
+  try {
+    await unlink(pathOf(name));
+  } catch (error) {
+    if (await exists(pathOf(name))) {
+      throw error;
+    }
+  }
+}
+
+export const files: Files = {
+  async keep(temporaryUri, name) {
+    await mkdir(FOLDER);
+    // iOS refuses to copy onto an existing file.
+    await remove(name);
+    await copyFile(temporaryUri, pathOf(name));
+  },
+  locate,
+  async formPart(name) {
+    const uri = await locate(name);
+    return uri ? {uri, name, type: 'image/jpeg'} : null;
+  },
+  remove,
+  list: async () => ((await exists(FOLDER)) ? readdir(FOLDER) : []),
+};

@@ -1,0 +1,24 @@
+import {stat} from '@dr.pogodin/react-native-fs';
+import type {Image} from 'react-native-nitro-image';
+import type {Picture} from './files';
+import {JPEG_QUALITY, sizeForReading} from './picture-size';
+
+/** Writes the image as a temporary JPEG with no location or camera data, and frees it. */
+export async function savePicture(image: Image): Promise<Picture> {
+  let redrawn: Image | undefined;
+  try {
+    const {width, height} = sizeForReading(image);
+    // Also when the size stays: on iOS, drawing is what turns the pixels upright.
+    redrawn = await image.resizeAsync(width, height);
+    const path = await redrawn.saveToTemporaryFileAsync(
+      'jpg',
+      JPEG_QUALITY * 100,
+    );
+    const {size} = await stat(path);
+    return {uri: `file://${path}`, width, height, bytes: size};
+  } finally {
+    // Not sooner: on Android the two share a bitmap when the size stays.
+    redrawn?.dispose();
+    image.dispose();
+  }
+}
