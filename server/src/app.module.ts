@@ -4,10 +4,12 @@ import {ZodValidationPipe} from 'nestjs-zod';
 import {AuthModule} from './auth/auth.module';
 import {BookModule} from './book.module';
 import {DatabaseModule} from './database/database.module';
+import {FaqModule} from './faq/faq.module';
 import {HealthModule} from './health/health.module';
 import {ErrorFilter} from './http/error.filter';
 import {JobsModule} from './jobs/jobs.module';
 import {MailModule} from './mail/mail.module';
+import {ProductsModule} from './products/products.module';
 import {ProfileModule} from './profile/profile.module';
 import {RateLimitsModule} from './rate-limits/rate-limits.module';
 
@@ -20,6 +22,8 @@ import {RateLimitsModule} from './rate-limits/rate-limits.module';
     HealthModule,
     AuthModule,
     ProfileModule,
+    FaqModule,
+    ProductsModule,
     BookModule,
   ],
   providers: [

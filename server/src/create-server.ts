@@ -4,8 +4,10 @@ import {NestFactory} from '@nestjs/core';
 import type {NestFastifyApplication} from '@nestjs/platform-fastify';
 import type {Clock} from '@tsumoreshi/core/dates';
 import type {DestinationStream} from 'pino';
+import {DataSource} from 'typeorm';
 import {AppModule} from './app.module';
 import {SurroundingsModule} from './common/surroundings.module';
+import {isBehind} from './database/migrate';
 import {createAdapter} from './http/create-adapter';
 import {serveOpenApi} from './http/open-api';
 import {createLog, nestLogger} from './logging/log';
@@ -41,5 +43,11 @@ export async function createServer({
   );
   app.useLogger(nestLogger(log));
   serveOpenApi(app);
+  if (await isBehind(app.get(DataSource))) {
+    await app.close();
+    throw new Error(
+      'The database is behind this release. Run `npm run migrate` first.',
+    );
+  }
   return app.init();
 }

@@ -1,9 +1,10 @@
+import {systemClock} from './common/clock';
 import {createServer} from './create-server';
 import {LOG, type Log} from './logging/log';
 import {runProgram} from './run-program';
 
 void runProgram(async settings => {
-  const server = await createServer({settings, clock: {now: () => new Date()}});
+  const server = await createServer({settings, clock: systemClock});
   server.enableShutdownHooks(['SIGTERM', 'SIGINT'], {useProcessExit: true});
   await server.listen(settings.port, settings.host);
   server.get<Log>(LOG).info({url: await server.getUrl()}, 'Listening');

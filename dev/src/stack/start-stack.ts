@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {AddressInfo} from 'node:net';
+import type {Product} from '@tsumoreshi/core/api/products';
 import {createServer} from '@tsumoreshi/server/src/create-server';
 import {createSmtpMailer} from '@tsumoreshi/server/src/mail/mailer';
+import {ProductsService} from '@tsumoreshi/server/src/products/products.service';
 import {
   PHONE_REDIRECT_URI,
   readSettings,
@@ -115,6 +117,8 @@ async function startParts(
     mailbox,
     loyalty,
     review,
+    loadProducts: (products: readonly Product[]) =>
+      server.get(ProductsService).load(products),
     authorise,
     /** A new member, unless the address has signed in before. */
     signIn: async (email?: string) => openSession(url, await authorise(email)),

@@ -1,4 +1,5 @@
 import {Logger, runMigrations} from 'graphile-worker';
+import {MigrationExecutor, type DataSource} from 'typeorm';
 import {connect, connectionOptions} from './connection';
 
 /** Brings the job queue's schema and ours up to date, and names the migrations it ran. Safe to run twice at once. */
@@ -18,4 +19,9 @@ export async function migrate(url: string): Promise<string[]> {
   } finally {
     await database.destroy();
   }
+}
+
+export async function isBehind(database: DataSource): Promise<boolean> {
+  const pending = await new MigrationExecutor(database).getPendingMigrations();
+  return pending.length > 0;
 }

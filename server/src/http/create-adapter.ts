@@ -55,7 +55,7 @@ export function createAdapter(settings: Settings, log: Log): FastifyAdapter {
     bodyLimit: LIMITS.jsonBytes,
     // Long enough for the largest photo on a weak mobile connection.
     requestTimeout: 300_000,
-    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    trustProxy: settings.trustedProxies,
     genReqId: () => randomUUID(),
     return503OnClosing: false,
     clientErrorHandler: sendParserError,

@@ -9,7 +9,7 @@ function wordsFor(notice: Notice, programme: string) {
       return {
         subject: 'カードを連携しました / Your card is linked',
         ja: [
-          `${programme}のカード（${notice.card}）を連携しました。これから獲得するポイントは、このカードに加算されます。`,
+          `${programme}のカード（${notice.card}）を連携しました。これから獲得するポイントは、このカードに付与されます。`,
           'お心当たりがない場合は、アプリの「設定」で連携中のカードをご確認ください。',
         ],
         en: [
@@ -22,7 +22,7 @@ function wordsFor(notice: Notice, programme: string) {
         subject: 'カードの連携を解除しました / Your card is unlinked',
         ja: [
           `${programme}のカード（${notice.card}）の連携を解除しました。獲得済みのポイントはカードに残ります。`,
-          '家計簿は引き続きお使いいただけますが、カードを連携するまでポイントはたまりません。',
+          '家計簿は引き続きお使いいただけますが、カードを連携するまでポイントは貯まりません。',
           'お心当たりがない場合は、アプリの「設定」からもう一度連携してください。',
         ],
         en: [

@@ -32,7 +32,7 @@ const variables = z.object({
   ROLE: z.enum(['api', 'jobs', 'both']).default('both'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUSTED_PROXIES: list(proxyAddress).default([]),
+  TRUSTED_PROXIES: list(proxyAddress).default(['127.0.0.1', '::1']),
   JOB_CONCURRENCY: whole.default(8),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 

@@ -1,0 +1,5 @@
+import {Module} from '@nestjs/common';
+import {FaqController} from './faq.controller';
+
+@Module({controllers: [FaqController]})
+export class FaqModule {}
