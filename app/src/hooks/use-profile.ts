@@ -1,6 +1,6 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
-import type {Language} from '@tsumoreshi/core/book/starter-categories';
+import {useLanguage} from '../context/language.context';
 import {useMember} from '../context/member.context';
 import type {MemberApi} from '../services/backend';
 
@@ -28,10 +28,11 @@ function useProfileMutation<Input = void>(
 export const useChangeProfile = () =>
   useProfileMutation((api, change: ProfileChange) => api.changeProfile(change));
 
-/** A rejection's reason comes in `language`. */
-export const useLinkCard = () =>
-  useProfileMutation((api, card: {cardNumber: string; language: Language}) =>
-    api.linkCard(card.cardNumber, card.language),
+export function useLinkCard() {
+  const language = useLanguage();
+  return useProfileMutation((api, cardNumber: string) =>
+    api.linkCard(cardNumber, language),
   );
+}
 
 export const useUnlinkCard = () => useProfileMutation(api => api.unlinkCard());

@@ -40,13 +40,13 @@ export function createRecordCache(client: QueryClient, store: CacheStore) {
 
   return {
     /** React Query's `persister`: shows the stored copy while the server is asked, then stores the answer. */
-    async persister<Data, Context extends {queryKey: QueryKey}>(
-      fetch: (context: Context) => Data | Promise<Data>,
-      context: Context,
+    async persister<Data>(
+      fetch: (context: never) => Data | Promise<Data>,
+      context: {queryKey: QueryKey},
     ): Promise<Data> {
       await restore(context.queryKey);
       const shown = client.getQueryData(context.queryKey);
-      const data = await fetch(context);
+      const data = await fetch(context as never);
       if (client.getQueryData(context.queryKey) === shown) {
         void save(context.queryKey, data);
       }

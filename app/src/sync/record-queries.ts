@@ -1,4 +1,3 @@
-import type {QueryFunctionContext} from '@tanstack/query-core';
 import type {Language} from '@tsumoreshi/core/book/starter-categories';
 import type {Backend, MemberApi} from '../services/backend';
 import type {RecordCache} from './record-cache';
@@ -12,7 +11,7 @@ export function recordQueries(
   const stored = <Data>(queryKey: string[], queryFn: () => Promise<Data>) => ({
     queryKey,
     queryFn,
-    persister: persister<Data, QueryFunctionContext<string[]>>,
+    persister: persister<Data>,
   });
   return {
     partners: stored(['partners'], () => backend.readPartners()),

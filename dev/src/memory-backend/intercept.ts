@@ -1,0 +1,33 @@
+import type {Backend} from '@tsumoreshi/app/src/services/backend';
+
+type Method = (...args: unknown[]) => Promise<unknown>;
+
+/** Decides whether and when a call is made, and what its caller hears. */
+export type Around = (
+  name: string,
+  proceed: () => Promise<unknown>,
+  args: unknown[],
+) => Promise<unknown>;
+
+/** A copy of an object of asynchronous methods, with `around` standing before each. */
+export const intercept = <Methods extends object>(
+  methods: Methods,
+  around: Around,
+): Methods =>
+  Object.fromEntries(
+    Object.entries(methods as Record<string, Method>).map(([name, method]) => [
+      name,
+      (...args: unknown[]) => around(name, () => method(...args), args),
+    ]),
+  ) as Methods;
+
+export function interceptBackend(backend: Backend, around: Around): Backend {
+  const {readPartners, openSession, refreshSession, closeSession} = backend;
+  return {
+    ...intercept(
+      {readPartners, openSession, refreshSession, closeSession},
+      around,
+    ),
+    forMember: tokens => intercept(backend.forMember(tokens), around),
+  };
+}

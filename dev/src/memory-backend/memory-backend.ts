@@ -1,0 +1,77 @@
+import {withBearer} from '@tsumoreshi/app/src/middleware/bearer.middleware';
+import type {Backend, MemberApi} from '@tsumoreshi/app/src/services/backend';
+import type {Partners} from '@tsumoreshi/core/api/auth';
+import {productSchema, type Product} from '@tsumoreshi/core/api/products';
+import type {Clock} from '@tsumoreshi/core/dates';
+import {budgetCalls, categoryCalls} from './category-calls';
+import {entryCalls} from './entry-calls';
+import {importCalls} from './import-calls';
+import {intercept, interceptBackend} from './intercept';
+import {lookUpCalls} from './look-up-calls';
+import {createModes} from './modes';
+import {photoCalls} from './photo-calls';
+import {pointCalls} from './point-calls';
+import {profileCalls} from './profile-calls';
+import {newAccount, newShared, type Account, type Shared} from './records';
+import {makeDueOccurrences, recurringCalls} from './recurring-calls';
+import {createSessions} from './sessions';
+
+const PARTNERS: Partners = {
+  signIn: {
+    authorizationEndpoint: 'https://id.midori.example/auth',
+    tokenEndpoint: 'https://id.midori.example/token',
+    clientId: 'tsumoreshi',
+    scopes: ['openid', 'email'],
+  },
+  programmeName: 'Midori Point',
+  cardRegistrationUrl: 'https://midori.example/register',
+  reviewServiceName: 'Kaimono Review',
+};
+
+const callsOf = (...parts: [Account, Shared]): MemberApi => ({
+  ...profileCalls(...parts),
+  ...categoryCalls(...parts),
+  ...budgetCalls(...parts),
+  ...entryCalls(...parts),
+  ...photoCalls(...parts),
+  ...pointCalls(...parts),
+  ...lookUpCalls(...parts),
+  ...importCalls(...parts),
+  ...recurringCalls(...parts),
+});
+
+/** The whole server in memory. The contract suite holds it to what the real one does. */
+export function createMemoryBackend(clock: Clock) {
+  const shared = newShared(clock);
+  const sessions = createSessions(shared);
+  const {around, setMode} = createModes();
+  const everyCall = callsOf(newAccount('', clock), shared);
+
+  const backend: Backend = {
+    ...sessions.calls,
+    readPartners: async () => PARTNERS,
+    // Each call goes to the account that its own token opens, as on the server.
+    forMember: tokens =>
+      intercept(everyCall, (name, _proceed, args) =>
+        withBearer(tokens, async token => {
+          const account = sessions.accountOf(token);
+          makeDueOccurrences(account, clock);
+          return Reflect.apply(
+            callsOf(account, shared)[name as keyof MemberApi],
+            null,
+            args,
+          );
+        }),
+      ),
+  };
+
+  return {
+    ...interceptBackend(backend, around),
+    ...sessions.controls,
+    setMode,
+    addProduct(product: Product) {
+      const {barcode, name} = productSchema.parse(product);
+      shared.products.set(barcode, name);
+    },
+  };
+}

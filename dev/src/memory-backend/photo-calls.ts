@@ -1,0 +1,37 @@
+import {LIMITS} from '@tsumoreshi/core/limits';
+import {v4 as uuid, v5 as uuidOf} from 'uuid';
+import type {Calls} from './records';
+import {refuse} from './refusals';
+
+const JPEG = [0xff, 0xd8];
+const PNG = [0x89, 0x50];
+
+// As long as SHA-256, but not Web Crypto's, which answers on another thread and so at a time that no seed fixes.
+const digestOf = (bytes: Uint8Array) =>
+  (uuidOf(bytes, uuidOf.URL) + uuidOf(bytes, uuidOf.DNS)).replace(/-/g, '');
+
+export const photoCalls: Calls<
+  'uploadPhoto' | 'downloadPhoto' | 'deletePhoto'
+> = ({photos}) => ({
+  async uploadPhoto(file) {
+    if ('uri' in file) {
+      return refuse('photo_unreadable');
+    }
+    if (file.size > LIMITS.photoBytes) {
+      refuse('photo_too_large');
+    }
+    const bytes = new Uint8Array(await file.arrayBuffer());
+    if (
+      ![JPEG, PNG].some(start => start.every((byte, at) => bytes[at] === byte))
+    ) {
+      refuse('photo_unreadable');
+    }
+    const upload = {key: uuid(), imageHash: digestOf(bytes)};
+    photos.set(upload.key, {file, imageHash: upload.imageHash});
+    return upload;
+  },
+
+  downloadPhoto: async key => photos.get(key)?.file ?? refuse('not_found'),
+
+  deletePhoto: async key => void photos.delete(key),
+});

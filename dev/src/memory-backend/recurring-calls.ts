@@ -1,0 +1,49 @@
+import {recurringChangeSchema} from '@tsumoreshi/core/api/recurring';
+import {dayInJapan, monthOf, type Clock} from '@tsumoreshi/core/dates';
+import {occurrenceEntry} from '@tsumoreshi/core/recurring/occurrence-entry';
+import {planOccurrences} from '@tsumoreshi/core/recurring/occurrences';
+import {v4 as uuid} from 'uuid';
+import {insertEntry, ownCategoryId} from './book';
+import type {Account, Calls} from './records';
+import {checked} from './refusals';
+
+export function makeDueOccurrences(account: Account, clock: Clock): void {
+  for (const {rule, madeMonths} of account.recurring.values()) {
+    const {due, nextDate} = planOccurrences(
+      rule,
+      dayInJapan(clock.now()),
+      madeMonths,
+    );
+    rule.nextDate = nextDate;
+    for (const date of due) {
+      madeMonths.add(monthOf(date));
+      insertEntry(account, clock, {
+        ...occurrenceEntry(rule, date),
+        id: uuid(),
+        recurringId: rule.id,
+      });
+    }
+  }
+}
+
+export const recurringCalls: Calls<
+  'listRecurring' | 'saveRecurring' | 'deleteRecurring'
+> = (account, {clock}) => ({
+  listRecurring: async () =>
+    [...account.recurring.values()].map(({rule}) => rule),
+
+  async saveRecurring(id, input) {
+    const change = checked(recurringChangeSchema, input);
+    const categoryId = ownCategoryId(account, change.kind, change.categoryId);
+    const rule = {...change, id, categoryId, nextDate: null};
+    account.recurring.set(id, {
+      madeMonths: new Set(),
+      ...account.recurring.get(id),
+      rule,
+    });
+    makeDueOccurrences(account, clock);
+    return rule;
+  },
+
+  deleteRecurring: async id => void account.recurring.delete(id),
+});
