@@ -19,6 +19,10 @@ const dayAt = (utcMs: number): Day =>
 export const dayInJapan = (moment: Date): Day =>
   dayAt(moment.getTime() + JAPAN_OFFSET_MS);
 
+/** The time in Asia/Tokyo at that moment, `HH:mm`. */
+export const timeInJapan = (moment: Date): string =>
+  new Date(moment.getTime() + JAPAN_OFFSET_MS).toISOString().slice(11, 16);
+
 export const addDays = (day: Day, days: number): Day =>
   dayAt(Date.parse(day) + days * DAY_MS);
 
