@@ -15,6 +15,7 @@ export type TabRoutes = {
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CardLink: undefined;
+  Unsent: undefined;
 } & EntryRoutes &
   HistoryRoutes &
   SettingsRoutes &

@@ -1,0 +1,46 @@
+import {budgetLevel} from '@tsumoreshi/core/book/budget-status';
+import {formatYen} from '@tsumoreshi/core/money';
+import type {TFunction} from 'i18next';
+import {ProgressBar} from './progress-bar';
+
+const LOOKS = {
+  fine: {fill: 'accent', status: 'info', tone: 'ink', icon: undefined},
+  near: {fill: 'amber', status: 'warning', tone: 'warning', icon: 'warning'},
+  over: {fill: 'alarm', status: 'danger', tone: 'danger', icon: 'alert-circle'},
+} as const;
+
+export interface BudgetUse {
+  spentYen: number;
+  budgetYen: number;
+}
+
+export const budgetLook = ({spentYen, budgetYen}: BudgetUse) =>
+  LOOKS[budgetLevel(spentYen, budgetYen)];
+
+/** "¥9,000 left" or "¥500 over". */
+export const remainderText = (
+  {spentYen, budgetYen}: BudgetUse,
+  t: TFunction,
+): string =>
+  t(spentYen > budgetYen ? 'home.budget.over' : 'home.budget.left', {
+    yen: formatYen(Math.abs(budgetYen - spentYen)),
+  });
+
+export function BudgetBar({
+  label,
+  use,
+  thin,
+}: {
+  label: string;
+  use: BudgetUse;
+  thin?: boolean;
+}) {
+  return (
+    <ProgressBar
+      label={label}
+      share={use.spentYen / use.budgetYen}
+      fill={budgetLook(use).fill}
+      thin={thin}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type {Day} from '@tsumoreshi/core/dates';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useServices} from '../context/services.context';
+import {useToday} from '../hooks/use-today';
+import {ChoiceField, type FieldProps} from './field';
+import {useDateText} from './use-date-text';
+
+interface Props extends FieldProps {
+  value: Day | null;
+  latest?: Day;
+  onChange: (day: Day) => void;
+}
+
+export function DateField({value, latest, onChange, ...field}: Props) {
+  const {t} = useTranslation();
+  const {Prompt} = useServices().datePicker;
+  const dateText = useDateText();
+  const today = useToday();
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <ChoiceField
+        {...field}
+        icon="calendar-outline"
+        value={value ? dateText.full(value) : t('common.chooseDate')}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <Prompt
+          title={field.label}
+          value={value ?? today}
+          latest={latest}
+          onDismiss={() => setPicking(false)}
+          onPick={day => {
+            setPicking(false);
+            onChange(day);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import {totalsByCategory} from '@tsumoreshi/core/book/totals';
+import {formatYen} from '@tsumoreshi/core/money';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useBook} from '../context/book.context';
+import type {BookEntry} from '../models/book-entry';
+import {AppText} from './app-text';
+import {Badge} from './badge';
+import {CategoryTile} from './category-tile';
+import {ListRow} from './list-card';
+
+function largestCategoryId(entry: BookEntry): string | null {
+  const [largest] = [...totalsByCategory([entry], entry.kind)].sort(
+    ([, a], [, b]) => Math.abs(b) - Math.abs(a),
+  );
+  return largest?.[0] ?? entry.categoryId;
+}
+
+interface Props {
+  entry: BookEntry;
+  /** The date, for lists that are not grouped by day. */
+  dateText?: string;
+}
+
+/** An entry as every list shows it. The list supplies the card and what a press does. */
+export const EntryRow = memo(function Row({entry, dateText}: Props) {
+  const {t} = useTranslation();
+  const category = useBook().categoryOf(largestCategoryId(entry), entry.kind);
+  const items = entry.lines.filter(line => line.role === 'item');
+  const title = entry.storeName ?? (entry.memo || category.label);
+  const contents =
+    items.length > 1
+      ? t('common.items', {count: items.length})
+      : (items[0]?.name ?? entry.memo);
+  const details = new Set(
+    [dateText, category.label, contents].filter(part => part && part !== title),
+  );
+  const comesIn = entry.kind === 'income' || entry.refund;
+
+  return (
+    <ListRow
+      tile={<CategoryTile category={category} />}
+      title={title}
+      subtitle={[...details].join(' · ')}
+      trailing={
+        <View className="items-end gap-0.5">
+          <AppText variant="strong" tone={comesIn ? 'success' : 'ink'}>
+            {`${comesIn ? '+' : ''}${formatYen(entry.totalYen)}`}
+          </AppText>
+          {entry.refund && (
+            <Badge
+              status="success"
+              icon="arrow-undo"
+              label={t('common.refund')}
+            />
+          )}
+          {entry.recurringId !== null && (
+            <Badge icon="repeat" label={t('common.recurring')} />
+          )}
+          {entry.status === 'queued' && (
+            <Badge
+              status="warning"
+              icon="time-outline"
+              label={t('common.queued')}
+            />
+          )}
+          {entry.status === 'failed' && (
+            <Badge
+              status="danger"
+              icon="alert-circle"
+              label={t('common.failed')}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+});

@@ -1,0 +1,24 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Language} from '@tsumoreshi/core/book/starter-categories';
+import type {Scheme} from '../utils/palette';
+
+interface Preferences {
+  language: Language | 'system';
+  appearance: Scheme | 'system';
+}
+
+const initialState: Preferences = {language: 'system', appearance: 'system'};
+
+/** Choices that belong to this phone, whoever is signed in. */
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (
+      state,
+      {payload}: PayloadAction<Partial<Preferences>>,
+    ) => ({...state, ...payload}),
+  },
+});
+
+export const {preferencesChanged} = preferencesSlice.actions;

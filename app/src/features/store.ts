@@ -1,0 +1,26 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {useDispatch, useSelector} from 'react-redux';
+import {persistReducer, persistStore} from 'redux-persist';
+import type {Storage} from '../services/device/storage';
+import {preferencesSlice} from './preferences.slice';
+
+export function openStore(storage: Storage) {
+  // With a time-out, a slow read would start from nothing and then overwrite what was stored.
+  const stored = (key: string) => ({key, storage, version: 1, timeout: 0});
+  const store = configureStore({
+    reducer: {
+      preferences: persistReducer(
+        stored('preferences'),
+        preferencesSlice.reducer,
+      ),
+    },
+    middleware: defaults => defaults({serializableCheck: false}),
+  });
+  return {store, persistor: persistStore(store)};
+}
+
+type Store = ReturnType<typeof openStore>['store'];
+
+export const useAppSelector =
+  useSelector.withTypes<ReturnType<Store['getState']>>();
+export const useAppDispatch = useDispatch.withTypes<Store['dispatch']>();

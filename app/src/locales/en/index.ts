@@ -1,0 +1,21 @@
+import {account} from './account';
+import {common} from './common';
+import {entry} from './entry';
+import {errors} from './errors';
+import {history} from './history';
+import {home} from './home';
+import {points} from './points';
+import {settings} from './settings';
+import {transfer} from './transfer';
+
+export const en = {
+  account,
+  common,
+  entry,
+  errors,
+  history,
+  home,
+  points,
+  settings,
+  transfer,
+};

@@ -1,0 +1,38 @@
+import type {account as english} from '../en/account';
+import type {Japanese} from '../japanese';
+
+export const account: Japanese<typeof english> = {
+  welcome: {
+    tagline: 'レシートを撮るたび、ポイントがつもる。',
+    read: {
+      title: 'スマホの中で読み取り',
+      note: '品目も値引きも税も、1円まで合わせます。',
+    },
+    earn: {
+      title: '家計簿をつけてポイント',
+      note: '登録した日数が増えるほどボーナスもアップ。',
+    },
+    keep: {
+      title: '記録はなくしません',
+      note: '圏外で撮っても、つながったら自動で送信。',
+    },
+    membership:
+      '会員限定のアプリです。提携アカウントと、連携するポイントカードが必要です。',
+    signIn: '提携アカウントでログイン',
+    failed: 'ログインが完了しませんでした。もう一度お試しください。',
+  },
+  card: {
+    title: 'カード連携',
+    replace: 'カードを変更する',
+    intro: 'レシートで貯まったポイントは、連携したカードに付与されます。',
+    replaceIntro:
+      'これからのポイントは新しいカードに付与されます。獲得済みのポイントは元のカードに残ります。',
+    programme: 'ポイントカード',
+    number: 'カード番号',
+    hint: 'カードに記載の16桁。スペースやハイフンがあっても大丈夫です。',
+    submit: '連携する',
+    linked: 'カードを連携しました。',
+    noCard: 'カードをお持ちでない方・未登録の方',
+    register: 'カード登録ページを開く',
+  },
+};

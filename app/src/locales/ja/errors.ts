@@ -1,0 +1,76 @@
+import type {errors as english} from '../en/errors';
+import type {Japanese} from '../japanese';
+
+export const errors: Japanese<typeof english> = {
+  unreachable:
+    'この操作には通信が必要です。接続を確認して、もう一度お試しください。',
+  unexpected:
+    '処理できませんでした。端末の空き容量を確認して、もう一度お試しください。',
+  crash: {
+    title: '問題が発生しました',
+    message: '記録と未送信のレシートは失われていません。',
+    restart: 'アプリを開き直す',
+  },
+  codes: {
+    invalid_input: '受け付けられませんでした：{{reason}}',
+    unauthorised: 'もう一度ログインしてください。',
+    sign_in_refused: 'ログインを確認できませんでした。もう一度お試しください。',
+    session_ended:
+      'ログアウトされました。記録は残っていますので、もう一度ログインしてください。',
+    not_found: 'この項目はもう家計簿にありません。',
+    product_unknown: 'この商品は検索できません。品名を手で修正してください。',
+    id_taken: 'このままでは保存できませんでした。開いて保存し直してください。',
+    card_in_use:
+      'このカードは別のアカウントに連携されています。先にそちらで連携を解除してください。',
+    category_name_taken: '同じ名前のカテゴリがすでにあります。',
+    entry_overtaken:
+      'この記録は別の端末で変更されました。この内容を残すには、もう一度保存してください。',
+    entry_deleted: 'この記録は削除されています。',
+    body_too_large: '一度に送れる量（{{bodyMegabytes}}MB）を超えています。',
+    photo_too_large:
+      '写真が大きすぎます。上限は{{photoMegabytes}}MB、{{megapixels}}メガピクセルです。',
+    photo_unreadable:
+      'このファイルは写真として読み込めません。JPEGかPNGを選んでください。',
+    card_rejected: '{{reason}}',
+    category_protected: '「未分類」は削除も非表示もできません。',
+    too_many_categories: 'カテゴリは{{categories}}個までです。',
+    too_many_recurring: '毎月の記録は{{recurring}}件までです。',
+    too_many_rows: '取り込めるのは{{rows}}行までです。',
+    receipt_in_future: '未来の日付のレシートは登録できません。',
+    receipt_too_old: '{{days}}日より前のレシートは登録できません。',
+    photo_missing: 'レシートの写真が見つかりません。',
+    photo_hash_mismatch:
+      'レシートの写真が正しく届きませんでした。もう一度送信してください。',
+    rate_limited: '試行回数が多すぎます。しばらく待ってからお試しください。',
+    server_fault:
+      'サーバーで問題が発生しました。少し待ってからお試しください。',
+    partner_unavailable:
+      'ポイントプログラムに接続できません。少し待ってからお試しください。',
+  },
+  fields: {
+    required: '入力してください。',
+    invalid: '入力内容を確認してください。',
+    tooLong: '{{limit}}文字以内で入力してください。',
+    tooMany: '{{limit}}行以内にしてください。',
+    tooLarge: '{{limit}}以下で入力してください。',
+    tooSmall: '{{limit}}以上で入力してください。',
+  },
+  problems: {
+    not_text: '保存できない文字が含まれています。',
+    not_a_number: '整数を数字だけで入力してください。',
+    date_out_of_range: '{{first}}年から{{last}}年までの日付を選んでください。',
+    ends_before_start: '終了は開始より前にできません。',
+    card_digits: 'カードに記載の16桁の番号を入力してください。',
+    barcode: '商品のバーコードではありません。',
+    store_required: 'お店の名前を入力してください。',
+    lines_required: '明細を1行以上追加してください。',
+    photo_required: 'レシートの登録には写真が必要です。',
+    expense_only: 'レシートや返金にできるのは支出だけです。',
+    amount_required: '1円以上の金額を入力してください。',
+    total_mismatch: '合計が明細と一致しません。',
+    wrong_sign: 'マイナス記号を付けずに入力してください。',
+    line_too_large: '1行の金額は{{yen}}までです。',
+    repeated_id: '同じ行が重複しています。どちらかを削除してください。',
+    unknown_parent: 'この値引きの対象商品がありません。',
+  },
+};

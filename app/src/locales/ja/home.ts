@@ -1,0 +1,32 @@
+import type {home as english} from '../en/home';
+import type {Japanese} from '../japanese';
+
+export const home: Japanese<typeof english> = {
+  budget: {
+    bar: '予算の使用状況',
+    spent: '支出',
+    spentIn: '{{period}}の支出',
+    budget: '予算',
+    left: '残り {{yen}}',
+    over: '{{yen}} 超過',
+    perDay_other: 'あと{{count}}日・1日あたり {{yen}}',
+    used: '{{percent}}% 使用',
+    set: '予算を設定する',
+    unavailable:
+      'この期間の記録はまだ端末にありません。通信できる場所で読み込んでください。',
+  },
+  unlinked: '連携するとポイントが貯まります。',
+  watch: '使いすぎに注意',
+  recent: '最近の記録',
+  seeAll: 'すべて見る',
+  failed_other: '登録できなかった記録が{{count}}件あります。',
+  seeWhy: '理由を見る',
+  unsent: {
+    title: '未送信の記録',
+    failed: '確認が必要',
+    queued: '送信待ち',
+    queuedNote:
+      '端末に保存済みです。つながり次第、自動で送信します。レシートはサーバーに届いた日のポイント対象になります。',
+    none: 'すべて送信済みです。',
+  },
+};

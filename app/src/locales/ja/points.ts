@@ -1,0 +1,29 @@
+import type {points as english} from '../en/points';
+import type {Japanese} from '../japanese';
+
+export const points: Japanese<typeof english> = {
+  balance: 'つもレシで貯めたポイント',
+  registrationThisMonth: '今月の登録分',
+  bonusThisMonth: '今月のボーナス',
+  daysThisMonth: '今月の登録',
+  countedToday: '今日は登録済み',
+  notCountedToday: '今日はまだです',
+  nextBonus: '次のボーナス',
+  toGo_other: 'あと{{count}}日',
+  allTiers: '全達成',
+  allTiersNote: 'すべて獲得しました',
+  unlinked:
+    'レシートは保存できますが、カードを連携するまでポイントは貯まりません。',
+  stamps: {
+    title: '{{month}}のスタンプカード',
+    summary: '{{total}}日中{{count}}日分のスタンプ',
+    rule: 'レシートを登録した日にスタンプが1つ。毎月{{first}}日からは、1日ごとに{{points}} ptも貯まります。',
+    next_other: 'あと{{count}}日で +{{points}} pt',
+  },
+  history: '獲得履歴',
+  registration: 'レシート登録',
+  bonus: '{{days}}日達成ボーナス',
+  none: 'ポイントはまだありません。レシートを登録して貯めましょう。',
+  more: 'もっと見る',
+  how: 'ポイントのしくみ',
+};

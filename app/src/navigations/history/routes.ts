@@ -1,0 +1,4 @@
+export type HistoryRoutes = {
+  Search: undefined;
+  PriceHistory: {name: string; barcode?: string};
+};

@@ -1,0 +1,33 @@
+import {MemberProvider} from '../context/member.context';
+import {BookProvider} from '../context/book.context';
+import {useSession} from '../context/session.context';
+import {useCategories} from '../hooks/use-categories';
+import {useProfile} from '../hooks/use-profile';
+import {OpeningScreen} from '../screens/account/opening.screen';
+import {WelcomeScreen} from '../screens/account/welcome.screen';
+import {BookStack} from './book-stack';
+
+function SignedIn() {
+  const profile = useProfile();
+  const categories = useCategories();
+  if (!profile.data || !categories.data) {
+    return <OpeningScreen awaited={profile.data ? categories : profile} />;
+  }
+  return (
+    <BookProvider profile={profile.data} categories={categories.data}>
+      <BookStack />
+    </BookProvider>
+  );
+}
+
+export function Root() {
+  const {state, memberId} = useSession();
+  if (state === 'signedIn') {
+    return (
+      <MemberProvider key={memberId}>
+        <SignedIn />
+      </MemberProvider>
+    );
+  }
+  return state === 'signedOut' && <WelcomeScreen />;
+}

@@ -1,0 +1,1 @@
+export type SettingsRoutes = {Budgets: undefined; Faq: undefined};

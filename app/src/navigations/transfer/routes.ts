@@ -1,0 +1,5 @@
+export type TransferRoutes = {
+  Import: undefined;
+  Export: undefined;
+  Recurring: undefined;
+};
