@@ -1,0 +1,130 @@
+import type {Budget} from '@tsumoreshi/core/api/budgets';
+import {allowancePerDay, daysLeft} from '@tsumoreshi/core/book/budget-status';
+import type {Totals} from '@tsumoreshi/core/book/totals';
+import type {Day} from '@tsumoreshi/core/dates';
+import {formatYen, groupDigits} from '@tsumoreshi/core/money';
+import type {Period} from '@tsumoreshi/core/periods';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/app-text';
+import {Badge} from '../../../components/badge';
+import {
+  BudgetBar,
+  budgetLook,
+  remainderText,
+  type BudgetUse,
+} from '../../../components/budget-bar';
+import {Button} from '../../../components/button';
+import {Card} from '../../../components/card';
+import {Figures} from '../../../components/figures';
+import {useDateText} from '../../../components/use-date-text';
+import {useAppNavigation} from '../../../navigations/stack';
+
+function Remainder({use, days}: {use: BudgetUse; days: number}) {
+  const {t} = useTranslation();
+  const {status, icon} = budgetLook(use);
+  const leftYen = use.budgetYen - use.spentYen;
+  // Rounded away from each colour's edge, so that the figure never contradicts the bar.
+  const percent = (leftYen < 0 ? Math.ceil : Math.floor)(
+    (Math.max(use.spentYen, 0) * 100) / use.budgetYen,
+  );
+  return (
+    <>
+      <AppText
+        variant="hero"
+        tone={leftYen < 0 ? 'danger' : 'ink'}
+        className="text-center">
+        {remainderText(use, t)}
+      </AppText>
+      <BudgetBar label={t('home.budget.bar')} use={use} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pb-1">
+        <Badge
+          status={status}
+          icon={icon}
+          label={t('home.budget.used', {percent: groupDigits(percent)})}
+        />
+        <AppText variant="note" tone="muted">
+          {t('home.budget.perDay', {
+            count: days,
+            yen: formatYen(allowancePerDay(leftYen, days)),
+          })}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+interface Props {
+  period: Period;
+  today: Day;
+  totals: Totals;
+  /** Undefined while it is not known whether there is a budget. */
+  budgets: Budget[] | undefined;
+}
+
+export function BudgetCard({period, today, totals, budgets}: Props) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const dateText = useDateText();
+  const budgetYen = budgets?.find(
+    budget => budget.categoryId === null,
+  )?.amountYen;
+  const income = {
+    label: t('common.income'),
+    value: formatYen(totals.incomeYen),
+    tone: 'success',
+  } as const;
+
+  return (
+    <Card hero className="gap-2 p-4">
+      <AppText variant="action" tone="muted" className="text-center">
+        {budgetYen === undefined
+          ? t('home.budget.spentIn', {period: dateText.period(period)})
+          : dateText.period(period)}
+      </AppText>
+      {budgetYen === undefined ? (
+        <>
+          <AppText variant="hero" className="pb-1 text-center">
+            {formatYen(totals.expenseYen)}
+          </AppText>
+          <Figures
+            figures={[
+              income,
+              {
+                label: t('common.balance'),
+                value: formatYen(totals.incomeYen - totals.expenseYen),
+              },
+            ]}
+          />
+          {budgets && (
+            <Button
+              small
+              variant="quiet"
+              icon="speedometer-outline"
+              label={t('home.budget.set')}
+              className="-mb-2"
+              onPress={() => navigation.navigate('Budgets')}
+            />
+          )}
+        </>
+      ) : (
+        <>
+          <Remainder
+            use={{spentYen: totals.expenseYen, budgetYen}}
+            days={daysLeft(period, today)}
+          />
+          <Figures
+            figures={[
+              {
+                label: t('home.budget.spent'),
+                value: formatYen(totals.expenseYen),
+              },
+              {label: t('home.budget.budget'), value: formatYen(budgetYen)},
+              income,
+            ]}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import type {Budget} from '@tsumoreshi/core/api/budgets';
+import {budgetLevel} from '@tsumoreshi/core/book/budget-status';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/app-text';
+import {
+  BudgetBar,
+  budgetLook,
+  remainderText,
+} from '../../../components/budget-bar';
+import {Card} from '../../../components/card';
+import {CategoryTile} from '../../../components/category-tile';
+import {SectionHeading} from '../../../components/section-heading';
+import {useBook} from '../../../context/book.context';
+import type {BookEntry} from '../../../models/book-entry';
+import {yenByCategory} from '../../../utils/yen-by-category';
+
+/** The categories that are near or over their budgets, worst first. */
+export function BudgetsToWatch({
+  entries,
+  budgets,
+}: {
+  entries: readonly BookEntry[];
+  budgets: Budget[];
+}) {
+  const {t} = useTranslation();
+  const {categoryOf} = useBook();
+  const spent = yenByCategory(entries, 'expense', categoryOf);
+  const watched = budgets
+    .flatMap(({categoryId, amountYen}) =>
+      categoryId === null
+        ? []
+        : {
+            category: categoryOf(categoryId, 'expense'),
+            spentYen: spent.get(categoryId) ?? 0,
+            budgetYen: amountYen,
+          },
+    )
+    .filter(
+      ({spentYen, budgetYen}) => budgetLevel(spentYen, budgetYen) !== 'fine',
+    )
+    .sort((a, b) => b.spentYen / b.budgetYen - a.spentYen / a.budgetYen);
+
+  if (watched.length === 0) {
+    return null;
+  }
+  return (
+    <Card hero className="gap-3 p-4">
+      <SectionHeading title={t('home.watch')} />
+      {watched.map(({category, ...use}) => (
+        <View key={category.id} className="flex-row items-center gap-3">
+          <CategoryTile category={category} size={36} />
+          <View className="flex-1 gap-1.5">
+            <View className="flex-row items-center gap-2">
+              <AppText variant="action" className="flex-1">
+                {category.label}
+              </AppText>
+              <AppText variant="action" tone={budgetLook(use).tone}>
+                {remainderText(use, t)}
+              </AppText>
+            </View>
+            <BudgetBar thin label={category.label} use={use} />
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}

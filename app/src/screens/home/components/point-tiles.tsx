@@ -1,0 +1,78 @@
+import {monthOf} from '@tsumoreshi/core/dates';
+import {useTranslation} from 'react-i18next';
+import {Pressable} from 'react-native';
+import {FigureTile} from '../../../components/figure-tile';
+import {IconTile} from '../../../components/icon';
+import {ListCard} from '../../../components/list-card';
+import {useDateText} from '../../../components/use-date-text';
+import {useBook} from '../../../context/book.context';
+import {usePointSummary} from '../../../hooks/use-points';
+import {useToday} from '../../../hooks/use-today';
+import {useAppNavigation} from '../../../navigations/stack';
+
+const UNKNOWN = '–';
+
+export function PointTiles() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const dateText = useDateText();
+  const {profile} = useBook();
+  const today = useToday();
+  const stored = usePointSummary().data;
+
+  if (profile.cardLinkedAt === null) {
+    return (
+      <ListCard
+        tile={<IconTile name="card-outline" tone="warning" />}
+        title={t('common.linkCard')}
+        subtitle={t('home.unlinked')}
+        onPress={() => navigation.navigate('CardLink')}
+      />
+    );
+  }
+
+  // A phone that has been offline since last month knows nothing of this one.
+  const summary = stored?.monthKey === monthOf(today) ? stored : undefined;
+  const asOf = stored && t('common.asOf', {time: dateText.moment(stored.asOf)});
+  const days = summary
+    ? {
+        value: t('common.days', {count: summary.registrationDays}),
+        footer: t(
+          summary.countedDays.includes(today)
+            ? 'points.countedToday'
+            : 'points.notCountedToday',
+        ),
+      }
+    : {value: UNKNOWN, footer: asOf};
+  const lastTier = summary
+    ? {value: t('points.allTiers'), footer: t('points.allTiersNote')}
+    : days;
+  const bonus = summary?.nextBonusDays
+    ? {
+        value: `+${t('common.points', {points: summary.nextBonusPoints})}`,
+        footer: t('points.toGo', {
+          count: summary.nextBonusDays - summary.registrationDays,
+        }),
+      }
+    : lastTier;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Tabs', {screen: 'Points'})}
+      className="flex-row gap-3 active:opacity-80">
+      <FigureTile
+        icon="calendar-outline"
+        tone="success"
+        label={t('points.daysThisMonth')}
+        {...days}
+      />
+      <FigureTile
+        icon="gift-outline"
+        tone="warning"
+        label={t('points.nextBonus')}
+        {...bonus}
+      />
+    </Pressable>
+  );
+}

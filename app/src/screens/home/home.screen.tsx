@@ -1,0 +1,75 @@
+import {totalsOf} from '@tsumoreshi/core/book/totals';
+import {periodContaining} from '@tsumoreshi/core/periods';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {Button} from '../../components/button';
+import {Card} from '../../components/card';
+import {EmptyState} from '../../components/empty-state';
+import {Screen} from '../../components/screen';
+import {Skeleton} from '../../components/skeleton';
+import {Wallpaper} from '../../components/wallpaper';
+import {useBook} from '../../context/book.context';
+import {useBudgets} from '../../hooks/use-budgets';
+import {useEntries} from '../../hooks/use-entries';
+import {useToday} from '../../hooks/use-today';
+import {AddButtons} from './components/add-buttons';
+import {BudgetCard} from './components/budget-card';
+import {BudgetsToWatch} from './components/budgets-to-watch';
+import {FailedNotice} from './components/failed-notice';
+import {PointTiles} from './components/point-tiles';
+import {RecentEntries} from './components/recent-entries';
+
+export function HomeScreen() {
+  const {t} = useTranslation();
+  const {monthStartDay, wallpaperKey} = useBook().profile;
+  const today = useToday();
+  const period = useMemo(
+    () => periodContaining(today, monthStartDay),
+    [today, monthStartDay],
+  );
+  const {entries, state, refetch} = useEntries(period);
+  const budgets = useBudgets().data;
+
+  return (
+    <Screen title={t('common.appName')} scrolls={false}>
+      <Wallpaper wallpaperKey={wallpaperKey} />
+      <ScrollView contentContainerClassName="gap-3 p-4 pt-8">
+        <FailedNotice />
+        {state === 'loading' && <Skeleton hero rows={0} />}
+        {state === 'unavailable' && (
+          <Card hero>
+            <EmptyState
+              icon="cloud-offline-outline"
+              tone="muted"
+              message={t('home.budget.unavailable')}>
+              <Button
+                small
+                variant="outline"
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={refetch}
+              />
+            </EmptyState>
+          </Card>
+        )}
+        {state === 'ready' && (
+          <BudgetCard
+            period={period}
+            today={today}
+            totals={totalsOf(entries)}
+            budgets={budgets}
+          />
+        )}
+        <AddButtons />
+        <PointTiles />
+        {state === 'ready' && budgets && (
+          <BudgetsToWatch entries={entries} budgets={budgets} />
+        )}
+        {state === 'ready' && (
+          <RecentEntries period={period} entries={entries} />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../../components/app-text';
+import {Button} from '../../../components/button';
+import {EmptyState} from '../../../components/empty-state';
+import {IconTile} from '../../../components/icon';
+import {ListCard} from '../../../components/list-card';
+import {Loaded} from '../../../components/loaded';
+import {ErrorNotice} from '../../../components/notice';
+import {useDateText} from '../../../components/use-date-text';
+import type {useAwards} from '../../../hooks/use-points';
+import {useAppNavigation} from '../../../navigations/stack';
+
+export function AwardHistory({awards}: {awards: ReturnType<typeof useAwards>}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const dateText = useDateText();
+
+  return (
+    <Loaded query={awards}>
+      {({pages}) => (
+        <>
+          {pages
+            .flatMap(page => page.awards)
+            .map(({id, type, tierDays, awardDate, points}) => (
+              <ListCard
+                key={id}
+                tile={
+                  type === 'bonus' ? (
+                    <IconTile name="gift-outline" tone="warning" />
+                  ) : (
+                    <IconTile name="receipt-outline" />
+                  )
+                }
+                title={t(`points.${type}`, {days: tierDays})}
+                subtitle={dateText.full(awardDate)}
+                trailing={
+                  <AppText variant="strong" tone="success">
+                    {`+${t('common.points', {points})}`}
+                  </AppText>
+                }
+              />
+            ))}
+          {pages[0]?.awards.length === 0 && (
+            <EmptyState icon="ribbon-outline" message={t('points.none')}>
+              <Button
+                small
+                icon="camera"
+                label={t('common.scanReceipt')}
+                onPress={() => navigation.navigate('ReceiptCamera')}
+              />
+            </EmptyState>
+          )}
+          {awards.isFetchNextPageError && <ErrorNotice error={awards.error} />}
+          {awards.hasNextPage && (
+            <Button
+              small
+              variant="outline"
+              label={t('points.more')}
+              busy={awards.isFetchingNextPage}
+              onPress={awards.fetchNextPage}
+            />
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}
