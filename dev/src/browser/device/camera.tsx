@@ -1,0 +1,53 @@
+import {useImperativeHandle, useMemo, useRef, type Ref} from 'react';
+import type {
+  Camera,
+  CameraAccess,
+  Shutter,
+  ViewfinderProps,
+} from '@tsumoreshi/app/src/services/device/camera';
+import {changeControls, readControls, useControl} from '../controls';
+import {photographReceipt} from '../samples/receipt-photo';
+import {useToday} from './clock';
+import {Lens} from './lens';
+import type {FrameSource} from './still';
+import {toPicture} from './picture';
+
+// The browser asks its own question when the webcam starts.
+async function request() {
+  if (readControls().camera === 'undecided') {
+    changeControls({camera: 'granted'});
+  }
+}
+
+function useAccess(): CameraAccess {
+  const state = useControl('camera');
+  return {status: state === 'broken' ? 'granted' : state, request};
+}
+
+function Viewfinder({ref, ...props}: ViewfinderProps & {ref: Ref<Shutter>}) {
+  const lens = useRef<FrameSource>(null);
+  const receipt = useControl('receipt');
+  const day = useToday();
+  const scenes = useMemo(
+    () => ({
+      held: receipt && (() => photographReceipt({day, ...receipt})),
+      fallback: () => photographReceipt({day, name: 'supermarket'}),
+    }),
+    [receipt, day],
+  );
+
+  useImperativeHandle(ref, () => ({
+    async capture() {
+      const frame = await lens.current?.grab();
+      if (!frame) {
+        throw new Error('The webcam has not started.');
+      }
+      changeControls({receipt: null});
+      return toPicture(frame);
+    },
+  }));
+
+  return <Lens ref={lens} {...scenes} {...props} />;
+}
+
+export const camera: Camera = {useAccess, Viewfinder};

@@ -1,0 +1,28 @@
+import * as idb from 'idb-keyval';
+import type {Files} from '@tsumoreshi/app/src/services/device/files';
+
+const store = idb.createStore('preview-files', 'files');
+// One address a file, so that an image that asks again is not loaded again.
+const addresses = new Map<string, string>();
+
+const read = async (name: string) => (await idb.get<Blob>(name, store)) ?? null;
+
+export const files: Files = {
+  async keep(temporaryUri, name) {
+    const response = await fetch(temporaryUri);
+    await idb.set(name, await response.blob(), store);
+    addresses.delete(name);
+  },
+  async locate(name) {
+    const blob = await read(name);
+    if (!blob) {
+      return null;
+    }
+    const address = addresses.get(name) ?? URL.createObjectURL(blob);
+    addresses.set(name, address);
+    return address;
+  },
+  formPart: read,
+  remove: name => idb.del(name, store),
+  list: () => idb.keys<string>(store),
+};

@@ -1,0 +1,69 @@
+import {weekdayOf, type Day} from '@tsumoreshi/core/dates';
+import type {Pen} from '../canvas';
+import {today} from '../device/clock';
+import type {HeldReceipt} from '../stored-state';
+import {SAMPLES, type Printout} from './receipts';
+import {
+  createPaper,
+  photographOnTable,
+  printFont,
+  seededRandom,
+  type Random,
+} from './table-top';
+
+const WIDTH = 640;
+const MARGIN = 44;
+const HEAD = 310;
+const ROW = 50;
+const TOOTH = 16;
+
+function printedTime(day: Day, random: Random) {
+  const [year, month, date] = day.split('-');
+  const weekday = '日月火水木金土'[weekdayOf(day)];
+  const hour = 10 + Math.floor(random() * 10);
+  const minute = 10 + Math.floor(random() * 50);
+  return `${year}年${month}月${date}日(${weekday}) ${hour}:${minute}`;
+}
+
+function tearEnds(pen: Pen) {
+  pen.globalCompositeOperation = 'destination-out';
+  for (const y of [0, pen.canvas.height]) {
+    for (let x = 0; x < WIDTH; x += TOOTH) {
+      pen.moveTo(x, y);
+      pen.lineTo(x + TOOTH / 2, y === 0 ? 6 : y - 6);
+      pen.lineTo(x + TOOTH, y);
+    }
+  }
+  pen.fill();
+}
+
+async function print({store, branch, rows}: Printout, time: string) {
+  const pen = await createPaper(WIDTH, HEAD + rows.length * ROW + 30);
+  pen.textAlign = 'center';
+  pen.font = printFont(54);
+  pen.fillText(store, WIDTH / 2, 90);
+  pen.font = printFont(30);
+  pen.fillText(branch, WIDTH / 2, 160);
+  pen.fillText(time, WIDTH / 2, 226);
+
+  rows.forEach(([left = '', right = ''], i) => {
+    pen.font = printFont(left === '合計' ? 38 : 32);
+    pen.textAlign = 'left';
+    pen.fillText(left, MARGIN, HEAD + i * ROW);
+    pen.textAlign = 'right';
+    pen.fillText(right, WIDTH - MARGIN, HEAD + i * ROW);
+  });
+  tearEnds(pen);
+  return pen.canvas;
+}
+
+export async function photographReceipt({
+  name,
+  day = today(),
+  seed,
+}: HeldReceipt): Promise<OffscreenCanvas> {
+  const random = seededRandom(seed);
+  const {printout} = SAMPLES[name];
+  const paper = printout && (await print(printout, printedTime(day, random)));
+  return photographOnTable(paper, random);
+}

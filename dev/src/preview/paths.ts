@@ -1,0 +1,4 @@
+import path from 'node:path';
+
+export const fromRoot = (...parts: string[]) =>
+  path.resolve(__dirname, '../../..', ...parts);
