@@ -1,0 +1,82 @@
+import {entryContentSchema} from '../api/entries';
+import {lineYen} from '../api/lines';
+import {sumOf} from '../money';
+import {foldText} from '../text';
+import {toEntry, type Draft, type DraftLine} from './drafts';
+import {RowFault, type RowFaultCode} from './faults';
+import type {FileCategory, FileRow, Outcomes} from './layout';
+
+interface OwnLine extends Omit<DraftLine, 'name' | 'category' | 'parent'> {
+  number: number;
+  parentNumber: number | null;
+}
+
+export interface OwnRow extends FileRow, Pick<Draft, 'refund' | 'source'> {
+  entryCategory: FileCategory | null;
+  /** Null for an entry without lines. */
+  line: OwnLine | null;
+}
+
+type LineRow = OwnRow & {line: OwnLine};
+
+const ANY_ID = '00000000-0000-4000-8000-000000000000';
+const SHARED = ['date', 'kind', 'storeName', 'memo'] as const;
+
+const isSame = (a: string, b: string) => a === b || foldText(a) === foldText(b);
+
+const isLineOf = (first: OwnRow, row: OwnRow): row is LineRow =>
+  row.line !== null &&
+  row.refund === first.refund &&
+  SHARED.every(field => isSame(row[field], first[field]));
+
+function draftOf(all: [OwnRow, ...OwnRow[]]): Draft | RowFaultCode {
+  const [first] = all;
+  // By number, since the rows may have been sorted in a spreadsheet.
+  const rows = all
+    .filter(row => isLineOf(first, row))
+    .sort((a, b) => a.line.number - b.line.number);
+  const positions = new Map<number | null, number>(
+    rows.map((row, at) => [row.line.number, at]),
+  );
+  if (positions.size < all.length) {
+    return 'rows_disagree';
+  }
+  const lines = rows.map(({line, itemName, category}) => ({
+    ...line,
+    name: itemName,
+    category,
+    parent: positions.get(line.parentNumber) ?? null,
+  }));
+  const totalYen = sumOf(lines, lineYen);
+  if (totalYen !== sumOf(rows, row => (row.refund ? -row.yen : row.yen))) {
+    return 'total_mismatch';
+  }
+  const draft: Draft = {
+    kind: first.kind,
+    source: first.source,
+    date: first.date,
+    storeName: first.storeName || null,
+    totalYen,
+    category: first.entryCategory,
+    memo: first.memo,
+    refund: first.refund,
+    lines,
+    rowKeys: [first.key],
+  };
+  const entry = toEntry(draft, ANY_ID, 0, () => ANY_ID);
+  return entryContentSchema.safeParse(entry).success ? draft : 'rows_disagree';
+}
+
+/** Puts an exported entry together again from the rows of its lines. */
+export function assembleOwnEntry(
+  rows: [OwnRow, ...OwnRow[]],
+  outcomes: Outcomes,
+): void {
+  const draft = draftOf(rows);
+  if (typeof draft !== 'string') {
+    return outcomes.add(draft);
+  }
+  for (const row of rows) {
+    outcomes.refuse(new RowFault(draft, {row: row.number}));
+  }
+}

@@ -1,0 +1,150 @@
+import {
+  longZaimBook,
+  zaimMonth,
+} from '@tsumoreshi/dev/src/csv-files/invented-books';
+import {
+  asShiftJis,
+  edited,
+  throughExcel,
+} from '@tsumoreshi/dev/src/csv-files/saving';
+import {zaimFile} from '@tsumoreshi/dev/src/csv-files/zaim-file';
+import {LIMITS} from '../limits';
+import {readBookFile} from './read-file';
+import {faultsOf, importIntoNewBook, planOf} from './test/importing';
+
+const date = '2026-03-24';
+const clean = zaimFile(zaimMonth('2026-03'));
+const saved = options => edited(clean, rows => rows, options);
+const dated = (...dates) => zaimFile(dates.map(day => ({date: day, yen: 1})));
+
+test.each([
+  ['Excel', asShiftJis(throughExcel(clean))],
+  ['a byte order mark', `\ufeff${saved({quotes: true})}`],
+  ['Unicode text', Buffer.from(`\ufeff${saved({delimiter: '\t'})}`, 'utf16le')],
+  ['semicolons', `sep=;\n${saved({delimiter: ';'})}`],
+  [
+    'spaces after commas',
+    edited(clean, rows => rows.map(row => row.map(cell => ` ${cell}`))),
+  ],
+  ['old Mac line ends', clean.replaceAll('\n', '\r')],
+  ['mixed line ends', clean.replace('\n', '\r\n')],
+  ['a title', `家計簿, 2026年\n\n${saved({delimiter: '\t'})}`],
+  ['empty rows', `${clean.replace('\n', '\n\n  \n')},,,\n\n`],
+  ['a total row', `${clean}合計,,,,,,,,,,250000,47980\n`],
+  ['moved columns', edited(clean, rows => rows.map(row => row.reverse()))],
+  ['an added column', edited(clean, rows => rows.map(row => ['済', ...row]))],
+])('a file saved with %s reads like the clean one', async (_, file) => {
+  expect(await planOf(file)).toEqual(await planOf(clean));
+});
+
+test.each([
+  '2026/3/24',
+  '2026.03.24',
+  '20260324',
+  '２０２６年３月２４日(火)',
+  '26年3月24日 火曜日',
+  '令和8年3月24日',
+  'R8.3.24',
+  '2026/3/24 23:59',
+  '2026-03-23T15:30:00Z',
+  '46105',
+  '24/03/2026',
+  '3/24/26',
+  '24-Mar-26',
+  'Tuesday, March 24, 2026',
+])('%s is 24 March 2026', async spelling => {
+  expect((await planOf(dated(spelling))).drafts[0].date).toBe(date);
+});
+
+test('the other dates of a file settle the order of day and month', async () => {
+  const {range} = await planOf(dated('03/04/2026', '24/04/2026'));
+  expect(range).toEqual({from: '2026-04-03', to: '2026-04-24'});
+});
+
+test.each([
+  ['1,280', 1280],
+  ['￥１，２８０', 1280],
+  ['\\1,280 ', 1280],
+  ['1280円', 1280],
+  ['1280.00', 1280],
+  ['1.28E+03', 1280],
+  ['▲1,280', -1280],
+  ['(1,280)', -1280],
+  ['1280-', -1280],
+])('the amount %s is %d', async (yen, expenseYen) => {
+  expect(await planOf(zaimFile([{date, yen}]))).toMatchObject({expenseYen});
+});
+
+test('unreadable rows are numbered as in a spreadsheet, and the rest are read', async () => {
+  const file = `題\n\n${zaimFile([
+    {date, yen: 100, memo: '二\n行'},
+    {date: '2026-02-30', yen: 1},
+    {date: '1969-12-31', yen: 1},
+    {date, yen: '1.280'},
+    {date, yen: ''},
+    {date, yen: 100_000_000},
+    {date, yen: 'SPLIT'},
+    {date, yen: 1, method: 'gift'},
+  ]).replace('SPLIT', '1,280')}${date},payment,食費`;
+  expect(await faultsOf(file)).toEqual([
+    [5, 'date'],
+    [6, 'date_range'],
+    [7, 'amount'],
+    [8, 'amount'],
+    [9, 'amount_too_large'],
+    [10, 'cell_count'],
+    [11, 'unknown_value'],
+    [12, 'cell_count'],
+  ]);
+  const plan = await planOf(file);
+  expect(plan.expenseYen).toBe(100);
+  expect(plan.unreadable[2].describe()).toBe(
+    'The amount is not a whole number of yen (row 7, 支出, "1.280")',
+  );
+});
+
+const [header, firstRow] = clean.split('\n');
+
+test.each([
+  ['no_rows', '', {}],
+  ['no_rows', header, {}],
+  ['unknown_layout', '日付,摘要,残高\n2026-03-24,利息,1', {}],
+  ['unknown_layout', Buffer.from([0x50, 0x4b, 3, 4, 0x2c, 0x22, 0, 0xff]), {}],
+  ['missing_columns', clean.replace('お店', '店'), {column: 'お店'}],
+  ['repeated_column', clean.replace('振替', '支出'), {column: '支出'}],
+  ['broken_quotes', `${header}\n${firstRow}\n"${firstRow}\n`, {row: 3}],
+  ['ambiguous_dates', dated('03/04/2026'), {value: '03/04/2026'}],
+  ['too_large', new Uint8Array(LIMITS.importBytes + 1), {}],
+  ['too_many_rows', header + '\nx'.repeat(LIMITS.importRows + 1), {}],
+  ['too_many_rows', header + '\nx'.repeat(LIMITS.importRows * 9), {}],
+])('a whole file is refused with %s', async (code, file, place) => {
+  await expect(planOf(file)).rejects.toMatchObject({code, place});
+});
+
+test('a long file is read whole, with pauses along the way', async () => {
+  const {rows} = longZaimBook(3000);
+  const file = edited(zaimFile(rows), table => table, {quotes: true});
+  const pause = jest.fn(() => new Promise(resolve => setTimeout(resolve)));
+  const read = await readBookFile(Buffer.from(file), pause);
+  expect(read.rows.map(row => [row.number, row.yen])).toEqual(
+    rows.map((row, at) => [at + 2, row.yen]),
+  );
+  expect(pause.mock.calls.length).toBeGreaterThan(30);
+});
+
+test('batches stay under the body limit with the longest text', async () => {
+  const long = '\u001a'.repeat(200);
+  const rows = Array.from({length: 3000}, (_, at) => ({
+    date,
+    yen: at % 2 ? -10_000 : 20_000,
+    item: long,
+    memo: long,
+    shop: at < 2000 ? long : '',
+  }));
+  const {batches, entries} = await importIntoNewBook(zaimFile(rows));
+  expect(entries.flatMap(entry => entry.rowKeys)).toHaveLength(3000);
+  for (const batch of batches) {
+    const bytes = Buffer.byteLength(JSON.stringify({entries: batch}));
+    expect(bytes).toBeLessThan(LIMITS.jsonBytes);
+  }
+});

@@ -1,0 +1,101 @@
+import {LIMITS} from '../limits';
+import {Cells} from './cells';
+import {FileFault, RowFault} from './faults';
+import {readDates} from './file-dates';
+import {findHeader, type Header} from './header';
+import type {Adjustment, FileRow, Layout, SkipReason} from './layout';
+import {moneyForward} from './money-forward';
+import {ownLayout} from './own-layout';
+import {forEachPaced, noPause, type Pause} from './pace';
+import {readTable, type TableRow} from './table';
+import {zaim} from './zaim';
+
+export interface BookFile {
+  layout: Layout;
+  rows: FileRow[];
+  skipped: Map<SkipReason, number>;
+  unreadable: RowFault[];
+  /** Groups that must not be imported, because one of their rows is unreadable. */
+  spoiled: Set<string>;
+  adjusted: Map<Adjustment, Set<number>>;
+}
+
+const LAYOUTS = [zaim, moneyForward, ownLayout('ja'), ownLayout('en')];
+
+const TOTAL = /^(合計|総計|小計|集計|(grand )?total|sum)$/i;
+
+export function checkFileSize(bytes: number): void {
+  if (bytes > LIMITS.importBytes) {
+    throw new FileFault('too_large');
+  }
+}
+
+const dateCell = (row: TableRow, header: Header) =>
+  row.cells[header.positions.date ?? -1]?.trim() ?? '';
+
+/** A sum added in a spreadsheet, or the header of a second file pasted below the first. */
+const isDecoration = (row: TableRow, header: Header) =>
+  dateCell(row, header) === dateCell(header.row, header) ||
+  (!/\p{Nd}/u.test(dateCell(row, header)) &&
+    TOTAL.test(row.cells.find(cell => cell.trim())?.trim() ?? ''));
+
+/** Reads each row of a Zaim, Money Forward ME or Tsumoreshi file. Rejects with a `FileFault`. */
+export async function readBookFile(
+  bytes: Uint8Array,
+  pause: Pause = noPause,
+): Promise<BookFile> {
+  checkFileSize(bytes.length);
+  const table = await readTable(bytes, pause);
+  const header = findHeader(table, LAYOUTS);
+  const {layout} = header;
+
+  const body: TableRow[] = [];
+  const dates = new Set<string>();
+  await forEachPaced(table, pause, row => {
+    if (row.number > header.row.number && !isDecoration(row, header)) {
+      body.push(row);
+      dates.add(dateCell(row, header));
+    }
+  });
+  if (body.length === 0 || body.length > LIMITS.importRows) {
+    throw new FileFault(body.length === 0 ? 'no_rows' : 'too_many_rows');
+  }
+
+  const cells = new Cells(header, await readDates(dates, pause));
+  const file: BookFile = {
+    layout,
+    rows: [],
+    skipped: new Map(),
+    unreadable: [],
+    spoiled: new Set(),
+    adjusted: cells.adjusted,
+  };
+  const fewest = Math.max(...Object.values(header.positions)) + 1;
+  const isMisshapen = (row: TableRow) =>
+    row.cells.length < fewest ||
+    row.cells.slice(header.row.cells.length).some(cell => cell.trim());
+
+  await forEachPaced(body, pause, row => {
+    cells.row = row;
+    try {
+      if (isMisshapen(row)) {
+        throw new RowFault('cell_count', {row: row.number});
+      }
+      const read = layout.read(cells);
+      if (typeof read === 'string') {
+        file.skipped.set(read, (file.skipped.get(read) ?? 0) + 1);
+      } else {
+        file.rows.push(read);
+      }
+    } catch (fault) {
+      if (!(fault instanceof RowFault)) {
+        throw fault;
+      }
+      file.unreadable.push(fault);
+      if (layout.spoiledGroup) {
+        file.spoiled.add(layout.spoiledGroup(row.cells));
+      }
+    }
+  });
+  return file;
+}
