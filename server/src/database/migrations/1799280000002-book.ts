@@ -136,7 +136,7 @@ export class Book1799280000002 implements MigrationInterface {
         entry_id uuid NOT NULL REFERENCES entries ON DELETE CASCADE,
         operation_id uuid NOT NULL,
         version integer NOT NULL,
-        edited_at timestamptz NOT NULL,
+        updated_at timestamptz NOT NULL,
         PRIMARY KEY (entry_id, operation_id)
       );
 

@@ -1,0 +1,33 @@
+import type {EntityManager, FindOptionsWhere} from 'typeorm';
+import {queueJob} from '../jobs/queue-job';
+import {Photo} from './photo.entity';
+
+export const REMOVE_PHOTO_FILES = 'remove_photo_files';
+
+const KEYS_PER_JOB = 500;
+
+/** Deletes the rows now. Their files go by job, and so only if this transaction commits. */
+export async function removePhotos(
+  manager: EntityManager,
+  where: FindOptionsWhere<Photo>,
+): Promise<void> {
+  const {raw} = await manager
+    .createQueryBuilder()
+    .delete()
+    .from(Photo)
+    .where(where)
+    .returning('key')
+    .execute();
+  const keys: string[] = raw.map(({key}: Photo) => key);
+  for (let at = 0; at < keys.length; at += KEYS_PER_JOB) {
+    await queueJob(manager, REMOVE_PHOTO_FILES, {
+      keys: keys.slice(at, at + KEYS_PER_JOB),
+    });
+  }
+}
+
+/** For the transaction that deletes the member. */
+export const queuePhotoRemovals = (
+  manager: EntityManager,
+  memberId: string,
+): Promise<void> => removePhotos(manager, {memberId});

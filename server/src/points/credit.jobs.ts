@@ -1,0 +1,54 @@
+import {Inject, Injectable} from '@nestjs/common';
+import {
+  addMonths,
+  dayInJapan,
+  firstDayOf,
+  monthOf,
+  type Clock,
+} from '@tsumoreshi/core/dates';
+import {EntityManager, IsNull, LessThan, Not} from 'typeorm';
+import {CLOCK} from '../common/clock';
+import {CronJob, JobHandler} from '../jobs/job.decorators';
+import {LoyaltyClient} from '../partners/loyalty.client';
+import {Award} from './award.entity';
+import {CountedDay} from './counted-day.entity';
+
+export const CREDIT_AWARD = 'credit_award';
+
+@Injectable()
+export class CreditJobs {
+  constructor(
+    @Inject(CLOCK) private readonly clock: Clock,
+    private readonly manager: EntityManager,
+    private readonly loyalty: LoyaltyClient,
+  ) {}
+
+  /** The award's id is the idempotency key, so a retry after a lost reply pays nothing more. */
+  @JobHandler(CREDIT_AWARD)
+  async credit({awardId: id}: {awardId: string}): Promise<void> {
+    const award = await this.manager.findOne(Award, {
+      select: {id: true, cardReference: true, points: true},
+      where: {id, creditedAt: IsNull()},
+    });
+    if (award) {
+      await this.loyalty.creditPoints(id, award);
+      await this.manager.update(Award, {id}, {creditedAt: new Date()});
+    }
+  }
+
+  /** What a deleted account left behind is needed only until it is paid and its month can earn no more. */
+  @CronJob('forget_deleted_accounts_points', '10 18 * * *')
+  async forgetSettled(): Promise<void> {
+    // A whole month late, so that no process with a slow clock is still in the forgotten month.
+    const lastMonth = addMonths(monthOf(dayInJapan(this.clock.now())), -1);
+    await this.manager.delete(CountedDay, {
+      memberId: IsNull(),
+      day: LessThan(firstDayOf(lastMonth)),
+    });
+    await this.manager.delete(Award, {
+      memberId: IsNull(),
+      monthKey: LessThan(lastMonth),
+      creditedAt: Not(IsNull()),
+    });
+  }
+}

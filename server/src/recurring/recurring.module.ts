@@ -1,0 +1,15 @@
+import {Module} from '@nestjs/common';
+import {TypeOrmModule} from '@nestjs/typeorm';
+import {Occurrence} from './occurrence.entity';
+import {OccurrencesService} from './occurrences.service';
+import {RecurringRule} from './recurring-rule.entity';
+import {RecurringController} from './recurring.controller';
+import {RecurringService} from './recurring.service';
+
+@Module({
+  imports: [TypeOrmModule.forFeature([RecurringRule, Occurrence])],
+  controllers: [RecurringController],
+  providers: [RecurringService, OccurrencesService],
+  exports: [OccurrencesService],
+})
+export class RecurringModule {}
