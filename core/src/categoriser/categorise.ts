@@ -1,5 +1,17 @@
 import type {StarterKey} from '../book/starter-categories';
+import {knownWordsIn, type KnownWord} from './known-words';
 import {tradeOf, type ShopKind} from './shop-kind';
 
-export const categorise = (_itemName: string, shopKind: ShopKind): StarterKey =>
-  tradeOf(shopKind).usual;
+/** One kanji or two kana also turn up by chance inside other words. */
+const isTelling = ({word}: KnownWord) =>
+  word.length > (/[一-鿿]/.test(word) ? 1 : 2);
+
+/** The category of an item, by the words in its name and what that kind of shop sells. */
+export function categorise(itemName: string, shopKind: ShopKind): StarterKey {
+  const {usual, also} = tradeOf(shopKind);
+  const words = knownWordsIn(itemName).filter(
+    ({category}) => category === usual || (also?.includes(category) ?? true),
+  );
+  // A Japanese compound ends with what the thing is: レモン石鹸 is soap.
+  return (words.filter(isTelling).at(-1) ?? words.at(-1))?.category ?? usual;
+}

@@ -1,39 +1,65 @@
-import {dayFromParts, type Day} from '../dates';
-import {parseWhole} from '../money';
+import type {Day} from '../dates';
+import {LIMITS} from '../limits';
+import type {PrintedRow} from './layout/printed-row';
+import {rowsFromBoxes} from './layout/rows-from-boxes';
+import {rowsFromOrder} from './layout/rows-from-order';
+import {uprightBoxes} from './layout/upright-boxes';
+import {readLines} from './lines/read-lines';
+import {bestOf} from './ranking';
+import {readDate} from './read-date';
 import type {Reading} from './reading';
+import {parseRow} from './rows/row';
+import {readStore} from './store/read-store';
+import {settle, type Settlement} from './sums/settle';
 import type {TextLine} from './text-line';
+import {cleanText} from './text/clean-text';
+
+// Room for the longest entry with every item in several pieces. What lies beyond is not read.
+const MOST_TEXT_LINES = LIMITS.linesPerEntry * 6;
+// The slope that moves a price by about one row.
+const ONE_ROW = 0.07;
+
+const settleRows = (printed: readonly PrintedRow[]) =>
+  settle(printed.map(parseRow));
+
+/** Rows are evenly spaced, so prices also line up with the wrong names. The sums tell which layout is right. */
+function settleBestLayout(lines: readonly TextLine[]): Settlement {
+  const boxes = uprightBoxes(lines);
+  if (!boxes) {
+    return settleRows(rowsFromOrder(lines.map(line => line.text)));
+  }
+  const likeliest = settleRows(rowsFromBoxes(boxes));
+  const others = likeliest.isBalanced
+    ? []
+    : [ONE_ROW, -ONE_ROW].map(bias => settleRows(rowsFromBoxes(boxes, bias)));
+  return (
+    bestOf(
+      [likeliest, ...others.filter(other => other.isBalanced)],
+      ({score}) => score,
+    ) ?? likeliest
+  );
+}
 
 /** Reads recognised text as a receipt. `today` only helps to choose between dates. */
-export function readReceipt(lines: readonly TextLine[], _today?: Day): Reading {
-  const rows = lines.map(line => line.text.normalize('NFKC').trim());
-  const priced = rows.flatMap(row => {
-    const [, name = '', amount = ''] = /^(.+?)\s+(\S+)$/.exec(row) ?? [];
-    const amountYen = parseWhole(amount);
-    return amountYen === null ? [] : [{name, amountYen}];
-  });
-  const end = priced.findIndex(row => /[小合]\s*計/.test(row.name));
-  const [, year, month, day] =
-    /(20\d\d)[年/] ?(\d+)[月/] ?(\d+)/.exec(rows.join('\n')) ?? [];
-  const date = dayFromParts(Number(year), Number(month), Number(day));
+export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
+  const cleaned = lines
+    .slice(0, MOST_TEXT_LINES)
+    .map(line => ({...line, text: cleanText(line.text)}))
+    .filter(line => line.text !== '');
+  const settlement = settleBestLayout(cleaned);
+  const {rows, taken, footer, totalYen} = settlement;
+  const itemsFrom = (taken[0]?.row ?? footer.rows[0])?.at ?? rows.length;
   return {
-    store: {
-      name: rows[0] ?? '',
-      kind: 'unknown',
-      doubt: rows[0] ? 'guessed' : 'missing',
-      keys: [],
-    },
-    date,
-    dateDoubt: date ? null : 'missing',
-    totalYen: priced.find(row => /合\s*計/.test(row.name))?.amountYen ?? null,
-    lines: priced.slice(0, end < 0 ? undefined : end).map(row => ({
-      ...row,
-      role: row.amountYen < 0 ? 'discount' : 'item',
-      quantity: 1,
-      taxRate: null,
-      barcode: null,
-      parent: null,
-      confidence: 1,
-      doubt: null,
-    })),
+    store: readStore(
+      rows,
+      itemsFrom - Number(taken[0]?.row.name === '' && itemsFrom > 0),
+      (taken.at(-1)?.row.at ?? itemsFrom) + 1,
+    ),
+    ...readDate(
+      rows.map(row => row.text),
+      today,
+    ),
+    totalYen,
+    lines: readLines(settlement),
   };
 }

@@ -1,3 +1,4 @@
+import {dayInJapan} from '@tsumoreshi/core/dates';
 import {readReceipt} from '@tsumoreshi/core/receipt/read-receipt';
 import {z} from 'zod';
 import {summarise, type Summary} from './summary';
@@ -29,5 +30,5 @@ export function summariseOcrFile(json: string): Summary {
       `it does not hold recognised text lines\n${z.prettifyError(file.error)}`,
     );
   }
-  return summarise(readReceipt(file.data.lines));
+  return summarise(readReceipt(file.data.lines, dayInJapan(new Date())));
 }

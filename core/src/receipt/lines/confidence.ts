@@ -1,0 +1,57 @@
+import {distance} from 'fastest-levenshtein';
+import type {LineDoubt, ReadLine} from '../reading';
+import {namePlausibility} from './name-plausibility';
+import type {Purchase} from './purchases';
+import {quantityOf} from './quantities';
+
+type Assessment = Pick<ReadLine, 'confidence' | 'doubt'>;
+
+const DOUBTFUL_BELOW = 0.6;
+
+/** Whether one misread, lost or added digit would turn one amount into the other. */
+const isOneDigitApart = (a: number, b: number) =>
+  a * b > 0 && distance(String(a), String(b)) === 1;
+
+function amountTrust(
+  {row, yen, cost}: Purchase,
+  gapYen: number | null,
+): number {
+  const isPlain = cost === 0 && row.amount.form !== 'glued';
+  if (gapYen === 0) {
+    return isPlain ? 1 : 0.7;
+  }
+  if (!isPlain) {
+    return 0.3;
+  }
+  return gapYen !== null && isOneDigitApart(yen, yen + gapYen) ? 0.5 : 0.75;
+}
+
+/** `gapYen` is what the lines fall short of the receipt's own sums by, or null if it prints none. */
+export function assess(purchase: Purchase, gapYen: number | null): Assessment {
+  const {name, yen, count, row} = purchase;
+  const trusts: [LineDoubt, number][] = [
+    ['amount_unclear', amountTrust(purchase, gapYen)],
+  ];
+  if (yen > 0) {
+    trusts.push(
+      name ? ['name_unclear', namePlausibility(name)] : ['name_missing', 0.2],
+    );
+  }
+  if (count?.unitYen && count.unitYen * quantityOf(purchase) !== yen) {
+    trusts.push(['quantity_unclear', 0.55]);
+  }
+  if (
+    gapYen !== null &&
+    yen > 0 &&
+    (yen === -gapYen || (yen < -gapYen && row.kind !== 'text'))
+  ) {
+    trusts.push(['maybe_extra', 0.15]);
+  }
+  const [doubt, trust] = trusts.reduce((weakest, next) =>
+    next[1] < weakest[1] ? next : weakest,
+  );
+  return {
+    confidence: Math.round(trust * 100) / 100,
+    doubt: trust < DOUBTFUL_BELOW ? doubt : null,
+  };
+}

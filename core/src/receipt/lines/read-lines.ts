@@ -1,0 +1,103 @@
+import {LIMITS} from '../../limits';
+import {sumOf} from '../../money';
+import type {ReadLine} from '../reading';
+import {yenOfKind} from '../sums/footer';
+import type {Settlement} from '../sums/settle';
+import type {Tax} from '../sums/taxes';
+import {assess} from './confidence';
+import {purchasesOf, type Purchase} from './purchases';
+import {quantityOf, withColumnCounts} from './quantities';
+import {taxRatesOf} from './tax-rates';
+
+const PLAIN = {quantity: 1, taxRate: null, barcode: null, parent: null};
+
+const taxLine = ({yen, rate}: Tax, isBalanced: boolean): ReadLine => ({
+  ...PLAIN,
+  role: 'tax',
+  name: rate === null ? '消費税' : `消費税 ${rate}%`,
+  amountYen: yen,
+  taxRate: rate,
+  confidence: isBalanced ? 1 : 0.75,
+  doubt: null,
+});
+
+/** The member is asked for the price. It is not worked out from the gap, which may have other causes too. */
+const unpricedLine = (name: string): ReadLine => ({
+  ...PLAIN,
+  role: 'item',
+  name,
+  amountYen: 0,
+  confidence: 0,
+  doubt: 'amount_unclear',
+});
+
+/** What the purchases fall short by. A subtotal that they meet clears them, even if tax or total was misread. */
+function gapOf({
+  taken,
+  addedTaxes,
+  totalYen,
+  footer,
+}: Settlement): number | null {
+  const yen = sumOf(taken, entry => entry.yen);
+  if (yenOfKind(footer, 'subtotal').includes(yen)) {
+    return 0;
+  }
+  return totalYen === null
+    ? null
+    : totalYen - yen - sumOf(addedTaxes, tax => tax.yen);
+}
+
+/** Items by the index of their row, with counts and tax rates, which depend on all of them together. */
+function itemsByRow(purchases: readonly Purchase[], settlement: Settlement) {
+  const offYen = new Map<number, number>();
+  for (const {parent, yen} of purchases) {
+    if (parent) {
+      offYen.set(parent.row.at, (offYen.get(parent.row.at) ?? 0) + yen);
+    }
+  }
+  const items = withColumnCounts(
+    purchases.filter(({yen}) => yen > 0),
+    settlement.footer.itemCount,
+  );
+  const rates = taxRatesOf(
+    items.map(({name, isMarked, yen, row}) => ({
+      name,
+      isMarked,
+      netYen: yen + (offYen.get(row.at) ?? 0),
+    })),
+    settlement,
+  );
+  return new Map(
+    items.map((item, at) => [item.row.at, {item, taxRate: rates[at] ?? null}]),
+  );
+}
+
+/** The receipt's items, discounts and added tax, in printed order. */
+export function readLines(settlement: Settlement): ReadLine[] {
+  const purchases = purchasesOf(settlement);
+  const items = itemsByRow(purchases, settlement);
+  const gapYen = gapOf(settlement);
+  const lines: ReadLine[] = [];
+  const lineOf = new Map<Purchase | null, number>();
+  for (const purchase of purchases) {
+    if (gapYen !== null && gapYen > 0) {
+      lines.push(...purchase.unpricedNames.map(unpricedLine));
+    }
+    const {item = purchase, taxRate = null} = items.get(purchase.row.at) ?? {};
+    lineOf.set(purchase, lines.length);
+    lines.push({
+      role: item.yen > 0 ? 'item' : 'discount',
+      name: item.name,
+      quantity: quantityOf(item),
+      amountYen: item.yen,
+      taxRate,
+      barcode: item.barcode,
+      parent: lineOf.get(item.parent) ?? null,
+      ...assess(item, gapYen),
+    });
+  }
+  const taxes = settlement.addedTaxes.map(tax =>
+    taxLine(tax, settlement.isBalanced),
+  );
+  return [...lines.slice(0, LIMITS.linesPerEntry - taxes.length), ...taxes];
+}

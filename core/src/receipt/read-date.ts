@@ -1,0 +1,161 @@
+import {dayFromParts, daysBetween, weekdayOf, type Day} from '../dates';
+import {LIMITS} from '../limits';
+import {bestOf} from './ranking';
+import type {Reading} from './reading';
+
+interface Mention {
+  day: Day;
+  /** As printed. 0 is Sunday. */
+  weekday: number | null;
+  hasYear: boolean;
+  score: number;
+}
+
+const WEEKDAYS = '日月火水木金土';
+const MONTH = String.raw`(1[0-2]|0?[1-9])`;
+// Two digits are tried first, because the time may follow with no space.
+const DAY = String.raw`([0-3]\d|[1-9])`;
+const REST = `[年/.-] ?${MONTH} ?[月/.-] ?${DAY}`;
+
+const spelling = (pattern: string, firstYear: number, score: number) => ({
+  pattern: new RegExp(pattern),
+  firstYear,
+  score,
+});
+
+const SPELLINGS = [
+  spelling(String.raw`(20\d\d) ?${REST}`, 0, 3),
+  spelling(String.raw`(?:令和?|(?<![A-Z])R\.?) ?(\d\d?|元) ?${REST}`, 2018, 3),
+  spelling(String.raw`(?:平成|(?<![A-Z])H\.?) ?(\d\d?) ?${REST}`, 1988, 3),
+  // 年 or 月 misread
+  spelling(
+    String.raw`(?<!\d)(20[0-3]\d)[^\d,:]{1,3}${MONTH}[^\d,:]{1,3}${DAY}(?= ?[日(]| \d\d?:)`,
+    0,
+    2,
+  ),
+  // No shop's receipt is from the 2000s, so a low year is one of the Reiwa era.
+  spelling(String.raw`(?<![\d-])(0?[1-9]) ?年 ?${MONTH} ?月 ?${DAY}`, 2018, 1),
+  spelling(String.raw`(?<![\d-])([1-3]\d) ?${REST}(?![\d-])`, 2000, 1),
+  spelling(String.raw`([1-3]\d)年 ?${MONTH} ?月 ?${DAY}`, 2000, 1),
+];
+
+const YEARLESS = new RegExp(
+  String.raw`(?<![\d/])${MONTH}[月/] ?${DAY}(?=日| ?\(| \d\d?:)`,
+);
+const TIME = /\d ?[:時] ?[0-5]\d/;
+const ANOTHER_OCCASION =
+  /期限|有効|まで|迄|から|期間|発売|開催|失効|予定|次回|入庫|[~〜]/;
+
+function dayIn(
+  text: string,
+  today: Day | undefined,
+): Omit<Mention, 'weekday'> | null {
+  for (const {pattern, firstYear, score} of SPELLINGS) {
+    const [, year, month, date] = pattern.exec(text) ?? [];
+    const day =
+      year &&
+      dayFromParts(
+        firstYear + (Number(year) || 1),
+        Number(month),
+        Number(date),
+      );
+    if (day && day <= LIMITS.lastDate) {
+      return {day, score, hasYear: true};
+    }
+  }
+  const [, month, date] = YEARLESS.exec(text) ?? [];
+  const latest =
+    today &&
+    month &&
+    [0, 1]
+      .map(yearsAgo =>
+        dayFromParts(
+          Number(today.slice(0, 4)) - yearsAgo,
+          Number(month),
+          Number(date),
+        ),
+      )
+      .find(day => day && day <= today);
+  return latest ? {day: latest, score: -1, hasYear: false} : null;
+}
+
+function mentionIn(row: string, today: Day | undefined): Mention | [] {
+  const text = row
+    .replace(/\s+/g, ' ')
+    .replace(/(?<!\d)\d(?: \d)+(?![\d:])/g, digits => digits.replace(/ /g, ''))
+    .replace(/(?<=\d)[Oo]|[Oo](?=\d)/g, '0');
+  const found = dayIn(text, today);
+  if (!found) {
+    return [];
+  }
+  const [, letter] =
+    /\( ?([日月火水木金土]) ?[)曜]/.exec(text) ??
+    /([日月火水木金土])曜/.exec(text) ??
+    [];
+  const score =
+    found.score +
+    (TIME.test(text) ? 3 : 0) +
+    (letter ? 0.5 : 0) -
+    (ANOTHER_OCCASION.test(text) ? 4 : 0) -
+    (today && found.day > today ? 0.75 : 0);
+  return score > 0
+    ? {...found, score, weekday: letter ? WEEKDAYS.indexOf(letter) : null}
+    : [];
+}
+
+const LOOKALIKE_DIGITS = ['0689', '147', '27', '358', '56'];
+
+/** The same day in a likelier year that is one misread digit away and has the printed weekday. */
+function withYearMended({day, weekday}: Mention, today: Day): Day {
+  const isFuture = day > today;
+  const candidates = [...'0123456789'].flatMap(digit => {
+    const isLookalike = LOOKALIKE_DIGITS.some(
+      group => group.includes(digit) && group.includes(day.charAt(3)),
+    );
+    const years = [
+      `20${digit}${day.charAt(3)}`,
+      ...(isLookalike || isFuture ? [day.slice(0, 3) + digit] : []),
+    ];
+    return years.flatMap(
+      year =>
+        dayFromParts(
+          Number(year),
+          Number(day.slice(5, 7)),
+          Number(day.slice(8)),
+        ) ?? [],
+    );
+  });
+  const fitting = candidates.filter(
+    other =>
+      weekdayOf(other) === weekday &&
+      other <= today &&
+      (isFuture || other > day),
+  );
+  return bestOf(fitting, other => daysBetween(today, other)) ?? day;
+}
+
+/** The day of the purchase, from among the dates of coupons, points and adverts. */
+export function readDate(
+  rows: readonly string[],
+  today?: Day,
+): Pick<Reading, 'date' | 'dateDoubt'> {
+  const mentions = rows
+    .filter(row => /\d\s?[年月日/.-]/.test(row))
+    .flatMap(row => mentionIn(row, today));
+  const isConsistent = ({day, weekday}: Mention) =>
+    weekday === null || weekday === weekdayOf(day);
+  const best = bestOf(
+    mentions,
+    mention => mention.score - (isConsistent(mention) ? 0 : 3.75),
+  );
+  if (!best) {
+    return {date: null, dateDoubt: 'missing'};
+  }
+  if (isConsistent(best)) {
+    return {date: best.day, dateDoubt: best.hasYear ? null : 'unclear'};
+  }
+  return {
+    date: today ? withYearMended(best, today) : best.day,
+    dateDoubt: 'unclear',
+  };
+}

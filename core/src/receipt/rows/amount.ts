@@ -1,0 +1,96 @@
+import {LIMITS} from '../../limits';
+
+export interface Amount {
+  /** Without its sign. */
+  yen: number;
+  isNegative: boolean;
+  /** What else the same characters may have said. */
+  otherYen: number[];
+  /**
+   * `money` has a yen sign, a minus, a comma or a tax mark; `bare` is a number by itself; `glued` ends a word;
+   * `implied` is a count times a unit price.
+   */
+  form: 'money' | 'bare' | 'glued' | 'implied';
+}
+
+/** Whole yen, whose comma may have been read as a dot. */
+export const NUMBER = String.raw`\d{1,3}(?:[,.]\d{3})+|\d+`;
+
+export const numberOf = (digits: string): number =>
+  Number(digits.replace(/\D/g, ''));
+
+// What follows a number that is no money: a size, a count, a date, points.
+const MEASURE =
+  /^ ?([%点個コ本枚冊通名人袋箱入缶杯皿玉束粒食円回倍号番階年月日時分秒才歳割gLlPpF]|m[lLm]?|k|cm|ML)/;
+const TAX_MARK = /[※*軽内外非込税円]/;
+const LAST_NUMBER = /^(.*?)(-?¥?-?[*※]?)(\d[\d,.]*\d|\d)(円?)(\D{0,6})$/;
+const WELL_GROUPED = new RegExp(`^(?:${NUMBER})$`);
+const SET_APART = /(^|[\s(:※*軽内外非込計額税])$/;
+
+/** A yen sign is read as a digit or fuses with a leading 1, and a mark behind the price is read as a digit. */
+function otherReadings(
+  digits: string,
+  hasYenSign: boolean,
+  isGlued: boolean,
+): number[] {
+  return [
+    !hasYenSign && /^[1479][,.]?[1-9]/.test(digits) && digits.slice(1),
+    isGlued && digits.length <= 3 && `1${digits}`,
+    /^\d{4,}$/.test(digits) && digits.slice(0, -1),
+  ].flatMap(reading => (reading ? numberOf(reading) : []));
+}
+
+function formOf(
+  before: string,
+  sign: string,
+  digits: string,
+  after: string,
+): Amount['form'] {
+  if (sign.includes('¥')) {
+    return 'money';
+  }
+  if (!SET_APART.test(before) && !(sign === '-' && /[引%)]$/.test(before))) {
+    return 'glued';
+  }
+  return sign !== '' || digits.includes(',') || TAX_MARK.test(after)
+    ? 'money'
+    : 'bare';
+}
+
+/** Splits off the amount that ends a row, with the marks and specks that cling to it. */
+export function splitAmount(
+  text: string,
+): {before: string; amount: Amount; marks: string} | null {
+  const [, before = '', sign = '', printed = '', unit = '', after = ''] =
+    LAST_NUMBER.exec(text) ?? [];
+  // A fourth digit after a comma can only be a misread mark or bracket.
+  const digits = printed.replace(/([,.]\d{3})\d$/, '$1');
+  const hasYenSign = sign.includes('¥');
+  const form = formOf(before, sign, digits, unit + after);
+  const isOtherNumber =
+    !WELL_GROUPED.test(digits) ||
+    MEASURE.test(after) ||
+    after.replace(/\t.*|[\s()※*軽内外非込税]/g, '').length > 1 ||
+    /\d[:/]$/.test(before) ||
+    (/\d$/.test(before) && sign === '-') ||
+    /^\d{7}/.test(digits) ||
+    (/^0\d/.test(digits) && !/[,.]$/.test(before));
+  if (
+    digits === '' ||
+    numberOf(digits) > LIMITS.entryYen ||
+    (isOtherNumber && !hasYenSign)
+  ) {
+    return null;
+  }
+  return {
+    before,
+    marks: sign + after,
+    amount: {
+      yen: numberOf(digits),
+      // After a yen sign, a closing dash only guards against added digits: ¥1,000-.
+      isNegative: sign.includes('-') || (!hasYenSign && after.startsWith('-')),
+      otherYen: otherReadings(digits, hasYenSign, form === 'glued'),
+      form,
+    },
+  };
+}

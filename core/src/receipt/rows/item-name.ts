@@ -1,0 +1,40 @@
+const KATAKANA_OF: Record<string, string> = {
+  一: 'ー',
+  '-': 'ー',
+  力: 'カ',
+  口: 'ロ',
+  卜: 'ト',
+  夕: 'タ',
+  工: 'エ',
+  二: 'ニ',
+  八: 'ハ',
+  才: 'オ',
+  へ: 'ヘ',
+  り: 'リ',
+};
+
+const PRODUCT_CODE = /\d[\d-]{6,}\s?(JAN)?/g;
+const MARKS = '[\\s*※#★☆◆◇●○◎■□・.,:;!|_=~「」、。)]';
+// Digits before a counter or a size are part of the name: 100円, 500ml.
+const DEPARTMENT_CODE =
+  /^(0\d+|\d{4,}(?![\d円年gm])|\d{3}(?=[\s*※#軽内外]))\s?([軽内外非][a-z]?)?/;
+const LEADING_MARKS = new RegExp(`^(${MARKS}|[軽内外非](?=[\\s*※]|$))+`);
+const TRAILING_MARKS = /([\s*※.,:;|_=、。¥(-]|\s[軽内外非]|\([軽内外非]\))+$/;
+const WORD = /[ぁ-んァ-ヶ一-鿿]|[A-Za-z].*[A-Za-z]/;
+
+/** The label without codes and tax marks. Empty if no word is left. */
+export function nameOf(label: string): string {
+  const name = label
+    .replace(PRODUCT_CODE, ' ')
+    .replace(LEADING_MARKS, '')
+    .replace(DEPARTMENT_CODE, '')
+    .replace(LEADING_MARKS, '')
+    .replace(TRAILING_MARKS, '')
+    .replace(
+      /(?<=[ァ-ヶ])[一\-力口卜夕工二八才へり](?=[ァ-ヶー])/g,
+      lookalike => KATAKANA_OF[lookalike] ?? lookalike,
+    )
+    .replace(/(?<=\d)m[1I|]/, 'ml')
+    .replace(/\s+/g, ' ');
+  return WORD.test(name) ? name : '';
+}

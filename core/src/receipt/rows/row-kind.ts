@@ -1,0 +1,97 @@
+export type RowKind =
+  /** No keyword: an item, or a label too garbled to know. */
+  | 'text'
+  | 'discount'
+  | 'discountRecap'
+  /** Takes back an item rung up before. */
+  | 'void'
+  /** Points spent: a discount before the total, a way of paying after it. */
+  | 'points'
+  /** Any sum that may or may not be the last one. */
+  | 'subtotal'
+  | 'total'
+  | 'taxBase'
+  | 'tax'
+  | 'payment'
+  | 'tender'
+  | 'change'
+  | 'itemCount'
+  /** The title, date or shop's numbers, which items never stand above. */
+  | 'heading'
+  | 'note';
+
+const CASHLESS =
+  /[クグ]レ[ジシ][ッツ]ト|電子マネー|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済|^カード|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|(楽天)?edy|id\b)/i;
+
+// The first that matches decides, so narrower phrases stand before the words they contain.
+const KEYWORDS: [RowKind, RegExp][] = [
+  [
+    'heading',
+    /\d{2}[年/.-]\d\d?[月/.-]\d|^領.?[収書証][書証票]?$|(登録|事業者)番号|^tel|電話|明細書?$/i,
+  ],
+  [
+    'note',
+    /残高|残額|[まで]す$|ました|ください|下さい|ません|印は|免税額|有効期限/,
+  ],
+  [
+    'points',
+    /[ポボホ]イント(ご?利用|使用|支払|充当|値引|割引)(?!可)|(利用|使用)[ポボ]イント|還元/,
+  ],
+  ['note', /[ポボホ]イント|point|マイル/i],
+  ['itemCount', /[点品個通]数|数量合?計|\d点買/],
+  ['void', /取消|取り消|返品|訂正|void/i],
+  ['note', /[値割]引き?(除外|[非不]?対象)|通常価格|定価|元値/],
+  ['subtotal', /[値割]引き?[前後]/],
+  ['discountRecap', /[値割]引き?額?(合計|計|総額)|合計[値割]引/],
+  [
+    'discount',
+    /[値割]引|値下|半額|[クグ]ー[ポボホ]ン|[%円]引|[%円]off|[%円]オフ|割$|discount|coupon/i,
+  ],
+  ['change', /[おぉ]釣|釣り?[銭札]|^釣り?$|お?つり銭?$|^change/i],
+  ['tender', /預|あずかり|現金受|受取|投入|^cash/i],
+  [
+    'subtotal',
+    /小計(?!\+)|税抜き?(合計|計|金?額)|本体(合計|計|価格|金額)|商品(合計|計|代)|sub-?total/i,
+  ],
+  ['taxBase', /対象(?!.*税[額等]?$)|課税|%税込|タイショウ/],
+  ['total', /税込み?(合計|計|金?額)|合計税込/],
+  [
+    'tax',
+    /消費税|消.税|費税|[内外]税|税[額等率金]|税合?計|^[a-z]?[内外][\d.]+%|%[内外]?税|%[内外]$|対象.*税|^税$|\btax/i,
+  ],
+  ['payment', /現金|現計/],
+  ['payment', CASHLESS],
+  [
+    'total',
+    /合計|総計|総額|[買売]い?上げ?(計|金?額)|会計(金?額)?$|請求|領収金?額|小計\+|^total/i,
+  ],
+  ['payment', /支払|^(ご?利用|取引)?金額$/],
+  ['subtotal', /^.{0,3}(?<![時温度重圧数設])計[額/]?$|^合.?$|^.?十$|買上高/],
+  [
+    'note',
+    /no[.:\d]|no$|番号|^レジ(?!.*[袋バ])|担当|^責|伝票|取引|テーブル|^卓|[人客]数|\d名|営業時間|^fax|〒|丁目|http|www|\d:\d\d/i,
+  ],
+];
+
+const DECORATION = /[\s()[\]<>【】《》「」*※★☆■◆●=!、。]|^[-:.]+|[-:.\s]+$/g;
+
+/** What a row's words say it is. The receipt's sums may still overrule them. */
+export function kindOf(label: string): RowKind {
+  const words = label.replace(DECORATION, '');
+  return (
+    (words && KEYWORDS.find(([, pattern]) => pattern.test(words))?.[0]) ||
+    'text'
+  );
+}
+
+const SUMMARY = new Set<RowKind>([
+  'subtotal',
+  'total',
+  'taxBase',
+  'tax',
+  'tender',
+  'change',
+]);
+
+/** Whether such a row comes only after the items. */
+export const isSummary = (kind: RowKind): boolean => SUMMARY.has(kind);

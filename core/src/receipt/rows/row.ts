@@ -1,0 +1,76 @@
+import {isInStoreCode, normaliseBarcode} from '../../barcode';
+import {LIMITS} from '../../limits';
+import type {PrintedRow} from '../layout/printed-row';
+import {splitAmount, type Amount} from './amount';
+import {splitCount, splitFactors, type Count} from './count';
+import {nameOf} from './item-name';
+import {kindOf, type RowKind} from './row-kind';
+
+/** All that one printed row says by itself. */
+export interface Row extends PrintedRow {
+  kind: RowKind;
+  /** The text without its count and amount. */
+  label: string;
+  /** The label as an item's name. Empty if it has no words. */
+  name: string;
+  amount: Amount | null;
+  count: Count | null;
+  percent: number | null;
+  barcode: string | null;
+  /** Has the mark of the reduced tax rate. */
+  isMarked: boolean;
+  /** Is in brackets, as a breakdown of other rows is. */
+  isAside: boolean;
+}
+
+function barcodeIn(text: string): string | null {
+  // Without its JAN suffix, a longer run of digits is some other number.
+  const [digits] =
+    /\d{13}(?=\s?JAN)|(?<![\dA-Za-z-])(\d{12,13}|\d{8})(?![\d-])/.exec(text) ??
+    [];
+  const code = digits ? normaliseBarcode(digits) : null;
+  return code && !isInStoreCode(code) ? code : null;
+}
+
+function percentIn(text: string): number | null {
+  const [, percent] = /(?<![\d.])(\d\d?(?:\.\d+)?)%/.exec(text) ?? [];
+  return percent ? Number(percent) : null;
+}
+
+function impliedBy(count: Count | undefined): Amount | null {
+  const yen = (count?.quantity ?? 0) * (count?.unitYen ?? 0);
+  return yen > 0 && yen <= LIMITS.entryYen
+    ? {yen, isNegative: false, otherYen: [], form: 'implied'}
+    : null;
+}
+
+// Stamps, pen marks and the table beneath are recognised as scraps to the right of a price.
+const SCRAPS = /(?<=¥[\d,.]+[^\d\t]{0,2})(\t[^¥\t※*軽税]{1,3})+$/;
+
+export function parseRow(printed: PrintedRow): Row {
+  const {text} = printed;
+  const counted = splitCount(text);
+  const rest = counted?.rest ?? text;
+  const priced = splitAmount(rest.replace(SCRAPS, ''));
+  const factored =
+    priced && !counted ? splitFactors(priced.before, priced.amount.yen) : null;
+  // Digits that end a word stay in it, in case they turn out to be no price.
+  const label =
+    factored?.rest ??
+    (priced && priced.amount.form !== 'glued' ? priced.before : rest);
+  const kind = kindOf(label);
+  return {
+    ...printed,
+    kind,
+    label,
+    name: nameOf(label),
+    amount: priced?.amount ?? impliedBy(counted?.count),
+    count: (counted ?? factored)?.count ?? null,
+    percent: percentIn(label),
+    barcode: kind === 'text' ? barcodeIn(text) : null,
+    isMarked:
+      /[※*軽Xx]/.test(priced?.marks ?? '') ||
+      /^[\d\s]*[※*軽]|[※*軽]\)?\s*$/.test(label),
+    isAside: /^\((?![^)]*\).*[ぁ-鿿])/.test(text) && !counted,
+  };
+}

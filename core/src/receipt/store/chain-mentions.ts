@@ -1,0 +1,146 @@
+import {distance} from 'fastest-levenshtein';
+import {outlineOf} from '../text/outline';
+import {allChains, type Chain} from './chains';
+
+export interface Mention {
+  chain: Chain;
+  /** 1 for the name as it is spelt, less for a likely misread of it. */
+  certainty: number;
+  /** How many characters of the text's outline it takes up. */
+  length: number;
+}
+
+interface Spelling {
+  chain: Chain;
+  text: string;
+  outline: string;
+  /** Too long to occur by chance inside other words. */
+  isDistinctive: boolean;
+  misreadsAllowed: number;
+}
+
+const SCRIPTS = [/[a-z]/, /[ァ-ヶー]/, /[ぁ-ん]/];
+
+/** A kanji tells more than a kana, and a kana more than a letter. */
+const informationIn = (outline: string) =>
+  outline.length +
+  0.7 * outline.replace(/[^一-鿿]/g, '').length -
+  0.2 * outline.replace(/\W/g, '').length;
+
+const pairsIn = (outline: string) =>
+  new Set(Array.from(outline.slice(1), (_, at) => outline.slice(at, at + 2)));
+
+function spellingOf(chain: Chain, text: string): Spelling {
+  const outline = outlineOf(text);
+  const information = informationIn(outline);
+  return {
+    chain,
+    text: text.toLowerCase(),
+    outline,
+    isDistinctive: information >= 4.6,
+    misreadsAllowed:
+      outline.length < 4 ? 0 : Math.min(Math.floor(information / 4.6), 2),
+  };
+}
+
+function indexByPair(): Map<string, Spelling[]> {
+  const index = new Map<string, Spelling[]>();
+  for (const chain of allChains()) {
+    for (const spelling of chain.spellings.map(text =>
+      spellingOf(chain, text),
+    )) {
+      for (const pair of pairsIn(spelling.outline)) {
+        index.set(pair, [...(index.get(pair) ?? []), spelling]);
+      }
+    }
+  }
+  return index;
+}
+
+// Built for the first receipt, so that it adds nothing to start-up.
+let byPair: Map<string, Spelling[]> | undefined;
+
+/** The spellings that share enough pairs of characters with the text. A misread spoils two pairs. */
+function candidatesFor(outline: string): Spelling[] {
+  byPair ??= indexByPair();
+  const shared = new Map<Spelling, number>();
+  const candidates: Spelling[] = [];
+  for (const pair of pairsIn(outline)) {
+    for (const spelling of byPair.get(pair) ?? []) {
+      const count = (shared.get(spelling) ?? 0) + 1;
+      shared.set(spelling, count);
+      if (
+        count ===
+        Math.max(
+          spelling.outline.length - 2 - 2 * spelling.misreadsAllowed,
+          1 + Math.sign(spelling.misreadsAllowed),
+        )
+      ) {
+        candidates.push(spelling);
+      }
+    }
+  }
+  return candidates;
+}
+
+function isNearlyIn(
+  outline: string,
+  {outline: wanted, misreadsAllowed}: Spelling,
+): boolean {
+  for (let at = 0; at + wanted.length - 1 <= outline.length; at++) {
+    for (const extra of [0, -1, 1]) {
+      if (
+        distance(outline.slice(at, at + wanted.length + extra), wanted) <=
+        misreadsAllowed
+      ) {
+        return true;
+      }
+    }
+  }
+  return false;
+}
+
+/** Japanese has no spaces, so a word ends where the script changes. */
+const isWordEdge = (text: string, at: number) =>
+  !SCRIPTS.some(
+    script => script.test(text.charAt(at - 1)) && script.test(text.charAt(at)),
+  );
+
+function certaintyOf(
+  spelling: Spelling,
+  text: string,
+  outline: string,
+): number {
+  const at = text.indexOf(spelling.text);
+  const startsWord = at >= 0 && isWordEdge(text, at);
+  if (outline.includes(spelling.outline)) {
+    if (
+      spelling.isDistinctive ||
+      (startsWord && isWordEdge(text, at + spelling.text.length))
+    ) {
+      return 1;
+    }
+    const standsAlone = [
+      text,
+      ...text.split(/\s|(?<=[ァ-ー])(?=[丁-鿿])/),
+    ].some(word => outlineOf(word) === spelling.outline);
+    return spelling.outline.length > 2 &&
+      (standsAlone || (startsWord && spelling.text.length > 3))
+      ? 0.7
+      : 0;
+  }
+  return spelling.misreadsAllowed > 0 && isNearlyIn(outline, spelling)
+    ? Math.min(0.1 * spelling.outline.length, 0.8)
+    : 0;
+}
+
+/** The chains that a row of text names, or nearly names. */
+export function chainMentions(text: string): Mention[] {
+  const outline = outlineOf(text);
+  return candidatesFor(outline).flatMap(spelling => {
+    const certainty = certaintyOf(spelling, text.toLowerCase(), outline);
+    return certainty > 0
+      ? {chain: spelling.chain, certainty, length: spelling.outline.length}
+      : [];
+  });
+}

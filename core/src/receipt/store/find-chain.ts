@@ -1,0 +1,75 @@
+import {bestOf} from '../ranking';
+import {outlineOf} from '../text/outline';
+import {chainMentions, type Mention} from './chain-mentions';
+import type {Chain} from './chains';
+import {BRANCH, COMPANY, SENTENCE} from './wording';
+
+export interface FoundChain {
+  chain: Chain;
+  /** Above 3 for a clear name in the heading, and about 2 for one in the small print. */
+  score: number;
+}
+
+// Malls, banks and ways of paying that carry a chain's name onto other shops' receipts.
+const BORROWED_NAMES =
+  /(イオン|AEON) ?(モール|タウン|カード|クレジット|銀行|レイクタウン|MALL|TOWN|CARD|PAY)|(ローソン|セブン)銀行|ファミペイ|.*(カード会社|ギフト券|商品券|VISA|MASTER|マスター|担当|責).*/gi;
+
+const LEAST_SCORE = 1.7;
+
+function scoreOf(
+  {chain, certainty, length}: Mention,
+  text: string,
+  isHeading: boolean,
+): number {
+  const share = Math.min(length / outlineOf(text).length, 1);
+  const isSignature =
+    COMPANY.test(text) || BRANCH.test(text) || /www|http/.test(text);
+  const place =
+    isHeading && !SENTENCE.test(text) ? 3.2 : 1.8 + 0.5 * Number(isSignature);
+  // Of two names in one place, such as a chain and its sub-brand, the longer says more.
+  return (
+    certainty * (place + share + length / 20) * (chain.isLandlord ? 0.62 : 1)
+  );
+}
+
+/** The chain that the receipt names most clearly and most often, in its heading or under its items. */
+export function findChain(
+  heading: readonly string[],
+  foot: readonly string[],
+): FoundChain | undefined {
+  // A logo is often set on two lines.
+  const stacked = heading
+    .slice(1, 4)
+    .map((text, above) => `${heading[above]}${text}`)
+    .filter(text => text.length <= 16);
+  const scores = new Map<Chain, number>();
+  [...stacked, ...heading, ...foot].forEach((row, at) => {
+    const text = row.replace(BORROWED_NAMES, ' ');
+    for (const mention of chainMentions(text)) {
+      const score = scoreOf(
+        mention,
+        text,
+        at < stacked.length + heading.length,
+      );
+      const earlier = scores.get(mention.chain) ?? 0;
+      const isRepeat = mention.certainty === 1 && !mention.chain.isLandlord;
+      scores.set(
+        mention.chain,
+        Math.max(score, earlier) +
+          (isRepeat ? Math.min(score, earlier) / 50 : 0),
+      );
+    }
+  });
+  const found = [...scores]
+    .map(([chain, score]) => ({chain, score}))
+    .filter(({score}) => score >= LEAST_SCORE);
+  const best = bestOf(found, ({score}) => score);
+  const subBrand = found.find(
+    ({chain, score}) =>
+      best &&
+      chain !== best.chain &&
+      score > 3 &&
+      chain.name.includes(best.chain.name),
+  );
+  return subBrand ?? best;
+}

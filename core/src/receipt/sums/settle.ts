@@ -1,0 +1,177 @@
+import {bestOf} from '../ranking';
+import type {Row} from '../rows/row';
+import {isSummary} from '../rows/row-kind';
+import {contentsOf, possibleBaskets, type Basket, type Taken} from './baskets';
+import {
+  footerOf,
+  pricedRows,
+  yenOfKind,
+  type Footer,
+  type PricedRow,
+} from './footer';
+import type {Bounds} from './row-choices';
+import {mostTaxOn, NO_TAX, possibleTaxes, type Tax, type TaxSet} from './taxes';
+import {possibleTotals, type Total} from './totals';
+
+/** The reading of a receipt's amounts that its own arithmetic supports best. */
+export interface Settlement {
+  rows: readonly Row[];
+  footer: Footer;
+  /** The index of the first row under the heading. */
+  startAt: number;
+  taken: Taken[];
+  addedTaxes: Tax[];
+  totalYen: number | null;
+  /** Items less discounts plus added tax come to the total. */
+  isBalanced: boolean;
+  /** For comparing layouts of the same receipt. */
+  score: number;
+}
+
+interface Outcome {
+  basket: Basket | undefined;
+  tax: TaxSet;
+  totalYen: number | null;
+  isBalanced: boolean;
+  score: number;
+}
+
+interface Figures {
+  footer: Footer;
+  totals: Total[];
+  taxSets: TaxSet[];
+}
+
+// Less than a label is worth: a printed 合計 that doesn't balance beats a subtotal that does.
+const WORTH_OF_BALANCE = 3.4;
+const LEAST_EVIDENCE = 2;
+const PLAIN_COST = 0.5;
+const MOST_COST = 5;
+
+/** The taxes that could have been added to reach that total. One that isn't printed needs the subtotal's word. */
+const taxesWithin = (totalYen: number, {footer, taxSets}: Figures) =>
+  taxSets.filter(
+    ({yen, taxes}) =>
+      yen <= mostTaxOn(totalYen - yen, footer) &&
+      (taxes.every(tax => tax.isPrinted) ||
+        yenOfKind(footer, 'subtotal', 'taxBase').includes(totalYen - yen)),
+  );
+
+function balancedOutcomes(
+  baskets: readonly Basket[],
+  figures: Figures,
+): Outcome[] {
+  const bySum = new Map(
+    [...baskets].reverse().map(basket => [basket.yen, basket]),
+  );
+  return figures.totals.flatMap(total =>
+    [NO_TAX, ...taxesWithin(total.yen, figures)].flatMap(tax => {
+      const basket = bySum.get(total.yen - tax.yen);
+      // An amount with no word for it is the total only if it ends a list. Any item equals itself.
+      if (
+        !basket ||
+        (total.evidence < 1 &&
+          !(basket.isClosed && basket.size > 1 && basket.cost <= PLAIN_COST))
+      ) {
+        return [];
+      }
+      const score =
+        total.evidence + WORTH_OF_BALANCE - (basket.cost + tax.cost) / 2;
+      return {basket, tax, totalYen: total.yen, isBalanced: true, score};
+    }),
+  );
+}
+
+/** Where nothing balances: the total that the footer names, and the plain reading that comes nearest to it. */
+function nearestOutcome(baskets: readonly Basket[], figures: Figures): Outcome {
+  const {footer} = figures;
+  const total = figures.totals.find(({evidence}) => evidence >= LEAST_EVIDENCE);
+  const saysAdded = footer.rows.some(
+    row => isSummary(row.kind) && /外|税抜/.test(row.label),
+  );
+  const isOnTop = ({taxes}: TaxSet) =>
+    saysAdded && taxes.every(tax => tax.cost === 0 && tax.netYen !== null);
+  const taxSets = total ? taxesWithin(total.yen, figures) : figures.taxSets;
+  const tax =
+    taxSets.find(
+      ({yen}) =>
+        total && yenOfKind(footer, 'subtotal').includes(total.yen - yen),
+    ) ??
+    bestOf(taxSets.filter(isOnTop), ({yen}) => yen) ??
+    NO_TAX;
+  const basket = bestOf(
+    baskets,
+    ({yen, cost}) =>
+      -cost -
+      (total ? (4 * Math.abs(yen + tax.yen - total.yen)) / total.yen : 0),
+  );
+  return {
+    basket,
+    tax: basket?.size ? tax : NO_TAX,
+    totalYen: total?.yen ?? null,
+    isBalanced: false,
+    score: total?.evidence ?? 0,
+  };
+}
+
+function boundsOf(
+  rows: readonly Row[],
+  priced: readonly PricedRow[],
+  totals: readonly Total[],
+): Bounds {
+  const isItemLike = (row: PricedRow) =>
+    row.kind === 'text' && row.amount.form !== 'glued';
+  const firstSum =
+    priced.find(row => row.kind === 'subtotal' || row.kind === 'total') ??
+    priced.find(row => isSummary(row.kind));
+  const above = priced.filter(
+    row => isItemLike(row) && row.at < (firstSum?.at ?? 0),
+  );
+  const anItem = above.at(-1) ?? priced.find(isItemLike);
+  return {
+    startAt:
+      rows
+        .slice(0, anItem?.at ?? 0)
+        .map(row => row.kind)
+        .lastIndexOf('heading') + 1,
+    totalAt:
+      priced.find(row => row.kind === 'total' && row.at > (anItem?.at ?? 0))
+        ?.at ?? rows.length,
+    likeliestTotalYen: totals.find(({evidence}) => evidence >= LEAST_EVIDENCE)
+      ?.yen,
+  };
+}
+
+/** Chooses among the possible readings by the receipt's own sums. No amount is made up to make them agree. */
+export function settle(rows: readonly Row[]): Settlement {
+  const priced = pricedRows(rows);
+  const footer = footerOf(rows, priced);
+  const taxSets = possibleTaxes(footer);
+  const totals = possibleTotals(footer, taxSets);
+  const figures = {footer, totals, taxSets};
+  const bounds = boundsOf(rows, priced, totals);
+
+  const bestWithin = (mostCost: number) => {
+    const baskets = possibleBaskets(priced, bounds, mostCost);
+    const nearest = nearestOutcome(baskets, figures);
+    return (
+      bestOf(
+        [...balancedOutcomes(baskets, figures), nearest],
+        ({score}) => score,
+      ) ?? nearest
+    );
+  };
+  const plain = bestWithin(PLAIN_COST);
+  const {basket, tax, ...verdict} =
+    plain.isBalanced && plain.totalYen === totals[0]?.yen
+      ? plain
+      : bestWithin(MOST_COST);
+  return {
+    ...verdict,
+    rows,
+    footer,
+    startAt: bounds.startAt,
+    taken: contentsOf(basket),
+    addedTaxes: tax.taxes,
+  };
+}

@@ -1,0 +1,135 @@
+import {sumOf} from '../../money';
+import {yenOfKind, type Footer, type PricedRow} from './footer';
+
+export interface Tax {
+  yen: number;
+  /** Null unless the receipt prints it. */
+  rate: number | null;
+  /** The printed amount that this is the tax on top of, if there is one. */
+  netYen: number | null;
+  /** The printed amount that this is the tax within, if there is one. */
+  grossYen: number | null;
+  /** False where its own row was unreadable, so that it is the printed base times the printed rate. */
+  isPrinted: boolean;
+  /** How far-fetched it is to read it as tax. */
+  cost: number;
+}
+
+/** The whole tax of a receipt: one amount, or one for each of two rates. */
+export interface TaxSet {
+  taxes: Tax[];
+  yen: number;
+  cost: number;
+}
+
+// These only help to recognise a tax whose label is unreadable. No line is given a rate that isn't printed.
+const USUAL_RATES = [8, 10];
+const MOST_TAXES = 12;
+
+const COST = {
+  unlabelled: 0.4,
+  unproven: 0.2,
+  reread: 0.5,
+  workedOut: 1,
+  undivided: 0.1,
+};
+
+/** The most tax that can be added to that amount. */
+export const mostTaxOn = (yen: number, footer: Footer): number =>
+  Math.ceil((yen * Math.max(...USUAL_RATES, ...footer.rates)) / 100) + 1;
+
+function printedTaxes(
+  row: PricedRow,
+  footer: Footer,
+  amounts: readonly number[],
+): Tax[] {
+  const rates = [
+    ...new Set([row.percent ?? [], footer.rates, USUAL_RATES].flat()),
+  ];
+  return [row.amount.yen, ...row.amount.otherYen].flatMap((yen, reading) => {
+    // Shops round up, down or to the nearest yen.
+    const baseAt = (share: number) =>
+      amounts.find(base => Math.abs(base * share - yen) < 1) ?? null;
+    const proof = rates
+      .map(rate => ({
+        rate,
+        netYen: baseAt(rate / 100),
+        grossYen: baseAt(rate / (100 + rate)),
+      }))
+      .find(({netYen, grossYen}) => netYen ?? grossYen);
+    if (yen === 0 || (!proof && (row.kind !== 'tax' || reading > 0))) {
+      return [];
+    }
+    return {
+      yen,
+      rate:
+        proof && footer.rates.includes(proof.rate) ? proof.rate : row.percent,
+      netYen: proof?.netYen ?? null,
+      grossYen: proof?.grossYen ?? null,
+      isPrinted: true,
+      cost:
+        (row.kind === 'tax' ? 0 : COST.unlabelled) +
+        (proof ? 0 : COST.unproven) +
+        (reading > 0 ? COST.reread : 0),
+    };
+  });
+}
+
+function workedOutTaxes(footer: Footer): Tax[] {
+  const subtotals = yenOfKind(footer, 'subtotal').slice(0, 1);
+  const bases = [...footer.bases, ...subtotals.map(yen => ({yen, rate: null}))];
+  return bases.flatMap(base =>
+    (base.rate ? [base.rate] : footer.rates).flatMap(rate =>
+      [Math.floor, Math.round].map(round => ({
+        yen: round((base.yen * rate) / 100),
+        rate,
+        netYen: base.yen,
+        grossYen: null,
+        isPrinted: false,
+        cost: COST.workedOut,
+      })),
+    ),
+  );
+}
+
+const setOf = (...taxes: Tax[]): TaxSet => ({
+  taxes,
+  yen: sumOf(taxes, tax => tax.yen),
+  cost:
+    sumOf(taxes, tax => tax.cost) + (taxes.length === 1 ? COST.undivided : 0),
+});
+
+export const NO_TAX = setOf();
+
+/** What the receipt's tax may be, likeliest first. A tax is printed several times, and counts once. */
+export function possibleTaxes(footer: Footer): TaxSet[] {
+  const amounts = [
+    ...footer.bases.map(base => base.yen),
+    ...yenOfKind(footer, 'subtotal', 'total', 'tax', 'text'),
+  ];
+  const taxes = footer.rows
+    .filter(
+      row =>
+        ['tax', 'taxBase', 'text', 'subtotal', 'total'].includes(row.kind) &&
+        !row.amount.isNegative,
+    )
+    .flatMap(row => printedTaxes(row, footer, amounts))
+    .concat(workedOutTaxes(footer))
+    .sort((a, b) => a.cost - b.cost)
+    .filter(
+      (tax, at, all) =>
+        tax.yen > 0 &&
+        at ===
+          all.findIndex(({yen, rate}) => yen === tax.yen && rate === tax.rate),
+    )
+    .slice(0, MOST_TAXES);
+  return taxes
+    .flatMap((tax, at) => [
+      setOf(tax),
+      ...taxes
+        .slice(at + 1)
+        .filter(other => other.rate !== tax.rate || tax.rate === null)
+        .map(other => setOf(tax, other)),
+    ])
+    .sort((a, b) => a.cost - b.cost);
+}
