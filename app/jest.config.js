@@ -21,6 +21,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
   ],
+  setupFilesAfterEnv: ['<rootDir>/src/test/set-up.ts'],
   transform: {
     '\\.(m?js|tsx?)$': [
       'babel-jest',
