@@ -12,22 +12,24 @@ const STYLE = `
   }
   * { box-sizing: border-box; margin: 0; }
   body { max-width: 28rem; margin: auto; padding: 12px 16px 24px; background: var(--page); color: var(--ink);
-    font: 15px/1.6 system-ui, sans-serif; }
-  header { display: flex; align-items: center; gap: 10px; margin-bottom: 12px; font-size: 17px; font-weight: 800; }
+    font: 15px/1.6 system-ui, sans-serif; word-break: auto-phrase; }
+  header { display: flex; align-items: center; gap: 10px; min-height: 45px; margin-bottom: 12px; font-size: 17px; font-weight: 800; }
   header a { margin-left: auto; font-size: 14px; }
   main { padding: 24px 20px; border-radius: 16px; background: var(--card); box-shadow: 0 1px 4px #0002; }
   h1 { font-size: 22px; line-height: 1.35; }
   h1 + p { margin: 8px 0 20px; color: var(--muted); overflow-wrap: anywhere; }
+  h1 + p:last-child { margin-bottom: 0; }
   label { font-size: 13px; font-weight: 700; }
   input, button { width: 100%; min-height: 52px; border-radius: 10px; font: inherit; font-size: 16px; }
   input { margin-top: 4px; padding: 0 14px; border: 1px solid var(--outline); background: none; color: inherit; }
-  input[aria-invalid='true'] { border-color: var(--danger); }
+  input[aria-invalid='true'] { --link: var(--danger); border-color: var(--danger); }
   input[name='code'] { font-size: 24px; letter-spacing: 0.3em; text-align: center; }
   button { margin-top: 16px; border: 0; background: var(--brand); color: #fff; font-weight: 700; cursor: pointer; }
   button:active, a:active { opacity: 0.7; }
   a { display: block; padding: 11px 0; color: var(--link); font-weight: 600; text-align: center; }
   form + a { margin: 8px 0 -8px; }
   :focus-visible { outline: 2px solid var(--link); outline-offset: 2px; }
+  input:focus-visible { outline-offset: -1px; }
   #fault:not(:empty) { margin-top: 8px; color: var(--danger); font-size: 14px; }
   .card { padding: 96px 0 24px; border-radius: 14px; background: linear-gradient(135deg, #059669, #064e3b);
     color: #fff; font: 700 clamp(17px, 5.6vw, 24px) monospace; text-align: center; user-select: all; }`;

@@ -1,4 +1,4 @@
-import {once} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {
   Inject,
@@ -6,10 +6,11 @@ import {
   type BeforeApplicationShutdown,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
-import {Logger, run} from 'graphile-worker';
+import {Logger, run, type WorkerEvents} from 'graphile-worker';
 import {LOG, type Log} from '../logging/log';
 import {SETTINGS, type Settings} from '../settings/settings';
 import {JobCatalogue} from './job-catalogue.service';
+import {StuckJobsService} from './stuck-jobs.service';
 
 // One listens for new jobs; the others fetch and finish them. Handlers use the server's own pool.
 const QUEUE_CONNECTIONS = 3;
@@ -22,11 +23,13 @@ export class JobRunner
 {
   private readonly shutdown = new AbortController();
   private running?: Promise<void>;
+  private poolId?: string;
 
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
     @Inject(LOG) private readonly log: Log,
     private readonly catalogue: JobCatalogue,
+    private readonly stuck: StuckJobsService,
   ) {}
 
   onApplicationBootstrap(): void {
@@ -41,12 +44,15 @@ export class JobRunner
     await this.running;
   }
 
-  // A worker that loses its connection while finishing a job exits for good, so the set is started afresh.
+  // A pool of workers that cannot record a job's result stops for good, with that job still locked.
   private async keepRunning(): Promise<void> {
     const {signal} = this.shutdown;
     const stopping = once(signal, 'abort');
     while (!signal.aborted) {
       try {
+        if (this.poolId) {
+          await this.stuck.release([this.poolId]);
+        }
         await this.runUntil(stopping);
       } catch (error) {
         this.log.error({error}, 'The job queue failed');
@@ -59,12 +65,19 @@ export class JobRunner
   }
 
   private async runUntil(stopping: Promise<unknown>): Promise<void> {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({workerPool}) => {
+      this.poolId = workerPool.id;
+    });
     const runner = await run({
       ...this.catalogue.collect(),
+      events,
       connectionString: this.settings.database.url,
       maxPoolSize: QUEUE_CONNECTIONS,
       concurrency: this.settings.jobConcurrency,
       noHandleSignals: true,
+      // Unbatched results are not awaited, so a cut connection would crash the process.
+      preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
       // The text alone, because the details hold payloads. The catalogue logs failed jobs.
       logger: new Logger(() => (level, message, details) => {
         if (level === 'error' && !details?.failure) {
@@ -72,11 +85,7 @@ export class JobRunner
         }
       }),
     });
-    await Promise.race([
-      stopping,
-      once(runner.events, 'worker:stop'),
-      runner.promise,
-    ]);
+    await Promise.race([stopping, runner.promise]);
     await Promise.allSettled([runner.stop(), runner.promise]);
   }
 }

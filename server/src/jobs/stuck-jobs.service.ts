@@ -42,10 +42,18 @@ export class StuckJobsService {
   /** Left to itself, the queue waits four hours before it hands on the jobs of a killed process. */
   @CronJob('release_abandoned_jobs', '*/5 * * * *')
   async releaseAbandoned(): Promise<void> {
+    const pools = await this.database.query<{id: string}[]>(
+      `select distinct locked_by as id from graphile_worker.jobs
+       where locked_at < now() - interval '15 minutes'`,
+    );
+    await this.release(pools.map(({id}) => id));
+  }
+
+  /** Puts back the jobs that those pools of workers hold. */
+  async release(poolIds: string[]): Promise<void> {
     await this.database.query(
-      `select graphile_worker.force_unlock_workers(array(
-         select distinct locked_by from graphile_worker.jobs
-         where locked_at < now() - interval '15 minutes'))`,
+      'select graphile_worker.force_unlock_workers($1)',
+      [poolIds],
     );
   }
 }

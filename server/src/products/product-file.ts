@@ -7,6 +7,7 @@ import {
   readTable,
   type TableRow,
 } from '@tsumoreshi/core/csv/table';
+import {parseWhole} from '@tsumoreshi/core/money';
 import {foldText, withoutSeparators} from '@tsumoreshi/core/text';
 
 // Of each column's headings, the likelier comes first: 商品コード is often a shop's own number.
@@ -66,7 +67,12 @@ function findLayout(rows: TableRow[]): Layout {
     const [name, ...more] = cells.flatMap((cell, column) =>
       column !== barcode && cell.trim() ? column : [],
     );
-    if (barcode >= 0 && name !== undefined && more.length === 0) {
+    if (
+      barcode >= 0 &&
+      name !== undefined &&
+      more.length === 0 &&
+      parseWhole(cells[name] ?? '') === null
+    ) {
       const first = rows.findIndex(
         row => row.cells[barcode]?.trim() && row.cells[name]?.trim(),
       );

@@ -36,7 +36,7 @@ const ja = {
 const en: typeof ja = {
   email: {
     title: 'Sign in',
-    lead: "Enter your member account's e-mail address to continue to Tsumoreshi. We'll send you a code.",
+    lead: "Continue to Tsumoreshi with your member account. We'll send you a code.",
     label: 'E-mail address',
     button: 'Send code',
   },
@@ -52,7 +52,7 @@ const en: typeof ja = {
   faults: {
     badAddress: "That doesn't look like an e-mail address.",
     notSent: "We couldn't send the e-mail. Try again shortly.",
-    wrong: "That code isn't right. Check the e-mail and try again.",
+    wrong: "That code isn't right. Check it and try again.",
     spent: 'That code no longer works. Send a new one.',
   },
   failed: {
