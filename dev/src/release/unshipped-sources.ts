@@ -1,0 +1,19 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+
+const UNSHIPPED = ['dev', 'e2e', 'bench', 'node_modules/@tsumoreshi/dev'];
+
+/** The files behind a build, by its source map, that must never be in a release. */
+export function unshippedSources(sourceMap: string, root: string): string[] {
+  const {sources}: {sources: string[]} = JSON.parse(
+    readFileSync(sourceMap, 'utf8'),
+  );
+  return sources
+    .map(source => path.resolve(path.dirname(sourceMap), source))
+    .filter(file =>
+      UNSHIPPED.some(folder =>
+        file.startsWith(path.join(root, folder, path.sep)),
+      ),
+    )
+    .map(file => path.relative(root, file));
+}
