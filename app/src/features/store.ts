@@ -2,6 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
 import {persistReducer, persistStore} from 'redux-persist';
 import type {Storage} from '../services/device/storage';
+import {draftSlice} from './draft.slice';
 import {preferencesSlice} from './preferences.slice';
 
 export function openStore(storage: Storage) {
@@ -9,6 +10,7 @@ export function openStore(storage: Storage) {
   const stored = (key: string) => ({key, storage, version: 1, timeout: 0});
   const store = configureStore({
     reducer: {
+      draft: persistReducer(stored('draft'), draftSlice.reducer),
       preferences: persistReducer(
         stored('preferences'),
         preferencesSlice.reducer,

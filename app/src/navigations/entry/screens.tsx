@@ -1,1 +1,25 @@
-export const entryScreens = <></>;
+import {EntryDetailScreen} from '../../screens/entry/entry-detail.screen';
+import {EntryEditScreen} from '../../screens/entry/entry-edit.screen';
+import {ManualEntryScreen} from '../../screens/entry/manual-entry.screen';
+import {ReceiptCameraScreen} from '../../screens/receipt/receipt-camera.screen';
+import {ReceiptReviewScreen} from '../../screens/receipt/receipt-review.screen';
+import {RegistrationResultScreen} from '../../screens/receipt/registration-result.screen';
+import {Stack} from '../stack';
+
+export const entryScreens = (
+  <>
+    <Stack.Screen
+      name="ReceiptCamera"
+      component={ReceiptCameraScreen}
+      options={{animation: 'fade'}}
+    />
+    <Stack.Screen name="ReceiptReview" component={ReceiptReviewScreen} />
+    <Stack.Screen
+      name="RegistrationResult"
+      component={RegistrationResultScreen}
+    />
+    <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
+    <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+    <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
+  </>
+);

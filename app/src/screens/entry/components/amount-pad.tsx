@@ -1,0 +1,111 @@
+import {ERASE, pressKey} from '@tsumoreshi/core/editing/amount-keys';
+import type {
+  CheckedEntry,
+  TypedEntry,
+} from '@tsumoreshi/core/editing/manual-entry';
+import {LIMITS} from '@tsumoreshi/core/limits';
+import {formatYen, parseWhole} from '@tsumoreshi/core/money';
+import {useState} from 'react';
+import {useController, type Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, Pressable, TextInput, View} from 'react-native';
+import {AppText} from '../../../components/app-text';
+import {Field, fieldBox} from '../../../components/field';
+import {Icon} from '../../../components/icon';
+import {usePalette} from '../../../context/palette.context';
+
+const ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['00', '0', ERASE],
+];
+
+interface Props {
+  control: Control<TypedEntry, unknown, CheckedEntry>;
+  warning?: string;
+  hint?: string;
+  onTyped: (text: string) => void;
+}
+
+/** A large amount over its own keys. It also takes a paste or a hardware keyboard. */
+export function AmountPad({control, warning, hint, onTyped}: Props) {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const {field, fieldState} = useController({control, name: 'amount'});
+  const [lastInput, setLastInput] = useState<'key' | 'refusedKey' | 'text'>(
+    'key',
+  );
+  const yen = lastInput === 'text' ? null : parseWhole(field.value);
+  const look = {
+    label: t('common.amount'),
+    error: fieldState.error?.message,
+    warning:
+      lastInput === 'refusedKey'
+        ? t('entry.review.overLimit', {yen: formatYen(LIMITS.entryYen)})
+        : warning,
+    hint,
+  };
+
+  function enter(text: string) {
+    field.onChange(text);
+    onTyped(text);
+  }
+
+  function press(key: string) {
+    const next = pressKey(field.value, key);
+    Keyboard.dismiss();
+    setLastInput(next === null ? 'refusedKey' : 'key');
+    enter(next ?? field.value);
+  }
+
+  function type(text: string) {
+    setLastInput('text');
+    // Commas that we put in would be out of place after one more digit.
+    enter(yen !== null && yen >= 1000 ? text.replaceAll(',', '') : text);
+  }
+
+  return (
+    <View className="gap-2">
+      <Field {...look}>
+        <View className={fieldBox(look, true)}>
+          <TextInput
+            ref={field.ref}
+            aria-label={look.label}
+            value={yen === null ? field.value : formatYen(yen)}
+            placeholder={formatYen(0)}
+            placeholderTextColor={palette.muted}
+            cursorColor={palette.link}
+            inputMode="none"
+            autoComplete="off"
+            maxFontSizeMultiplier={1}
+            onChangeText={type}
+            onBlur={() => setLastInput('key')}
+            className="min-h-[54px] min-w-0 flex-1 p-0 text-right font-heavy text-[36px] text-ink web:outline-none"
+          />
+        </View>
+      </Field>
+      <View className="gap-1.5">
+        {ROWS.map(row => (
+          <View key={row[0]} className="flex-row gap-1.5">
+            {row.map(key => (
+              <Pressable
+                key={key}
+                role="button"
+                aria-label={key === ERASE ? t('entry.manual.erase') : key}
+                onPress={() => press(key)}
+                onLongPress={key === ERASE ? () => enter('') : undefined}
+                className="min-h-11 flex-1 items-center justify-center rounded-[10px] border border-edge bg-card active:bg-raised">
+                {key === ERASE ? (
+                  <Icon name="backspace-outline" size={24} />
+                ) : (
+                  <AppText variant="title">{key}</AppText>
+                )}
+              </Pressable>
+            ))}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

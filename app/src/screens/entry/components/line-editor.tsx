@@ -1,0 +1,162 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import type {Kind} from '@tsumoreshi/core/api/fields';
+import {
+  newLine,
+  removeLine,
+  restoreLine,
+  type LinesChange,
+} from '@tsumoreshi/core/editing/lines';
+import {LIMITS} from '@tsumoreshi/core/limits';
+import type {DraftLine} from '@tsumoreshi/core/receipt/draft';
+import {useCallback, useState, type ReactNode, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+import {v4 as uuid} from 'uuid';
+import {Badge} from '../../../components/badge';
+import {Button} from '../../../components/button';
+import {SectionHeading} from '../../../components/section-heading';
+import {useBook} from '../../../context/book.context';
+import {useToast} from '../../../context/toast.context';
+import {UNDO_WINDOW_MS} from '../../../sync/undo-holds';
+import {LineList} from './line-list';
+import type {LinePlace} from './line-parts';
+import {LineRow, type LineAction} from './line-row';
+import {LineTaskModal, type LineTask} from './line-task.modal';
+
+export type LineEditorRef = FlashListRef<DraftLine>;
+
+interface Props {
+  title: string;
+  lines: readonly DraftLine[];
+  kind: Kind;
+  /** Where a new line starts. Without one, it follows the last item. */
+  categoryId?: string | null;
+  onChange: (change: LinesChange) => void;
+  /** The rest of the form, which scrolls with the lines. */
+  above: ReactNode;
+  below: ReactNode;
+  ref: Ref<LineEditorRef>;
+}
+
+export function LineEditor({
+  title,
+  lines,
+  kind,
+  categoryId,
+  onChange,
+  above,
+  below,
+  ref,
+}: Props) {
+  const {t} = useTranslation();
+  const {categoryOf} = useBook();
+  const toast = useToast();
+  const [task, setTask] = useState<LineTask | null>(null);
+  const items = lines.filter(line => line.role === 'item');
+  const doubts = lines.filter(line => line.doubt).length;
+
+  const onAction = useCallback(
+    (action: LineAction, line: DraftLine) => {
+      Keyboard.dismiss();
+      if (action !== 'remove') {
+        return setTask({action, line});
+      }
+      onChange(now => removeLine(now, line.id));
+      toast({
+        status: 'info',
+        message: t('entry.lines.removed', {name: line.name}),
+        shownMs: UNDO_WINDOW_MS,
+        action: {
+          label: t('common.undo'),
+          onPress: () => onChange(now => restoreLine(now, lines, line.id)),
+        },
+      });
+    },
+    [lines, onChange, t, toast],
+  );
+
+  const rowOf = useCallback(
+    (line: DraftLine, place: LinePlace) => (
+      <LineRow
+        line={line}
+        category={categoryOf(line.categoryId, kind)}
+        onAction={onAction}
+        {...place}
+      />
+    ),
+    [categoryOf, kind, onAction],
+  );
+
+  function add() {
+    if (lines.length >= LIMITS.linesPerEntry) {
+      return toast({
+        status: 'warning',
+        message: t('errors.fields.tooMany', {limit: LIMITS.linesPerEntry}),
+      });
+    }
+    const category = categoryOf(
+      categoryId ?? items.at(-1)?.categoryId ?? null,
+      kind,
+    );
+    onAction('edit', newLine(uuid(), category.id));
+  }
+
+  return (
+    <>
+      <LineList
+        ref={ref}
+        lines={lines}
+        rowOf={rowOf}
+        above={
+          <>
+            {above}
+            <View className="pt-1">
+              <SectionHeading title={title}>
+                {items.length > 1 && (
+                  <Button
+                    small
+                    variant="quiet"
+                    icon="pricetags-outline"
+                    label={t('entry.lines.allCategories')}
+                    className="-mr-2 shrink"
+                    onPress={() => setTask({action: 'allCategories'})}
+                  />
+                )}
+              </SectionHeading>
+              {doubts > 0 && (
+                <View className="flex-row pb-1">
+                  <Badge
+                    status="warning"
+                    icon="warning"
+                    label={t('entry.lines.toCheck', {count: doubts})}
+                  />
+                </View>
+              )}
+            </View>
+          </>
+        }
+        below={
+          <>
+            <Button
+              small
+              variant="outline"
+              icon="add"
+              label={t('entry.lines.add')}
+              onPress={add}
+            />
+            {below}
+          </>
+        }
+      />
+      {task && (
+        <LineTaskModal
+          task={task}
+          lines={lines}
+          kind={kind}
+          onChange={onChange}
+          onTask={setTask}
+        />
+      )}
+    </>
+  );
+}

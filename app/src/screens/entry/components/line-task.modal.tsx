@@ -1,0 +1,96 @@
+import type {Kind} from '@tsumoreshi/core/api/fields';
+import {
+  fileUnder,
+  putLine,
+  withScan,
+  type LinesChange,
+} from '@tsumoreshi/core/editing/lines';
+import type {DraftLine} from '@tsumoreshi/core/receipt/draft';
+import {useTranslation} from 'react-i18next';
+import {CategoryChips} from '../../../components/category-picker';
+import {Sheet} from '../../../components/sheet';
+import {useToast} from '../../../context/toast.context';
+import {BarcodeScannerModal} from './barcode-scanner.modal';
+import {LineModal} from './line.modal';
+
+export type LineTask =
+  | {action: 'edit' | 'category' | 'scan'; line: DraftLine}
+  | {action: 'allCategories'};
+
+interface Props {
+  task: LineTask;
+  lines: readonly DraftLine[];
+  kind: Kind;
+  onChange: (change: LinesChange) => void;
+  onTask: (next: LineTask | null) => void;
+}
+
+/** The sheet or the scanner that a tap in the line editor opens. */
+export function LineTaskModal({task, lines, kind, onChange, onTask}: Props) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const close = () => onTask(null);
+
+  function finish(change: LinesChange) {
+    onChange(change);
+    close();
+  }
+
+  if (task.action === 'allCategories') {
+    return (
+      <Sheet
+        icon="pricetags-outline"
+        title={t('entry.lines.allCategories')}
+        onClose={close}>
+        <CategoryChips
+          kind={kind}
+          value={null}
+          onChange={id => finish(all => fileUnder(all, id))}
+        />
+      </Sheet>
+    );
+  }
+
+  const {action, line} = task;
+  if (action === 'category') {
+    return (
+      <Sheet icon="pricetags-outline" title={line.name} onClose={close}>
+        <CategoryChips
+          kind={kind}
+          value={line.categoryId}
+          onChange={categoryId =>
+            finish(all => putLine(all, {...line, categoryId}))
+          }
+        />
+      </Sheet>
+    );
+  }
+  if (action === 'edit') {
+    return (
+      <LineModal
+        line={line}
+        lines={lines}
+        kind={kind}
+        onDone={edited => finish(all => putLine(all, edited))}
+        onClose={close}
+      />
+    );
+  }
+  return (
+    <BarcodeScannerModal
+      lineName={line.name}
+      onEditName={() => onTask({action: 'edit', line})}
+      onClose={close}
+      onScan={scan => {
+        const scanned = withScan(line, scan);
+        onChange(all => putLine(all, scanned));
+        if (scan.name === null) {
+          onTask({action, line: scanned});
+        } else {
+          close();
+          toast({message: t('entry.barcode.found', {name: scan.name})});
+        }
+      }}
+    />
+  );
+}

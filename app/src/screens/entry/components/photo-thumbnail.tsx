@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  ActivityIndicator,
+  Image,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {AppText} from '../../../components/app-text';
+import {Icon} from '../../../components/icon';
+import {usePalette} from '../../../context/palette.context';
+import {useEntryPhoto} from '../../../hooks/use-entry-photo';
+import {PhotoZoomModal} from './photo-zoom.modal';
+
+export type PhotoOwner = Parameters<typeof useEntryPhoto>[0];
+
+/** Opens the photo at full size, or loads it again if it could not be had. */
+export function PhotoThumbnail({owner}: {owner: PhotoOwner}) {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const {data: uri, isFetching, refetch} = useEntryPhoto(owner);
+  const [enlarged, setEnlarged] = useState(false);
+  const missing = !uri && !isFetching;
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t(missing ? 'entry.photo.reload' : 'entry.photo.enlarge')}
+        onPress={() => (missing ? refetch() : setEnlarged(true))}
+        className="min-h-28 w-20 items-center justify-center gap-1 overflow-hidden rounded-card border border-edge bg-raised active:opacity-70">
+        {!uri && isFetching && (
+          <ActivityIndicator aria-hidden color={palette.link} />
+        )}
+        {missing && (
+          <>
+            <Icon name="refresh" />
+            <AppText variant="tag" className="px-1 text-center">
+              {t('entry.photo.reload')}
+            </AppText>
+          </>
+        )}
+        {!!uri && (
+          <>
+            <Image
+              aria-hidden
+              source={{uri}}
+              resizeMethod="resize"
+              style={StyleSheet.absoluteFill}
+            />
+            <View className="absolute bottom-1 right-1 h-6 w-6 items-center justify-center rounded-full bg-black/70">
+              <Icon name="expand-outline" tone="white" size={14} />
+            </View>
+          </>
+        )}
+      </Pressable>
+      {enlarged && !!uri && (
+        <PhotoZoomModal uri={uri} onClose={() => setEnlarged(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import {linesYen, reopenLines} from '@tsumoreshi/core/editing/lines';
+import type {ReceiptFields} from '@tsumoreshi/core/editing/receipt-content';
+import {useCallback, useState, type ReactNode} from 'react';
+import {DiscardGuard} from '../../../components/discard-guard';
+import {ErrorNotice} from '../../../components/notice';
+import {Screen} from '../../../components/screen';
+import type {BookEntry} from '../../../models/book-entry';
+import {PhotoThumbnail, type PhotoOwner} from './photo-thumbnail';
+import {ReceiptForm, type FieldsChange} from './receipt-form';
+import {LinesTotal, TotalBar} from './total-bar';
+import {useReceiptCheck} from './use-receipt-check';
+import type {Saving} from './use-saving';
+
+interface Props {
+  title: string;
+  entry: BookEntry;
+  photoOwner: PhotoOwner;
+  saveLabel: string;
+  saving: Saving;
+  notice: ReactNode;
+}
+
+export function ReceiptEdit({
+  title,
+  entry,
+  photoOwner,
+  saveLabel,
+  saving,
+  notice,
+}: Props) {
+  const {storeName, date, memo, lines, refund, failure, version} = entry;
+  const [opened] = useState<ReceiptFields>(() => ({
+    storeName: storeName ?? '',
+    date,
+    memo,
+    lines: reopenLines(lines),
+  }));
+  const [fields, setFields] = useState(opened);
+  const onChange = useCallback(
+    (change: FieldsChange) =>
+      setFields(current => ({...current, ...change(current)})),
+    [],
+  );
+  const wasNeverTaken = failure !== undefined && version === null;
+  const isDateOpen = wasNeverTaken || failure?.code.startsWith('receipt_');
+  const check = useReceiptCheck(
+    fields,
+    content => saving.save({...content, refund}),
+    isDateOpen ? undefined : date,
+  );
+
+  return (
+    <Screen
+      back
+      title={title}
+      scrolls={false}
+      footer={
+        <>
+          <ErrorNotice error={saving.error} />
+          <TotalBar
+            action={{
+              label: saveLabel,
+              busy: saving.busy,
+              onPress: () => check.saveAs('receipt'),
+            }}>
+            <LinesTotal yen={linesYen(fields.lines)} />
+          </TotalBar>
+        </>
+      }>
+      <ReceiptForm
+        fields={fields}
+        check={check}
+        canBecomeManual={wasNeverTaken}
+        photo={<PhotoThumbnail owner={photoOwner} />}
+        notice={notice}
+        onChange={onChange}
+      />
+      <DiscardGuard unsaved={fields !== opened && !saving.done} />
+    </Screen>
+  );
+}

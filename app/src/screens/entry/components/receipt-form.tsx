@@ -1,0 +1,118 @@
+import type {LinesChange} from '@tsumoreshi/core/editing/lines';
+import type {ReceiptFields} from '@tsumoreshi/core/editing/receipt-content';
+import {LIMITS} from '@tsumoreshi/core/limits';
+import type {ReceiptDraft} from '@tsumoreshi/core/receipt/draft';
+import {useCallback, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {DateField} from '../../../components/date-field';
+import {Notice} from '../../../components/notice';
+import {TextField} from '../../../components/text-field';
+import {useToday} from '../../../hooks/use-today';
+import {LineEditor} from './line-editor';
+import type {ReceiptCheck} from './use-receipt-check';
+
+type Fields = ReceiptFields &
+  Partial<Pick<ReceiptDraft, 'storeDoubt' | 'dateDoubt'>>;
+
+export type FieldsChange = (current: Fields) => Partial<Fields>;
+
+interface Props {
+  fields: Fields;
+  check: ReceiptCheck;
+  /** False once the server has the entry, which then stays a receipt. */
+  canBecomeManual: boolean;
+  photo: ReactNode;
+  notice: ReactNode;
+  onChange: (change: FieldsChange) => void;
+}
+
+export function ReceiptForm({
+  fields,
+  check,
+  canBecomeManual,
+  photo,
+  notice,
+  onChange,
+}: Props) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {storeDoubt, dateDoubt, lines} = fields;
+  const {errors, dateFault} = check;
+  const days = LIMITS.receiptAgeDays;
+  const linesError = errors.lines ?? errors.totalYen;
+  const changeLines = useCallback(
+    (change: LinesChange) =>
+      onChange(current => ({lines: change(current.lines)})),
+    [onChange],
+  );
+
+  return (
+    <LineEditor
+      ref={check.editor}
+      title={t('entry.lines.title')}
+      kind="expense"
+      lines={lines}
+      onChange={changeLines}
+      above={
+        <>
+          {notice}
+          <View className="flex-row gap-3">
+            <View className="flex-1 gap-3">
+              <TextField
+                label={t('common.store')}
+                value={fields.storeName}
+                error={errors.storeName}
+                warning={
+                  storeDoubt ? t(`entry.doubts.store.${storeDoubt}`) : undefined
+                }
+                autoComplete="off"
+                onChangeText={storeName =>
+                  onChange(() => ({storeName, storeDoubt: null}))
+                }
+              />
+              <DateField
+                label={t('common.date')}
+                value={fields.date}
+                latest={today}
+                error={
+                  dateFault
+                    ? t(`errors.codes.${dateFault}`, {days})
+                    : errors.date
+                }
+                warning={
+                  dateDoubt ? t(`entry.doubts.date.${dateDoubt}`) : undefined
+                }
+                onChange={date => onChange(() => ({date, dateDoubt: null}))}
+              />
+            </View>
+            <View className="w-20 pt-[22px]">{photo}</View>
+          </View>
+          {dateFault === 'receipt_too_old' && canBecomeManual && (
+            <Notice
+              message={t('entry.review.tooOld')}
+              action={{
+                label: t('entry.review.keepAsManual'),
+                onPress: () => check.saveAs('manual'),
+              }}
+            />
+          )}
+          {!!linesError && <Notice status="danger" message={linesError} />}
+        </>
+      }
+      below={
+        <>
+          {lines.length === 0 && <Notice message={t('entry.lines.none')} />}
+          <TextField
+            label={t('common.memo')}
+            value={fields.memo}
+            error={errors.memo}
+            autoComplete="off"
+            className="pt-2"
+            onChangeText={memo => onChange(() => ({memo}))}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import {useMutation} from '@tanstack/react-query';
+import type {Line} from '@tsumoreshi/core/api/lines';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../components/app-text';
+import {Button} from '../../components/button';
+import {Screen} from '../../components/screen';
+import {SectionHeading} from '../../components/section-heading';
+import {useDeleteEntry} from '../../components/use-delete-entry';
+import {useEntry} from '../../hooks/use-entry';
+import type {ScreenProps} from '../../models/routes';
+import {EntryMissing} from './components/entry-missing';
+import {EntrySummary} from './components/entry-summary';
+import {FailedActions} from './components/failed-actions';
+import {FailureNotice} from './components/failure-notice';
+import {LineList} from './components/line-list';
+import type {LinePlace} from './components/line-parts';
+import {RefundMark} from './components/refund-mark';
+import {SavedLine} from './components/saved-line';
+
+export function EntryDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'EntryDetail'>) {
+  const {t} = useTranslation();
+  const {entryId} = route.params;
+  const found = useEntry(entryId);
+  const remove = useMutation({mutationFn: useDeleteEntry()});
+  const title = t('entry.detail.title');
+  const {entry} = found;
+  if (!entry) {
+    return <EntryMissing title={title} found={found} />;
+  }
+  const {failure, kind, lines} = entry;
+  const rowOf = (line: Line, place: LinePlace) => (
+    <SavedLine line={line} kind={kind} {...place} />
+  );
+
+  return (
+    <Screen
+      back
+      title={title}
+      scrolls={false}
+      footer={
+        <View className="flex-row gap-3">
+          <Button
+            variant="quietDanger"
+            icon="trash-outline"
+            label={t('common.delete')}
+            busy={remove.isPending}
+            className="min-w-[32%] bg-danger/10"
+            onPress={() =>
+              remove.mutate(entry, {
+                onSuccess: deleted => deleted && navigation.goBack(),
+              })
+            }
+          />
+          <Button
+            icon="create-outline"
+            label={t(failure ? 'entry.detail.editAndResend' : 'common.edit')}
+            className="flex-1"
+            onPress={() => navigation.navigate('EntryEdit', {entryId})}
+          />
+        </View>
+      }>
+      <LineList
+        lines={lines}
+        rowOf={rowOf}
+        above={
+          <>
+            <FailureNotice failure={failure} />
+            {failure && <FailedActions entry={entry} />}
+            <EntrySummary entry={entry} />
+            {lines.length > 0 && (
+              <View className="gap-0.5 pb-1 pt-2">
+                <SectionHeading title={t('entry.lines.title')} />
+                {kind === 'expense' && (
+                  <AppText variant="note" tone="muted">
+                    {t('entry.detail.priceHint')}
+                  </AppText>
+                )}
+              </View>
+            )}
+          </>
+        }
+        below={kind === 'expense' && !failure && <RefundMark entry={entry} />}
+      />
+    </Screen>
+  );
+}

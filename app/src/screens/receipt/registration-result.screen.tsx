@@ -1,0 +1,92 @@
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {Button} from '../../components/button';
+import {Card} from '../../components/card';
+import {EmptyState} from '../../components/empty-state';
+import {EntryRow} from '../../components/entry-row';
+import {RowGroup} from '../../components/row-group';
+import {Screen} from '../../components/screen';
+import {useDateText} from '../../components/use-date-text';
+import {useErrorText} from '../../components/use-error-text';
+import {useEntry} from '../../hooks/use-entry';
+import {useRegistration} from '../../hooks/use-registration';
+import type {ScreenProps} from '../../models/routes';
+import {BonusProgress} from './components/bonus-progress';
+import {PointOutcomeView} from './components/point-outcome';
+import {QueueNotice} from './components/queue-notice';
+
+export function RegistrationResultScreen({
+  navigation,
+  route,
+}: ScreenProps<'RegistrationResult'>) {
+  const {t} = useTranslation();
+  const {entryId} = route.params;
+  const {entry} = useEntry(entryId);
+  const state = useRegistration(entryId);
+  const dateText = useDateText();
+  const errorText = useErrorText();
+  const outcome = state.status === 'registered' ? state.points : null;
+
+  return (
+    <Screen
+      title={t('entry.result.title')}
+      footer={
+        <View className="flex-row gap-3">
+          <Button
+            variant="outline"
+            icon="camera-outline"
+            label={t('entry.result.scanAnother')}
+            className="shrink grow"
+            onPress={() => navigation.replace('ReceiptCamera')}
+          />
+          <Button
+            variant={state.status === 'failed' ? 'outline' : 'fill'}
+            label={t('common.done')}
+            className="min-w-[36%] grow"
+            onPress={navigation.goBack}
+          />
+        </View>
+      }>
+      <Card hero aria-live="polite">
+        {state.status === 'queued' && <QueueNotice entryId={entryId} />}
+        {state.status === 'registered' && (
+          <PointOutcomeView outcome={outcome} />
+        )}
+        {state.status === 'failed' && (
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="danger"
+            title={t('entry.result.failed')}
+            message={errorText(state.failure)}>
+            <Button
+              icon="create-outline"
+              label={t('entry.detail.editAndResend')}
+              onPress={() => navigation.navigate('EntryEdit', {entryId})}
+            />
+          </EmptyState>
+        )}
+      </Card>
+      {outcome && outcome.result !== 'no_card' && (
+        <BonusProgress outcome={outcome} />
+      )}
+      {entry && (
+        <RowGroup title={outcome ? t('entry.result.booked') : undefined}>
+          <Pressable
+            role="button"
+            onPress={() => navigation.replace('EntryDetail', {entryId})}
+            className="active:opacity-60">
+            <EntryRow entry={entry} dateText={dateText.short(entry.date)} />
+          </Pressable>
+        </RowGroup>
+      )}
+      <Button
+        small
+        variant="quiet"
+        icon="help-circle-outline"
+        label={t('points.how')}
+        className="-mt-2"
+        onPress={() => navigation.navigate('Faq')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import {useCallback} from 'react';
+import {useMember} from '../../context/member.context';
+import {useServices} from '../../context/services.context';
+import {draftDropped, draftSaved, type Draft} from '../../features/draft.slice';
+import {useAppDispatch, useAppSelector} from '../../features/store';
+
+/** The signed-in member's receipt under review, if there is one. */
+export function useDraft() {
+  const {files} = useServices();
+  const {memberId, outbox} = useMember();
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector(state => state.draft.byMember[memberId]);
+  const entryId = draft?.entryId;
+
+  // An Undo can outlive its draft, and must not touch the next one.
+  const change = useCallback(
+    (changesTo: (current: Draft) => Partial<Draft>) =>
+      dispatch((_, getState) => {
+        const current = getState().draft.byMember[memberId];
+        if (current && current.entryId === entryId) {
+          dispatch(
+            draftSaved({memberId, draft: {...current, ...changesTo(current)}}),
+          );
+        }
+      }),
+    [dispatch, memberId, entryId],
+  );
+
+  function removePhoto() {
+    // The app may have been killed between registering a draft and dropping it. The photo is then the outbox's.
+    if (draft && !outbox.find(draft.entryId)) {
+      files.remove(draft.photoName).catch(() => {});
+    }
+  }
+
+  return {
+    draft,
+    change,
+    replace(next: Draft) {
+      dispatch(draftSaved({memberId, draft: next}));
+      removePhoto();
+    },
+    drop() {
+      dispatch(draftDropped(memberId));
+      removePhoto();
+    },
+  };
+}

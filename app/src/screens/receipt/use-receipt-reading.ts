@@ -1,0 +1,134 @@
+import {isPhotoTooLarge} from '@tsumoreshi/core/editing/photo-size';
+import {draftFromReading} from '@tsumoreshi/core/receipt/draft';
+import {readReceipt} from '@tsumoreshi/core/receipt/read-receipt';
+import type {Reading} from '@tsumoreshi/core/receipt/reading';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
+import {useErrorText} from '../../components/use-error-text';
+import {useBook} from '../../context/book.context';
+import {useMember} from '../../context/member.context';
+import {useServices} from '../../context/services.context';
+import {useCorrections} from '../../hooks/use-corrections';
+import {useToday} from '../../hooks/use-today';
+import type {Shutter} from '../../services/device/camera';
+import type {Picture} from '../../services/device/files';
+import {useDraft} from './use-draft';
+
+type Step =
+  | {name: 'aiming'; error?: string}
+  | {name: 'taking'}
+  | {name: 'reading'; uri: string; share?: number}
+  | {name: 'unread'; uri: string};
+
+const isBlank = ({lines, date, totalYen}: Reading) =>
+  lines.length === 0 && date === null && totalYen === null;
+
+/** Takes a photo to a saved draft. Nothing is kept of one that is refused, cancelled or retaken. */
+export function useReceiptReading(onDraft: () => void) {
+  const {t} = useTranslation();
+  const {crashReporter, files, gallery, textRecognition} = useServices();
+  const {memberId} = useMember();
+  const {categories} = useBook();
+  const {replace} = useDraft();
+  const errorText = useErrorText();
+  const today = useToday();
+  const [step, setStep] = useState<Step>({name: 'aiming'});
+  /** The work under way. Recognition cannot be stopped, so cancelling only disowns it. */
+  const running = useRef<object | null>(null);
+
+  // They may arrive while the photo is being read.
+  const known = useCorrections();
+  const corrections = useRef(known);
+  useEffect(() => {
+    corrections.current = known;
+  }, [known]);
+
+  useEffect(
+    () => () => {
+      running.current = null;
+    },
+    [],
+  );
+
+  function aim(error?: string) {
+    running.current = null;
+    setStep({name: 'aiming', error});
+  }
+
+  const refusal = (code: 'photo_too_large' | 'photo_unreadable') =>
+    errorText({code, reason: '', fields: [], requestId: ''});
+
+  async function run(work: (isWanted: () => boolean) => Promise<void>) {
+    if (running.current) {
+      return;
+    }
+    const own = (running.current = {});
+    const isWanted = () => running.current === own;
+    await work(isWanted).catch(error => isWanted() && aim(errorText(error)));
+  }
+
+  async function keep(uri: string, reading: Reading, isWanted: () => boolean) {
+    const entryId = uuid();
+    const photoName = `${memberId}-${entryId}.jpg`;
+    const read = draftFromReading(reading, {
+      categories,
+      corrections: corrections.current,
+      newId: uuid,
+    });
+    await files.keep(uri, photoName);
+    if (!isWanted()) {
+      return files.remove(photoName);
+    }
+    replace({...read, entryId, photoName, memo: ''});
+    onDraft();
+  }
+
+  async function recognise(uri: string, isWanted: () => boolean) {
+    setStep({name: 'reading', uri});
+    const text = await textRecognition
+      .recognise(
+        uri,
+        share => isWanted() && setStep({name: 'reading', uri, share}),
+      )
+      .catch((error: Error) => {
+        // The receipt can still be typed in.
+        crashReporter.report(error);
+        return [];
+      });
+    if (!isWanted()) {
+      return;
+    }
+    const reading = readReceipt(text, today);
+    if (!isBlank(reading)) {
+      return keep(uri, reading, isWanted);
+    }
+    running.current = null;
+    setStep({name: 'unread', uri});
+  }
+
+  const readFrom = (take: () => Promise<Picture | null>, failure: string) =>
+    run(async isWanted => {
+      setStep({name: 'taking'});
+      const picture = await take().catch(() => aim(failure));
+      if (!isWanted()) {
+        return;
+      }
+      if (!picture) {
+        return aim();
+      }
+      return isPhotoTooLarge(picture)
+        ? aim(refusal('photo_too_large'))
+        : recognise(picture.uri, isWanted);
+    });
+
+  return {
+    step,
+    capture: (shutter: Shutter | null) =>
+      shutter && readFrom(() => shutter.capture(), t('entry.camera.notTaken')),
+    pick: () => readFrom(() => gallery.pick(), refusal('photo_unreadable')),
+    typeByHand: (uri: string) =>
+      run(isWanted => keep(uri, readReceipt([], today), isWanted)),
+    cancel: () => aim(),
+  };
+}
