@@ -1,1 +1,182 @@
-export const transfer = {};
+export const transfer = {
+  entries_one: '{{count}} entry',
+  entries_other: '{{count, number}} entries',
+  rows_one: '{{count}} row',
+  rows_other: '{{count, number}} rows',
+  more: 'Show more ({{left, number}} left)',
+  import: {
+    title: 'Import',
+    lead: 'Bring your book with you',
+    about:
+      'Choose a CSV file. You will see what it holds before anything is added.',
+    choose: 'Choose a file',
+    another: 'Choose another file',
+    where: 'Where to get the file',
+    formats: {
+      zaim: 'Zaim',
+      moneyForward: 'Money Forward ME',
+      tsumoreshi: 'Tsumoreshi',
+    },
+    sources: {
+      zaim: "On Zaim's website, download your records from the file page in Settings (ファイル入出力).",
+      moneyForward:
+        'On its website, open the household book (家計簿) and download it as CSV. This may need a paid plan.',
+      tsumoreshi: 'In Settings, choose Export.',
+    },
+    reading: 'Reading the file…',
+    faults: {
+      too_large:
+        'This file is larger than {{megabytes}} MB. Export shorter periods and import them one by one.',
+      too_many_rows:
+        'This file has more than {{rows, number}} rows. Export shorter periods and import them one by one.',
+      no_rows: 'This file has no rows to import.',
+      unknown_layout:
+        'This is not a CSV file from Zaim, Money Forward ME or Tsumoreshi, or it is damaged. If it is an Excel workbook, save it as CSV first.',
+      missing_columns:
+        'A column is missing: {{column}}. Use the file with all the columns it was exported with.',
+      repeated_column:
+        'The column {{column}} is in this file twice. Remove one and try again.',
+      broken_quotes:
+        'A quotation mark in row {{row}} is not closed, so the rows cannot be told apart. Mend it, or export the file again.',
+      ambiguous_dates:
+        'The order of year, month and day in “{{value}}” is unclear. Save the file with dates such as 2026/03/24.',
+    },
+    from: 'From {{app}}',
+    nothingNew: 'Nothing to add',
+    allKnown: 'Your book already has what this file holds.',
+    noneUsable: 'No row of this file can be imported.',
+    noPoints:
+      'Imported entries earn no points and are never shared. Account and card names are not imported.',
+    start_one: 'Import {{count}} entry',
+    start_other: 'Import {{count, number}} entries',
+    skippedTitle: 'Skipped',
+    skipped: {
+      known: 'Already imported',
+      transfer: 'Transfers between accounts',
+      balance: 'Balance adjustments',
+      excluded: 'Left out of totals in that app',
+      zero: 'Rows of ¥0',
+      repeated: 'Repeated in this file',
+    },
+    unreadable_one:
+      '{{count}} row cannot be read and will be left out. You can mend it and import the file again; nothing is added twice.',
+    unreadable_other:
+      '{{count, number}} rows cannot be read and will be left out. You can mend them and import the file again; nothing is added twice.',
+    unreadableTitle: 'Unreadable rows',
+    row: 'Row {{row}}',
+    rowFaults: {
+      cell_count: 'It has more or fewer cells than the header.',
+      date: 'The date cannot be read.',
+      date_range: 'The date is not between {{first}} and {{last}}.',
+      amount: 'The amount is not a whole number of yen.',
+      amount_too_large: 'The amount is above {{yen}}.',
+      amount_misplaced: 'The amount is in the wrong column for its type.',
+      foreign_currency: 'It has no amount in yen.',
+      unknown_value: 'This column is empty or has a value it cannot take.',
+      rows_disagree: 'Rows with the same ID do not make one entry.',
+      total_mismatch: 'The amounts do not add up to quantity × unit price.',
+      entry_incomplete: 'Another row of the same entry cannot be read.',
+    },
+    adjustedTitle: 'Imported with a change',
+    adjusted: {
+      shortened: 'Long text is shortened',
+      converted: 'Foreign currency counts at its yen amount',
+      negative_income: 'Negative income becomes spending',
+      barcode_dropped: 'A damaged barcode is left out',
+    },
+    categories: 'Categories',
+    noNewCategories: 'Tap one to change where it goes.',
+    newCategories_one:
+      '{{count}} new category will be made. Tap one to change where it goes.',
+    newCategories_other:
+      '{{count}} new categories will be made. Tap one to change where it goes.',
+    noCategory: 'No category',
+    mapping: '{{from}}, {{detail}}, goes to {{to}}',
+    mapTitle: 'Where should “{{name}}” go?',
+    isNew: 'New',
+    asNew: 'A new category',
+    asOwn: 'One of yours',
+    sending: 'Importing…',
+    progress: '{{arrived, number}} of {{all, number}} entries',
+    keepOpen: 'Keep the app open until it finishes.',
+    stop: 'Stop',
+    interrupted: 'The import is not finished',
+    resumable:
+      'Continue now, or choose the same file later. Nothing is added twice.',
+    resume: 'Continue',
+    later: 'Not now',
+    done: 'Import complete',
+    openHistory: 'Open History',
+    next: 'Import another file',
+    past: 'Past imports',
+    undo: {
+      action: 'Undo import',
+      of: 'Undo the import of {{name}}',
+      title: 'Undo this import?',
+      message:
+        'Every entry that came from {{name}} will be deleted, even those you have edited since. You can import the file again.',
+      done: 'The import was undone',
+    },
+  },
+  export: {
+    title: 'Export',
+    lead: 'Your book is yours',
+    about:
+      'Save it as a CSV file that opens in Excel and can be imported again. Items are included; receipt photos are not.',
+    scope: 'What to export',
+    whole: 'Whole book',
+    range: 'A range',
+    presets: {
+      thisMonth: 'This month',
+      lastMonth: 'Last month',
+      thisYear: 'This year',
+      lastYear: 'Last year',
+    },
+    from: 'From',
+    to: 'To',
+    unsent_one:
+      '{{count}} change has not been sent yet, so the file will not have it.',
+    unsent_other:
+      '{{count}} changes have not been sent yet, so the file will not have them.',
+    seeUnsent: 'See unsent entries',
+    start: 'Export as CSV',
+    progress: 'Exporting… {{entries, number}}',
+    empty: 'There are no entries to export.',
+    done_one: 'Exported {{count}} entry.',
+    done_other: 'Exported {{count, number}} entries.',
+    tooLarge:
+      'This file is complete, but too large to import in one go. To move your book, export it a few years at a time.',
+  },
+  recurring: {
+    title: 'Recurring entries',
+    lead: 'Never type the rent again',
+    about:
+      'Rent, salary and subscriptions are added to your book every month, on the day you choose.',
+    add: 'Add recurring entry',
+    addTitle: 'New recurring entry',
+    editTitle: 'Edit recurring entry',
+    monthly: 'a month',
+    kind: 'Type',
+    name: 'Name or store',
+    examples: {expense: 'e.g. Rent', income: 'e.g. Salary'},
+    day: 'Repeats on',
+    onDay: 'Day {{day}}',
+    monthEnd: 'Month end',
+    shortMonths: 'In a month without this day, it falls on the last day.',
+    start: 'First month',
+    end: 'Last month',
+    noEnd: 'No end',
+    earlierYear: 'Previous year',
+    laterYear: 'Next year',
+    next: 'Next: {{date}}',
+    ended: 'Ended',
+    nextIs: 'The next entry is added on {{date}}.',
+    noMore: 'No more entries will be added.',
+    dueOne: 'Saving adds an entry now, dated {{date}}.',
+    dueMany: 'Saving adds {{entries}} entries now, for {{range}}.',
+    pastStay: 'Entries that were already added stay as they are.',
+    remove: 'Delete recurring entry',
+    removeTitle: 'Delete this recurring entry?',
+    removed: 'Recurring entry deleted',
+  },
+};

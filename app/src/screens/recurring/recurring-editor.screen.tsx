@@ -1,0 +1,142 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {v4 as uuid} from 'uuid';
+import {AppText} from '../../components/app-text';
+import {Button} from '../../components/button';
+import {CategoryField} from '../../components/category-picker';
+import {DiscardGuard} from '../../components/discard-guard';
+import {ErrorNotice} from '../../components/notice';
+import {Screen} from '../../components/screen';
+import {Segments} from '../../components/segments';
+import {FormField} from '../../components/text-field';
+import {useToast} from '../../context/toast.context';
+import {useSaveRecurring} from '../../hooks/use-recurring';
+import type {ScreenProps} from '../../models/routes';
+import {DayField} from './components/day-field';
+import {MonthField} from './components/month-field';
+import {SavingNotice} from './components/saving-notice';
+import {DeleteRecurringModal} from './delete-recurring.modal';
+import {useRecurringForm} from './use-recurring-form';
+
+export function RecurringEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'RecurringEditor'>) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const {rule} = route.params;
+  // Made once, so that saving again after a lost reply adds no second rule.
+  const [id] = useState(() => rule?.id ?? uuid());
+  const {form, setKind, setCategory, setDay, setStart, setEnd} =
+    useRecurringForm(rule);
+  const {control, formState} = form;
+  const values = form.watch();
+  const save = useSaveRecurring();
+  const [deleting, setDeleting] = useState(false);
+  const [farewell, setFarewell] = useState<string | null>(null);
+
+  // In an effect, so that the discard guard has stood down first.
+  useEffect(() => {
+    if (farewell) {
+      toast({message: farewell});
+      navigation.goBack();
+    }
+  }, [farewell, navigation, toast]);
+
+  const submit = form.handleSubmit(change =>
+    save.mutate(
+      {...change, id},
+      {onSuccess: () => setFarewell(t('common.saved'))},
+    ),
+  );
+
+  return (
+    <Screen
+      back
+      title={t(`transfer.recurring.${rule ? 'editTitle' : 'addTitle'}`)}
+      footer={
+        <>
+          <ErrorNotice error={save.error} />
+          <SavingNotice schedule={values} saved={rule} />
+          <Button
+            label={t('common.save')}
+            busy={save.isPending}
+            onPress={submit}
+          />
+        </>
+      }>
+      <Segments
+        label={t('transfer.recurring.kind')}
+        options={[
+          {value: 'expense', label: t('common.expense')},
+          {value: 'income', label: t('common.income')},
+        ]}
+        value={values.kind}
+        onChange={setKind}
+      />
+      <FormField
+        control={control}
+        name="amountYen"
+        label={t('common.amount')}
+        inputMode="numeric"
+        placeholder="0"
+        leading={
+          <AppText variant="heading" tone="muted">
+            ¥
+          </AppText>
+        }
+      />
+      <FormField
+        control={control}
+        name="storeName"
+        label={t('transfer.recurring.name')}
+        placeholder={t(`transfer.recurring.examples.${values.kind}`)}
+      />
+      <CategoryField
+        kind={values.kind}
+        value={values.categoryId}
+        onChange={setCategory}
+      />
+      <DayField value={values.dayOfMonth} onChange={setDay} />
+      <View className="flex-row gap-2">
+        <MonthField
+          label={t('transfer.recurring.start')}
+          value={values.startMonth}
+          onChange={setStart}
+          className="flex-1"
+        />
+        <MonthField
+          label={t('transfer.recurring.end')}
+          value={values.endMonth}
+          error={formState.errors.endMonth?.message}
+          onChange={setEnd}
+          onClear={() => setEnd(null)}
+          className="flex-1"
+        />
+      </View>
+      <FormField control={control} name="memo" label={t('common.memo')} />
+      {rule && (
+        <View className="gap-2">
+          <AppText variant="note" tone="muted">
+            {t('transfer.recurring.pastStay')}
+          </AppText>
+          <Button
+            variant="quietDanger"
+            icon="trash-outline"
+            label={t('transfer.recurring.remove')}
+            onPress={() => setDeleting(true)}
+          />
+        </View>
+      )}
+      {deleting && !farewell && (
+        <DeleteRecurringModal
+          id={id}
+          onDeleted={() => setFarewell(t('transfer.recurring.removed'))}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+      <DiscardGuard unsaved={formState.isDirty && !farewell} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {ChooseStep} from './components/choose-step';
+import {DoneStep} from './components/done-step';
+import {PreviewStep} from './components/preview-step';
+import {
+  InterruptedStep,
+  ReadingStep,
+  SendingStep,
+} from './components/progress-steps';
+import {useImportFlow} from './use-import-flow';
+
+export function ImportScreen() {
+  const {step, choose, remap, send, stop, startOver} = useImportFlow();
+  // Going back stops the import and stays, so that the member sees how far it got.
+  usePreventRemove(step.name === 'sending', stop);
+
+  switch (step.name) {
+    case 'choosing':
+      return <ChooseStep error={step.error} onChoose={choose} />;
+    case 'reading':
+      return <ReadingStep fileName={step.fileName} />;
+    case 'preview':
+      return (
+        <PreviewStep
+          job={step.job}
+          onRemap={mappings => remap(step.job, mappings)}
+          onChoose={choose}
+          onStart={() => send(step.job)}
+        />
+      );
+    case 'sending':
+      return <SendingStep {...step} onStop={stop} />;
+    case 'interrupted':
+      return (
+        <InterruptedStep
+          {...step}
+          onResume={() => send(step.job, step.arrived)}
+          onLeave={startOver}
+        />
+      );
+    case 'done':
+      return <DoneStep job={step.job} onLeave={startOver} />;
+  }
+}
