@@ -1,6 +1,7 @@
 import {addDays} from '@tsumoreshi/core/dates';
 import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
 import {
+  creditedTo,
   jobsDone,
   raceAt,
   refusalOf,
@@ -28,13 +29,6 @@ async function registerOn(member, ...days) {
   return answers;
 }
 
-async function creditedTo(card) {
-  await jobsDone(stack);
-  return stack.loyalty.credits
-    .filter(credit => credit.cardReference === stack.loyalty.referenceOf(card))
-    .reduce((sum, credit) => sum + credit.points, 0);
-}
-
 test('the 5th begins at midnight in Japan', async () => {
   stack.clock.setNow('2027-03-04T14:30Z');
   expect((await me.register({date: '2027-03-04'})).points).toMatchObject({
@@ -60,7 +54,7 @@ test('a day earns once, whatever dates its receipts carry', async () => {
     balance: 1,
     countedDays: [TODAY],
   });
-  expect(await creditedTo(me.card)).toBe(1);
+  expect(await creditedTo(stack, me.card)).toBe(1);
 });
 
 test('two receipts that arrive together earn once, and both are saved', async () => {
@@ -103,7 +97,7 @@ test('early days count toward the bonus, which waits for the 5th, and a new cale
     registrationDays: 0,
     nextBonusDays: 2,
   });
-  expect(await creditedTo(me.card)).toBe(17);
+  expect(await creditedTo(stack, me.card)).toBe(17);
 });
 
 test('manual entries, refunds and receipts without a card are saved and count for nothing', async () => {
@@ -182,7 +176,7 @@ test.each(['unlinkCard', 'deleteAccount'])(
       [1],
       [1],
     ]);
-    expect(await creditedTo(me.card)).toBe(9);
+    expect(await creditedTo(stack, me.card)).toBe(9);
   },
 );
 
@@ -192,7 +186,10 @@ test('a member earns neither the day nor the tier again with another card', asyn
   await me.api.linkCard(card, 'en');
 
   expect((await registerOn(me, 10, 11)).map(pointsIn)).toEqual([[], [1]]);
-  expect([await creditedTo(me.card), await creditedTo(card)]).toEqual([7, 1]);
+  expect([
+    await creditedTo(stack, me.card),
+    await creditedTo(stack, card),
+  ]).toEqual([7, 1]);
 });
 
 test("a deleted account's card is forgotten once its month is long over, but not an award that is still owed", async () => {

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {eventually, jobsDone, sql, stackForTests} from '../book/test/harness';
+import {jobsDone, sql, stackForTests} from '../book/test/harness';
 import {editOf, newMember} from '../book/test/members';
 import {StuckJobsService} from '../jobs/stuck-jobs.service';
+import {eventually} from '../test/eventually';
 
 const barcode = '4901234567894';
 const stack = stackForTests();

@@ -1,7 +1,8 @@
-import {setTimeout as sleep} from 'node:timers/promises';
+import {sumOf} from '@tsumoreshi/core/money';
 import {startStack} from '@tsumoreshi/dev/src/stack/start-stack';
 import {DataSource} from 'typeorm';
 import {JobCatalogue} from '../../jobs/job-catalogue.service';
+import {eventually} from '../../test/eventually';
 
 export const TODAY = '2027-03-10';
 
@@ -29,18 +30,6 @@ export const refusalOf = call =>
     error => error.message,
   );
 
-export async function eventually(check, withinMs = 20_000) {
-  const deadline = Date.now() + withinMs;
-  while (Date.now() < deadline) {
-    try {
-      return await check();
-    } catch {
-      await sleep(25);
-    }
-  }
-  return check();
-}
-
 export const jobsDone = stack =>
   eventually(async () =>
     expect(
@@ -67,21 +56,37 @@ export async function runScheduled(stack, name) {
   );
 }
 
+/** Holds up every write to the table during `work`, which can wait until so many statements are stuck. */
+export const holdingUp = (stack, table, work) =>
+  stack.server.get(DataSource).transaction(async gate => {
+    await gate.query(`LOCK ${table} IN SHARE MODE`);
+    const untilStuck = count =>
+      eventually(async () => {
+        await gate.query('SELECT pg_stat_clear_snapshot()');
+        const stuck = await gate.query(
+          "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+        );
+        expect(stuck.length).toBeGreaterThanOrEqual(count);
+      });
+    await work(untilStuck, gate);
+  });
+
 /** Makes a race certain: starts each call in turn while writes to the table are held up, then lets all go. */
 export async function raceAt(stack, table, calls) {
   const started = [];
-  await stack.server.get(DataSource).transaction(async gate => {
-    await gate.query(`LOCK ${table} IN SHARE MODE`);
+  await holdingUp(stack, table, async untilStuck => {
     for (const call of calls) {
       started.push(call());
-      await eventually(async () => {
-        await gate.query('SELECT pg_stat_clear_snapshot()');
-        const waiting = await gate.query(
-          "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-        );
-        expect(waiting.length).toBeGreaterThanOrEqual(started.length);
-      });
+      await untilStuck(started.length);
     }
   });
   return Promise.all(started);
+}
+
+export async function creditedTo(stack, card) {
+  await jobsDone(stack);
+  const reference = stack.loyalty.referenceOf(card);
+  return sumOf(stack.loyalty.credits, credit =>
+    credit.cardReference === reference ? credit.points : 0,
+  );
 }
