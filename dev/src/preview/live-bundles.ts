@@ -36,7 +36,9 @@ export const liveBundles: Bundles = {
     for (const route of [APP_ROUTE, `/${APP_ENTRY}.map`]) {
       server.get(route, (request, reply) => {
         reply.hijack();
-        metro.middleware(request.raw, reply.raw, () => reply.raw.destroy());
+        metro.metroServer.processRequest(request.raw, reply.raw, () =>
+          reply.raw.destroy(),
+        );
       });
     }
     for (const {file, type, build} of SIDE_BUNDLES) {

@@ -4,6 +4,7 @@ import fastify from 'fastify';
 import {listen} from '../partners/listen';
 import {startStack, type Stack, type StackOptions} from '../stack/start-stack';
 import type {Bundles} from './bundles';
+import {loadSampleProducts} from './load-sample-products';
 import {ownOriginOnly} from './own-origin-only';
 import {pages} from './pages';
 import {panelRoutes} from './panel-routes';
@@ -34,6 +35,7 @@ export async function startPreview(options: PreviewOptions) {
   async function assemble() {
     const redirectUris = [`${url}/signed-in`];
     stack = await startStack({...stackOptions, host, redirectUris});
+    await loadSampleProducts(stack);
     await server
       .addHook('onRequest', ownOriginOnly(url))
       .register(pages, {appScripts: bundles.appScripts})

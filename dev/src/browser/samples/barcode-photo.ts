@@ -1,10 +1,5 @@
 import {vision} from '../vision/client';
-import {
-  createPaper,
-  photographOnTable,
-  printFont,
-  seededRandom,
-} from './table-top';
+import {createPaper, photographOnTable, printFont} from './table-top';
 
 const WIDTH = 560;
 
@@ -23,7 +18,7 @@ export async function photographBarcode(digits: string) {
   pen.imageSmoothingEnabled = false;
   pen.globalCompositeOperation = 'multiply';
   pen.drawImage(bars, (WIDTH - width) / 2, 32, width, 196);
-  return photographOnTable(pen.canvas, seededRandom());
+  return photographOnTable(pen.canvas);
 }
 
 /** What the scanner sees with no webcam and no sample. */
@@ -31,5 +26,5 @@ export async function photographHint() {
   const pen = await createLabel();
   pen.fillText('Choose a sample barcode', WIDTH / 2, 120);
   pen.fillText('in the dev panel', WIDTH / 2, 180);
-  return photographOnTable(pen.canvas, seededRandom());
+  return photographOnTable(pen.canvas);
 }

@@ -3,13 +3,7 @@ import type {Pen} from '../canvas';
 import {today} from '../device/clock';
 import type {HeldReceipt} from '../stored-state';
 import {SAMPLES, type Printout} from './receipts';
-import {
-  createPaper,
-  photographOnTable,
-  printFont,
-  seededRandom,
-  type Random,
-} from './table-top';
+import {createPaper, photographOnTable, printFont} from './table-top';
 
 const WIDTH = 640;
 const MARGIN = 44;
@@ -17,12 +11,10 @@ const HEAD = 310;
 const ROW = 50;
 const TOOTH = 16;
 
-function printedTime(day: Day, random: Random) {
+function printedTime(day: Day) {
   const [year, month, date] = day.split('-');
   const weekday = '日月火水木金土'[weekdayOf(day)];
-  const hour = 10 + Math.floor(random() * 10);
-  const minute = 10 + Math.floor(random() * 50);
-  return `${year}年${month}月${date}日(${weekday}) ${hour}:${minute}`;
+  return `${year}年${month}月${date}日(${weekday}) 11:42`;
 }
 
 function tearEnds(pen: Pen) {
@@ -39,6 +31,7 @@ function tearEnds(pen: Pen) {
 
 async function print({store, branch, rows}: Printout, time: string) {
   const pen = await createPaper(WIDTH, HEAD + rows.length * ROW + 30);
+  pen.letterSpacing = '2px';
   pen.textAlign = 'center';
   pen.font = printFont(54);
   pen.fillText(store, WIDTH / 2, 90);
@@ -62,8 +55,7 @@ export async function photographReceipt({
   day = today(),
   seed,
 }: HeldReceipt): Promise<OffscreenCanvas> {
-  const random = seededRandom(seed);
   const {printout} = SAMPLES[name];
-  const paper = printout && (await print(printout, printedTime(day, random)));
-  return photographOnTable(paper, random);
+  const paper = printout && (await print(printout, printedTime(day)));
+  return photographOnTable(paper, seed);
 }

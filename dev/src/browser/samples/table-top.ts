@@ -1,9 +1,9 @@
 import {createPen, pixelsOf, type Pen} from '../canvas';
 
-export type Random = () => number;
+type Random = () => number;
 
 /** Park and Miller's generator: a seed repeats its picture byte for byte. */
-export function seededRandom(seed = Math.random() * 2 ** 30): Random {
+function seededRandom(seed = Math.random() * 2 ** 30): Random {
   const modulus = 2 ** 31 - 1;
   let state = Math.floor(seed) + 12_345;
   return () => (state = (state * 48_271) % modulus) / modulus;
@@ -57,23 +57,34 @@ function addLightAndGrain(pen: Pen, random: Random) {
   pen.putImageData(pixels, 0, 0);
 }
 
-/** A photo of the paper lying a little askew on a table, or of the bare table. */
+function scatterCrumbs(pen: Pen, random: Random) {
+  pen.fillStyle = '#a8855f';
+  for (let i = 0; i < 4; i++) {
+    pen.fillRect(random() * 60, random() * pen.canvas.height, 3, 3);
+  }
+}
+
+/**
+ * A photo of the paper lying a little askew on a table, or of the bare table.
+ * The seed moves only the crumbs, so each photo has its own bytes but reads the same.
+ */
 export function photographOnTable(
   paper: OffscreenCanvas | null,
-  random: Random,
+  seed?: number,
 ): OffscreenCanvas {
   const pen = createPen(840, Math.max(1120, (paper?.height ?? 0) + 140));
-  drawWood(pen, random);
+  drawWood(pen, seededRandom(1));
+  scatterCrumbs(pen, seededRandom(seed));
   if (paper) {
     pen.save();
     pen.translate(pen.canvas.width / 2, pen.canvas.height / 2);
-    pen.rotate((random() - 0.5) * 0.04);
+    pen.rotate(-0.012);
     pen.shadowColor = 'rgba(0, 0, 0, 0.45)';
     pen.shadowBlur = 22;
     pen.shadowOffsetY = 8;
     pen.drawImage(paper, -paper.width / 2, -paper.height / 2);
     pen.restore();
   }
-  addLightAndGrain(pen, random);
+  addLightAndGrain(pen, seededRandom(2));
   return pen.canvas;
 }

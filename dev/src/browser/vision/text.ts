@@ -5,14 +5,30 @@ import {chooseReading, isSettled} from './choose-reading';
 import {loadEngines} from './engines';
 
 const LINE_HEIGHT = 48;
+const LEAST_CONTRAST = 30;
 const LOADED_SHARE = 0.1;
 const DETECTED_SHARE = 0.35;
+
+/** Makes the ink black and the paper white, without which Tesseract misreads kana on shaded paper. */
+function stretchContrast({data}: ImageData) {
+  const greens = data.filter((_, i) => i % 4 === 1);
+  const sorted = greens.toSorted();
+  const ink = sorted[Math.floor(sorted.length * 0.02)] ?? 0;
+  const paper = sorted[Math.floor(sorted.length * 0.6)] ?? 255;
+  // With light letters on a dark ground, both would be the ground.
+  if (paper - ink >= LEAST_CONTRAST) {
+    greens.forEach((green, i) =>
+      data.fill((255 * (green - ink)) / (paper - ink), i * 4, i * 4 + 3),
+    );
+  }
+}
 
 async function straightened(photo: Image, box: Box) {
   const {data, width, height} = box.points
     ? photo.cropRotated(box.points)
     : photo.crop(box);
   const crop = new ImageData(new Uint8ClampedArray(data), width, height);
+  stretchContrast(crop);
   return copyScaled(await createImageBitmap(crop), LINE_HEIGHT / height).canvas;
 }
 
