@@ -1,6 +1,7 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {createContext, useEffect, type PropsWithChildren} from 'react';
+import {createContext, useEffect, useRef, type PropsWithChildren} from 'react';
 import {AppState} from 'react-native';
+import {useToday} from '../hooks/use-today';
 import {keepInSync} from '../sync/keep-in-sync';
 import type {Member} from '../sync/member';
 import {useRequired} from './required';
@@ -28,6 +29,16 @@ export function MemberProvider({children}: PropsWithChildren) {
       sync.stop();
     };
   }, [member, network]);
+
+  // A new day can bring recurring entries, and a new month of points.
+  const today = useToday();
+  const lastDay = useRef(today);
+  useEffect(() => {
+    if (lastDay.current !== today) {
+      lastDay.current = today;
+      void member?.refreshBook();
+    }
+  }, [member, today]);
 
   return (
     member && (

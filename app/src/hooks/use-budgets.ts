@@ -1,6 +1,7 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import type {BudgetChange} from '@tsumoreshi/core/api/budgets';
 import {useMember} from '../context/member.context';
+import {nullIfGone} from '../services/backend-errors';
 import {without} from '../sync/record-lists';
 
 export const useBudgets = () => useQuery(useMember().queries.budgets);
@@ -21,7 +22,7 @@ export function useSetBudget() {
 export function useDeleteBudget() {
   const {api, queries, records} = useMember();
   return useMutation({
-    mutationFn: (id: string) => api.deleteBudget(id),
+    mutationFn: (id: string) => api.deleteBudget(id).catch(nullIfGone),
     onSuccess: (_nothing, id) =>
       records.change(queries.budgets, all => without(all, id)),
     onError: () => records.doubt(queries.budgets),

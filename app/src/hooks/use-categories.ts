@@ -6,6 +6,7 @@ import type {
   NewCategory,
 } from '@tsumoreshi/core/api/categories';
 import {useMember} from '../context/member.context';
+import {nullIfGone} from '../services/backend-errors';
 import {inOrder, withCategory, without} from '../sync/record-lists';
 
 /** By kind, and then in the member's order. */
@@ -63,7 +64,7 @@ export function useOrderCategories() {
 export function useDeleteCategory() {
   const {api, queries, records, refreshBook} = useMember();
   return useMutation({
-    mutationFn: (id: string) => api.deleteCategory(id),
+    mutationFn: (id: string) => api.deleteCategory(id).catch(nullIfGone),
     async onSuccess(_nothing, id) {
       await records.change(queries.budgets, all =>
         all.filter(budget => budget.categoryId !== id),

@@ -1,6 +1,7 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import type {RecurringChange} from '@tsumoreshi/core/api/recurring';
 import {useMember} from '../context/member.context';
+import {nullIfGone} from '../services/backend-errors';
 import {withItem, without} from '../sync/record-lists';
 
 export const useRecurring = () => useQuery(useMember().queries.recurring);
@@ -22,7 +23,7 @@ export function useSaveRecurring() {
 export function useDeleteRecurring() {
   const {api, queries, records} = useMember();
   return useMutation({
-    mutationFn: (id: string) => api.deleteRecurring(id),
+    mutationFn: (id: string) => api.deleteRecurring(id).catch(nullIfGone),
     onSuccess: (_nothing, id) =>
       records.change(queries.recurring, all => without(all, id)),
     onError: () => records.doubt(queries.recurring),

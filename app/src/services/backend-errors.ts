@@ -25,13 +25,9 @@ export const isFinalRefusal = (error: unknown): error is Refusal =>
   error.status < 500 &&
   !WORTH_REPEATING.includes(error.status);
 
-/** The record was deleted, or never was this member's. */
-export const isGone = (error: unknown): boolean =>
-  isRefusal(error, 'not_found') || isRefusal(error, 'entry_deleted');
-
-/** For `catch` after reading a record that may be gone. */
+/** For `catch` after reading or deleting a record that may be gone already. */
 export function nullIfGone(error: unknown): null {
-  if (isGone(error)) {
+  if (isRefusal(error, 'not_found') || isRefusal(error, 'entry_deleted')) {
     return null;
   }
   throw error;

@@ -7,9 +7,15 @@ import {
 import {monthOf} from '@tsumoreshi/core/dates';
 import type {BookEntry} from '../models/book-entry';
 import type {Services} from '../services/services';
+import type {MonthCache} from './month-cache';
 import type {Outbox} from './outbox';
 import type {Pending} from './pending';
-import {edited} from './pending-steps';
+import {
+  discarded,
+  edited,
+  isConflict,
+  isDeletedElsewhere,
+} from './pending-steps';
 import type {Registrations, RegistrationState} from './registrations';
 import type {UndoHolds} from './undo-holds';
 
@@ -25,6 +31,7 @@ interface Addition {
 }
 
 interface ActionParts extends Pick<Services, 'clock' | 'files'> {
+  months: MonthCache;
   outbox: Outbox;
   holds: UndoHolds;
   registrations: Registrations;
@@ -37,14 +44,8 @@ type Origin = Pick<
 >;
 
 /** What a member can do to an entry. Each resolves once it is stored on the phone, and rejects if it is not. */
-export function createEntryActions({
-  clock,
-  files,
-  holds,
-  outbox,
-  registrations,
-  send,
-}: ActionParts) {
+export function createEntryActions(parts: ActionParts) {
+  const {clock, files, holds, months, outbox, registrations, send} = parts;
   const begin = (origin: Origin, version: number | null): Pending => ({
     format: 1,
     id: origin.id,
@@ -90,23 +91,28 @@ export function createEntryActions({
       receiptImageKey: null,
     };
     await store(id, pending => {
-      const isRepeat =
-        pending &&
-        !pending.failure &&
-        JSON.stringify(pending.writes.at(-1)?.content) ===
+      if (pending) {
+        const isRepeat =
+          JSON.stringify(pending.writes.at(-1)?.content) ===
           JSON.stringify(content);
-      return isRepeat
-        ? pending
-        : edited(
-            pending ?? {...begin(origin, null), photoName, corrections},
-            content,
-          );
+        return isRepeat && !pending.failure
+          ? pending
+          : edited(pending, content);
+      }
+      // The server would answer a second create as it did the first, whatever its content.
+      const registered = months.find(id);
+      return edited(
+        registered
+          ? beginFrom(registered)
+          : {...begin(origin, null), photoName, corrections},
+        content,
+      );
     });
   }
 
   /** Drops a failed change, which leaves the server's copy if there is one. */
   const discard = ({id}: Pick<BookEntry, 'id'>) =>
-    store(id, pending => (pending?.failure ? undefined : pending));
+    store(id, pending => (pending?.failure ? discarded(pending) : pending));
 
   return {
     add,
@@ -117,47 +123,28 @@ export function createEntryActions({
       const content = entryContentSchema.parse(typed);
       // A deleted entry's id and photo are gone for good, so what was typed becomes a new manual entry.
       if (
-        outbox.find(opened.id)?.failure?.code === 'entry_deleted' &&
-        opened.failure
+        opened.failure &&
+        isDeletedElsewhere(outbox.find(opened.id)?.failure)
       ) {
         await add({id: uuid(), content: {...content, source: 'manual'}});
         return discard(opened).catch(() => {});
       }
-      await store(opened.id, pending =>
-        edited(pending ?? beginFrom(opened), content),
-      );
+      await store(opened.id, (pending = beginFrom(opened)) => {
+        const {failure} = pending;
+        // Only a member who has been told of the other phone's change may replace it.
+        const isUnseen = isConflict(failure) && !opened.failure;
+        return {...edited(pending, content), ...(isUnseen && {failure})};
+      });
     },
 
     /** `undo` rejects once the delete may have been sent. */
     async remove(entry: BookEntry): Promise<{undo: () => Promise<void>}> {
-      const {
-        id,
-        kind,
-        source,
-        date,
-        storeName,
-        totalYen,
-        categoryId,
-        memo,
-        refund,
-        lines,
-      } = entry;
-      const removal = {
-        kind,
-        source,
-        date,
-        storeName,
-        totalYen,
-        categoryId,
-        memo,
-        refund,
-        lines,
-      };
+      const {id} = entry;
       const hold = holds.hold(id);
       try {
         await outbox.update(id, pending => ({
           ...(pending ?? beginFrom(entry)),
-          removal,
+          removal: entry,
         }));
       } catch (error) {
         hold.release();

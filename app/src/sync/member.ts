@@ -68,14 +68,14 @@ export function openMember(
     deliver: createDelivery({
       api,
       files,
-      months,
       outbox,
+      async acknowledge(ack, formerMonth) {
+        await months.acknowledge(ack, formerMonth);
+        queryClient.setQueriesData({queryKey: ['entry', ack.id]}, ack.entry);
+        await queryClient.invalidateQueries({queryKey: ['search']});
+      },
       async onAccepted(answer, corrections) {
         registrations.note(answer);
-        queryClient.setQueriesData(
-          {queryKey: ['entry', answer.entry.id]},
-          answer.entry,
-        );
         if (corrections) {
           await records.change(queries.corrections, known =>
             mergeCorrections(known, corrections),
@@ -89,9 +89,7 @@ export function openMember(
         type: 'active',
         stale: true,
       });
-      for (const name of ['points', 'search', 'entry']) {
-        void queryClient.invalidateQueries({queryKey: [name]});
-      }
+      void queryClient.invalidateQueries({queryKey: ['points']});
     },
   });
   void outbox.load();
@@ -109,6 +107,7 @@ export function openMember(
       clock,
       files,
       holds,
+      months,
       outbox,
       registrations,
       send,

@@ -9,31 +9,12 @@ import {
 import type {MemberApi} from '../services/backend';
 import type {CacheStore} from './cache-store';
 import {createTurns} from './in-turn';
+import {applied, sharedById, type Acknowledgement} from './month-entries';
 import {latestCopies} from './overlay';
 import {namesUnder} from './storage-keys';
 
-/** What the server said of one entry. Null means that it is deleted. */
-interface Acknowledgement {
-  id: string;
-  entry: Entry | null;
-}
-
 const keyOf = (month: MonthKey) => ['month', month];
 const nameOf = (month: MonthKey) => `month/${month}`;
-
-/** Returns the same array if nothing changes. A repeated answer never replaces a later version. */
-function applied(
-  entries: Entry[],
-  month: MonthKey,
-  {id, entry}: Acknowledgement,
-): Entry[] {
-  const held = entries.find(candidate => candidate.id === id);
-  if (held && entry && held.version >= entry.version) {
-    return entries;
-  }
-  const others = held ? entries.filter(other => other !== held) : entries;
-  return entry && monthOf(entry.date) === month ? [entry, ...others] : others;
-}
 
 export type MonthCache = ReturnType<typeof createMonthCache>;
 
@@ -48,6 +29,11 @@ export function createMonthCache(
   const downloads = new Set<Acknowledgement[]>();
   const lastLanded = new Map<MonthKey, number>();
   let begun = 0;
+
+  client.setQueryDefaults(['month'], {
+    structuralSharing: (before, after) =>
+      sharedById(before as Entry[] | undefined, after as Entry[]),
+  });
 
   const inMemory = (month: MonthKey) =>
     client.getQueryData<Entry[]>(keyOf(month));

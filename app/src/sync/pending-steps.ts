@@ -6,6 +6,13 @@ import type {Pending, Write} from './pending';
 
 const PHOTO_FAULTS = ['photo_missing', 'photo_too_large', 'photo_unreadable'];
 
+export const isDeletedElsewhere = (failure?: ErrorBody): boolean =>
+  failure?.code === 'entry_deleted' || failure?.code === 'not_found';
+
+/** The server's copy is no longer the one that the write built on. */
+export const isConflict = (failure?: ErrorBody): boolean =>
+  failure?.code === 'entry_overtaken' || isDeletedElsewhere(failure);
+
 const writeOf = (content: EntryContent): Write => ({
   operationId: uuid(),
   content,
@@ -41,6 +48,12 @@ export function edited(pending: Pending, content: EntryContent): Pending {
   return {...kept, writes: [writeOf(content)]};
 }
 
+/** A create may have left a photo on the phone and on the server, which sending a removal tidies up. */
+export const discarded = (pending: Pending): Pending =>
+  pending.version === null
+    ? {...pending, removal: pending.writes[0]?.content}
+    : {...pending, writes: []};
+
 /** The first write was accepted. The next builds on the version that it made. */
 export function accepted(pending: Pending, entry: Entry): Pending {
   const {photoName, upload, corrections, writes, ...kept} = pending;
@@ -62,16 +75,27 @@ export function accepted(pending: Pending, entry: Entry): Pending {
 }
 
 /** Keeps the last thing that the member typed. `current` is the copy that overtook it, which a resend replaces. */
-export const writeRefused = (
+export function writeRefused(
   pending: Pending,
   failure: ErrorBody,
   current?: Entry | null,
-): Pending => ({
-  ...pending,
-  ...(current && {version: current.version, month: monthOf(current.date)}),
-  writes: pending.writes.slice(-1),
-  failure,
-});
+): Pending {
+  const {version, writes} = pending;
+  // This create did arrive, and another phone has since deleted the entry.
+  if (
+    version === null &&
+    failure.code === 'entry_deleted' &&
+    writes.length === 1
+  ) {
+    return discarded({...pending, failure});
+  }
+  return {
+    ...pending,
+    ...(current && {version: current.version, month: monthOf(current.date)}),
+    writes: writes.slice(-1),
+    failure,
+  };
+}
 
 export function removalRefused(
   {removal, ...kept}: Pending,
