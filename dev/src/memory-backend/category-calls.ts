@@ -19,8 +19,9 @@ import {
 } from '@tsumoreshi/core/book/categories';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {foldText} from '@tsumoreshi/core/text';
+import {fileUnder} from '@tsumoreshi/server/src/categories/filing';
 import {v4 as uuid} from 'uuid';
-import {ownCategoryId, putEntry} from './book';
+import {putEntry} from './book';
 import type {Account, Calls} from './records';
 import {checked, refuse} from './refusals';
 
@@ -82,8 +83,7 @@ export const categoryCalls: Calls<
     const change = checked(categoryChangeSchema, input);
     const category = categoryOf(account, id);
     const renamed =
-      category.renamed ||
-      (change.name !== undefined && !isCalled(category, change.name));
+      category.renamed || (change.name ?? category.name) !== category.name;
     return putCategory(account, {...category, ...change, renamed});
   },
 
@@ -105,7 +105,11 @@ export const categoryCalls: Calls<
     );
     account.entries.forEach(entry => putEntry(account, entry));
     for (const {rule} of account.recurring.values()) {
-      rule.categoryId = ownCategoryId(account, rule.kind, rule.categoryId);
+      rule.categoryId = fileUnder(
+        account.categories,
+        rule.kind,
+        rule.categoryId,
+      );
     }
   },
 });
@@ -117,8 +121,11 @@ export const budgetCalls: Calls<
 
   async setBudget(input) {
     const change = checked(budgetChangeSchema, input);
-    if (change.categoryId) {
-      categoryOf(account, change.categoryId);
+    if (
+      change.categoryId &&
+      categoryOf(account, change.categoryId).kind !== 'expense'
+    ) {
+      refuse('not_found');
     }
     const id =
       account.budgets.find(({categoryId}) => categoryId === change.categoryId)
@@ -128,6 +135,9 @@ export const budgetCalls: Calls<
   },
 
   async deleteBudget(id) {
+    if (!account.budgets.some(budget => budget.id === id)) {
+      refuse('not_found');
+    }
     account.budgets = without(account.budgets, id);
   },
 });

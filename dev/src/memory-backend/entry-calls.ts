@@ -9,7 +9,7 @@ import {dayInJapan} from '@tsumoreshi/core/dates';
 import {isInPeriod} from '@tsumoreshi/core/periods';
 import {isPurchaseReceipt} from '@tsumoreshi/core/points/earning';
 import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
-import {entriesOf, insertEntry, putEntry, removeEntry} from './book';
+import {entriesOf, insertEntry, putEntry} from './book';
 import {settlePoints} from './point-calls';
 import {pageOf} from './pages';
 import type {Calls} from './records';
@@ -119,7 +119,9 @@ export const entryCalls: Calls<
 
     async deleteEntry(id) {
       if (!tombstones.has(id)) {
-        removeEntry(account, entryOf(id).id);
+        photos.delete(entryOf(id).receiptImageKey ?? '');
+        entries.delete(id);
+        tombstones.add(id);
       }
     },
 

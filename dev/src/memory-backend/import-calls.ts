@@ -5,7 +5,7 @@ import {
   OWN_ROW_PREFIX,
   rowKeysSchema,
 } from '@tsumoreshi/core/api/imports';
-import {entriesOf, insertEntry, removeEntry} from './book';
+import {entriesOf, insertEntry} from './book';
 import {addCategory} from './category-calls';
 import type {Account, Calls, ImportRecord} from './records';
 import {checked, refuse} from './refusals';
@@ -70,7 +70,9 @@ export const importCalls: Calls<
       const known = knownRows(account);
       let added = 0;
       for (const {rowKeys, ...entry} of batch) {
-        if (!rowKeys.some(key => known.has(key))) {
+        const isUsed =
+          account.entries.has(entry.id) || account.tombstones.has(entry.id);
+        if (!isUsed && !rowKeys.some(key => known.has(key))) {
           rowKeys.forEach(key => known.add(key));
           rows.set(insertEntry(account, clock, entry).id, rowKeys);
           added += 1;
@@ -81,7 +83,7 @@ export const importCalls: Calls<
 
     async undoImport(id) {
       const {rows, categoryIds} = find(id) ?? refuse('not_found');
-      [...rows.keys()].forEach(entryId => removeEntry(account, entryId));
+      [...rows.keys()].forEach(entryId => account.entries.delete(entryId));
       const used = categoriesInUse(account);
       account.categories = account.categories.filter(
         category =>

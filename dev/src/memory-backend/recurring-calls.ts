@@ -2,10 +2,11 @@ import {recurringChangeSchema} from '@tsumoreshi/core/api/recurring';
 import {dayInJapan, monthOf, type Clock} from '@tsumoreshi/core/dates';
 import {occurrenceEntry} from '@tsumoreshi/core/recurring/occurrence-entry';
 import {planOccurrences} from '@tsumoreshi/core/recurring/occurrences';
+import {fileUnder} from '@tsumoreshi/server/src/categories/filing';
 import {v4 as uuid} from 'uuid';
-import {insertEntry, ownCategoryId} from './book';
+import {insertEntry} from './book';
 import type {Account, Calls} from './records';
-import {checked} from './refusals';
+import {checked, refuse} from './refusals';
 
 export function makeDueOccurrences(account: Account, clock: Clock): void {
   for (const {rule, madeMonths} of account.recurring.values()) {
@@ -30,11 +31,17 @@ export const recurringCalls: Calls<
   'listRecurring' | 'saveRecurring' | 'deleteRecurring'
 > = (account, {clock}) => ({
   listRecurring: async () =>
-    [...account.recurring.values()].map(({rule}) => rule),
+    [...account.recurring.values()]
+      .map(({rule}) => rule)
+      .sort((a, b) => a.dayOfMonth - b.dayOfMonth),
 
   async saveRecurring(id, input) {
     const change = checked(recurringChangeSchema, input);
-    const categoryId = ownCategoryId(account, change.kind, change.categoryId);
+    const categoryId = fileUnder(
+      account.categories,
+      change.kind,
+      change.categoryId,
+    );
     const rule = {...change, id, categoryId, nextDate: null};
     account.recurring.set(id, {
       madeMonths: new Set(),
@@ -45,5 +52,6 @@ export const recurringCalls: Calls<
     return rule;
   },
 
-  deleteRecurring: async id => void account.recurring.delete(id),
+  deleteRecurring: async id =>
+    void (account.recurring.delete(id) || refuse('not_found')),
 });

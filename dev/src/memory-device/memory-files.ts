@@ -5,6 +5,13 @@ const WHITE_PNG = atob(
   'iVBORw0KGgoAAAANSUhEUgAAAAgAAAAICAMAAADz0U65AAAAA1BMVEX///+nxBvIAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWNgoA4AAABIAAF7pRHIAAAAAElFTkSuQmCC',
 );
 
+/** A real, tiny picture. Two have the same bytes only if they have the same mark. */
+export const pictureFile = (mark: string): Blob =>
+  new Blob(
+    [Uint8Array.from(WHITE_PNG + mark, letter => letter.charCodeAt(0))],
+    {type: 'image/png'},
+  );
+
 export function createMemoryFiles() {
   const temporary = new Map<string, Blob>();
   const documents = new Map<string, Blob>();
@@ -28,14 +35,11 @@ export function createMemoryFiles() {
   return {
     files,
 
-    /** A real, tiny picture in the cache folder. Two have the same bytes only if they have the same mark. */
-    newPicture(mark: string = uuid()): Picture {
-      const bytes = Uint8Array.from(WHITE_PNG + mark, letter =>
-        letter.charCodeAt(0),
-      );
+    /** As the camera leaves one, in the cache folder. */
+    newPicture(file = pictureFile(uuid())): Picture {
       const uri = `file:///cache/${uuid()}.png`;
-      temporary.set(uri, new Blob([bytes], {type: 'image/png'}));
-      return {uri, width: 8, height: 8, bytes: bytes.length};
+      temporary.set(uri, file);
+      return {uri, width: 8, height: 8, bytes: file.size};
     },
 
     emptyCacheFolder: () => temporary.clear(),

@@ -1,0 +1,28 @@
+import {accountContract} from './test/accounts';
+import {categoryContract} from './test/categories';
+import {entryContract} from './test/entries';
+import {importContract} from './test/imports';
+import {lookUpContract} from './test/look-ups';
+import {startMemoryServer} from './test/memory-server';
+import {pointContract} from './test/points';
+import {startRealServer} from './test/real-server';
+import {recurringContract} from './test/recurring';
+import {TODAY} from './test/samples';
+
+describe.each([
+  ['the in-memory backend', startMemoryServer],
+  ['the HTTP client on the real server', startRealServer],
+])('%s', (_name, start) => {
+  const server = {};
+  beforeAll(async () => Object.assign(server, await start()));
+  beforeEach(() => server.clock.setToday(TODAY));
+  afterAll(() => server.stop());
+
+  describe('accounts', () => accountContract(server));
+  describe('categories and budgets', () => categoryContract(server));
+  describe('entries and photos', () => entryContract(server));
+  describe('points', () => pointContract(server));
+  describe('look-ups', () => lookUpContract(server));
+  describe('imports', () => importContract(server));
+  describe('recurring entries', () => recurringContract(server));
+});

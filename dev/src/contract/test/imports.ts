@@ -1,0 +1,84 @@
+import {OWN_ROW_PREFIX} from '@tsumoreshi/core/api/imports';
+import {v4 as uuid} from 'uuid';
+import {expectRefusal, newMember} from './members';
+import {addManual, manual, MARCH} from './samples';
+
+const row = (key, rest) => ({id: uuid(), rowKeys: [key], ...manual(rest)});
+const start = (api, categories = []) =>
+  api.startImport({id: uuid(), fileName: 'book.csv', categories});
+
+async function everyPage(read) {
+  const pages = [await read(undefined)];
+  while (pages.at(-1).nextCursor) {
+    pages.push(await read(pages.at(-1).nextCursor));
+  }
+  return pages;
+}
+
+export function importContract(server) {
+  test('a row that the book already has is skipped', async () => {
+    const {api} = await newMember(server);
+    const exported = OWN_ROW_PREFIX + (await addManual(api)).id;
+    const {id} = await start(api);
+    expect(await api.addImportedEntries(id, [row('a'), row(exported)])).toEqual(
+      {added: 1, skipped: 1},
+    );
+    expect(await api.addImportedEntries(id, [row('a'), row('b')])).toEqual({
+      added: 1,
+      skipped: 1,
+    });
+    expect(await api.findKnownRows(['a', 'c', exported])).toEqual([
+      'a',
+      exported,
+    ]);
+    expect(await api.listImports()).toMatchObject([
+      {id, fileName: 'book.csv', entryCount: 2},
+    ]);
+  });
+
+  test('undoing an import removes its entries, and its categories unless they are now in use', async () => {
+    const {api, categories} = await newMember(server);
+    const [unused, used] = ['猫', '犬'].map(name => ({
+      id: uuid(),
+      kind: 'expense',
+      name,
+      icon: 'paw',
+    }));
+    const {id} = await start(api, [unused, used]);
+    await api.addImportedEntries(id, [row('a', {categoryId: unused.id})]);
+    const own = await addManual(api, {categoryId: used.id});
+    await api.undoImport(id);
+
+    const idsOf = list => list.map(category => category.id).sort();
+    expect((await api.listEntries(MARCH)).entries).toEqual([own]);
+    expect(idsOf(await api.listCategories())).toEqual(
+      idsOf([...categories, used]),
+    );
+    expect([await api.listImports(), await api.findKnownRows(['a'])]).toEqual([
+      [],
+      [],
+    ]);
+    await expectRefusal(api.undoImport(id), 'not_found');
+  });
+
+  test('a long month and a long search come in pages that hold each entry once', async () => {
+    const {api} = await newMember(server);
+    const rows = Array.from({length: 230}, (_, at) =>
+      row(`row-${at}`, {memo: 'fare'}),
+    );
+    await api.addImportedEntries((await start(api)).id, rows);
+    const listed = await everyPage(cursor =>
+      api.listEntries({...MARCH, cursor}),
+    );
+    const found = await everyPage(cursor => api.search({q: 'fare', cursor}));
+
+    const ids = rows.map(({id}) => id).sort();
+    expect(Math.min(listed.length, found.length)).toBeGreaterThan(1);
+    expect(
+      listed.flatMap(page => page.entries.map(({id}) => id)).sort(),
+    ).toEqual(ids);
+    expect(
+      found.flatMap(page => page.matches.map(({entry}) => entry.id)).sort(),
+    ).toEqual(ids);
+  });
+}

@@ -1,0 +1,17 @@
+import {setImmediate} from 'node:timers/promises';
+import {createMemoryBackend} from '../../memory-backend/memory-backend';
+import {createMovableClock} from '../../stack/movable-clock';
+import {TODAY} from './samples';
+
+export function startMemoryServer() {
+  const clock = createMovableClock();
+  clock.setToday(TODAY);
+  const backend = createMemoryBackend(clock);
+  return {
+    ...backend,
+    backend,
+    clock,
+    idle: () => setImmediate(),
+    stop: async () => {},
+  };
+}

@@ -1,0 +1,125 @@
+import {setImmediate} from 'node:timers/promises';
+import {createSession} from '@tsumoreshi/app/src/services/session.service';
+import {monthsCovering, overlay} from '@tsumoreshi/app/src/sync/overlay';
+import {v4 as uuid} from 'uuid';
+import {startMemoryServer} from '../../contract/test/memory-server';
+import {FEBRUARY, manual, MARCH} from '../../contract/test/samples';
+import {openBareSession} from '../bare-session';
+import {createMemoryDevice} from '../memory-device';
+
+export const BOTH_MONTHS = {from: FEBRUARY.from, to: MARCH.to};
+
+/** Lets everything finish that waits only on memory. */
+export const quiet = () => setImmediate();
+
+/** The app's real session and data layer on a phone in memory, with no screens. */
+export function createPhone(server) {
+  const device = createMemoryDevice(server.backend);
+  let grant = null;
+
+  const phone = {
+    ...device,
+    session: null,
+    get member() {
+      return phone.session.get().member;
+    },
+
+    async restart() {
+      const services = device.launch();
+      phone.session = createSession({
+        ...services,
+        clock: server.clock,
+        signInBrowser: {authorise: async () => grant},
+        // The partner's page is walked before the app asks, so the grant has a nonce of its own.
+        backend: {
+          ...services.backend,
+          openSession: () => services.backend.openSession(grant),
+        },
+      });
+      await phone.session.restore();
+      await phone.member?.outbox.load();
+    },
+
+    async signIn(email) {
+      grant = await server.authorise(email);
+      await phone.session.signIn();
+      await phone.member.outbox.load();
+    },
+
+    async keepPhoto(file) {
+      const photoName = `${phone.member.memberId}-${uuid()}.jpg`;
+      await device.files.keep(device.newPicture(file).uri, photoName);
+      return photoName;
+    },
+
+    /** Adds an entry, with a photo if it is a receipt, and lets any sending run its course. */
+    async add(content = manual(), rest = {}) {
+      const photoName =
+        content.source === 'receipt'
+          ? (rest.photoName ?? (await phone.keepPhoto()))
+          : undefined;
+      const addition = {id: uuid(), content, photoName, ...rest};
+      await phone.member.actions.add(addition);
+      await quiet();
+      return addition;
+    },
+
+    async change(opened, change) {
+      await phone.member.actions.change(opened, {...opened, ...change});
+      await quiet();
+    },
+
+    fetchMonths(period = BOTH_MONTHS) {
+      const {months, queryClient} = phone.member;
+      return Promise.all(
+        monthsCovering(period).map(month =>
+          queryClient.prefetchQuery({...months.query(month), staleTime: 0}),
+        ),
+      );
+    },
+
+    /** What a screen would list, without asking the server. */
+    async shown(period = BOTH_MONTHS) {
+      const {months, outbox, queryClient} = phone.member;
+      await Promise.all(monthsCovering(period).map(months.restore));
+      const cached = monthsCovering(period).flatMap(
+        month => queryClient.getQueryData(['month', month]) ?? [],
+      );
+      return overlay(cached, outbox.get().pending, period);
+    },
+
+    async reconnect() {
+      device.network.setOnline(true);
+      await phone.member.sendAll();
+    },
+  };
+  return phone;
+}
+
+/** A signed-in phone with two months cached, and the same member's calls from elsewhere. */
+export async function signedInPhone() {
+  const server = startMemoryServer();
+  const phone = createPhone(server);
+  const {api} = await openBareSession(
+    server.backend,
+    server.authorise('a@example.com'),
+  );
+  await api.linkCard('7000111122223333', 'en');
+  await phone.restart();
+  await phone.signIn('a@example.com');
+  await phone.fetchMonths();
+  const onServer = async () => (await api.listEntries(BOTH_MONTHS)).entries;
+  return {server, phone, api, onServer};
+}
+
+/** Carries out the matching calls, but keeps their replies back until the returned function is called. */
+export function holdReplies(phone, names) {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  phone.faults.backend = (name, proceed) =>
+    names.test(name) ? proceed().finally(() => released) : proceed();
+  return async () => {
+    release();
+    await quiet();
+  };
+}

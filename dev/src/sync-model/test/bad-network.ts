@@ -1,0 +1,75 @@
+import {Unreachable} from '@tsumoreshi/app/src/services/backend-errors';
+import {createHttpBackend} from '@tsumoreshi/app/src/services/http-backend.service';
+import {refuse} from '../../memory-backend/refusals';
+
+const FATES = {
+  arrives: 10,
+  slowRequest: 2,
+  slowReply: 5,
+  lostReply: 3,
+  lateRequest: 2,
+  portal: 1,
+  busy: 1,
+};
+// These are awaited by a step or by another call, so nothing else would release them.
+const NEVER_HELD = /Session|Partners/;
+
+const portal = createHttpBackend({
+  baseUrl: '',
+  fetch: async () =>
+    new Response('<h1>Wi-Fi login</h1>', {
+      headers: {'content-type': 'text/html'},
+    }),
+});
+const portalCalls = {
+  ...portal,
+  ...portal.forMember({current: async () => 'token'}),
+};
+
+const lost = () => Promise.reject(new Unreachable('Lost'));
+
+/** Delays, loses and reorders calls, for `device.faults.backend`. `onReply` sees what the server answered. */
+export function createBadNetwork(chance, onReply) {
+  const held = [];
+  let mended = false;
+  const hold = () =>
+    new Promise(resolve => (mended ? resolve() : held.push(resolve)));
+
+  async function around(name, proceed, args) {
+    async function arrive() {
+      const reply = await proceed();
+      onReply(name, reply);
+      return reply;
+    }
+    const fates = {
+      arrives: arrive,
+      slowRequest: () => hold().then(arrive),
+      slowReply: () => arrive().finally(hold),
+      lostReply: () => arrive().then(lost, lost),
+      lateRequest() {
+        hold()
+          .then(arrive)
+          .catch(() => {});
+        return lost();
+      },
+      portal: () => portalCalls[name](...args),
+      busy: () =>
+        refuse(
+          chance.oneOf(['partner_unavailable', 'rate_limited', 'server_fault']),
+        ),
+    };
+    const weights = NEVER_HELD.test(name)
+      ? {arrives: 10, lostReply: 2, portal: 1}
+      : FATES;
+    return fates[mended ? 'arrives' : chance.weighted(weights)]();
+  }
+
+  return {
+    around,
+    releaseOne: () => held.splice(chance.below(held.length || 1), 1)[0]?.(),
+    mend() {
+      mended = true;
+      held.splice(0).forEach(release => release());
+    },
+  };
+}

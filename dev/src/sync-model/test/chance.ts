@@ -1,0 +1,18 @@
+import {seededRandom} from '../../receipts/random';
+
+/** Every choice of one run, fixed by its seed. */
+export function createChance(seed) {
+  const {pick: oneOf, whole} = seededRandom(seed);
+  const below = limit => whole(0, limit - 1);
+  return {
+    below,
+    oneOf,
+    oneIn: count => below(count) === 0,
+    weighted: weights =>
+      oneOf(
+        Object.entries(weights).flatMap(([name, weight]) =>
+          Array(weight).fill(name),
+        ),
+      ),
+  };
+}

@@ -1,0 +1,101 @@
+import {v4 as uuid} from 'uuid';
+import {openBareSession} from '../../memory-device/bare-session';
+import {newTestCard} from '../../partners/test-cards';
+import {createBadNetwork} from './bad-network';
+import {createBadPhone} from './bad-phone';
+import {createChance} from './chance';
+import {checkOwnWork, checkSettled} from './checks';
+import {MEMBER_STEPS, PHONE_STEPS, STEP_WEIGHTS} from './steps';
+
+const STEPS = 100;
+
+function createRun(server, seed, tally) {
+  const chance = createChance(seed);
+  /** The server's copies that a phone fetched after being overtaken, by id and version. */
+  const seen = new Map();
+  const network = createBadNetwork(
+    chance,
+    (name, reply) =>
+      name === 'readEntry' && seen.set(`${reply.id} ${reply.version}`, reply),
+  );
+  let marks = 0;
+  return {
+    server,
+    chance,
+    network,
+    seen,
+    tally,
+    emails: [`${uuid()}@example.com`, `${uuid()}@example.com`],
+    phones: [
+      createBadPhone(server, network, chance),
+      createBadPhone(server, network, chance),
+    ],
+    /** For each entry, what its member has been told. */
+    promises: new Map(),
+    /** Photos whose entry was not confirmed, so that they still belong to a draft. */
+    draftPhotos: new Set(),
+    newMark: () => (++marks).toString(36),
+
+    /** After a kill, a change may or may not have been stored, and nothing is expected of it. */
+    note(promise, phone, told, expected, mark) {
+      tally(told);
+      if (told !== 'refused') {
+        promise.writers.add(phone);
+        promise.expected = told === 'done' ? expected : null;
+      }
+      if (told === 'done' && mark) {
+        promise.marks.add(mark);
+      }
+    },
+  };
+}
+
+async function takeStep(run) {
+  const phone = run.chance.oneOf([...run.phones, run.phones[0]]);
+  const name = run.chance.weighted(STEP_WEIGHTS);
+  await phone.revive();
+  const step =
+    PHONE_STEPS[name] ??
+    (phone.member ? MEMBER_STEPS[name] : PHONE_STEPS.changeMember);
+  await step(run, phone);
+  // Otherwise the next step begins among this one's storage calls.
+  if (!run.chance.oneIn(3)) {
+    await run.server.idle();
+  }
+}
+
+/** Two members share two phones through every kind of fault. Throws if a promise made to either is broken. */
+export async function runModel(server, seed, tally) {
+  const run = createRun(server, seed, tally);
+  const members = [];
+  for (const email of run.emails) {
+    const member = await openBareSession(
+      server.backend,
+      await server.authorise(email),
+    );
+    await member.api.linkCard(newTestCard(), 'en');
+    members.push({...member, email});
+  }
+  try {
+    for (let step = 0; step < STEPS; step++) {
+      await takeStep(run);
+    }
+    for (const phone of run.phones) {
+      Object.assign(phone, {failingWrites: 0, writesLeft: Infinity});
+      phone.network.setOnline(true);
+    }
+    run.network.mend();
+    await server.idle();
+    for (const phone of run.phones) {
+      await phone.revive();
+      await (phone.member && checkOwnWork(run, phone));
+    }
+    for (const member of members) {
+      await checkSettled(run, member);
+    }
+  } catch (cause) {
+    throw new Error(`Seed ${seed}: ${cause.message}`, {cause});
+  } finally {
+    run.phones.forEach(phone => phone.session && phone.die());
+  }
+}

@@ -1,0 +1,170 @@
+import {v4 as uuid} from 'uuid';
+import {manual, receipt} from '../../contract/test/samples';
+import {checkOwnWork, marksOf} from './checks';
+
+const DATES = ['2027-02-27', '2027-03-02', '2027-03-10'];
+/** The server refuses a receipt of this date. */
+const TOMORROW = '2027-03-11';
+
+const anyDate = chance => (chance.oneIn(8) ? TOMORROW : chance.oneOf(DATES));
+
+/** An entry on this phone's screen that it has not been told is deleted. Recent ones come up more often. */
+async function anyEntry({chance, promises}, phone) {
+  let shown = [];
+  await phone.attempt(async () => (shown = await phone.shown()));
+  const known = [...promises.keys()].flatMap(
+    id => shown.find(entry => entry.id === id) ?? [],
+  );
+  return phone.dead || !phone.member || known.length === 0
+    ? null
+    : chance.oneOf(chance.oneIn(2) ? known.slice(-1) : known);
+}
+
+async function discard(run, phone, entry) {
+  const promise = run.promises.get(entry.id);
+  promise.expected = null;
+  marksOf(entry).forEach(mark => promise.marks.delete(mark));
+  await phone.attempt(() => phone.member.actions.discard(entry));
+}
+
+async function save(run, phone) {
+  const opened = phone.form;
+  const promise = run.promises.get(opened?.id);
+  phone.form = null;
+  if (!promise) {
+    return;
+  }
+  if (
+    opened.failure &&
+    (opened.failure.code === 'entry_deleted' || run.chance.oneIn(4))
+  ) {
+    return discard(run, phone, opened);
+  }
+  // Resending replaces what overtook the edit on purpose, so this member types that in as well.
+  const overtaker =
+    opened.failure && run.seen.get(`${opened.id} ${opened.version}`);
+  const mark = run.newMark();
+  const memo = [
+    ...new Set([...marksOf(opened), ...marksOf(overtaker), mark]),
+  ].join(' ');
+  const date = anyDate(run.chance);
+  const told = await phone.attempt(() =>
+    phone.member.actions.change(opened, {...opened, memo, date}),
+  );
+  run.note(promise, phone, told, {memo, date}, mark);
+}
+
+async function open(run, phone) {
+  phone.form = await anyEntry(run, phone);
+}
+
+/** What a signed-in member does. Each write adds a mark to the memo, so that a lost one can be named. */
+export const MEMBER_STEPS = {
+  open,
+  save,
+
+  async edit(run, phone) {
+    await open(run, phone);
+    await save(run, phone);
+  },
+
+  async create(run, phone) {
+    const {actions, memberId} = phone.member;
+    const written = {memo: run.newMark(), date: anyDate(run.chance)};
+    const addition = run.chance.oneIn(2)
+      ? {
+          id: uuid(),
+          content: receipt(written),
+          photoName: await phone.keepPhoto(),
+        }
+      : {id: uuid(), content: manual(written)};
+    const promise = {
+      memberId,
+      marks: new Set(),
+      writers: new Set(),
+      deletes: new Map(),
+    };
+    const told = await phone.attempt(() => actions.add(addition));
+    if (told !== 'refused') {
+      run.promises.set(addition.id, promise);
+      run.note(promise, phone, told, written, written.memo);
+    }
+    if (told !== 'done') {
+      run.draftPhotos.add(addition.photoName);
+    }
+  },
+
+  async remove(run, phone) {
+    const entry = await anyEntry(run, phone);
+    if (!entry) {
+      return;
+    }
+    const promise = run.promises.get(entry.id);
+    const removal = {promise, before: promise.expected};
+    phone.form = null;
+    const told = await phone.attempt(async () =>
+      Object.assign(removal, await phone.member.actions.remove(entry)),
+    );
+    promise.deletes.set(removal, told);
+    run.note(promise, phone, told, 'deleted');
+    phone.undo = told === 'done' && !phone.dead ? removal : null;
+  },
+
+  async undo(run, phone) {
+    const removal = phone.undo;
+    phone.undo = null;
+    const told = removal ? await phone.attempt(removal.undo) : 'refused';
+    if (told !== 'refused') {
+      removal.promise.deletes.set(removal, told === 'done' ? 'undone' : told);
+      run.note(removal.promise, phone, told, removal.before);
+    }
+  },
+
+  endUndo: (_run, phone) => phone.member.endUndo(),
+  timer: (_run, phone) => void phone.member.sendAll(),
+  fetch: (_run, phone) => void phone.fetchMonths(),
+  prefetch: (run, phone) =>
+    void phone.member.months
+      .download(run.chance.oneOf(['2027-02', '2027-03']))
+      .catch(() => {}),
+  look: checkOwnWork,
+};
+
+/** What happens to a phone, whoever is signed in. */
+export const PHONE_STEPS = {
+  release: run => run.network.releaseOne(),
+  expireTokens: run => run.server.expireAccessTokens(),
+  connection: (run, phone) => phone.network.setOnline(!run.chance.oneIn(3)),
+  restart: (_run, phone) => phone.die(),
+  dieAtWrite: (run, phone) => (phone.writesLeft = 1 + run.chance.below(5)),
+  failWrites: (run, phone) => (phone.failingWrites = 1 + run.chance.below(3)),
+
+  async changeMember(run, phone) {
+    Object.assign(phone, {form: null, undo: null});
+    const email = run.chance.oneOf([...run.emails, run.emails[0]]);
+    if ((await phone.attempt(phone.session.signOut)) === 'done') {
+      await phone.attempt(() => phone.signIn(email));
+    }
+  },
+};
+
+export const STEP_WEIGHTS = {
+  create: 7,
+  edit: 9,
+  open: 3,
+  save: 4,
+  remove: 3,
+  undo: 4,
+  endUndo: 3,
+  timer: 10,
+  fetch: 8,
+  prefetch: 2,
+  look: 10,
+  release: 22,
+  expireTokens: 2,
+  connection: 4,
+  restart: 1,
+  dieAtWrite: 4,
+  failWrites: 2,
+  changeMember: 1,
+};
