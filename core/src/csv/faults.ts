@@ -10,7 +10,8 @@ const FILE_FAULTS = {
     'No header row of Zaim, Money Forward ME or Tsumoreshi was found: the file is from elsewhere, is not CSV, or holds binary data',
   missing_columns: 'A column is missing',
   repeated_column: 'A column appears twice',
-  broken_quotes: 'A quotation mark is not closed',
+  broken_quotes:
+    'A row does not end, probably because a quotation mark is not closed',
   ambiguous_dates:
     'The order of year, month and day is unclear; write dates as 2026-03-24',
 } as const;

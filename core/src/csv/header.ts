@@ -32,7 +32,7 @@ export function findHeader(table: TableRow[], layouts: Layout[]): Header {
     .filter(({gap}) => gap <= 0.5)
     .sort((a, b) => a.gap - b.gap || a.row.number - b.row.number);
   if (!best) {
-    throw new FileFault(table.length > 0 ? 'unknown_layout' : 'no_rows');
+    throw new FileFault('unknown_layout');
   }
   if (best.missing.length > 0) {
     throw new FileFault('missing_columns', {

@@ -46,12 +46,19 @@ export async function readBookFile(
 ): Promise<BookFile> {
   checkFileSize(bytes.length);
   const table = await readTable(bytes, pause);
-  const header = findHeader(table, LAYOUTS);
+  if (table.rows.length === 0 && !table.fault) {
+    throw new FileFault('no_rows');
+  }
+  // First, so that a photo or a workbook is not blamed on its quotation marks.
+  const header = findHeader(table.rows, LAYOUTS);
+  if (table.fault) {
+    throw table.fault;
+  }
   const {layout} = header;
 
   const body: TableRow[] = [];
   const dates = new Set<string>();
-  await forEachPaced(table, pause, row => {
+  await forEachPaced(table.rows, pause, row => {
     if (row.number > header.row.number && !isDecoration(row, header)) {
       body.push(row);
       dates.add(dateCell(row, header));

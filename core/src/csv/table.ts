@@ -9,10 +9,17 @@ export interface TableRow {
   cells: string[];
 }
 
+interface Table {
+  rows: TableRow[];
+  fault?: FileFault;
+}
+
 /** How far down the header may be, under a title and notes. */
 export const HEADER_DEPTH = 30;
 
 const CHUNK_LENGTH = 64 * 1024;
+// papaparse reads an unfinished row again with every chunk.
+const MOST_CHUNKS_IN_ROW = 4;
 const SAMPLE_LENGTH = 4000;
 
 // papaparse's own guess wants rows of equal length, which a title above the header spoils.
@@ -22,18 +29,35 @@ function commonestSeparator(text: string): string {
   return [',', ';', '\t', '|'].reduce((a, b) => (uses(b) > uses(a) ? b : a));
 }
 
-/** The rows that hold anything. Stops as soon as there are too many. */
-export function readTable(
-  bytes: Uint8Array,
-  pause: Pause,
-): Promise<TableRow[]> {
+/** The rows that hold anything, up to the first fault that makes reading on pointless. */
+export function readTable(bytes: Uint8Array, pause: Pause): Promise<Table> {
   const text = Encoding.convert(bytes, {
     to: 'UNICODE',
     from: 'AUTO',
     type: 'string',
   }).replace(/\r\n?/g, '\n');
-  const rows: TableRow[] = [];
+  const table: Table = {rows: []};
   let number = 0;
+  let chunksInRow = 0;
+
+  function take({data, errors}: Papa.ParseResult<string[]>) {
+    chunksInRow = data.length === 0 ? chunksInRow + 1 : 0;
+    for (const [at, cells] of data.entries()) {
+      number += 1;
+      if (at === errors[0]?.row) {
+        return new FileFault('broken_quotes', {row: number});
+      }
+      if (cells.some(cell => cell.trim() !== '')) {
+        table.rows.push({number, cells});
+      }
+    }
+    if (chunksInRow > MOST_CHUNKS_IN_ROW) {
+      return new FileFault('broken_quotes', {row: number + 1});
+    }
+    return table.rows.length > LIMITS.importRows + HEADER_DEPTH
+      ? new FileFault('too_many_rows')
+      : undefined;
+  }
 
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(text, {
@@ -41,20 +65,8 @@ export function readTable(
       newline: '\n',
       chunkSize: CHUNK_LENGTH,
       chunk: (chunk: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
-        // An error past the last row is about a row that the chunk cut in two.
-        const broken = chunk.errors[0]?.row ?? Infinity;
-        if (broken < chunk.data.length) {
-          reject(new FileFault('broken_quotes', {row: number + broken + 1}));
-          return parser.abort();
-        }
-        for (const cells of chunk.data) {
-          number += 1;
-          if (cells.some(cell => cell.trim() !== '')) {
-            rows.push({number, cells});
-          }
-        }
-        if (rows.length > LIMITS.importRows + HEADER_DEPTH) {
-          reject(new FileFault('too_many_rows'));
+        table.fault = take(chunk);
+        if (table.fault) {
           return parser.abort();
         }
         parser.pause();
@@ -62,7 +74,7 @@ export function readTable(
           .then(() => parser.resume())
           .catch(reject);
       },
-      complete: () => resolve(rows),
+      complete: () => resolve(table),
     });
   });
 }

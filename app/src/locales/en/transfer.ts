@@ -37,7 +37,7 @@ export const transfer = {
       repeated_column:
         'The column {{column}} is in this file twice. Remove one and try again.',
       broken_quotes:
-        'A quotation mark in row {{row}} is not closed, so the rows cannot be told apart. Mend it, or export the file again.',
+        'Row {{row}} does not end, probably because a quotation mark is not closed. Mend it, or export the file again.',
       ambiguous_dates:
         'The order of year, month and day in “{{value}}” is unclear. Save the file with dates such as 2026/03/24.',
     },
@@ -163,8 +163,8 @@ export const transfer = {
     onDay: 'Day {{day}}',
     monthEnd: 'Month end',
     shortMonths: 'In a month without this day, it falls on the last day.',
-    start: 'First month',
-    end: 'Last month',
+    start: 'Starts',
+    end: 'Ends',
     noEnd: 'No end',
     earlierYear: 'Previous year',
     laterYear: 'Next year',
