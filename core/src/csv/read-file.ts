@@ -7,7 +7,7 @@ import type {Adjustment, FileRow, Layout, SkipReason} from './layout';
 import {moneyForward} from './money-forward';
 import {ownLayout} from './own-layout';
 import {forEachPaced, noPause, type Pause} from './pace';
-import {readTable, type TableRow} from './table';
+import {readUntilFault, type TableRow} from './table';
 import {zaim} from './zaim';
 
 export interface BookFile {
@@ -45,7 +45,7 @@ export async function readBookFile(
   pause: Pause = noPause,
 ): Promise<BookFile> {
   checkFileSize(bytes.length);
-  const table = await readTable(bytes, pause);
+  const table = await readUntilFault(bytes, pause);
   if (table.rows.length === 0 && !table.fault) {
     throw new FileFault('no_rows');
   }

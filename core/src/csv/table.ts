@@ -30,7 +30,10 @@ function commonestSeparator(text: string): string {
 }
 
 /** The rows that hold anything, up to the first fault that makes reading on pointless. */
-export function readTable(bytes: Uint8Array, pause: Pause): Promise<Table> {
+export function readUntilFault(
+  bytes: Uint8Array,
+  pause: Pause,
+): Promise<Table> {
   const text = Encoding.convert(bytes, {
     to: 'UNICODE',
     from: 'AUTO',
@@ -77,4 +80,16 @@ export function readTable(bytes: Uint8Array, pause: Pause): Promise<Table> {
       complete: () => resolve(table),
     });
   });
+}
+
+/** The rows that hold anything. Rejects with a `FileFault`. */
+export async function readTable(
+  bytes: Uint8Array,
+  pause: Pause,
+): Promise<TableRow[]> {
+  const {rows, fault} = await readUntilFault(bytes, pause);
+  if (fault) {
+    throw fault;
+  }
+  return rows;
 }
