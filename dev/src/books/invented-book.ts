@@ -67,7 +67,9 @@ export function inventBook({
         : Math.floor((at * days) / count);
     return everydayEntry(inventor, addDays(from, day), linesPerEntry);
   });
-  return [...monthly, ...everyday].sort((a, b) => newestFirst(b, a));
+  return [...monthly, ...everyday]
+    .sort((a, b) => newestFirst(b, a))
+    .map(entry => ({...entry, id: inventor.newId()}));
 }
 
 const EMPTY_BATCH_BYTES = JSON.stringify({entries: []}).length;
