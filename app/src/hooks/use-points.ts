@@ -9,8 +9,10 @@ export function useAwards() {
   const {api, records} = useMember();
   return useInfiniteQuery<AwardPage>({
     queryKey: ['points', 'awards'],
-    queryFn: ({pageParam}) => api.listAwards(pageParam as string | undefined),
-    initialPageParam: undefined,
+    queryFn: ({pageParam}) =>
+      api.listAwards((pageParam as string | null) ?? undefined),
+    // Null, because that is what undefined would come back from storage as.
+    initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     persister: records.persister,
   });
