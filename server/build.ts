@@ -1,5 +1,3 @@
-import {rm} from 'node:fs/promises';
-import {join} from 'node:path';
 import {transformFile} from '@swc/core';
 import {build, type Plugin} from 'esbuild';
 import {dependencies} from './package.json';
@@ -27,7 +25,6 @@ const decoratorMetadata: Plugin = {
 };
 
 async function buildServer(outdir: string): Promise<void> {
-  await rm(outdir, {recursive: true, force: true});
   const {metafile} = await build({
     absWorkingDir: __dirname,
     entryPoints: ['src/main.ts', 'src/operate.ts'],
@@ -52,4 +49,4 @@ async function buildServer(outdir: string): Promise<void> {
   }
 }
 
-void buildServer(join(__dirname, 'dist'));
+void buildServer(process.argv[2] ?? 'dist');

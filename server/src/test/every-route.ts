@@ -1,0 +1,227 @@
+import {randomUUID} from 'node:crypto';
+import {dayInJapan, monthOf} from '@tsumoreshi/core/dates';
+import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
+import {sql} from '../book/test/harness';
+import {newPicture} from '../book/test/members';
+import {call} from './call';
+
+export const BARCODE = '4901234567894';
+
+/** A valid request for every route, on the things that `own` names. Those that destroy something come last. */
+export function samplesFor(own) {
+  const {word, today: date, categoryId, refreshToken} = own;
+  const line = {
+    id: own.lineId,
+    role: 'item',
+    name: word,
+    barcode: BARCODE,
+    quantity: 1,
+    unitPriceYen: 7654321,
+    categoryId,
+    taxRate: 8,
+    parentLineId: null,
+    ocrConfidence: 0.9,
+    nameSource: 'barcode',
+  };
+  const content = {
+    kind: 'expense',
+    source: 'receipt',
+    date,
+    storeName: word,
+    totalYen: line.unitPriceYen,
+    categoryId,
+    memo: word,
+    refund: false,
+    lines: [line],
+  };
+  const corrections = {
+    stores: [{key: word, storeName: word}],
+    items: [{key: word, name: word, categoryId}],
+  };
+  const photo = {receiptImageKey: own.photoKey, imageHash: own.imageHash};
+  const newCategory = () => ({
+    id: randomUUID(),
+    kind: 'expense',
+    name: word + randomUUID().slice(0, 8),
+    icon: 'paw',
+  });
+  const rule = {
+    kind: 'expense',
+    amountYen: 80_000,
+    categoryId,
+    storeName: word,
+    memo: word,
+    dayOfMonth: 1,
+    startMonth: monthOf(date),
+    endMonth: monthOf(date),
+  };
+  const form = new FormData();
+  form.set('file', own.picture, `${word}.png`);
+
+  return {
+    'GET /health': {},
+    'GET /health/ping': {},
+    'GET /partners': {},
+    'POST /auth/session': {body: own.signIn},
+    'POST /auth/refresh': {body: {refreshToken}},
+    'GET /profile': {},
+    'PUT /profile': {
+      body: {monthStartDay: 25, wallpaperKey: word, reviewSharing: true},
+    },
+    'POST /card/link': {body: {cardNumber: own.cardNumber}},
+    'GET /faq': {query: {language: 'en'}},
+    'GET /products/barcode/{code}': {path: {code: BARCODE}},
+    'GET /categories': {},
+    'POST /categories': {body: newCategory()},
+    'PUT /categories/{id}': {
+      path: {id: categoryId},
+      body: {name: word, icon: 'cafe', hidden: true},
+    },
+    'PUT /categories/order': {body: {kind: 'expense', ids: [categoryId]}},
+    'GET /budgets': {},
+    'PUT /budgets': {body: {categoryId, amountYen: 50_000}},
+    'POST /media': {body: form},
+    'GET /media/{key}': {path: {key: own.photoKey}},
+    'POST /entries': {
+      body: {id: randomUUID(), ...content, ...photo, corrections},
+    },
+    'GET /entries': {query: {from: date, to: date, cursor: undefined}},
+    'GET /entries/{id}': {path: {id: own.entryId}},
+    'PUT /entries/{id}': {
+      path: {id: own.entryId},
+      body: {...content, operationId: randomUUID(), baseVersion: own.version},
+    },
+    'GET /points/summary': {},
+    'GET /points/awards': {query: {cursor: undefined}},
+    'GET /corrections': {},
+    'GET /search': {query: {q: word, cursor: undefined}},
+    'GET /search/prices': {query: {name: word, barcode: BARCODE}},
+    'GET /imports': {},
+    'POST /imports': {
+      body: {id: randomUUID(), fileName: word, categories: [newCategory()]},
+    },
+    'POST /imports/known-rows': {body: {rowKeys: [word]}},
+    'POST /imports/{id}/entries': {
+      path: {id: own.importId},
+      body: {
+        entries: [
+          {id: randomUUID(), ...content, rowKeys: [`row:${randomUUID()}`]},
+        ],
+      },
+    },
+    'GET /recurring': {},
+    'PUT /recurring/{id}': {path: {id: own.recurringId}, body: rule},
+    'DELETE /recurring/{id}': {path: {id: own.recurringId}},
+    'DELETE /imports/{id}': {path: {id: own.importId}},
+    'DELETE /entries/{id}': {path: {id: own.entryId}},
+    'DELETE /media/{key}': {path: {key: own.photoKey}},
+    'DELETE /budgets/{id}': {path: {id: own.budgetId}},
+    'DELETE /categories/{id}': {path: {id: categoryId}},
+    'DELETE /card/link': {},
+    'DELETE /account': {},
+    'POST /auth/sign-out': {body: {refreshToken}},
+  };
+}
+
+const OUTLINES = samplesFor({today: '', picture: new Blob([])});
+export const ROUTES = Object.keys(OUTLINES);
+export const ROUTES_WITH_INPUT = ROUTES.filter(
+  route => Object.keys(OUTLINES[route]).length > 0,
+);
+
+export function send(stack, token, route, {path, query = {}, body}) {
+  const encode = value => encodeURIComponent(String(value).toWellFormed());
+  const search = Object.entries(query)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${encode(value)}`);
+  const address = route.replace(/\{(\w+)\}/, (_, name) => encode(path[name]));
+  return call(stack, `${address}?${search.join('&')}`, {token, body});
+}
+
+/** A member with one of everything, in each of which `word` appears. */
+export async function furnishedMember(stack) {
+  await stack.loadProducts([{barcode: BARCODE, name: '牛乳'}]);
+  const word = `w${randomUUID().slice(0, 8)}`;
+  const email = `${word}@example.com`;
+  const signIn = await stack.authorise(email);
+  const {body: session} = await call(stack, 'POST /auth/session', {
+    body: signIn,
+  });
+  const own = {
+    ...session,
+    word,
+    email,
+    signIn,
+    today: dayInJapan(stack.clock.now()),
+    picture: new Blob([await newPicture().png().toBuffer()]),
+    cardNumber: newTestCard(),
+    lineId: randomUUID(),
+    recurringId: randomUUID(),
+    version: 1,
+    async make(route) {
+      const {status, body} = await send(
+        stack,
+        own.accessToken,
+        route,
+        samplesFor(own)[route],
+      );
+      expect({route, refusal: status < 300 ? null : body}).toEqual({
+        route,
+        refusal: null,
+      });
+      return body;
+    },
+    async makeEveryCall() {
+      own.signIn = await stack.authorise(email);
+      for (const route of ROUTES) {
+        await own.make(route);
+      }
+    },
+    async upload() {
+      ({key: own.photoKey, imageHash: own.imageHash} =
+        await own.make('POST /media'));
+    },
+  };
+  await own.make('POST /card/link');
+  await own.make('PUT /profile');
+  own.categoryId = (await own.make('POST /categories')).id;
+  own.budgetId = (await own.make('PUT /budgets')).id;
+  own.importId = (await own.make('POST /imports')).id;
+  await own.make('POST /imports/{id}/entries');
+  await own.make('PUT /recurring/{id}');
+  await own.upload();
+  own.entryId = (await own.make('POST /entries')).entry.id;
+  await own.upload();
+  return own;
+}
+
+/** The path to every value in a request, nested ones too, with that value. */
+export const fieldsOf = (value, at = []) =>
+  Object.entries(typeof value === 'object' ? (value ?? {}) : {}).flatMap(
+    ([key, inner]) => [
+      {at: [...at, key], value: inner},
+      ...fieldsOf(inner, [...at, key]),
+    ],
+  );
+
+export const withField = (whole, [key, ...rest], value) =>
+  key === undefined
+    ? value
+    : Object.assign(Array.isArray(whole) ? [...whole] : {...whole}, {
+        [key]: withField(whole[key], rest, value),
+      });
+
+/** Every stored row and queued job as text, apart from the counts of calls. */
+export async function everyRow(stack) {
+  const tables = await sql(
+    stack,
+    "select tablename from pg_tables where schemaname = 'public' and tablename <> 'rate_limits'",
+  );
+  const selects = [
+    ...tables.map(({tablename}) => tablename),
+    'graphile_worker.jobs',
+  ].map(table => `select '${table} ' || t::text as row from ${table} t`);
+  return (await sql(stack, selects.join(' union all ')))
+    .map(({row}) => row)
+    .sort();
+}
