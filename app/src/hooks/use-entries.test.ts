@@ -1,11 +1,13 @@
 import {
   addManual,
+  edit,
   FEBRUARY,
   manual,
   MARCH,
   receipt,
 } from '@tsumoreshi/dev/src/contract/test/samples';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
+import {quiet} from '@tsumoreshi/dev/src/memory-device/test/phone';
 import {v4 as uuid} from 'uuid';
 import {renderForMember} from './test/render-for-member';
 import {useCorrections} from './use-corrections';
@@ -131,4 +133,22 @@ test('an entry of a month that is not cached comes from the server, and follows 
   await becomes({entry: {memo: 'edited', status: 'registered'}});
   await result.current.remove(entry);
   await becomes({state: 'gone'});
+});
+
+test('after a repeated answer the month is fetched again, since another phone may have moved on', async () => {
+  const id = uuid();
+  const {result, becomes} = await renderForMember(services, () => ({
+    ...useEntries(MARCH),
+    ...useEntryActions(),
+  }));
+  await becomes({state: 'ready'});
+  services.backend.setMode('reply-lost');
+  await result.current.add({id, content: manual()});
+  await result.current.waitForRegistration(id);
+  services.backend.setMode('online');
+  await edit(api, await api.readEntry(id), {memo: 'later'});
+  await result.current.waitForRegistration(id);
+  await quiet();
+  services.backend.setMode('offline');
+  await becomes({entries: [{memo: 'later'}]});
 });

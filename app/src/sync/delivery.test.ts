@@ -155,6 +155,16 @@ describe('a refusal', () => {
     ]);
   });
 
+  test('or any other fault sends that entry last in the next round', async () => {
+    phone.network.setOnline(false);
+    const tried = await phone.add();
+    const untried = await phone.add();
+    await phone.restart();
+    await phone.member.actions.waitForRegistration(tried.id);
+    await phone.reconnect();
+    expect(await onServer()).toMatchObject([{id: tried.id}, {id: untried.id}]);
+  });
+
   test('of a delete shows the entry again, as failed', async () => {
     await phone.add(manual({memo: 'kept'}));
     server.setMode('refusing');

@@ -83,12 +83,11 @@ export function openMember(
         }
       },
     }),
-    onSent() {
-      void queryClient.refetchQueries({
-        queryKey: ['month'],
-        type: 'active',
-        stale: true,
-      });
+    onSent(retried) {
+      // A repeated answer can be older than what the server now holds.
+      if (retried) {
+        void queryClient.invalidateQueries({queryKey: ['month']});
+      }
       void queryClient.invalidateQueries({queryKey: ['points']});
     },
   });

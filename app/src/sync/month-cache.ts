@@ -64,8 +64,12 @@ export function createMonthCache(
   }
 
   /** Months that no screen has asked for are stored without being held in memory. */
-  function show(month: MonthKey, entries: Entry[], updatedAt: number) {
-    if (client.getQueryState(keyOf(month))) {
+  function show(month: MonthKey, entries: Entry[], fetchedAt?: number) {
+    const state = client.getQueryState(keyOf(month));
+    if (state) {
+      // One entry's news leaves the rest of the month as old as it was.
+      const updatedAt =
+        fetchedAt ?? (state.isInvalidated ? 0 : state.dataUpdatedAt);
       client.setQueryData(keyOf(month), entries, {updatedAt});
     }
   }
@@ -143,8 +147,7 @@ export function createMonthCache(
             changed.map(([month, entries]) => [nameOf(month), entries]),
           ),
         );
-        // Left stale, because a repeated answer can be older than what the server now holds.
-        changed.forEach(([month, entries]) => show(month, entries, 0));
+        changed.forEach(([month, entries]) => show(month, entries));
       }),
 
     /** Looks only at the months in memory. */

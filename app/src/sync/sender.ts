@@ -6,16 +6,15 @@ interface SenderParts {
   outbox: Outbox;
   deliver: (pending: Pending) => Promise<void>;
   isHeld: (id: string) => boolean;
-  /** The server's book has changed, and nothing more is being sent. */
-  onSent: () => void;
+  /** The server's book has changed, and nothing more is being sent. `retried`: an answer may have been a repeated one. */
+  onSent: (retried: boolean) => void;
 }
 
 /** Decides what is sent when: one operation at a time for an entry, and no entry waits on another's fault. */
 export function createSender({outbox, deliver, isHeld, onSent}: SenderParts) {
-  const underWay = new Map<string, Promise<void>>();
+  const underWay = new Map<string, Promise<boolean>>();
   /** Entries whose last try failed. They go last, so that one that keeps timing out delays no other. */
   const stalled = new Set<string>();
-  let delivered = false;
 
   function due(id: string) {
     const pending = outbox.find(id);
@@ -23,8 +22,10 @@ export function createSender({outbox, deliver, isHeld, onSent}: SenderParts) {
     return isWaiting ? undefined : pending;
   }
 
+  /** Resolves to whether anything was delivered. */
   async function drain(first: Pending) {
     const {id} = first;
+    let delivered = false;
     try {
       for (let next: Pending | undefined = first; next; next = due(id)) {
         await deliver(next);
@@ -33,9 +34,9 @@ export function createSender({outbox, deliver, isHeld, onSent}: SenderParts) {
       stalled.delete(id);
     } catch {
       stalled.add(id);
-    } finally {
-      underWay.delete(id);
     }
+    underWay.delete(id);
+    return delivered;
   }
 
   function sendEntry(id: string) {
@@ -46,31 +47,29 @@ export function createSender({outbox, deliver, isHeld, onSent}: SenderParts) {
     return underWay.get(id);
   }
 
-  function announce() {
-    if (delivered) {
-      delivered = false;
-      onSent();
-    }
-  }
-
   return {
     /** Sends one entry now, ahead of any backlog. Never rejects. */
     async send(id: string) {
-      await sendEntry(id);
-      announce();
+      const retried = stalled.has(id);
+      const isUnderWay = underWay.has(id);
+      if ((await sendEntry(id)) && !isUnderWay) {
+        onSent(retried);
+      }
     },
 
     /** Tries everything that is due, once. Never rejects. */
     sendAll: coalesce(async () => {
       await outbox.load();
-      const ids = outbox.list().map(({id}) => id);
-      for (const id of [
-        ...ids.filter(one => !stalled.has(one)),
-        ...ids.filter(one => stalled.has(one)),
-      ]) {
-        await sendEntry(id);
+      const inOrder = outbox
+        .list()
+        .sort((a, b) => Number(stalled.has(a.id)) - Number(stalled.has(b.id)));
+      let delivered = false;
+      for (const {id} of inOrder) {
+        delivered = (await sendEntry(id)) || delivered;
       }
-      announce();
+      if (delivered) {
+        onSent(true);
+      }
     }),
   };
 }
