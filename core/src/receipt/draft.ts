@@ -3,17 +3,19 @@ import type {Corrections} from '../api/corrections';
 import type {Line} from '../api/lines';
 import {uncategorisedOf} from '../book/categories';
 import {categorise} from '../categoriser/categorise';
+import type {ShopKind} from '../categoriser/shop-kind';
 import type {Day} from '../dates';
 import {LIMITS} from '../limits';
 import {clipText} from '../text';
-import type {
-  DateDoubt,
-  LineDoubt,
-  Reading,
-  ReadLine,
-  StoreDoubt,
+import {
+  BARE_ITEM,
+  type DateDoubt,
+  type LineDoubt,
+  type Reading,
+  type ReadLine,
+  type StoreDoubt,
 } from './reading';
-import {itemKey, itemRecall, recallStore, type ItemCorrection} from './recall';
+import {recallItem, recallStore, type ItemCorrection} from './recall';
 
 export interface DraftLine extends Line {
   doubt: LineDoubt | null;
@@ -49,34 +51,67 @@ interface Member {
 const UNNAMED = {item: '商品', discount: '値引', tax: '消費税'};
 
 /** An amount that does not divide by its count is one bundle, with the count kept in its name. */
-function priceOf({quantity, amountYen}: ReadLine) {
-  return amountYen % quantity === 0
-    ? {quantity, unitPriceYen: amountYen / quantity, suffix: ''}
-    : {quantity: 1, unitPriceYen: amountYen, suffix: ` ×${quantity}`};
+function priced({name, role, quantity, amountYen}: ReadLine) {
+  const isBundle = amountYen % quantity !== 0;
+  const count = isBundle ? ` ×${quantity}` : '';
+  return {
+    name:
+      clipText(name || UNNAMED[role], LIMITS.nameLength - count.length) + count,
+    quantity: isBundle ? 1 : quantity,
+    unitPriceYen: isBundle ? amountYen : amountYen / quantity,
+  };
 }
 
-function draftLines(
-  reading: Reading,
-  {categories, corrections, newId}: Member,
-): DraftLine[] {
+/** A slip with only a total becomes one line, which the member can name. */
+const linesOf = ({lines, totalYen}: Reading): ReadLine[] =>
+  lines.length === 0 && totalYen !== null
+    ? [{...BARE_ITEM, amountYen: totalYen, doubt: 'name_missing'}]
+    : lines;
+
+function filledIn(
+  line: DraftLine,
+  read: ReadLine,
+  shopKind: ShopKind,
+  {categories, corrections}: Member,
+): DraftLine {
+  const correction = read.name
+    ? recallItem(corrections.items, read.name, line.unitPriceYen)
+    : null;
+  const name = correction?.name ?? line.name;
+  // Only food has the reduced rate, so such an item is read as it would be at a grocer's.
+  const starterKey = categorise(
+    name,
+    read.hasReducedRate && shopKind !== 'restaurant' ? 'grocer' : shopKind,
+  );
   const shown = categories.filter(
     ({kind, hidden}) => kind === 'expense' && !hidden,
   );
-  const uncategorised = uncategorisedOf(categories, 'expense');
-  const recall = itemRecall(corrections.items);
-  const identified = reading.lines.map(line => ({...line, id: newId()}));
+  const category =
+    shown.find(({id}) => id === correction?.categoryId) ??
+    shown.find(other => other.starterKey === starterKey);
+  const categoryId = category?.id ?? line.categoryId;
+  return {
+    ...line,
+    name,
+    categoryId,
+    ...(correction && {filledIn: {name, categoryId, correction}}),
+    ...(correction?.name && {nameSource: 'manual'}),
+    ...((correction?.name ?? correction?.categoryId) &&
+      line.doubt === 'name_unclear' && {doubt: null, ocrConfidence: 1}),
+  };
+}
 
+function draftLines(reading: Reading, member: Member): DraftLine[] {
+  const uncategorised = uncategorisedOf(member.categories, 'expense');
+  const identified = linesOf(reading).map(line => ({
+    ...line,
+    id: member.newId(),
+  }));
   return identified.map(read => {
-    const {suffix, ...price} = priceOf(read);
     const line: DraftLine = {
-      ...price,
+      ...priced(read),
       id: read.id,
       role: read.role,
-      name:
-        clipText(
-          read.name || UNNAMED[read.role],
-          LIMITS.nameLength - suffix.length,
-        ) + suffix,
       barcode: read.barcode,
       categoryId: uncategorised.id,
       taxRate: read.taxRate,
@@ -85,25 +120,9 @@ function draftLines(
       nameSource: 'ocr',
       doubt: read.doubt,
     };
-    if (read.role !== 'item') {
-      return line;
-    }
-    const correction = recall(itemKey(read.name, price.unitPriceYen));
-    const name = correction.name ?? line.name;
-    const starterKey = categorise(name, reading.store.kind);
-    const {id: categoryId} =
-      shown.find(category => category.id === correction.categoryId) ??
-      shown.find(category => category.starterKey === starterKey) ??
-      uncategorised;
-    const isMended =
-      correction.name !== null && line.doubt?.startsWith('name_');
-    return {
-      ...line,
-      name,
-      categoryId,
-      doubt: isMended ? null : line.doubt,
-      filledIn: {name, categoryId, correction},
-    };
+    return read.role === 'item'
+      ? filledIn(line, read, reading.store.kind, member)
+      : line;
   });
 }
 

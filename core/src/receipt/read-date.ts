@@ -33,6 +33,12 @@ const SPELLINGS = [
     0,
     2,
   ),
+  // 年 or 月 lost
+  spelling(
+    String.raw`(?<!\d)(20[0-3]\d)年?(0[1-9]|1[0-2])月?([0-3]\d)(?=日| ?\(| \d\d:)`,
+    0,
+    2,
+  ),
   // No shop's receipt is from the 2000s, so a low year is one of the Reiwa era.
   spelling(String.raw`(?<![\d-])(0?[1-9]) ?年 ?${MONTH} ?月 ?${DAY}`, 2018, 1),
   spelling(String.raw`(?<![\d-])([1-3]\d) ?${REST}(?![\d-])`, 2000, 1),

@@ -18,6 +18,8 @@ import {cleanText} from './text/clean-text';
 const MOST_TEXT_LINES = LIMITS.linesPerEntry * 6;
 // The slope that moves a price by about one row.
 const ONE_ROW = 0.07;
+// What a labelled total scores when the items plainly come to it.
+const CONVINCING_SCORE = 8;
 
 const settleRows = (printed: readonly PrintedRow[]) =>
   settle(printed.map(parseRow));
@@ -34,7 +36,12 @@ function settleBestLayout(lines: readonly TextLine[]): Settlement {
     : [ONE_ROW, -ONE_ROW].map(bias => settleRows(rowsFromBoxes(boxes, bias)));
   return (
     bestOf(
-      [likeliest, ...others.filter(other => other.isBalanced)],
+      [
+        likeliest,
+        ...others.filter(
+          other => other.isBalanced && other.score >= CONVINCING_SCORE,
+        ),
+      ],
       ({score}) => score,
     ) ?? likeliest
   );

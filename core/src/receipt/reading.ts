@@ -7,14 +7,14 @@ export type LineDoubt =
   | 'name_missing'
   /** The name does not look like real words. */
   | 'name_unclear'
-  /** The amount was hard to read, and the receipt's sums don't confirm it. */
+  /** The amount was lost or hard to read, and the receipt's sums don't confirm it. */
   | 'amount_unclear'
   /** The printed count times the printed unit price is not the amount. */
   | 'quantity_unclear'
   /** The receipt would balance without this line. */
   | 'maybe_extra';
 
-/** `guessed` is a heading taken for the name of a shop that the reader doesn't know. */
+/** `guessed` is a heading taken for the shop's name, or a chain that the receipt names only in passing. */
 export type StoreDoubt = 'missing' | 'guessed';
 
 /** `unclear` is a date that was incomplete or disagreed with its printed weekday. */
@@ -29,6 +29,8 @@ export interface ReadLine {
   /** For the whole quantity, and below zero for a discount. */
   amountYen: number;
   taxRate: number | null;
+  /** The receipt shows it to be taxed as food is. */
+  hasReducedRate: boolean;
   barcode: string | null;
   /** For an item's own discount, that item's index among the lines. */
   parent: number | null;
@@ -36,6 +38,20 @@ export interface ReadLine {
   confidence: number;
   doubt: LineDoubt | null;
 }
+
+/** An item of which nothing is known yet. */
+export const BARE_ITEM: ReadLine = {
+  role: 'item',
+  name: '',
+  quantity: 1,
+  amountYen: 0,
+  taxRate: null,
+  hasReducedRate: false,
+  barcode: null,
+  parent: null,
+  confidence: 0,
+  doubt: null,
+};
 
 export interface ReadStore {
   /** Empty if none was read. */

@@ -1,9 +1,17 @@
 import {parseRow, type Row} from '../rows/row';
-import {isSummary} from '../rows/row-kind';
+import {isDeduction, isSummary} from '../rows/row-kind';
 import type {PrintedRow} from './printed-row';
 
 /** How many labels back an amount may look for its own. */
 const LONGEST_COLUMN = 40;
+const COST_PER_LINE = 0.01;
+/** For taking a label left over from an earlier block. It stops one lost line from shifting all the rest. */
+const COST_OF_REACHING_BACK = 0.8;
+
+// A tax and its base can share a row, and each needs its own amount.
+const BEFORE_SECOND_LABEL = /(?<=\d) (?=\D*(?:消費税|税額)\D*$|税$)/;
+
+const AWAITS_FIGURE = /(残高|額|価格|定価|番号|No|数|ポイント)\D{0,5}$/i;
 
 interface Piece {
   at: number;
@@ -12,8 +20,8 @@ interface Piece {
 
 /** The last of a run of pairs, in which both labels and amounts keep their order. */
 interface Pairing {
-  labelAt: number;
-  amountAt: number;
+  label: Piece;
+  amount: Piece;
   fit: number;
   before: Pairing | null;
 }
@@ -26,59 +34,63 @@ const isLoneAmount = ({amount, name, kind, percent}: Row) =>
   percent === null;
 
 /** How much a label lacks an amount. */
-function needOf(row: Row, next: Row | undefined): number {
+function needOf(row: Row, nextLabel: Row | undefined): number {
   if (row.amount?.form === 'money') {
-    return row.kind === 'tax' && /税\D*$/.test(row.text) ? 3 : 0;
+    return 0;
   }
   if (
     row.kind === 'note' ||
     row.kind === 'heading' ||
     row.kind === 'itemCount'
   ) {
-    return /残高|額|番号|No\W*$|数$/i.test(row.text) ? 1 : 0.2;
+    return AWAITS_FIGURE.test(row.text) ? 0.8 : 0;
   }
   if (row.kind !== 'text') {
-    return row.amount?.form === 'bare' ? 0.5 : 3;
+    return row.amount?.form === 'bare' ? 0.5 : 2.6;
   }
   if (row.name === '') {
-    return row.count ? 2.2 : Number(row.percent !== null);
+    const isHalfACount = row.count !== null || row.text.endsWith('単価');
+    return row.amount
+      ? 0.6
+      : 2 * Number(isHalfACount) + Number(row.percent !== null);
   }
-  const isCountedBelow = next?.count && next.name === '';
-  if (isCountedBelow || row.amount?.form === 'bare') {
+  const isCountedBelow = nextLabel?.count && nextLabel.name === '';
+  if (row.amount?.form === 'bare') {
     return 0.9;
   }
-  return row.isAside || row.name.length < 3 ? 1.5 : 2;
+  return isCountedBelow || row.isAside || row.name.length < 2 ? 1.5 : 2;
 }
 
 /** What the two say about belonging together, apart from where they stand. */
 function affinityOf(label: Row, {amount, text, isMarked}: Row): number {
-  const isDeduction = ['discount', 'discountRecap', 'points', 'void'].includes(
-    label.kind,
-  );
-  const isLeftOpen = label.isAside && !label.text.endsWith(')');
-  return (
-    (amount?.isNegative
-      ? isDeduction
-        ? 1.5
-        : -1.2
-      : -1.5 * Number(isDeduction)) +
-    (text.endsWith(')') ? (isLeftOpen ? 0.5 : -0.3) : 0) +
-    (label.amount?.form === 'implied'
-      ? label.amount.yen === amount?.yen
-        ? 1
-        : -1.5
-      : 0) -
-    (isMarked && isSummary(label.kind) ? 2 : 0)
-  );
+  let affinity = 0;
+  if (amount?.isNegative || isDeduction(label.kind)) {
+    affinity += amount?.isNegative === isDeduction(label.kind) ? 1.5 : -1.2;
+  }
+  if (text.endsWith(')')) {
+    affinity += label.isAside && !label.text.endsWith(')') ? 0.5 : -0.3;
+  }
+  if (label.amount?.form === 'implied') {
+    affinity += label.amount.yen === amount?.yen ? 1.3 : -1.5;
+  }
+  return isMarked && isSummary(label.kind) ? affinity - 2 : affinity;
 }
 
 /** The best fitting way to give amounts to the labels before them, without crossing. */
 function pairUp(rows: readonly Row[]): Pairing | null {
   // `best` is the best pairing so far that uses no later label.
   const labels: (Piece & {need: number; best: Pairing | null})[] = [];
+  // Where the run of labels starts that the current run of amounts follows.
+  let blockAt = 0;
   rows.forEach((row, at) => {
     if (!isLoneAmount(row)) {
-      const need = needOf(row, rows[at + 1]);
+      blockAt = isLoneAmount(rows[at - 1] ?? row) ? at : blockAt;
+      const need = needOf(
+        row,
+        rows
+          .slice(at + 1, at + 6)
+          .find(next => next.count ?? !isLoneAmount(next)),
+      );
       if (need > 0) {
         labels.push({at, row, need, best: labels.at(-1)?.best ?? null});
       }
@@ -87,13 +99,13 @@ function pairUp(rows: readonly Row[]): Pairing | null {
     let before = labels.at(-LONGEST_COLUMN - 1)?.best ?? null;
     let best = before;
     for (const label of labels.slice(-LONGEST_COLUMN)) {
+      const distance =
+        (at - label.at) * COST_PER_LINE +
+        (label.at < blockAt ? COST_OF_REACHING_BACK : 0);
       const fit =
-        (before?.fit ?? 0) +
-        label.need +
-        affinityOf(label.row, row) -
-        (at - label.at) * 0.02;
+        (before?.fit ?? 0) + label.need + affinityOf(label.row, row) - distance;
       if (fit > (best?.fit ?? 0)) {
-        best = {labelAt: label.at, amountAt: at, fit, before};
+        best = {label, amount: {at, row}, fit, before};
       }
       before = label.best;
       if (before && before.fit > (best?.fit ?? 0)) {
@@ -119,13 +131,20 @@ function withHeadingMarked(rows: readonly Row[]): Row[] {
   );
 }
 
+/** An amount that comes with a count or a code was printed under the item's name, not beside it. */
+const together = (label: Row, amount: Row): string[] =>
+  label.kind === 'text' && (amount.count || amount.label.length > 3)
+    ? [label.text, amount.text]
+    : [`${label.text}\t${amount.text}`];
+
 /** Without geometry, labels and amounts arrive in turns or column by column, but each in its own order. */
-export function rowsFromOrder(texts: readonly string[]): PrintedRow[] {
-  const joined: (string | null)[] = [...texts];
+export function rowsFromOrder(lines: readonly string[]): PrintedRow[] {
+  const texts = lines.flatMap(line => line.split(BEFORE_SECOND_LABEL));
   const rows = withHeadingMarked(texts.map(text => parseRow({text})));
+  const placed = texts.map(text => [text]);
   for (let pair = pairUp(rows); pair; pair = pair.before) {
-    joined[pair.labelAt] = `${texts[pair.labelAt]}\t${texts[pair.amountAt]}`;
-    joined[pair.amountAt] = null;
+    placed[pair.label.at] = together(pair.label.row, pair.amount.row);
+    placed[pair.amount.at] = [];
   }
-  return joined.flatMap(text => (text === null ? [] : {text}));
+  return placed.flat().map(text => ({text}));
 }

@@ -1,6 +1,7 @@
 import {distance} from 'fastest-levenshtein';
 import type {LineDoubt, ReadLine} from '../reading';
 import {namePlausibility} from './name-plausibility';
+import {multipliesTo} from '../rows/count';
 import type {Purchase} from './purchases';
 import {quantityOf} from './quantities';
 
@@ -13,11 +14,11 @@ const isOneDigitApart = (a: number, b: number) =>
   a * b > 0 && distance(String(a), String(b)) === 1;
 
 function amountTrust(
-  {row, yen, cost}: Purchase,
+  {row, yen, cost, count}: Purchase,
   gapYen: number | null,
 ): number {
   const isPlain = cost === 0 && row.amount.form !== 'glued';
-  if (gapYen === 0) {
+  if (gapYen === 0 || multipliesTo(count, yen)) {
     return isPlain ? 1 : 0.7;
   }
   if (!isPlain) {

@@ -12,7 +12,7 @@ const ODDITIES: [pattern: RegExp, weight: number][] = [
   ],
   // A lone character of one script inside a word of another
   [
-    /[ァ-ヶ][一-鿿A-Za-z](?=[ァ-ヶ])|[ァ-ヶ](?![のとや])[ぁ-ん](?=[ァ-ヶ])|[ぁ-ん一-鿿][ァ-ロ](?![ァ-ヶー])/g,
+    /[ァ-ヶ](?![付用入味風型式産生])[一-鿿a-z](?=[ァ-ヶ])|[ァ-ヶ](?![のとや])[ぁ-ん](?=[ァ-ヶ])|[ぁ-ん一-鿿][ァ-ロ](?![ァ-ヶー])/g,
     0.3,
   ],
   // A stutter
@@ -27,10 +27,9 @@ export function namePlausibility(name: string): number {
     ODDITIES,
     ([pattern, weight]) => (name.match(pattern)?.length ?? 0) * weight,
   );
-  const isScrap =
-    name.replace(/[\W\d](?<![ぁ-鿿])/g, '').length <= 2 && knownShare === 0;
+  const isScrap = name.length === 1;
   return Math.min(
-    Math.max(0.8 + 0.3 * knownShare - oddness - (isScrap ? 0.3 : 0), 0),
+    Math.max(0.8 + 0.3 * knownShare - oddness - (isScrap ? 0.55 : 0), 0),
     1,
   );
 }

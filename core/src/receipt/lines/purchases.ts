@@ -1,5 +1,6 @@
-import type {Count} from '../rows/count';
+import {multipliesTo, type Count} from '../rows/count';
 import type {Row} from '../rows/row';
+import {isSummary} from '../rows/row-kind';
 import type {Taken} from '../sums/baskets';
 import type {Settlement} from '../sums/settle';
 
@@ -18,17 +19,12 @@ export interface Purchase extends Taken {
 /** How many rows above or below its amount an item's details can stand. */
 const REACH = 4;
 const WRAPPING_LENGTH = 14;
+const PUMPED_VOLUME = /\d\.\d\d ?[Ll]/;
 const BASKET_WIDE = /小計|合計|全品|会計|ポイント|まとめて/;
 
 const isDetail = (row: Row) => row.kind === 'text';
 
 const isNaming = (row: Row) => row.name !== '' && !row.isAside;
-
-const multipliesTo = (count: Count | null, yen: number) =>
-  count?.unitYen
-    ? (count.quantity ?? Math.round(yen / count.unitYen)) * count.unitYen ===
-      yen
-    : false;
 
 /** The rows that spell the name: the amount's own or the last above it, and the one it wrapped from. */
 function namingRows(own: Row, above: readonly Row[]): Row[] {
@@ -52,6 +48,20 @@ function nameFrom(naming: readonly Row[], {row}: Taken): string {
     : name;
 }
 
+/** A number by itself that divides the amount under it is the count if it is small, and else the unit price. */
+function factorOf({amount, text}: Row, yen: number): Count | null {
+  if (
+    !amount ||
+    yen % amount.yen !== 0 ||
+    !(amount.form === 'money' || /(^|\t)\d+$/.test(text))
+  ) {
+    return null;
+  }
+  return amount.yen < 10
+    ? {quantity: amount.yen, unitYen: null}
+    : {quantity: null, unitYen: amount.yen};
+}
+
 /** A count belongs to the amount it multiplies to. Failing that, to the name it stands under. */
 function countFor(
   {row, yen}: Taken,
@@ -69,6 +79,7 @@ function countFor(
     counted(below).find(
       count => count.unitYen === null || yen % count.unitYen === 0,
     ) ??
+    underName.map(other => factorOf(other, yen)).find(Boolean) ??
     null
   );
 }
@@ -81,7 +92,7 @@ function parentOf(
   const item = before && before.yen < 0 ? before.parent : before;
   const followsSum = rows
     .slice(before?.row.at, row.at)
-    .some(({kind}) => kind === 'subtotal' || kind === 'total');
+    .some(({kind}) => isSummary(kind));
   return item && -yen <= item.yen && !followsSum && !BASKET_WIDE.test(row.label)
     ? item
     : null;
@@ -121,7 +132,13 @@ export function purchasesOf({rows, taken, startAt}: Settlement): Purchase[] {
     );
     const below = nextName < 0 ? after : after.slice(0, nextName);
 
-    const naming = yen > 0 ? namingRows(row, above) : [row];
+    const naming =
+      yen > 0
+        ? namingRows(row, above)
+        : rows
+            .slice(from, row.at + 1)
+            .filter(other => other.name)
+            .slice(-1);
     const nameAt = above.findIndex(other => other === naming[0]);
     const [overName, underName] =
       nameAt < 0 ? [above, []] : [above.slice(0, nameAt), above.slice(nameAt)];
@@ -133,12 +150,19 @@ export function purchasesOf({rows, taken, startAt}: Settlement): Purchase[] {
       ...(codesStandAbove ? overName.slice(-2) : below),
     ];
 
+    const isPumped = rows
+      .slice(row.at - above.length, row.at + REACH + 1)
+      .some(({text}) => PUMPED_VOLUME.test(text));
+
     purchases.push({
       row,
       yen,
       cost,
       name: nameFrom(naming, entry),
-      count: yen > 0 ? countFor(entry, overName, underName, below) : null,
+      count:
+        yen > 0 && !isPumped
+          ? countFor(entry, overName, underName, below)
+          : null,
       barcode: (yen > 0 && coded.find(other => other.barcode)?.barcode) || null,
       isMarked: [row, ...underName].some(other => other.isMarked),
       parent: yen < 0 ? parentOf(entry, before, rows) : null,

@@ -44,7 +44,8 @@ export function withColumnCounts<T extends Item>(
     const changed = counted.filter((item, at) => item !== items[at]).length;
     const isColumn =
       itemCount === null
-        ? changed === items.length && changed > 1
+        ? changed === items.length &&
+          (changed > 1 || sumOf(counted, quantityOf) === 1)
         : sumOf(counted, quantityOf) === itemCount;
     if (changed > 0 && isColumn) {
       return counted;

@@ -1,6 +1,6 @@
 import {LIMITS} from '../../limits';
 import {sumOf} from '../../money';
-import type {ReadLine} from '../reading';
+import {BARE_ITEM, type ReadLine} from '../reading';
 import {yenOfKind} from '../sums/footer';
 import type {Settlement} from '../sums/settle';
 import type {Tax} from '../sums/taxes';
@@ -9,25 +9,19 @@ import {purchasesOf, type Purchase} from './purchases';
 import {quantityOf, withColumnCounts} from './quantities';
 import {taxRatesOf} from './tax-rates';
 
-const PLAIN = {quantity: 1, taxRate: null, barcode: null, parent: null};
-
 const taxLine = ({yen, rate}: Tax, isBalanced: boolean): ReadLine => ({
-  ...PLAIN,
+  ...BARE_ITEM,
   role: 'tax',
   name: rate === null ? '消費税' : `消費税 ${rate}%`,
   amountYen: yen,
   taxRate: rate,
   confidence: isBalanced ? 1 : 0.75,
-  doubt: null,
 });
 
 /** The member is asked for the price. It is not worked out from the gap, which may have other causes too. */
 const unpricedLine = (name: string): ReadLine => ({
-  ...PLAIN,
-  role: 'item',
+  ...BARE_ITEM,
   name,
-  amountYen: 0,
-  confidence: 0,
   doubt: 'amount_unclear',
 });
 
@@ -91,6 +85,10 @@ export function readLines(settlement: Settlement): ReadLine[] {
       quantity: quantityOf(item),
       amountYen: item.yen,
       taxRate,
+      hasReducedRate:
+        item.isMarked ||
+        (taxRate !== null &&
+          settlement.footer.rates.some(rate => rate > taxRate)),
       barcode: item.barcode,
       parent: lineOf.get(item.parent) ?? null,
       ...assess(item, gapYen),

@@ -34,7 +34,10 @@ function otherReadings(
   isGlued: boolean,
 ): number[] {
   return [
-    !hasYenSign && /^[1479][,.]?[1-9]/.test(digits) && digits.slice(1),
+    !hasYenSign &&
+      !isGlued &&
+      /^[1479][,.]?[1-9]/.test(digits) &&
+      digits.slice(1),
     isGlued && digits.length <= 3 && `1${digits}`,
     /^\d{4,}$/.test(digits) && digits.slice(0, -1),
   ].flatMap(reading => (reading ? numberOf(reading) : []));
@@ -70,10 +73,12 @@ export function splitAmount(
   const isOtherNumber =
     !WELL_GROUPED.test(digits) ||
     MEASURE.test(after) ||
-    after.replace(/\t.*|[\s()※*軽内外非込税]/g, '').length > 1 ||
+    after.replace(/\t.*|[\s()※*軽内外非込税-]/g, '').length > 1 ||
     /\d[:/]$/.test(before) ||
     (/\d$/.test(before) && sign === '-') ||
     /^\d{7}/.test(digits) ||
+    (form === 'glued' &&
+      (digits.length < 2 || /[A-Za-z][.-]?$/.test(before))) ||
     (/^0\d/.test(digits) && !/[,.]$/.test(before));
   if (
     digits === '' ||

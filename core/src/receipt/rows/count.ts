@@ -6,6 +6,11 @@ export interface Count {
   unitYen: number | null;
 }
 
+/** Whether the unit price is printed and, with the count if there is one, makes up that amount. */
+export const multipliesTo = (count: Count | null, yen: number): boolean =>
+  !!count?.unitYen &&
+  (count.quantity ?? Math.round(yen / count.unitYen)) * count.unitYen === yen;
+
 const START = String.raw`(?:^|[\s(])`;
 const END = String.raw`(?=[\s)¥]|$)`;
 const TIMES = '[×xX*メ]';
@@ -25,7 +30,7 @@ const QUANTITY_FIRST: Part[] = ['quantity', 'unitYen'];
 const PRICE_FIRST: Part[] = ['unitYen', 'quantity'];
 
 const SPELLINGS = [
-  // 2コ×単98, where any one of the three signs may be misread
+  // 2コ×単150, where any one of the three signs may be misread
   spelling(QUANTITY_FIRST, QUANTITY, String.raw`[^\d\s]?`, TIMES, EACH, PRICE),
   spelling(
     QUANTITY_FIRST,
@@ -34,24 +39,31 @@ const SPELLINGS = [
     String.raw`(?:${TIMES}\s?[^\d\s¥]?|[^\d\s]?${EACH})`,
     PRICE,
   ),
-  // 単235×2個, @188x 2
+  // 単150×2個, @150x 2
   spelling(PRICE_FIRST, EACH, PRICE, TIMES, `${QUANTITY}(?: ?${COUNTER})?`),
-  // 188×2, (¥860) *1
+  // 2×150
+  spelling(
+    QUANTITY_FIRST,
+    String.raw`(?:^\(?|\t)(\d)`,
+    TIMES,
+    String.raw`(?=¥?\d[\d,])${PRICE}${END}`,
+  ),
+  // 150×2, (¥150) *2
   spelling(
     PRICE_FIRST,
     `${START}${PRICE}\\)?`,
     TIMES,
     `${QUANTITY}(?: ?${COUNTER})?${END}`,
   ),
-  // 205 2個
+  // 150 2個
   spelling(
     PRICE_FIRST,
     `(?:${START}|${EACH})${PRICE}\\s${QUANTITY}`,
     COUNTER + END,
   ),
-  // @205 2, before an amount
+  // @150 2, before an amount
   spelling(PRICE_FIRST, EACH, `${PRICE}\\s(\\d\\d?)(?=\\s¥?\\d)`),
-  spelling(['unitYen'], START + EACH, PRICE + END),
+  spelling(['unitYen'], START + EACH, `${PRICE}${TIMES}?${END}`),
   // ×2, 数量 2, 2点. Beside a name, 2個 is as likely to be the size of the pack.
   spelling(
     ['quantity'],
@@ -59,7 +71,11 @@ const SPELLINGS = [
     `(\\d\\d?)${COUNTER}?${END}`,
   ),
   spelling(['quantity'], START + QUANTITY, `点${END}`),
-  spelling(['quantity'], `^\\(?${QUANTITY}`, COUNTER + END),
+  spelling(
+    ['quantity'],
+    String.raw`(?:^\(?|\t(?=\d\D))${QUANTITY}`,
+    COUNTER + END,
+  ),
 ];
 
 const HAS_SIGN = new RegExp(`${TIMES}|${COUNTER}|[単@量]`);

@@ -20,12 +20,15 @@ const DEPARTMENT_CODE =
   /^(0\d+|\d{4,}(?![\d円年gm])|\d{3}(?=[\s*※#軽内外]))\s?([軽内外非][a-z]?)?/;
 const LEADING_MARKS = new RegExp(`^(${MARKS}|[軽内外非](?=[\\s*※]|$))+`);
 const TRAILING_MARKS = /([\s*※.,:;|_=、。¥(-]|\s[軽内外非]|\([軽内外非]\))+$/;
+const FIGURES =
+  /\d ?[円引点個コ本枚名Llg](?![ァ-ー])|数量|単価|\(\w*\)|^\S?[軽内外]$/g;
 const WORD = /[ぁ-んァ-ヶ一-鿿]|[A-Za-z].*[A-Za-z]/;
 
 /** The label without codes and tax marks. Empty if no word is left. */
 export function nameOf(label: string): string {
   const name = label
     .replace(PRODUCT_CODE, ' ')
+    .replace(/(?<=\d)m[1I|]/, 'ml')
     .replace(LEADING_MARKS, '')
     .replace(DEPARTMENT_CODE, '')
     .replace(LEADING_MARKS, '')
@@ -34,7 +37,7 @@ export function nameOf(label: string): string {
       /(?<=[ァ-ヶ])[一\-力口卜夕工二八才へり](?=[ァ-ヶー])/g,
       lookalike => KATAKANA_OF[lookalike] ?? lookalike,
     )
-    .replace(/(?<=\d)m[1I|]/, 'ml')
+    .replace(/(?<=(?<!\w)\w) (?=\d(?!\d)|[A-Za-z]\b)/g, '')
     .replace(/\s+/g, ' ');
-  return WORD.test(name) ? name : '';
+  return WORD.test(name.replace(FIGURES, '')) ? name : '';
 }

@@ -7,8 +7,9 @@ export type RowKind =
   | 'void'
   /** Points spent: a discount before the total, a way of paying after it. */
   | 'points'
-  /** Any sum that may or may not be the last one. */
   | 'subtotal'
+  /** A sum that may or may not be the last one. */
+  | 'sum'
   | 'total'
   | 'taxBase'
   | 'tax'
@@ -21,17 +22,17 @@ export type RowKind =
   | 'note';
 
 const CASHLESS =
-  /[クグ]レ[ジシ][ッツ]ト|電子マネー|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済|^カード|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|(楽天)?edy|id\b)/i;
+  /[クグ]レ[ジシ][ッツ]ト|電子マネー|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済額?$|^カード(.?.?$|支払|ご?利用)|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|(楽天)?edy|id\b)/i;
 
 // The first that matches decides, so narrower phrases stand before the words they contain.
 const KEYWORDS: [RowKind, RegExp][] = [
   [
     'heading',
-    /\d{2}[年/.-]\d\d?[月/.-]\d|^領.?[収書証][書証票]?$|(登録|事業者)番号|^tel|電話|明細書?$/i,
+    /\d年\d\d?月\d|20\d\d[/.-]\d\d?[/.-]\d|\d[/.-]\d\d?[/.-]\d.*:\d\d|^領.?[収書証][書証票]?$|(登録|事業者)番号|^tel|電話(番号)?:?\d|明細書?$/i,
   ],
   [
     'note',
-    /残高|残額|[まで]す$|ました|ください|下さい|ません|印は|免税額|有効期限/,
+    /残高|残額|[まで]す$|ました|ください|下さい|ません|印は|免税額|期限|様$|^但|番号|売上票|伝票|控え?$|方法$|区分|会社|当た?り/,
   ],
   [
     'points',
@@ -45,7 +46,7 @@ const KEYWORDS: [RowKind, RegExp][] = [
   ['discountRecap', /[値割]引き?額?(合計|計|総額)|合計[値割]引/],
   [
     'discount',
-    /[値割]引|値下|半額|[クグ]ー[ポボホ]ン|[%円]引|[%円]off|[%円]オフ|割$|discount|coupon/i,
+    /[値割]引|値下|半額|ネビキ|ワリビキ|[クグ]ー[ポボホ]ン|[%円]引|[%円]off|[%円]オフ|割$|discount|coupon/i,
   ],
   ['change', /[おぉ]釣|釣り?[銭札]|^釣り?$|お?つり銭?$|^change/i],
   ['tender', /預|あずかり|現金受|受取|投入|^cash/i],
@@ -54,7 +55,8 @@ const KEYWORDS: [RowKind, RegExp][] = [
     /小計(?!\+)|税抜き?(合計|計|金?額)|本体(合計|計|価格|金額)|商品(合計|計|代)|sub-?total/i,
   ],
   ['taxBase', /対象(?!.*税[額等]?$)|課税|%税込|タイショウ/],
-  ['total', /税込み?(合計|計|金?額)|合計税込/],
+  ['total', /税込み?合?計|合計税込/],
+  ['sum', /税込み?金?額/],
   [
     'tax',
     /消費税|消.税|費税|[内外]税|税[額等率金]|税合?計|^[a-z]?[内外][\d.]+%|%[内外]?税|%[内外]$|対象.*税|^税$|\btax/i,
@@ -66,18 +68,21 @@ const KEYWORDS: [RowKind, RegExp][] = [
     /合計|総計|総額|[買売]い?上げ?(計|金?額)|会計(金?額)?$|請求|領収金?額|小計\+|^total/i,
   ],
   ['payment', /支払|^(ご?利用|取引)?金額$/],
-  ['subtotal', /^.{0,3}(?<![時温度重圧数設])計[額/]?$|^合.?$|^.?十$|買上高/],
+  ['sum', /^.{0,3}(?<![時温度重圧数設])計[額/]?$|^合.?$|^.?十$|買上高/],
   [
     'note',
-    /no[.:\d]|no$|番号|^レジ(?!.*[袋バ])|担当|^責|伝票|取引|テーブル|^卓|[人客]数|\d名|営業時間|^fax|〒|丁目|http|www|\d:\d\d/i,
+    /no[.:\d]|no$|^レジ(?!.*[袋バブ])|担当|^責|取引|テーブル|^卓|[人客]数|\d名|営業時間|^fax|〒|丁目|http|www|\d:\d\d/i,
   ],
 ];
 
 const DECORATION = /[\s()[\]<>【】《》「」*※★☆■◆●=!、。]|^[-:.]+|[-:.\s]+$/g;
 
+// After an item's name, these only say how the item is taxed.
+const TAX_CLASS = /(?<=[^%]{3})([内外]税|非課税|税[込抜])$/;
+
 /** What a row's words say it is. The receipt's sums may still overrule them. */
 export function kindOf(label: string): RowKind {
-  const words = label.replace(DECORATION, '');
+  const words = label.replace(DECORATION, '').replace(TAX_CLASS, '');
   return (
     (words && KEYWORDS.find(([, pattern]) => pattern.test(words))?.[0]) ||
     'text'
@@ -86,6 +91,7 @@ export function kindOf(label: string): RowKind {
 
 const SUMMARY = new Set<RowKind>([
   'subtotal',
+  'sum',
   'total',
   'taxBase',
   'tax',
@@ -95,3 +101,12 @@ const SUMMARY = new Set<RowKind>([
 
 /** Whether such a row comes only after the items. */
 export const isSummary = (kind: RowKind): boolean => SUMMARY.has(kind);
+
+const DEDUCTIONS = new Set<RowKind>([
+  'discount',
+  'discountRecap',
+  'points',
+  'void',
+]);
+
+export const isDeduction = (kind: RowKind): boolean => DEDUCTIONS.has(kind);

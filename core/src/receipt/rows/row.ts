@@ -37,34 +37,54 @@ function percentIn(text: string): number | null {
   return percent ? Number(percent) : null;
 }
 
-function impliedBy(count: Count | undefined): Amount | null {
+/** A count times its unit price is a second printing of the amount. */
+function checkedBy(
+  count: Count | undefined,
+  amount: Amount | undefined,
+): Amount | null {
   const yen = (count?.quantity ?? 0) * (count?.unitYen ?? 0);
-  return yen > 0 && yen <= LIMITS.entryYen
-    ? {yen, isNegative: false, otherYen: [], form: 'implied'}
-    : null;
+  if (yen === 0 || yen > LIMITS.entryYen) {
+    return amount ?? null;
+  }
+  if (!amount) {
+    return {yen, isNegative: false, otherYen: [], form: 'implied'};
+  }
+  return [amount.yen, ...amount.otherYen].includes(yen)
+    ? {...amount, yen, otherYen: [], form: 'money'}
+    : {...amount, otherYen: [...amount.otherYen, yen]};
 }
+
+// The wide digits of a total can be recognised one by one.
+const SPLIT_DIGITS = /¥\d+[,.][\d\t]+$|¥\d+(\t\d)+(\t\d)$/;
 
 // Stamps, pen marks and the table beneath are recognised as scraps to the right of a price.
 const SCRAPS = /(?<=¥[\d,.]+[^\d\t]{0,2})(\t[^¥\t※*軽税]{1,3})+$/;
+
+// A formal receipt closes its one amount with a dash or 也, so that no digit can be added.
+const FORMAL_SUM = /^(金額?\s?)?[¥金][\d,.]+円?\s?[-ー一也]$/;
 
 export function parseRow(printed: PrintedRow): Row {
   const {text} = printed;
   const counted = splitCount(text);
   const rest = counted?.rest ?? text;
-  const priced = splitAmount(rest.replace(SCRAPS, ''));
+  const priced = splitAmount(
+    rest
+      .replace(SPLIT_DIGITS, digits => digits.replace(/\t/g, ''))
+      .replace(SCRAPS, ''),
+  );
   const factored =
     priced && !counted ? splitFactors(priced.before, priced.amount.yen) : null;
   // Digits that end a word stay in it, in case they turn out to be no price.
   const label =
     factored?.rest ??
     (priced && priced.amount.form !== 'glued' ? priced.before : rest);
-  const kind = kindOf(label);
+  const kind = FORMAL_SUM.test(text) ? 'total' : kindOf(label);
   return {
     ...printed,
     kind,
     label,
     name: nameOf(label),
-    amount: priced?.amount ?? impliedBy(counted?.count),
+    amount: checkedBy((counted ?? factored)?.count, priced?.amount),
     count: (counted ?? factored)?.count ?? null,
     percent: percentIn(label),
     barcode: kind === 'text' ? barcodeIn(text) : null,

@@ -17,7 +17,13 @@ interface Spelling {
   /** Too long to occur by chance inside other words. */
   isDistinctive: boolean;
   misreadsAllowed: number;
+  /** How many of its pairs of characters a text must share to be worth comparing. A misread spoils two. */
+  pairsNeeded: number;
 }
+
+// Many shops share these, so one misread beside them would turn one shop into another.
+const TRADE_WORDS =
+  /スーパー|ドラッグ|ストア|マート|ショップ|センター|ラーメン|うどん|コーヒー|カフェ|クリーニング|薬局|書店|百貨店|珈琲|寿司/g;
 
 const SCRIPTS = [/[a-z]/, /[ァ-ヶー]/, /[ぁ-ん]/];
 
@@ -27,19 +33,25 @@ const informationIn = (outline: string) =>
   0.7 * outline.replace(/[^一-鿿]/g, '').length -
   0.2 * outline.replace(/\W/g, '').length;
 
+const DISTINCTIVE = 4.6;
+
 const pairsIn = (outline: string) =>
   new Set(Array.from(outline.slice(1), (_, at) => outline.slice(at, at + 2)));
 
 function spellingOf(chain: Chain, text: string): Spelling {
   const outline = outlineOf(text);
-  const information = informationIn(outline);
+  const information = informationIn(outline) / DISTINCTIVE;
+  const misreadsAllowed =
+    text.replace(TRADE_WORDS, '').length < 4
+      ? 0
+      : Math.min(Math.floor(information), 2);
   return {
     chain,
     text: text.toLowerCase(),
     outline,
-    isDistinctive: information >= 4.6,
-    misreadsAllowed:
-      outline.length < 4 ? 0 : Math.min(Math.floor(information / 4.6), 2),
+    isDistinctive: information >= 1,
+    misreadsAllowed,
+    pairsNeeded: Math.max(pairsIn(outline).size - 2 * misreadsAllowed, 1),
   };
 }
 
@@ -60,7 +72,6 @@ function indexByPair(): Map<string, Spelling[]> {
 // Built for the first receipt, so that it adds nothing to start-up.
 let byPair: Map<string, Spelling[]> | undefined;
 
-/** The spellings that share enough pairs of characters with the text. A misread spoils two pairs. */
 function candidatesFor(outline: string): Spelling[] {
   byPair ??= indexByPair();
   const shared = new Map<Spelling, number>();
@@ -69,13 +80,7 @@ function candidatesFor(outline: string): Spelling[] {
     for (const spelling of byPair.get(pair) ?? []) {
       const count = (shared.get(spelling) ?? 0) + 1;
       shared.set(spelling, count);
-      if (
-        count ===
-        Math.max(
-          spelling.outline.length - 2 - 2 * spelling.misreadsAllowed,
-          1 + Math.sign(spelling.misreadsAllowed),
-        )
-      ) {
+      if (count === spelling.pairsNeeded) {
         candidates.push(spelling);
       }
     }
@@ -87,7 +92,10 @@ function isNearlyIn(
   outline: string,
   {outline: wanted, misreadsAllowed}: Spelling,
 ): boolean {
-  for (let at = 0; at + wanted.length - 1 <= outline.length; at++) {
+  // A short name is nearly in many long words, so it must start the text.
+  const lastAt =
+    wanted.length < 7 ? 0 : outline.length - wanted.length + misreadsAllowed;
+  for (let at = 0; at <= lastAt; at++) {
     for (const extra of [0, -1, 1]) {
       if (
         distance(outline.slice(at, at + wanted.length + extra), wanted) <=

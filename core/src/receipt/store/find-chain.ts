@@ -2,7 +2,7 @@ import {bestOf} from '../ranking';
 import {outlineOf} from '../text/outline';
 import {chainMentions, type Mention} from './chain-mentions';
 import type {Chain} from './chains';
-import {BRANCH, COMPANY, SENTENCE} from './wording';
+import {ADDRESS, BRANCH, COMPANY, SENTENCE} from './wording';
 
 export interface FoundChain {
   chain: Chain;
@@ -24,8 +24,11 @@ function scoreOf(
   const share = Math.min(length / outlineOf(text).length, 1);
   const isSignature =
     COMPANY.test(text) || BRANCH.test(text) || /www|http/.test(text);
+  // A branch is often named after the shop it lodges in, so in the heading a logo counts for more.
   const place =
-    isHeading && !SENTENCE.test(text) ? 3.2 : 1.8 + 0.5 * Number(isSignature);
+    isHeading && !SENTENCE.test(text)
+      ? 3.2 - 0.3 * Number(BRANCH.test(text))
+      : 1.8 + 0.5 * Number(isSignature);
   // Of two names in one place, such as a chain and its sub-brand, the longer says more.
   return (
     certainty * (place + share + length / 20) * (chain.isLandlord ? 0.62 : 1)
@@ -44,7 +47,11 @@ export function findChain(
     .filter(text => text.length <= 16);
   const scores = new Map<Chain, number>();
   [...stacked, ...heading, ...foot].forEach((row, at) => {
-    const text = row.replace(BORROWED_NAMES, ' ');
+    const text = row
+      .replace(BORROWED_NAMES, ' ')
+      .replace(/\S+/g, word =>
+        ADDRESS.test(word) && /[市区町]/.test(word) ? '' : word,
+      );
     for (const mention of chainMentions(text)) {
       const score = scoreOf(
         mention,

@@ -4,10 +4,10 @@ import type {Row} from '../rows/row';
 import {outlineOf} from '../text/outline';
 import {PHONE_NUMBER} from './shop-keys';
 import {tradeInName} from './trades';
-import {BRANCH, COMPANY, SENTENCE} from './wording';
+import {ADDRESS, BRANCH, COMPANY, SENTENCE} from './wording';
 
-const ADDRESS =
-  /〒|丁目|番地|[都道府県].+[市区町村郡]|[市区町].*\d|\d[-ー]\d|\d[F階]$/;
+const LONGEST_NAME = 30;
+
 const FORMALITY =
   /[領収].?[書証]|領収|レシート|明細|控え?$|伝票|番号|No[.:\d]|担当|責|レジ|営業|定休|様$|但し|印紙|税|http|www|\.(com|jp)|\d[:年月/]|¥|receipt|thank|welcome|いらっしゃい/i;
 
@@ -24,7 +24,7 @@ const nameIn = (text: string) =>
     .replace(EDGES, '');
 
 const canBeName = (name: string) =>
-  name.length <= 30 &&
+  name.length <= LONGEST_NAME &&
   outlineOf(name.replace(/\d/g, '')).length >= 2 &&
   !ADDRESS.test(name) &&
   !FORMALITY.test(name);
@@ -75,7 +75,9 @@ export function guessName(
       [BRANCH.test(name) && !name.includes(' '), -1],
       [COMPANY.test(row.text), -0.3],
       [/の.*(屋さん|お?店)$|専門店$|[をにへ]$/.test(name), -1.6],
-      [outline.length < (/^\w+$/.test(outline) ? 4 : 3), -1.2],
+      // A logo is often read as a scrap of two or three characters.
+      [outline.length < 4, -0.8],
+      [outline.length < 3, -0.6],
     ];
     const size = Math.min(row.scale ?? 1, 2) / 2;
     return signs.reduce(

@@ -1,5 +1,6 @@
-import type {PricedRow} from './footer';
-import {choicesFor, type Bounds, type Choice, type Tally} from './row-choices';
+import type {Bounds} from './bounds';
+import type {PricedRow} from './priced-rows';
+import {choicesFor, type Choice, type Tally} from './row-choices';
 
 /** A row whose amount counts, and what it counts for. */
 export interface Taken {
@@ -30,7 +31,7 @@ function extend(
   return {
     yen: basket.yen + yen,
     size: basket.size + Number(isTaken),
-    isClosed: closes || (basket.isClosed && !isTaken),
+    isClosed: closes || (basket.isClosed && yen <= 0),
     cost: basket.cost + cost,
     last: isTaken ? {row, yen, cost, before: basket.last} : basket.last,
   };

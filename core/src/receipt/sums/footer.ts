@@ -1,12 +1,7 @@
-import {NUMBER, numberOf, type Amount} from '../rows/amount';
+import {NUMBER, numberOf} from '../rows/amount';
 import type {Row} from '../rows/row';
 import {isSummary, type RowKind} from '../rows/row-kind';
-
-/** A row that has an amount, with its index among all rows. */
-export interface PricedRow extends Row {
-  amount: Amount;
-  at: number;
-}
+import type {PricedRow} from './priced-rows';
 
 /** The figures under the items, by which a reading is checked. */
 export interface Footer {
@@ -21,14 +16,7 @@ export interface Footer {
 
 const MOST_ROWS = 30;
 const GARBLED_RUN = 3;
-const BASE_BESIDE_TAX = new RegExp(
-  String.raw`(${NUMBER})円?[^\d%.]*税[^\d%]*$`,
-);
-
-export const pricedRows = (rows: readonly Row[]): PricedRow[] =>
-  rows.flatMap((row, at) =>
-    row.amount ? {...row, amount: row.amount, at} : [],
-  );
+const BASE_BESIDE_TAX = new RegExp(String.raw`[\s¥](${NUMBER})[^\d%.点個]*$`);
 
 export const yenOfKind = (footer: Footer, ...kinds: RowKind[]): number[] =>
   footer.rows
@@ -59,11 +47,14 @@ function baseOf({
   amount,
   percent: rate,
 }: PricedRow): Footer['bases'] {
-  if (kind === 'taxBase') {
-    return [{rate, yen: amount.yen}];
+  const isAboutTax = kind === 'tax' || kind === 'taxBase' || rate !== null;
+  const besideYen = numberOf(BASE_BESIDE_TAX.exec(label)?.[1] ?? '');
+  if (isAboutTax && besideYen > amount.yen) {
+    return [{rate, yen: besideYen}];
   }
-  const [, digits] = (kind === 'tax' && BASE_BESIDE_TAX.exec(label)) || [];
-  return digits ? [{rate, yen: numberOf(digits)}] : [];
+  return kind === 'taxBase' && !amount.isNegative
+    ? [{rate, yen: amount.yen}]
+    : [];
 }
 
 function itemCountOf(rows: readonly Row[]): number | null {
@@ -71,7 +62,7 @@ function itemCountOf(rows: readonly Row[]): number | null {
     if (kind === 'itemCount') {
       return Number(/(\d+)\D*$/.exec(text)?.[1]);
     }
-    return kind === 'subtotal' || kind === 'total' ? count?.quantity : null;
+    return isSummary(kind) ? count?.quantity : null;
   });
   return counts.find(Boolean) ?? null;
 }

@@ -1,5 +1,6 @@
-import {isSummary} from '../rows/row-kind';
-import type {PricedRow} from './footer';
+import {isDeduction, isSummary} from '../rows/row-kind';
+import type {Bounds} from './bounds';
+import type {PricedRow} from './priced-rows';
 
 /** One way to take a row's amount. */
 export interface Choice {
@@ -8,41 +9,39 @@ export interface Choice {
   /** How far-fetched this is. The plain reading costs nothing. */
   cost: number;
   /** The row is a sum, so the items have ended. */
-  closes?: boolean;
+  closes: boolean;
 }
 
 /** The basket as it stands above a row. */
 export interface Tally {
   yen: number;
   size: number;
+  /** What was taken last. */
+  last: {yen: number} | null;
   isClosed: boolean;
 }
 
-/** What the whole receipt says about where its items are. */
-export interface Bounds {
-  /** The index of the first row under the heading. */
-  startAt: number;
-  /** The index of the first total under the items. */
-  totalAt: number;
-  likeliestTotalYen: number | undefined;
-}
+const COST = {slight: 0.4, minor: 0.7, odd: 1, unlikely: 1.6, farFetched: 3};
 
-const COST = {slight: 0.4, odd: 1, reread: 1.1, unlikely: 1.6, farFetched: 3};
-
-const take = (yen: number, cost = 0): Choice => ({yen, cost});
-const leave = (cost = 0): Choice => ({yen: 0, cost});
+const take = (yen: number, cost = 0): Choice => ({yen, cost, closes: false});
+const leave = (cost = 0): Choice => take(0, cost);
 const close = (cost = 0): Choice => ({yen: 0, cost, closes: true});
 
-const readings = (
-  {amount}: PricedRow,
+/** Where other prices have a yen sign and this one lacks it, the sign may well have spoilt its digits. */
+function readings(
+  row: PricedRow,
+  bounds: Bounds,
   sign: 1 | -1,
-  cost: number,
-): Choice[] => [
-  take(sign * amount.yen, cost),
-  ...amount.otherYen.map(yen => take(sign * yen, cost + COST.reread)),
-];
+  cost = 0,
+): Choice[] {
+  const rereading =
+    bounds.hasYenSigns && !row.text.includes('¥') ? COST.slight : COST.unlikely;
+  return [
+    take(sign * row.amount.yen, cost),
+    ...row.amount.otherYen.map(yen => take(sign * yen, cost + rereading)),
+  ];
+}
 
-/** Whether the number stands and looks as a price does. */
 const looksLikePrice = ({amount: {form}, reachesPrices}: PricedRow) =>
   form === 'money' ||
   (form === 'bare' && reachesPrices !== false) ||
@@ -53,46 +52,69 @@ function deductionChoices(
   tally: Tally,
   bounds: Bounds,
 ): Choice[] {
+  const {yen, form, isNegative} = row.amount;
   const isAfterTotal = row.at > bounds.totalAt;
-  if (tally.size === 0 || (isAfterTotal && row.kind === 'points')) {
-    return [leave()];
+  // Some items have 半額 or 割 in their names.
+  const asItem =
+    tally.isClosed || isAfterTotal || row.at < bounds.startAt
+      ? []
+      : [take(yen, isNegative ? COST.farFetched : COST.slight)];
+  if (
+    tally.size === 0 ||
+    (isAfterTotal && (row.kind === 'points' || form !== 'money'))
+  ) {
+    return [leave(), ...asItem];
   }
   const isRecap =
     row.isAside ||
     row.kind === 'discountRecap' ||
-    isSummary(row.kind) ||
-    row.kind === 'note';
-  if (isAfterTotal || isRecap || !looksLikePrice(row)) {
-    return [
-      leave(),
-      ...readings(row, -1, isAfterTotal ? COST.unlikely : COST.odd),
-    ];
+    row.kind === 'note' ||
+    isSummary(row.kind);
+  if (isAfterTotal || isRecap || !looksLikePrice(row) || yen > tally.yen) {
+    return [leave(), take(-yen, COST.odd), ...asItem];
   }
-  // Some tills print a discount that the price above already allows for, and some items are named 半額.
-  const asItem = take(
-    row.amount.yen,
-    row.amount.isNegative ? COST.farFetched : COST.slight,
-  );
-  return [...readings(row, -1, 0), leave(COST.odd), asItem];
+  // Some tills print a discount that the price above already allows for.
+  return [
+    take(-yen),
+    leave(COST.odd),
+    ...row.amount.otherYen.map(other => take(-other, COST.unlikely)),
+    ...asItem,
+  ];
 }
 
-function unlabelledChoices(
+/** An amount whose label and minus were both lost can still be a discount. */
+const asDiscount = ({amount, percent}: PricedRow, tally: Tally): Choice[] =>
+  amount.yen <= tally.yen / 2 + 1
+    ? [take(-amount.yen, percent ? COST.odd : COST.farFetched)]
+    : [];
+
+/** Between a subtotal and the total there may be a service charge, or another department's items. */
+function afterItemsChoices(
+  row: PricedRow,
+  tally: Tally,
+  bounds: Bounds,
+): Choice[] {
+  const mayCount =
+    row.at < bounds.totalAt &&
+    row.kind === 'text' &&
+    !row.isAside &&
+    looksLikePrice(row);
+  return mayCount
+    ? [leave(), take(row.amount.yen, COST.odd), ...asDiscount(row, tally)]
+    : [leave()];
+}
+
+function amongItemsChoices(
   row: PricedRow,
   tally: Tally,
   bounds: Bounds,
 ): Choice[] {
   const {yen, form} = row.amount;
-  const lostMinus =
-    yen < tally.yen
-      ? [take(-yen, row.percent ? COST.odd : COST.farFetched)]
-      : [];
-  if (tally.isClosed) {
-    return looksLikePrice(row) && row.kind === 'text' && !row.isAside
-      ? [leave(), take(yen, COST.unlikely), ...lostMinus]
-      : [leave()];
-  }
   const isTotal = yen === bounds.likeliestTotalYen;
-  if (tally.size > 0 && (isTotal || yen === tally.yen)) {
+  if (row.isPricedBelow) {
+    return [leave(), take(yen, COST.slight)];
+  }
+  if (tally.size > 0 && form !== 'implied' && (isTotal || yen === tally.yen)) {
     // Two of the same thing look like an item and its subtotal.
     const isTwin = tally.size === 1 && !isTotal;
     return [
@@ -101,24 +123,51 @@ function unlabelledChoices(
       leave(COST.odd),
     ];
   }
-  const hasItemWords =
-    row.kind === 'text' || (form === 'money' && row.kind !== 'payment');
-  if (
-    row.at < bounds.startAt ||
-    row.isAside ||
-    !hasItemWords ||
-    !looksLikePrice(row)
-  ) {
-    const isMoney = form === 'money' || form === 'implied';
-    return [leave(), ...readings(row, 1, isMoney ? COST.odd : COST.unlikely)];
+  if (row.kind !== 'text') {
+    // An item's name can hold a keyword by chance.
+    const mayBeItem =
+      looksLikePrice(row) && row.at >= bounds.startAt && row.at < bounds.sumsAt;
+    return mayBeItem
+      ? [leave(), take(yen, form === 'money' ? COST.slight : COST.odd)]
+      : [leave()];
   }
-  const isSolid = form === 'money' && row.name !== '' && !isTotal;
+  if (row.at < bounds.startAt || row.isAside || !looksLikePrice(row)) {
+    return [
+      leave(),
+      ...readings(
+        row,
+        bounds,
+        1,
+        form === 'money' || form === 'implied' ? COST.odd : COST.unlikely,
+      ),
+    ];
+  }
+  const mayBeTillNumber =
+    form !== 'money' &&
+    (row.name === '' || (bounds.hasYenSigns && tally.size === 0));
+  const isDispensable = mayBeTillNumber || isTotal || yen === tally.last?.yen;
+  const leaving = form === 'money' ? COST.farFetched : COST.unlikely;
   return [
-    ...readings(row, 1, 0),
-    leave(isSolid ? COST.farFetched : COST.odd),
-    ...lostMinus,
+    ...readings(row, bounds, 1),
+    leave(isDispensable ? COST.minor : leaving),
+    ...asDiscount(row, tally),
     ...(tally.size > 0 ? [close(COST.farFetched)] : []),
   ];
+}
+
+function summaryChoices(
+  row: PricedRow,
+  tally: Tally,
+  bounds: Bounds,
+): Choice[] {
+  const plain = tally.size > 0 ? close() : leave();
+  const mayBeItem =
+    !tally.isClosed &&
+    row.at < bounds.totalAt &&
+    row.amount.yen !== bounds.likeliestTotalYen;
+  return mayBeItem && row.kind !== 'subtotal' && row.percent === null
+    ? [plain, take(row.amount.yen, COST.unlikely)]
+    : [plain];
 }
 
 /** The ways in which a row can be read. Each uses only what is printed on it. */
@@ -127,22 +176,15 @@ export function choicesFor(
   tally: Tally,
   bounds: Bounds,
 ): Choice[] {
-  if (
-    row.amount.isNegative ||
-    ['discount', 'discountRecap', 'points', 'void'].includes(row.kind)
-  ) {
+  if (row.amount.isNegative || isDeduction(row.kind)) {
     return deductionChoices(row, tally, bounds);
   }
-  if (!isSummary(row.kind)) {
-    return unlabelledChoices(row, tally, bounds);
+  if (isSummary(row.kind)) {
+    return summaryChoices(row, tally, bounds);
   }
-  // An item's name can hold a keyword by chance.
-  return tally.isClosed
-    ? [leave()]
-    : [
-        tally.size > 0 ? close() : leave(),
-        ...(row.amount.yen === bounds.likeliestTotalYen
-          ? []
-          : [take(row.amount.yen, COST.farFetched)]),
-      ];
+  return (tally.isClosed ? afterItemsChoices : amongItemsChoices)(
+    row,
+    tally,
+    bounds,
+  );
 }

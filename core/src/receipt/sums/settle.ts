@@ -2,14 +2,9 @@ import {bestOf} from '../ranking';
 import type {Row} from '../rows/row';
 import {isSummary} from '../rows/row-kind';
 import {contentsOf, possibleBaskets, type Basket, type Taken} from './baskets';
-import {
-  footerOf,
-  pricedRows,
-  yenOfKind,
-  type Footer,
-  type PricedRow,
-} from './footer';
-import type {Bounds} from './row-choices';
+import {boundsOf} from './bounds';
+import {footerOf, yenOfKind, type Footer} from './footer';
+import {pricedRows} from './priced-rows';
 import {mostTaxOn, NO_TAX, possibleTaxes, type Tax, type TaxSet} from './taxes';
 import {possibleTotals, type Total} from './totals';
 
@@ -44,16 +39,16 @@ interface Figures {
 
 // Less than a label is worth: a printed 合計 that doesn't balance beats a subtotal that does.
 const WORTH_OF_BALANCE = 3.4;
-const LEAST_EVIDENCE = 2;
 const PLAIN_COST = 0.5;
-const MOST_COST = 5;
+const MOST_COST = 4;
+const COST_PER_EVIDENCE = 0.35;
 
 /** The taxes that could have been added to reach that total. One that isn't printed needs the subtotal's word. */
 const taxesWithin = (totalYen: number, {footer, taxSets}: Figures) =>
   taxSets.filter(
     ({yen, taxes}) =>
       yen <= mostTaxOn(totalYen - yen, footer) &&
-      (taxes.every(tax => tax.isPrinted) ||
+      (taxes.every(tax => tax.source !== 'workedOut') ||
         yenOfKind(footer, 'subtotal', 'taxBase').includes(totalYen - yen)),
   );
 
@@ -67,16 +62,12 @@ function balancedOutcomes(
   return figures.totals.flatMap(total =>
     [NO_TAX, ...taxesWithin(total.yen, figures)].flatMap(tax => {
       const basket = bySum.get(total.yen - tax.yen);
-      // An amount with no word for it is the total only if it ends a list. Any item equals itself.
-      if (
-        !basket ||
-        (total.evidence < 1 &&
-          !(basket.isClosed && basket.size > 1 && basket.cost <= PLAIN_COST))
-      ) {
+      const cost = (basket?.cost ?? Infinity) + tax.cost;
+      // Enough rereading reaches any sum, so a total earns only as much of it as its own evidence warrants.
+      if (cost > PLAIN_COST + total.evidence * COST_PER_EVIDENCE) {
         return [];
       }
-      const score =
-        total.evidence + WORTH_OF_BALANCE - (basket.cost + tax.cost) / 2;
+      const score = total.evidence + WORTH_OF_BALANCE * (1 - cost / MOST_COST);
       return {basket, tax, totalYen: total.yen, isBalanced: true, score};
     }),
   );
@@ -85,7 +76,7 @@ function balancedOutcomes(
 /** Where nothing balances: the total that the footer names, and the plain reading that comes nearest to it. */
 function nearestOutcome(baskets: readonly Basket[], figures: Figures): Outcome {
   const {footer} = figures;
-  const total = figures.totals.find(({evidence}) => evidence >= LEAST_EVIDENCE);
+  const [total] = figures.totals;
   const saysAdded = footer.rows.some(
     row => isSummary(row.kind) && /外|税抜/.test(row.label),
   );
@@ -114,34 +105,6 @@ function nearestOutcome(baskets: readonly Basket[], figures: Figures): Outcome {
   };
 }
 
-function boundsOf(
-  rows: readonly Row[],
-  priced: readonly PricedRow[],
-  totals: readonly Total[],
-): Bounds {
-  const isItemLike = (row: PricedRow) =>
-    row.kind === 'text' && row.amount.form !== 'glued';
-  const firstSum =
-    priced.find(row => row.kind === 'subtotal' || row.kind === 'total') ??
-    priced.find(row => isSummary(row.kind));
-  const above = priced.filter(
-    row => isItemLike(row) && row.at < (firstSum?.at ?? 0),
-  );
-  const anItem = above.at(-1) ?? priced.find(isItemLike);
-  return {
-    startAt:
-      rows
-        .slice(0, anItem?.at ?? 0)
-        .map(row => row.kind)
-        .lastIndexOf('heading') + 1,
-    totalAt:
-      priced.find(row => row.kind === 'total' && row.at > (anItem?.at ?? 0))
-        ?.at ?? rows.length,
-    likeliestTotalYen: totals.find(({evidence}) => evidence >= LEAST_EVIDENCE)
-      ?.yen,
-  };
-}
-
 /** Chooses among the possible readings by the receipt's own sums. No amount is made up to make them agree. */
 export function settle(rows: readonly Row[]): Settlement {
   const priced = pricedRows(rows);
@@ -149,7 +112,7 @@ export function settle(rows: readonly Row[]): Settlement {
   const taxSets = possibleTaxes(footer);
   const totals = possibleTotals(footer, taxSets);
   const figures = {footer, totals, taxSets};
-  const bounds = boundsOf(rows, priced, totals);
+  const bounds = boundsOf(rows, priced, totals[0]?.yen);
 
   const bestWithin = (mostCost: number) => {
     const baskets = possibleBaskets(priced, bounds, mostCost);

@@ -1,5 +1,6 @@
 import {sumOf} from '../../money';
-import {yenOfKind, type Footer, type PricedRow} from './footer';
+import {yenOfKind, type Footer} from './footer';
+import type {PricedRow} from './priced-rows';
 
 export interface Tax {
   yen: number;
@@ -9,8 +10,8 @@ export interface Tax {
   netYen: number | null;
   /** The printed amount that this is the tax within, if there is one. */
   grossYen: number | null;
-  /** False where its own row was unreadable, so that it is the printed base times the printed rate. */
-  isPrinted: boolean;
+  /** `workedOut` is the printed base times the printed rate, for when the tax's own row is unreadable. */
+  source: 'labelled' | 'recognised' | 'reread' | 'workedOut';
   /** How far-fetched it is to read it as tax. */
   cost: number;
 }
@@ -27,10 +28,11 @@ const USUAL_RATES = [8, 10];
 const MOST_TAXES = 12;
 
 const COST = {
-  unlabelled: 0.4,
-  unproven: 0.2,
-  reread: 0.5,
+  labelled: 0,
+  recognised: 0.3,
+  reread: 0.6,
   workedOut: 1,
+  unproven: 0.2,
   undivided: 0.1,
 };
 
@@ -46,7 +48,9 @@ function printedTaxes(
   const rates = [
     ...new Set([row.percent ?? [], footer.rates, USUAL_RATES].flat()),
   ];
+  const asPrinted = row.kind === 'tax' ? 'labelled' : 'recognised';
   return [row.amount.yen, ...row.amount.otherYen].flatMap((yen, reading) => {
+    const source = reading > 0 ? 'reread' : asPrinted;
     // Shops round up, down or to the nearest yen.
     const baseAt = (share: number) =>
       amounts.find(base => Math.abs(base * share - yen) < 1) ?? null;
@@ -57,7 +61,7 @@ function printedTaxes(
         grossYen: baseAt(rate / (100 + rate)),
       }))
       .find(({netYen, grossYen}) => netYen ?? grossYen);
-    if (yen === 0 || (!proof && (row.kind !== 'tax' || reading > 0))) {
+    if (yen === 0 || (!proof && source !== 'labelled')) {
       return [];
     }
     return {
@@ -66,11 +70,8 @@ function printedTaxes(
         proof && footer.rates.includes(proof.rate) ? proof.rate : row.percent,
       netYen: proof?.netYen ?? null,
       grossYen: proof?.grossYen ?? null,
-      isPrinted: true,
-      cost:
-        (row.kind === 'tax' ? 0 : COST.unlabelled) +
-        (proof ? 0 : COST.unproven) +
-        (reading > 0 ? COST.reread : 0),
+      source,
+      cost: COST[source] + (proof ? 0 : COST.unproven),
     };
   });
 }
@@ -85,7 +86,7 @@ function workedOutTaxes(footer: Footer): Tax[] {
         rate,
         netYen: base.yen,
         grossYen: null,
-        isPrinted: false,
+        source: 'workedOut' as const,
         cost: COST.workedOut,
       })),
     ),
@@ -105,12 +106,13 @@ export const NO_TAX = setOf();
 export function possibleTaxes(footer: Footer): TaxSet[] {
   const amounts = [
     ...footer.bases.map(base => base.yen),
-    ...yenOfKind(footer, 'subtotal', 'total', 'tax', 'text'),
+    ...yenOfKind(footer, 'subtotal', 'total', 'sum', 'payment'),
+    ...yenOfKind(footer, 'tax', 'text').reverse(),
   ];
   const taxes = footer.rows
     .filter(
       row =>
-        ['tax', 'taxBase', 'text', 'subtotal', 'total'].includes(row.kind) &&
+        ['tax', 'taxBase', 'text', 'sum', 'total'].includes(row.kind) &&
         !row.amount.isNegative,
     )
     .flatMap(row => printedTaxes(row, footer, amounts))

@@ -1,6 +1,9 @@
 import {LIMITS} from '../../limits';
 import {sumOf} from '../../money';
-import {yenOfKind, type Footer, type PricedRow} from './footer';
+import {isSummary} from '../rows/row-kind';
+import {yenOfKind, type Footer} from './footer';
+import type {PricedRow} from './priced-rows';
+import {paymentsOf} from './payments';
 import {mostTaxOn, type TaxSet} from './taxes';
 
 export interface Total {
@@ -10,119 +13,148 @@ export interface Total {
 }
 
 const MOST_TOTALS = 6;
+const LEAST_EVIDENCE = 2;
 
 const yenOf = (row: PricedRow) => row.amount.yen;
 
-/** What was handed over, in one or several ways, less the change. */
-function paidYen({rows}: Footer): number[] {
-  const changeAt = rows.findIndex(row => row.kind === 'change');
-  const totalAt = rows.findIndex(row => row.kind === 'total');
-  const change = rows[changeAt]?.amount.yen ?? 0;
-  const ways = rows
-    .slice(totalAt + 1, changeAt < 0 ? undefined : changeAt)
-    .filter(
-      ({kind}) =>
-        kind === 'tender' ||
-        kind === 'payment' ||
-        (totalAt >= 0 && kind === 'points'),
-    );
-  const amounts = [...new Set(ways.map(yenOf))];
-  const together = sumOf(amounts, yen => yen) - change;
-  if (together === rows[totalAt]?.amount.yen) {
-    return [together];
-  }
-  return changeAt < 0 ? [] : amounts.map(yen => yen - change);
-}
+const repeats = (amounts: readonly number[]) =>
+  amounts.filter((yen, at) => amounts.indexOf(yen) < at);
 
-/** Amounts that a later pair of rows differs by, as tender and change do whatever their labels were read as. */
-const differences = ({rows}: Footer): number[] =>
-  rows.flatMap((row, at) => {
-    const next = rows[at + 1];
-    const isCash =
-      next &&
-      ['text', 'change'].includes(next.kind) &&
-      ['text', 'tender', 'payment'].includes(row.kind);
-    const yen = isCash ? yenOf(row) - yenOf(next) : 0;
-    return rows.slice(0, at).some(earlier => yenOf(earlier) === yen) ? yen : [];
-  });
+const isLabelled = ({taxes}: TaxSet) =>
+  taxes.every(tax => tax.source === 'labelled');
 
-/** Sums of tax bases with their printed tax, where the bases leave none of the subtotal out. */
+/** Tax bases with their tax. A sum that isn't printed counts only if the bases leave none of the subtotal out. */
 function taxedSums(footer: Footer, taxSets: readonly TaxSet[]): number[] {
-  const printed = footer.rows.map(yenOf);
+  const printed = yenOfKind(
+    footer,
+    'subtotal',
+    'sum',
+    'total',
+    'payment',
+    'tender',
+    'text',
+  );
   const subtotals = yenOfKind(footer, 'subtotal');
-  return taxSets
-    .filter(({taxes}) => taxes.every(tax => tax.isPrinted))
-    .flatMap(({taxes, yen}) => {
-      const netYen = sumOf(taxes, tax => tax.netYen ?? NaN);
-      const grossYen = sumOf(taxes, tax => tax.grossYen ?? NaN);
-      const sums = [
-        grossYen,
-        netYen + yen,
-        ...subtotals.map(subtotal => subtotal + yen),
-      ];
-      return sums.filter(
-        sum =>
-          printed.includes(sum) ||
-          (sum === netYen + yen &&
-            subtotals.length === 1 &&
-            subtotals[0] === netYen),
-      );
-    });
+  return taxSets.flatMap(set => {
+    const {taxes, yen} = set;
+    const netYen = sumOf(taxes, tax => tax.netYen ?? NaN);
+    if (!isLabelled(set)) {
+      return taxes.every(
+        tax => tax.source === 'labelled' || tax.source === 'recognised',
+      ) && printed.includes(netYen + yen)
+        ? netYen + yen
+        : [];
+    }
+    const grossYen = sumOf(taxes, tax => tax.grossYen ?? NaN);
+    const isWhole =
+      subtotals.length === 1 && subtotals[0] === netYen && grossYen !== netYen;
+    const sums = [
+      grossYen,
+      netYen + yen,
+      ...subtotals.map(subtotal => subtotal + yen),
+    ];
+    return isWhole ? [netYen + yen] : sums.filter(sum => printed.includes(sum));
+  });
 }
 
-/** Whether tax seems to be added to the amount further down, or it is one rate's share of a larger sum. */
-function isPartial(
+/** How strongly the rows under an amount say that it was only a stage on the way to the total. */
+function evidenceAgainst(
   yen: number,
   footer: Footer,
   taxSets: readonly TaxSet[],
   finals: readonly number[],
-): boolean {
-  const isFinal = finals.includes(yen);
-  const below = footer.rows.slice(
-    footer.rows.findIndex(row => yenOf(row) === yen) + 1,
+): number {
+  const at = footer.rows.findIndex(row => yenOf(row) === yen);
+  const below = footer.rows.slice(at + 1);
+  const offYen = sumOf(footer.rows, row =>
+    row.amount.isNegative || row.kind === 'discount' || row.kind === 'points'
+      ? yenOf(row)
+      : 0,
   );
-  const taxes = taxSets.filter(set =>
-    set.taxes.every(tax => tax.isPrinted && tax.netYen !== null),
-  );
-  if (isFinal) {
-    return taxes.some(set => finals.includes(yen + set.yen));
-  }
-  return (
-    yenOfKind(footer, 'subtotal', 'taxBase').some(sum => sum > yen) ||
-    taxes.some(set =>
-      set.taxes.some(tax => tax.netYen === yen && tax.grossYen !== yen),
-    ) ||
-    below.some(
+  const isDwarfed = footer.rows
+    .slice(0, Math.max(at, 0))
+    .some(
       row =>
-        row.kind !== 'tender' &&
-        yenOf(row) > yen &&
-        yenOf(row) <= yen + mostTaxOn(yen, footer),
-    )
+        row.amount.form === 'money' &&
+        ['subtotal', 'sum', 'text'].includes(row.kind) &&
+        yenOf(row) > 2 * (yen + offYen),
+    );
+  const onTop = taxSets
+    .filter(isLabelled)
+    .filter(({taxes}) =>
+      taxes.every(tax => tax.netYen !== null && tax.netYen !== tax.grossYen),
+    );
+  const steps = [
+    ...onTop.map(set => set.yen),
+    ...below.filter(row => row.kind === 'discount').map(row => -yenOf(row)),
+  ];
+  if (
+    isDwarfed ||
+    steps.some(step => step !== 0 && finals.includes(yen + step))
+  ) {
+    return 4;
+  }
+  if (finals.includes(yen)) {
+    return 0;
+  }
+  const isTaxedLater = onTop.some(({taxes}) =>
+    taxes.some(tax => tax.netYen === yen),
   );
+  const isExceeded = below.some(
+    row =>
+      yenOf(row) > yen &&
+      (row.kind === 'total' ||
+        row.kind === 'sum' ||
+        yenOf(row) <= yen + mostTaxOn(yen, footer)) &&
+      row.kind !== 'tender',
+  );
+  const isShare =
+    footer.bases.some(base => base.yen === yen) &&
+    footer.bases.some(base =>
+      yenOfKind(footer, 'subtotal', 'sum', 'total', 'text').includes(
+        yen + base.yen,
+      ),
+    );
+  return isTaxedLater || isExceeded || isShare ? 2.5 : 0;
 }
 
 /** What the total may be, likeliest first. Each is printed, or follows from printed sums, tax and payments. */
 export function possibleTotals(
-  footer: Footer,
+  whole: Footer,
   taxSets: readonly TaxSet[],
 ): Total[] {
-  const labelled = footer.rows.filter(row => row.kind === 'total');
-  const paid = paidYen(footer);
-  const payments = yenOfKind(footer, 'payment');
-  const unlabelled = footer.rows
-    .filter(row => row.kind === 'text' && !row.amount.isNegative)
+  const {paid, exchanged} = paymentsOf(whole);
+  const footer = {
+    ...whole,
+    rows: whole.rows.filter(row => !exchanged.includes(row)),
+  };
+  const [first = 0, ...later] = yenOfKind(footer, 'total');
+  const sums = footer.rows
+    .slice(footer.rows.findIndex(row => isSummary(row.kind)))
+    .filter(row => row.kind !== 'taxBase')
     .map(yenOf);
   const witnesses: [weight: number, amounts: number[]][] = [
-    [4.5, labelled.map(yenOf)],
-    [0.5, labelled.slice(0, 1).map(yenOf)],
-    [2.5, labelled.flatMap(row => row.amount.otherYen)],
+    [5, [first]],
+    [3, later.filter(yen => yen !== first)],
+    [1.5, later.filter(yen => yen > first)],
+    [
+      2.5,
+      footer.rows.flatMap(row =>
+        row.kind === 'total' ? row.amount.otherYen : [],
+      ),
+    ],
     [3, paid],
-    [2, payments],
-    [1.5, differences(footer)],
+    [2, yenOfKind(footer, 'payment')],
+    [2, yenOfKind(footer, 'sum')],
     [2, taxedSums(footer, taxSets)],
-    [1, yenOfKind(footer, 'subtotal')],
-    [0.5, yenOfKind(footer, 'taxBase', 'tender')],
-    [0.25, unlabelled],
+    [0.5, yenOfKind(footer, 'subtotal', 'tender', 'text')],
+    [0.5, repeats(sums)],
+    [
+      1,
+      repeats(repeats(sums)).filter(yen =>
+        yenOfKind(footer, 'subtotal', 'taxBase').includes(yen),
+      ),
+    ],
   ];
   const evidence = new Map<number, number>();
   for (const [weight, amounts] of witnesses) {
@@ -130,15 +162,18 @@ export function possibleTotals(
       evidence.set(yen, (evidence.get(yen) ?? 0) + weight);
     }
   }
-  const finals = [...labelled.map(yenOf), ...paid, ...payments];
+  const finals = [...paid, ...yenOfKind(footer, 'total', 'payment')];
   return [...evidence]
+    .map(([yen, weight]) => ({
+      yen,
+      evidence: weight - evidenceAgainst(yen, footer, taxSets, finals),
+    }))
     .filter(
-      ([yen]) =>
-        yen > 0 &&
-        yen <= LIMITS.entryYen &&
-        !isPartial(yen, footer, taxSets, finals),
+      total =>
+        total.yen > 0 &&
+        total.yen <= LIMITS.entryYen &&
+        total.evidence >= LEAST_EVIDENCE,
     )
-    .map(([yen, weight]) => ({yen, evidence: weight}))
     .sort((a, b) => b.evidence - a.evidence || b.yen - a.yen)
     .slice(0, MOST_TOTALS);
 }

@@ -55,7 +55,7 @@ export const cleanText = (text: string): string =>
       /[−‐‑–—―]|[▲△] ?(?=¥?\d)|(?:^|(?<=[ ¥]))[ー一-] ?(?=¥?\d[\d,.]*\D?$)/g,
       '-',
     )
-    .replace(/¥[\d,.OoDIlSB]*[\dOo](?![A-Za-z])/g, withDigits)
+    .replace(/¥(?:[\d,.] ?|[OoDIlSB])*[\dOo](?![A-Za-z])/g, withDigits)
     .replace(/\d ?[,.] ?(?=\d ?\d ?\d(?!\d)|\d+%)|\d %/g, withoutSpaces)
     .replace(
       /(?:¥(?:\d )*[\d,.]+(?: [\d,.]{1,2})*|^\d(?: [\d,]){2,})(?= ?[^\d\s点個コ]?$)/,

@@ -1,7 +1,7 @@
 export const SUPERMARKETS = `
 マックスバリュ/MaxValu, イオンスタイル/AEON STYLE, ザ・ビッグ/The Big, まいばすけっと/My Basket, ダイエー/daiei, グルメシティ,
 イトーヨーカドー/イトーヨーカ堂/Ito Yokado, ヨークベニマル, ヨークマート, ヨークフーズ, 西友/SEIYU, サニー/SUNNY, リヴィン/LIVIN,
-ライフ/ライフコーポレーション/LIFE, サミット/サミットストア/summitstore, オーケー/OKストア, マルエツ/maruetsu, いなげや, ヤオコー/YAOKO,
+ライフ/ライフコーポレーション/LIFE, サミット/サミットストア, オーケー/OKストア, マルエツ/maruetsu, いなげや, ヤオコー/YAOKO,
 ベルク/Belc, ベルクス, ベイシア/Beisia, カスミ/KASUMI, ロピア/LOPIA, 業務スーパー, コストコ/COSTCO, トライアル/TRIAL,
 成城石井/SEIJO ISHII, 紀ノ国屋, クイーンズ伊勢丹, 明治屋, 北野エース, 東急ストア/Tokyu Store, 京王ストア, 東武ストア, 京急ストア,
 小田急OX/Odakyu OX, そうてつローゼン/相鉄ローゼン, ピーコックストア, コモディイイダ, オオゼキ, サンワ/スーパー三和, フードワン, オリンピック/Olympic,

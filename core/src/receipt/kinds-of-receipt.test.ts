@@ -1,0 +1,34 @@
+import {scanAsText, scanWithCorners} from '@tsumoreshi/dev/src/receipts/scan';
+import {readReceipt} from './read-receipt';
+import {paperRows, textLines} from './test/paper';
+import {SHOP_PAPERS} from './test/shop-papers';
+
+const HEADING = 'こもれび商店\n2026年11月3日(火) 12:30';
+
+function spell({lines, totalYen}) {
+  const spelt = lines.map(
+    line =>
+      `${line.name}${line.quantity > 1 ? `×${line.quantity}` : ''} ${line.amountYen}`,
+  );
+  return `${spelt.join(', ')} = ${totalYen}`;
+}
+
+describe.each([
+  ['in whole rows', textLines],
+  [
+    'with each price on a line of its own',
+    paper => scanAsText(paperRows(paper), 1),
+  ],
+  [
+    'in blocks of names and blocks of prices',
+    paper => scanAsText(paperRows(paper), 3),
+  ],
+  [
+    'from a tilted photo',
+    paper => scanWithCorners(paperRows(paper), {turn: 7, curl: 0.03}),
+  ],
+])('recognised %s', (_, recognise) => {
+  test.each(SHOP_PAPERS)('reads %s', (_kind, paper, reading) => {
+    expect(spell(readReceipt(recognise(HEADING + paper)))).toBe(reading);
+  });
+});
