@@ -1,5 +1,5 @@
 const path = require('node:path');
-const palette = require('./src/utils/palette.json');
+const palette = require('./src/utils/colour-roles.json');
 
 const channels = hex =>
   [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)).join(' ');

@@ -7,6 +7,7 @@ import {Button, IconButton} from './button';
 import type {Confirmation} from './dialog';
 import {DiscardDialog} from './discard-guard';
 import {IconTile, type IconName} from './icon';
+import {ErrorNotice} from './notice';
 import {Overlay} from './overlay';
 
 type Props = PropsWithChildren<{
@@ -14,6 +15,8 @@ type Props = PropsWithChildren<{
   title: string;
   /** Adds Cancel and this button below the content. */
   confirm?: Confirmation;
+  /** Why confirming failed. It stays in view beside the buttons. */
+  error?: unknown;
   /** Asks before a stray tap or the back button throws away what was typed. */
   unsaved?: boolean;
   onClose: () => void;
@@ -24,6 +27,7 @@ export function Sheet({
   icon,
   title,
   confirm,
+  error,
   unsaved,
   onClose,
   children,
@@ -64,6 +68,11 @@ export function Sheet({
           contentContainerClassName="gap-4 px-5 pb-4 pt-2">
           {children}
         </ScrollView>
+        {!!error && (
+          <View className="px-5 py-1">
+            <ErrorNotice error={error} />
+          </View>
+        )}
         {confirm && (
           <View className="flex-row gap-3 px-5 pb-4 pt-2">
             <Button

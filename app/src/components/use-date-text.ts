@@ -46,8 +46,8 @@ export function useDateText() {
       period: ({from, to}: Period) =>
         t('common.dates.range', {from: short(from), to: short(to)}),
       /** 25 Mar 18:05, in Japan. */
-      moment: (iso: string) =>
-        `${short(dayInJapan(new Date(iso)))} ${timeInJapan(new Date(iso))}`,
+      moment: (at: string | number) =>
+        `${short(dayInJapan(new Date(at)))} ${timeInJapan(new Date(at))}`,
     };
   }, [t]);
 }

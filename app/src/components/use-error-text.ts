@@ -8,6 +8,7 @@ import {groupDigits} from '@tsumoreshi/core/money';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Refusal, Unreachable} from '../services/backend-errors';
+import {LocalFault} from '../utils/local-fault';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -28,6 +29,9 @@ export function useErrorText(): (error: unknown) => string {
   const {t} = useTranslation();
   return useCallback(
     error => {
+      if (error instanceof LocalFault) {
+        return t(`errors.codes.${error.code}`, FIGURES);
+      }
       const body =
         error instanceof Refusal
           ? error.body

@@ -5,10 +5,17 @@ import {CANVAS, presetOf, WALLPAPERS, type Design} from '../assets/wallpapers';
 import {useMember} from '../context/member.context';
 import {useServices} from '../context/services.context';
 
-export const PHOTO_KEY_PREFIX = 'photo:';
+const PHOTO = 'photo:';
 
-export const wallpaperFileName = (memberId: string, photoKey: string): string =>
-  `${memberId}-wallpaper-${photoKey.slice(PHOTO_KEY_PREFIX.length)}.jpg`;
+type PhotoKey = `${typeof PHOTO}${string}`;
+
+export const photoKey = (id: string): PhotoKey => `${PHOTO}${id}`;
+
+export const isPhotoKey = (key: string | null): key is PhotoKey =>
+  key?.startsWith(PHOTO) ?? false;
+
+export const wallpaperFileName = (memberId: string, key: PhotoKey): string =>
+  `${memberId}-wallpaper-${key.slice(PHOTO.length)}.jpg`;
 
 function Drawing({design: {gradient, layers}}: {design: Design}) {
   const ground = useId();
@@ -47,7 +54,7 @@ export const Wallpaper = memo(function Backdrop({
 }) {
   const {files} = useServices();
   const {memberId} = useMember();
-  const photoName = wallpaperKey?.startsWith(PHOTO_KEY_PREFIX)
+  const photoName = isPhotoKey(wallpaperKey)
     ? wallpaperFileName(memberId, wallpaperKey)
     : null;
   // Undefined while looking, so that the preset does not flash before the photo.

@@ -1,4 +1,4 @@
-import colours from './palette.json';
+import colours from './colour-roles.json';
 
 export type Scheme = keyof typeof colours;
 export type Role = keyof (typeof colours)[Scheme];

@@ -1,13 +1,16 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {withoutSeparators} from '../text';
-import {id, instant, name} from './fields';
+import {id, instant} from './fields';
 import {problem} from './problems';
 
 const choices = z.object({
   monthStartDay: z.int().min(1).max(LIMITS.lastMonthStartDay),
   /** A preset's name, or `photo:<id>` for a picture that is kept on the phone. */
-  wallpaperKey: name.nullable(),
+  wallpaperKey: z
+    .string()
+    .regex(/^[\w:-]{1,100}$/)
+    .nullable(),
   reviewSharing: z.boolean(),
 });
 

@@ -4,6 +4,7 @@ import {entry} from './entry';
 import {errors} from './errors';
 import {history} from './history';
 import {home} from './home';
+import {icons} from './icons';
 import {points} from './points';
 import {settings} from './settings';
 import {transfer} from './transfer';
@@ -15,6 +16,7 @@ export const en = {
   errors,
   history,
   home,
+  icons,
   points,
   settings,
   transfer,

@@ -1,1 +1,127 @@
-export const settings = {};
+export const settings = {
+  groups: {
+    book: 'Your book',
+    look: 'Look',
+    data: 'Your data',
+    account: 'Account and help',
+  },
+  budgets: {
+    title: 'Budget',
+    note: 'Overall and by category',
+    intro: 'A budget starts afresh each period. This one is {{period}}.',
+    overall: 'Overall budget',
+    byCategory: 'By category (optional)',
+    exceeds:
+      'The category budgets come to {{yen}}, which is more than the overall budget.',
+    spent: '{{yen}} spent',
+    set: 'Set',
+    amount: 'Amount per period',
+    remove: 'Remove this budget',
+  },
+  monthStart: {
+    title: 'Month start day',
+    period: 'This period',
+    points: 'Points always follow the calendar month.',
+  },
+  categories: {
+    title: 'Categories',
+    note: 'Add, rename, reorder or hide',
+    kind: 'Kind of category',
+    hint: 'Tap to edit. Drag the handle to reorder.',
+    add: 'Add category',
+    new: 'New category',
+    edit: 'Edit category',
+    name: 'Name',
+    icon: 'Icon',
+    up: 'Move up',
+    down: 'Move down',
+    hidden: 'Hidden',
+    hide: 'Hide',
+    hideNote: 'It stays on old entries.',
+    delete: 'Delete category',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'Its entries move to “{{name}}”, and its budget is removed.',
+  },
+  recurring: {
+    title: 'Recurring entries',
+    note: 'Rent, salary and subscriptions',
+  },
+  wallpaper: {
+    title: 'Wallpaper',
+    intro: 'This shows behind Home. A photo of your own stays on this phone.',
+    choose: 'Choose a photo',
+    names: {
+      waves: 'Waves',
+      sakura: 'Sakura',
+      fuji: 'Fuji',
+      matcha: 'Matcha',
+      checks: 'Checks',
+      night: 'Night sky',
+      photo: 'Your photo',
+    },
+  },
+  display: {
+    title: 'Language and appearance',
+    language: 'Language',
+    appearance: 'Appearance',
+    system: 'Automatic',
+    ja: '日本語',
+    en: 'English',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  import: {
+    title: 'Import',
+    note: 'From Zaim, Money Forward ME or a CSV of ours',
+  },
+  export: {title: 'Export', note: 'Your book as a CSV file'},
+  sharing: {
+    title: 'Review sharing',
+    note: 'Pass barcoded products to a review service',
+    intro:
+      'When you register a receipt, each item that has a barcode will be sent to {{recipient}}, a product review service.',
+    fields: 'What is sent',
+    barcode: 'Barcode',
+    name: 'Product name',
+    id: 'A pseudonymous id',
+    idNote: 'It does not show your name, address or card.',
+    never:
+      'Prices, stores and photos are never sent. You can turn this off at any time, and it has no effect on points.',
+    agree: 'Agree and turn on',
+  },
+  card: {
+    title: 'Linked card',
+    since: 'Linked on {{date}}',
+    replace: 'Replace card',
+    unlink: 'Unlink card',
+    unlinkTitle: 'Unlink this card?',
+    unlinkMessage:
+      'Points already earned stay on it. You can go on keeping your book, but receipts will earn nothing.',
+    unlinkConfirm: 'Unlink',
+  },
+  faq: {title: 'FAQ', note: 'Points, receipts and privacy'},
+  signOut: {
+    title: 'Sign out?',
+    message: 'Your book stays in your account.',
+    confirm: 'Sign out now',
+    unsent_one:
+      '{{count}} entry has not been sent. It stays on this phone and will go when you sign in here again.',
+    unsent_other:
+      '{{count}} entries have not been sent. They stay on this phone and will go when you sign in here again.',
+  },
+  deleteAccount: {
+    title: 'Delete account',
+    book: 'Your book is erased',
+    bookNote:
+      'Every entry, photo, category and budget goes, and all your phones are signed out.',
+    points: 'Your points stay on your card',
+    pointsNote:
+      'Your programme membership and partner account are not affected.',
+    export: 'Export your book first',
+    next: 'Continue',
+    lastTitle: 'Delete your account?',
+    lastMessage: 'This cannot be undone. We will e-mail you when it is done.',
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted.',
+  },
+};

@@ -1,1 +1,6 @@
-export type SettingsRoutes = {Budgets: undefined; Faq: undefined};
+export type SettingsRoutes = {
+  Budgets: undefined;
+  Categories: undefined;
+  Faq: undefined;
+  Wallpaper: undefined;
+};

@@ -13,6 +13,7 @@ import {useBook} from '../../context/book.context';
 import {useBudgets} from '../../hooks/use-budgets';
 import {useEntries} from '../../hooks/use-entries';
 import {useToday} from '../../hooks/use-today';
+import {DraftNotice} from '../receipt/components/draft-notice';
 import {AddButtons} from './components/add-buttons';
 import {BudgetCard} from './components/budget-card';
 import {BudgetsToWatch} from './components/budgets-to-watch';
@@ -36,6 +37,7 @@ export function HomeScreen() {
       <Wallpaper wallpaperKey={wallpaperKey} />
       <ScrollView contentContainerClassName="gap-3 p-4 pt-8">
         <FailedNotice />
+        <DraftNotice />
         {state === 'loading' && <Skeleton hero rows={0} />}
         {state === 'unavailable' && (
           <Card hero>

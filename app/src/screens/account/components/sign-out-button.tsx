@@ -9,7 +9,6 @@ export function SignOutButton() {
   const {t} = useTranslation();
   const signOut = useMutation({
     mutationFn: useSession().signOut,
-    networkMode: 'always',
   });
   return (
     <>

@@ -1,4 +1,4 @@
-<!-- As in src/utils/palette.json. -->
+<!-- As in src/utils/colour-roles.json. -->
 <resources>
     <color name="accent">#5F62F0</color>
     <color name="link">#4F46E5</color>

@@ -1,0 +1,67 @@
+import {LIMITS} from '@tsumoreshi/core/limits';
+import {periodContaining} from '@tsumoreshi/core/periods';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../components/app-text';
+import {Sheet} from '../../components/sheet';
+import {useDateText} from '../../components/use-date-text';
+import {useBook} from '../../context/book.context';
+import {useChangeProfile} from '../../hooks/use-profile';
+import {useToday} from '../../hooks/use-today';
+import {GridChoice} from '../recurring/components/grid-choice';
+
+const DAYS = Array.from({length: LIMITS.lastMonthStartDay}, (_, at) => at + 1);
+
+export function MonthStartModal({onClose}: {onClose: () => void}) {
+  const {t} = useTranslation();
+  const dateText = useDateText();
+  const today = useToday();
+  const change = useChangeProfile();
+  const [monthStartDay, setMonthStartDay] = useState(
+    useBook().profile.monthStartDay,
+  );
+  const title = t('settings.monthStart.title');
+
+  return (
+    <Sheet
+      icon="calendar-outline"
+      title={title}
+      error={change.error}
+      confirm={{
+        label: t('common.save'),
+        busy: change.isPending,
+        onPress: () => change.mutate({monthStartDay}, {onSuccess: onClose}),
+      }}
+      onClose={onClose}>
+      <View
+        accessible
+        aria-live="polite"
+        className="items-center rounded-card bg-raised p-3">
+        <AppText variant="label" tone="muted">
+          {t('settings.monthStart.period')}
+        </AppText>
+        <AppText variant="title">
+          {dateText.period(periodContaining(today, monthStartDay))}
+        </AppText>
+        <AppText variant="note" tone="muted" className="text-center">
+          {t('settings.monthStart.points')}
+        </AppText>
+      </View>
+      <View
+        role="radiogroup"
+        aria-label={title}
+        className="-mx-3.5 flex-row flex-wrap">
+        {DAYS.map(day => (
+          <GridChoice
+            key={day}
+            text={String(day)}
+            selected={day === monthStartDay}
+            className="w-[14.28%]"
+            onPress={() => setMonthStartDay(day)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
