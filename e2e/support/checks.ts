@@ -15,9 +15,9 @@ export async function settle(page: Page) {
 }
 
 /** What axe rates serious or critical, a line for each element. */
-export async function findAccessFaults(page: Page) {
+export async function findAccessFaults(page: Page, within = 'html') {
   await settle(page);
-  const {violations} = await new AxeBuilder({page}).analyze();
+  const {violations} = await new AxeBuilder({page}).include(within).analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>

@@ -16,7 +16,7 @@ const readState = ({clock, mailbox}: Stack) => ({
     .map(mail => ({...mail, code: /\b\d{6}\b/.exec(mail.text)?.[0]})),
   cards: TEST_CARDS.map(({number, rejection}) => ({
     number,
-    note: rejection ? `Rejected: ${rejection.en}` : 'Links',
+    note: rejection ? `Rejected: ${rejection.en}` : 'Accepted',
   })),
   products: Object.values(SAMPLE_PRODUCTS),
 });

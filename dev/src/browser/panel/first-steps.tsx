@@ -3,7 +3,7 @@ import {JumpToEarningDay} from './surroundings';
 
 const STEPS = [
   'Sign in with any e-mail address. Its code arrives in the mailbox below.',
-  'Link the first of the test cards.',
+  'Link one of the accepted test cards.',
   'Choose a sample receipt, then scan it in the app.',
   'Check the lines and register. The result shows your points.',
 ];

@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import type {PanelState} from '../../preview/panel-routes';
+import {copyScaled} from '../canvas';
 import {changeControls, useControl} from '../controls';
 import {useToday} from '../device/clock';
 import {Still} from '../device/still';
@@ -31,7 +32,10 @@ function Caption({
 
 function SampleReceipt({name}: {name: SampleName}) {
   const day = useToday();
-  const scene = useCallback(() => photographReceipt({name, day}), [name, day]);
+  const scene = useCallback(
+    async () => copyScaled(await photographReceipt({name, day}), 0.25).canvas,
+    [name, day],
+  );
   const held = useControl('receipt')?.name === name;
   const {title, note} = SAMPLES[name];
   return (
