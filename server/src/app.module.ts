@@ -7,6 +7,7 @@ import {DatabaseModule} from './database/database.module';
 import {FaqModule} from './faq/faq.module';
 import {HealthModule} from './health/health.module';
 import {ErrorFilter} from './http/error.filter';
+import {ListItemsPipe} from './http/list-items.pipe';
 import {JobsModule} from './jobs/jobs.module';
 import {MailModule} from './mail/mail.module';
 import {ProductsModule} from './products/products.module';
@@ -27,6 +28,7 @@ import {RateLimitsModule} from './rate-limits/rate-limits.module';
     BookModule,
   ],
   providers: [
+    {provide: APP_PIPE, useClass: ListItemsPipe},
     {provide: APP_PIPE, useClass: ZodValidationPipe},
     {provide: APP_FILTER, useClass: ErrorFilter},
   ],

@@ -29,7 +29,7 @@ export class AccessGuard implements CanActivate {
     const token = /^Bearer (\S+)$/i.exec(
       request.headers.authorization ?? '',
     )?.[1];
-    const caller = token && (await this.tokens.readAccessToken(token));
+    const caller = token && this.tokens.access.read(token);
     if (!caller || !(await this.sessions.isOpen(caller))) {
       throw notSignedIn();
     }

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {InjectRepository} from '@nestjs/typeorm';
 import type {Session, SignIn, Tokens} from '@tsumoreshi/core/api/auth';
-import {In, Raw, Repository} from 'typeorm';
+import {LessThanOrEqual, Raw, Repository} from 'typeorm';
 import {ApiError} from '../common/api-error';
 import {CronJob} from '../jobs/job.decorators';
 import {SignInClient} from '../partners/sign-in.client';
@@ -30,7 +30,7 @@ export class SessionsService {
       const member = await enrolMember(manager, account);
       const session = {id: randomUUID(), memberId: member.id, generation: 1};
       await manager.insert(MemberSession, session);
-      const tokens = await this.tokens.issue({
+      const tokens = this.tokens.issue({
         ...session,
         sessionId: session.id,
       });
@@ -43,13 +43,14 @@ export class SessionsService {
    * so a lost reply signs nobody out. An older token has been copied, and ends the session.
    */
   async refresh(refreshToken: string): Promise<Tokens> {
-    const grant = await this.tokens.readRefreshToken(refreshToken);
+    const grant = this.tokens.refresh.read(refreshToken);
     if (!grant) {
       throw sessionEnded();
     }
     const generation = grant.generation + 1;
     const {affected} = await this.sessions.update(
-      {id: grant.sessionId, generation: In([grant.generation, generation])},
+      // The row can also be behind the token, after a restore from backup.
+      {id: grant.sessionId, generation: LessThanOrEqual(generation)},
       {generation, refreshedAt: () => 'now()'},
     );
     if (!affected) {
@@ -61,7 +62,7 @@ export class SessionsService {
 
   /** Succeeds whether or not the session is still open. */
   async close(refreshToken: string): Promise<void> {
-    const grant = await this.tokens.readRefreshToken(refreshToken);
+    const grant = this.tokens.refresh.read(refreshToken);
     if (grant) {
       await this.sessions.delete({id: grant.sessionId});
     }

@@ -105,6 +105,17 @@ describe('refreshing', () => {
     expect(await statusWith(otherPhone)).toBe(200);
   });
 
+  test('goes on after the database is restored to an earlier state', async () => {
+    const first = await stack.signIn();
+    const third = await refresh((await refresh(first)).body);
+    await stack.server
+      .get(DataSource)
+      .query('update sessions set generation = 1 where member_id = $1', [
+        first.profile.id,
+      ]);
+    expect((await refresh(third.body)).status).toBe(200);
+  });
+
   test('neither kind of token stands in for the other', async () => {
     const {accessToken, refreshToken} = await stack.signIn();
     expect(await refresh({refreshToken: accessToken})).toMatchObject(ENDED);

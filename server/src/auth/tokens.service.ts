@@ -1,73 +1,67 @@
-import {webcrypto} from 'node:crypto';
 import {Inject, Injectable} from '@nestjs/common';
 import type {Tokens} from '@tsumoreshi/core/api/auth';
-import {jwtVerify, SignJWT} from 'jose';
+import {createSigner, createVerifier} from 'fast-jwt';
 import {SETTINGS, type Settings} from '../settings/settings';
 import type {Caller} from './caller';
 
+const ACCESS_MINUTES = 15;
 /** A session that is not refreshed for this long ends. */
 export const SESSION_IDLE_DAYS = 180;
 
-// Each kind has its own type, so that neither can be used as the other.
-const ACCESS = {typ: 'at+jwt', lifetime: '15 minutes'};
-const REFRESH = {typ: 'refresh+jwt', lifetime: `${SESSION_IDLE_DAYS} days`};
-
-type TokenKind = typeof ACCESS;
 type Grant = Caller & {generation: number};
 
-@Injectable()
-export class TokensService {
-  // Imported once: jose would otherwise do it again for every request.
-  private readonly key: Promise<webcrypto.CryptoKey>;
+/** Each kind of token has its own type, so that neither can be used as the other. */
+class TokenKind {
+  private readonly signer: (claims: object) => string;
+  private readonly verifier: (token: string) => {
+    sub: string;
+    sid: string;
+    gen: number;
+  };
 
-  constructor(@Inject(SETTINGS) {tokenSecret}: Settings) {
-    this.key = webcrypto.subtle.importKey(
-      'raw',
-      Buffer.from(tokenSecret),
-      {name: 'HMAC', hash: 'SHA-256'},
-      false,
-      ['sign', 'verify'],
-    );
+  constructor(key: string, typ: string, lifetimeMs: number) {
+    this.signer = createSigner({
+      key,
+      algorithm: 'HS256',
+      header: {alg: 'HS256', typ},
+      expiresIn: lifetimeMs,
+    });
+    this.verifier = createVerifier({key, algorithms: ['HS256'], checkTyp: typ});
   }
 
-  async issue(grant: Grant): Promise<Tokens> {
-    return {
-      accessToken: await this.sign(ACCESS, grant),
-      refreshToken: await this.sign(REFRESH, grant),
-    };
+  sign({memberId, sessionId, generation}: Grant): string {
+    return this.signer({sub: memberId, sid: sessionId, gen: generation});
   }
 
-  readAccessToken(token: string): Promise<Caller | null> {
-    return this.read(ACCESS, token);
-  }
-
-  readRefreshToken(token: string): Promise<Grant | null> {
-    return this.read(REFRESH, token);
-  }
-
-  private async sign({typ, lifetime}: TokenKind, grant: Grant) {
-    return new SignJWT({sid: grant.sessionId, gen: grant.generation})
-      .setProtectedHeader({alg: 'HS256', typ})
-      .setSubject(grant.memberId)
-      .setIssuedAt()
-      .setExpirationTime(lifetime)
-      .sign(await this.key);
-  }
-
-  private async read({typ}: TokenKind, token: string): Promise<Grant | null> {
+  /** Null for a token that is malformed, forged, expired or of the other kind. */
+  read(token: string): Grant | null {
     try {
-      const {payload} = await jwtVerify<{
-        sub: string;
-        sid: string;
-        gen: number;
-      }>(token, await this.key, {algorithms: ['HS256'], typ});
-      return {
-        memberId: payload.sub,
-        sessionId: payload.sid,
-        generation: payload.gen,
-      };
+      const {sub, sid, gen} = this.verifier(token);
+      return {memberId: sub, sessionId: sid, generation: gen};
     } catch {
       return null;
     }
+  }
+}
+
+@Injectable()
+export class TokensService {
+  readonly access: TokenKind;
+  readonly refresh: TokenKind;
+
+  constructor(@Inject(SETTINGS) {tokenSecret}: Settings) {
+    this.access = new TokenKind(tokenSecret, 'at+jwt', ACCESS_MINUTES * 60_000);
+    this.refresh = new TokenKind(
+      tokenSecret,
+      'refresh+jwt',
+      SESSION_IDLE_DAYS * 86_400_000,
+    );
+  }
+
+  issue(grant: Grant): Tokens {
+    return {
+      accessToken: this.access.sign(grant),
+      refreshToken: this.refresh.sign(grant),
+    };
   }
 }

@@ -9,6 +9,8 @@ export const connectionOptions = (url: string) =>
     applicationName: 'tsumoreshi',
     // Also bounds the wait for a free connection, so a lost database fails requests and does not pile them up.
     connectTimeoutMS: 10_000,
+    // A machine that vanishes in mid-transaction would otherwise hold a member's lock for hours.
+    extra: {idle_in_transaction_session_timeout: 60_000},
     // The schema changes by migration alone.
     installExtensions: false,
     uuidExtension: 'pgcrypto',
