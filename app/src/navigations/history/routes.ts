@@ -1,4 +1,8 @@
+import type {Kind} from '@tsumoreshi/core/api/fields';
+import type {Period} from '@tsumoreshi/core/periods';
+
 export type HistoryRoutes = {
+  CategoryEntries: {categoryId: string; kind: Kind; period: Period};
   Search: undefined;
   PriceHistory: {name: string; barcode?: string};
 };

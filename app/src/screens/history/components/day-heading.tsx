@@ -1,0 +1,31 @@
+import {formatYen} from '@tsumoreshi/core/money';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/app-text';
+import {useDateText} from '../../../components/use-date-text';
+import {dayTotals, type BookDay} from '../figures/days';
+import {KIND_LOOKS} from './kind-looks';
+
+export function DayHeading({bookDay}: {bookDay: BookDay}) {
+  const {t} = useTranslation();
+  const dateText = useDateText();
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-level={2}
+      className="flex-row items-start gap-3 px-5 pb-2 pt-2.5">
+      <AppText variant="action">{dateText.day(bookDay.day)}</AppText>
+      <View className="flex-1 flex-row-reverse flex-wrap gap-x-2.5">
+        {dayTotals(bookDay).map(({kind, yen}) => (
+          <AppText
+            key={kind}
+            variant="note"
+            tone={kind === 'income' ? 'success' : 'muted'}>
+            {`${t(KIND_LOOKS[kind].name)} ${formatYen(yen)}`}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}

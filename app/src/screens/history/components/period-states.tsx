@@ -1,0 +1,67 @@
+import {isInPeriod, shiftPeriod, type Period} from '@tsumoreshi/core/periods';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {Button} from '../../../components/button';
+import {EmptyState} from '../../../components/empty-state';
+import {Skeleton} from '../../../components/skeleton';
+import {useEntries, type PeriodEntries} from '../../../hooks/use-entries';
+import {useToday} from '../../../hooks/use-today';
+import {useAppNavigation} from '../../../navigations/stack';
+
+/** Stands in for a period that is not wholly known, so that a part of it is never shown as its total. */
+export function UnknownPeriod({state, refetch}: PeriodEntries) {
+  const {t} = useTranslation();
+  return (
+    <ScrollView contentContainerClassName="p-4">
+      {state === 'loading' ? (
+        <Skeleton />
+      ) : (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="muted"
+          message={t('history.unavailable')}>
+          <Button
+            small
+            variant="outline"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={refetch}
+          />
+        </EmptyState>
+      )}
+    </ScrollView>
+  );
+}
+
+function EmptyPresent({period}: {period: Period}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const before = useEntries(shiftPeriod(period, -1));
+  const isNewBook = before.state === 'ready' && before.entries.length === 0;
+  return (
+    <EmptyState
+      icon="receipt-outline"
+      message={t(isNewBook ? 'common.noEntries' : 'history.empty')}>
+      <Button
+        small
+        icon="camera"
+        label={t('common.scanReceipt')}
+        className="self-center px-5"
+        onPress={() => navigation.navigate('ReceiptCamera')}
+      />
+    </EmptyState>
+  );
+}
+
+export function EmptyPeriod({period}: {period: Period}) {
+  const {t} = useTranslation();
+  return isInPeriod(useToday(), period) ? (
+    <EmptyPresent period={period} />
+  ) : (
+    <EmptyState
+      icon="receipt-outline"
+      tone="muted"
+      message={t('history.empty')}
+    />
+  );
+}

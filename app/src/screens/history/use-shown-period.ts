@@ -1,0 +1,27 @@
+import {lastDayOf, monthOf, type MonthKey} from '@tsumoreshi/core/dates';
+import {isInPeriod, periodContaining} from '@tsumoreshi/core/periods';
+import {useMemo, useState} from 'react';
+import {useBook} from '../../context/book.context';
+import {useToday} from '../../hooks/use-today';
+
+/** The period on show, named by the month it starts in. The present one gives way to the next when it ends. */
+export function useShownPeriod() {
+  const {monthStartDay} = useBook().profile;
+  const today = useToday();
+  const [chosen, setChosen] = useState<MonthKey | null>(null);
+  const within = chosen ? lastDayOf(chosen) : today;
+  const period = useMemo(
+    () => periodContaining(within, monthStartDay),
+    [within, monthStartDay],
+  );
+
+  return {
+    period,
+    isPresent: isInPeriod(today, period),
+    showPresent: () => setChosen(null),
+    show(month: MonthKey) {
+      const present = periodContaining(today, monthStartDay);
+      setChosen(month === monthOf(present.from) ? null : month);
+    },
+  };
+}

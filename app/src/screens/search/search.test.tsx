@@ -1,0 +1,71 @@
+import {screen} from '@testing-library/react-native';
+import {item, manual, receipt} from '@tsumoreshi/dev/src/contract/test/samples';
+import {fillIn, press} from '../../test/render-app';
+import {openHistory} from '../history/test/open-history';
+
+const FIELD = 'Store, item or memo';
+
+async function openSearch(entries) {
+  const opened = await openHistory(() => entries);
+  await screen.findByLabelText(/^Spending/);
+  await press('Search');
+  return opened;
+}
+
+it('sums spending net of refunds, apart from income', async () => {
+  await openSearch([
+    receipt({memo: '旅行の朝ごはん'}),
+    manual({memo: '旅行の払い戻し', totalYen: 26, refund: true}),
+    manual({memo: '旅行の補助', totalYen: 8_000, kind: 'income'}),
+  ]);
+  await fillIn(FIELD, '旅行');
+  for (const figure of ['Found 3 entries', 'Spending ¥500', 'Income ¥8,000']) {
+    expect(await screen.findByLabelText(figure)).toBeOnTheScreen();
+  }
+  expect(screen.getByText('旅行の朝ごはん')).toBeOnTheScreen();
+});
+
+it('keeps the text as typed when nothing is found, and when it is too long', async () => {
+  await openSearch([receipt()]);
+  await fillIn(FIELD, ' ぎゅうｎ');
+  expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+  expect(screen.getByLabelText(FIELD).props.value).toBe(' ぎゅうｎ');
+
+  await fillIn(FIELD, 'あ'.repeat(101));
+  expect(await screen.findByRole('alert')).toHaveTextContent(/100/);
+  expect(screen.getByLabelText(FIELD).props.value).toHaveLength(101);
+
+  await press('Clear');
+  expect(await screen.findByText('Find any purchase')).toBeOnTheScreen();
+});
+
+it('searches the saved months when offline, and says so there and in the prices', async () => {
+  const {services} = await openSearch([
+    receipt(),
+    receipt({date: '2019-05-05', totalYen: 150, lines: [item('牛乳', 150)]}),
+  ]);
+  services.backend.setMode('offline');
+  await fillIn(FIELD, '牛乳');
+  expect(await screen.findByLabelText('Found 1 entry')).toBeOnTheScreen();
+  expect(screen.getByText(/^Offline: only the months saved/)).toBeOnTheScreen();
+
+  await press('牛乳, ¥198. Price history');
+  expect(await screen.findByText('1 purchase')).toBeOnTheScreen();
+  expect(screen.getByText(/^Offline: only the months saved/)).toBeOnTheScreen();
+
+  services.backend.setMode('online');
+  await press('Try again');
+  expect(await screen.findByLabelText('From ¥150 to ¥198')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+it('keeps the results when the next page fails, and says why', async () => {
+  const {services} = await openSearch(Array(120).fill(manual({memo: 'バス'})));
+  await fillIn(FIELD, 'ばす');
+  await screen.findByLabelText('Spending ¥60,000');
+  await screen.findByLabelText('Found 120 entries');
+  services.backend.setMode('offline');
+  await press('Show more');
+  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Found 120 entries')).toBeOnTheScreen();
+});
