@@ -27,9 +27,9 @@ export function namePlausibility(name: string): number {
     ODDITIES,
     ([pattern, weight]) => (name.match(pattern)?.length ?? 0) * weight,
   );
-  const isScrap = name.length === 1;
+  const isScrap = name.length === 1 && knownShare === 0;
   return Math.min(
-    Math.max(0.8 + 0.3 * knownShare - oddness - (isScrap ? 0.55 : 0), 0),
+    Math.max(0.8 + 0.3 * knownShare - oddness - (isScrap ? 0.3 : 0), 0),
     1,
   );
 }

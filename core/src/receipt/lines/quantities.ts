@@ -1,12 +1,16 @@
 import {LIMITS} from '../../limits';
 import {sumOf} from '../../money';
-import type {Count} from '../rows/count';
+import {multipliesTo, type Count} from '../rows/count';
+import type {Row} from '../rows/row';
+import type {Taken} from '../sums/baskets';
+import type {Surroundings} from './surroundings';
 
-interface Item {
-  name: string;
+interface Counted {
   yen: number;
   count: Count | null;
 }
+
+const MOST_WORKED_OUT = 99;
 
 // Where a number beside a name may be the count: in a column after it, or before it.
 const COUNT_COLUMNS = [
@@ -14,19 +18,48 @@ const COUNT_COLUMNS = [
   /^(\d\d?)(?:\s|(?=[^\d\s個本枚]))/,
 ];
 
-/** The amount and the unit price are longer than the count, so between them they mend a misread one. */
-export function quantityOf({yen, count}: Pick<Item, 'yen' | 'count'>): number {
+const countsIn = (...rows: Row[]) => rows.flatMap(({count}) => count ?? []);
+
+/** A number by itself that divides the amount under it is the count if it is small, and else the unit price. */
+function asFactor({amount, text}: Row, yen: number): Count[] {
+  const standsAlone = amount?.form === 'money' || /(^|\t)\d+$/.test(text);
+  if (!amount || !standsAlone || yen % amount.yen !== 0) {
+    return [];
+  }
+  return [
+    amount.yen < 10
+      ? {quantity: amount.yen, unitYen: null}
+      : {quantity: null, unitYen: amount.yen},
+  ];
+}
+
+/** A count belongs to the amount it multiplies to. Failing that, to the name it stands under. */
+export const countFor = (
+  {row, yen}: Taken,
+  {overName, underName, below}: Surroundings,
+): Count | null =>
+  countsIn(row, ...underName, ...below, ...overName).find(count =>
+    multipliesTo(count, yen),
+  ) ??
+  countsIn(row, ...underName)[0] ??
+  countsIn(...below).find(
+    ({unitYen}) => unitYen === null || yen % unitYen === 0,
+  ) ??
+  underName.flatMap(other => asFactor(other, yen))[0] ??
+  null;
+
+/** The amount and the unit price have more digits than the count, so between them they mend a misread one. */
+export function quantityOf({yen, count}: Counted): number {
+  const times = yen / (count?.unitYen ?? NaN);
   const quantity =
-    count?.unitYen &&
-    yen % count.unitYen === 0 &&
-    (yen / count.unitYen < 100 || yen / count.unitYen === count.quantity)
-      ? yen / count.unitYen
+    Number.isInteger(times) && times <= MOST_WORKED_OUT
+      ? times
       : count?.quantity;
   return quantity && quantity <= Math.min(yen, LIMITS.quantity) ? quantity : 1;
 }
 
-/** Reads bare numbers beside the names as counts, if every item has one or the receipt's item count says so. */
-export function withColumnCounts<T extends Item>(
+/** Reads bare numbers beside the names as counts, if the receipt's item count says so or every item has one. */
+export function withColumnCounts<T extends Counted & {name: string}>(
   items: readonly T[],
   itemCount: number | null,
 ): readonly T[] {
@@ -42,12 +75,13 @@ export function withColumnCounts<T extends Item>(
         : item;
     });
     const changed = counted.filter((item, at) => item !== items[at]).length;
-    const isColumn =
-      itemCount === null
-        ? changed === items.length &&
-          (changed > 1 || sumOf(counted, quantityOf) === 1)
-        : sumOf(counted, quantityOf) === itemCount;
-    if (changed > 0 && isColumn) {
+    const quantity = sumOf(counted, quantityOf);
+    const isFullColumn =
+      changed === items.length && (changed > 1 || quantity === 1);
+    if (
+      changed > 0 &&
+      (itemCount === null ? isFullColumn : quantity === itemCount)
+    ) {
       return counted;
     }
   }

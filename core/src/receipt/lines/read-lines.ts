@@ -74,7 +74,7 @@ export function readLines(settlement: Settlement): ReadLine[] {
   const lines: ReadLine[] = [];
   const lineOf = new Map<Purchase | null, number>();
   for (const purchase of purchases) {
-    if (gapYen !== null && gapYen > 0) {
+    if (gapYen !== null && gapYen > 0 && lines.length > 0) {
       lines.push(...purchase.unpricedNames.map(unpricedLine));
     }
     const {item = purchase, taxRate = null} = items.get(purchase.row.at) ?? {};

@@ -73,12 +73,12 @@ export function splitAmount(
   const isOtherNumber =
     !WELL_GROUPED.test(digits) ||
     MEASURE.test(after) ||
-    after.replace(/\t.*|[\s()※*軽内外非込税-]/g, '').length > 1 ||
+    after.replace(/[\s()※*軽内外非込税-]/g, '').length > 1 ||
     /\d[:/]$/.test(before) ||
     (/\d$/.test(before) && sign === '-') ||
     /^\d{7}/.test(digits) ||
     (form === 'glued' &&
-      (digits.length < 2 || /[A-Za-z][.-]?$/.test(before))) ||
+      (digits.length < 2 || /[A-Za-z#][.-]?$/.test(before))) ||
     (/^0\d/.test(digits) && !/[,.]$/.test(before));
   if (
     digits === '' ||

@@ -30,8 +30,18 @@ const QUANTITY_FIRST: Part[] = ['quantity', 'unitYen'];
 const PRICE_FIRST: Part[] = ['unitYen', 'quantity'];
 
 const SPELLINGS = [
-  // 2コ×単150, where any one of the three signs may be misread
-  spelling(QUANTITY_FIRST, QUANTITY, String.raw`[^\d\s]?`, TIMES, EACH, PRICE),
+  // 2コ×単150, where the counter may be misread
+  spelling(
+    QUANTITY_FIRST,
+    QUANTITY,
+    String.raw`[^\d\s]?`,
+    TIMES,
+    EACH,
+    PRICE + END,
+  ),
+  // 単150×2個, @150x 2
+  spelling(PRICE_FIRST, EACH, PRICE, TIMES, `${QUANTITY}(?: ?${COUNTER})?`),
+  // 2コ×150, 2点 @150
   spelling(
     QUANTITY_FIRST,
     QUANTITY,
@@ -39,8 +49,6 @@ const SPELLINGS = [
     String.raw`(?:${TIMES}\s?[^\d\s¥]?|[^\d\s]?${EACH})`,
     PRICE,
   ),
-  // 単150×2個, @150x 2
-  spelling(PRICE_FIRST, EACH, PRICE, TIMES, `${QUANTITY}(?: ?${COUNTER})?`),
   // 2×150
   spelling(
     QUANTITY_FIRST,
@@ -92,7 +100,13 @@ export function splitCount(text: string): {count: Count; rest: string} | null {
       parts.forEach((part, at) => {
         count[part] = numberOf(match[at + 1] ?? '');
       });
-      return {count, rest: text.replace(pattern, ' ').trim()};
+      return {
+        count,
+        rest: text
+          .replace(pattern, ' ')
+          .replace(/\( \)|(?<!\(.*) \)/, '')
+          .trim(),
+      };
     }
   }
   return null;

@@ -61,6 +61,7 @@ const KEYWORDS: [RowKind, RegExp][] = [
     'tax',
     /消費税|消.税|費税|[内外]税|税[額等率金]|税合?計|^[a-z]?[内外][\d.]+%|%[内外]?税|%[内外]$|対象.*税|^税$|\btax/i,
   ],
+  ['taxBase', /^(8|10)%[一-鿿]{2,4}$/],
   ['payment', /現金|現計/],
   ['payment', CASHLESS],
   [

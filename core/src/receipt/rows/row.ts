@@ -63,8 +63,7 @@ const SCRAPS = /(?<=¥[\d,.]+[^\d\t]{0,2})(\t[^¥\t※*軽税]{1,3})+$/;
 // A formal receipt closes its one amount with a dash or 也, so that no digit can be added.
 const FORMAL_SUM = /^(金額?\s?)?[¥金][\d,.]+円?\s?[-ー一也]$/;
 
-export function parseRow(printed: PrintedRow): Row {
-  const {text} = printed;
+export function parseRow({text, reachesPrices, scale}: PrintedRow): Row {
   const counted = splitCount(text);
   const rest = counted?.rest ?? text;
   const priced = splitAmount(
@@ -80,7 +79,9 @@ export function parseRow(printed: PrintedRow): Row {
     (priced && priced.amount.form !== 'glued' ? priced.before : rest);
   const kind = FORMAL_SUM.test(text) ? 'total' : kindOf(label);
   return {
-    ...printed,
+    text,
+    reachesPrices,
+    scale,
     kind,
     label,
     name: nameOf(label),

@@ -35,8 +35,13 @@ const informationIn = (outline: string) =>
 
 const DISTINCTIVE = 4.6;
 
-const pairsIn = (outline: string) =>
-  new Set(Array.from(outline.slice(1), (_, at) => outline.slice(at, at + 2)));
+function pairsIn(outline: string): Set<string> {
+  const pairs = new Set<string>();
+  for (let at = 2; at <= outline.length; at++) {
+    pairs.add(outline.slice(at - 2, at));
+  }
+  return pairs;
+}
 
 function spellingOf(chain: Chain, text: string): Spelling {
   const outline = outlineOf(text);

@@ -2,7 +2,7 @@ import {bestOf} from '../ranking';
 import {outlineOf} from '../text/outline';
 import {chainMentions, type Mention} from './chain-mentions';
 import type {Chain} from './chains';
-import {ADDRESS, BRANCH, COMPANY, SENTENCE} from './wording';
+import {BRANCH, COMPANY, SENTENCE} from './wording';
 
 export interface FoundChain {
   chain: Chain;
@@ -13,6 +13,9 @@ export interface FoundChain {
 // Malls, banks and ways of paying that carry a chain's name onto other shops' receipts.
 const BORROWED_NAMES =
   /(イオン|AEON) ?(モール|タウン|カード|クレジット|銀行|レイクタウン|MALL|TOWN|CARD|PAY)|(ローソン|セブン)銀行|ファミペイ|.*(カード会社|ギフト券|商品券|VISA|MASTER|マスター|担当|責).*/gi;
+
+// Many chains share their name with a place.
+const STREET = /[市区郡][^\s\d]*(\d|丁目)/;
 
 const LEAST_SCORE = 1.7;
 
@@ -47,11 +50,7 @@ export function findChain(
     .filter(text => text.length <= 16);
   const scores = new Map<Chain, number>();
   [...stacked, ...heading, ...foot].forEach((row, at) => {
-    const text = row
-      .replace(BORROWED_NAMES, ' ')
-      .replace(/\S+/g, word =>
-        ADDRESS.test(word) && /[市区町]/.test(word) ? '' : word,
-      );
+    const text = row.replace(BORROWED_NAMES, ' ').replace(STREET, '');
     for (const mention of chainMentions(text)) {
       const score = scoreOf(
         mention,

@@ -4,10 +4,12 @@ import type {Row} from '../rows/row';
 import {outlineOf} from '../text/outline';
 import {PHONE_NUMBER} from './shop-keys';
 import {tradeInName} from './trades';
-import {ADDRESS, BRANCH, COMPANY, SENTENCE} from './wording';
+import {BRANCH, COMPANY, SENTENCE} from './wording';
 
 const LONGEST_NAME = 30;
 
+const ADDRESS =
+  /〒|丁目|番地|[都道府県].+[市区町村郡]|[市区町].*\d|\d[-ー]\d|\d[F階]$/;
 const FORMALITY =
   /[領収].?[書証]|領収|レシート|明細|控え?$|伝票|番号|No[.:\d]|担当|責|レジ|営業|定休|様$|但し|印紙|税|http|www|\.(com|jp)|\d[:年月/]|¥|receipt|thank|welcome|いらっしゃい/i;
 

@@ -1,6 +1,6 @@
 import type {ReadStore} from '../reading';
 import type {Row} from '../rows/row';
-import {findChain} from './find-chain';
+import {findChain, type FoundChain} from './find-chain';
 import {guessName} from './guess-name';
 import {shopKeys} from './shop-keys';
 import {tradeInBody, tradeInName} from './trades';
@@ -8,6 +8,9 @@ import {tradeInBody, tradeInName} from './trades';
 const MOST_HEADING_ROWS = 25;
 const MOST_FOOT_ROWS = 80;
 const CLEAR_SCORE = 2.6;
+
+const isClear = (found: FoundChain | undefined) =>
+  (found?.score ?? 0) >= CLEAR_SCORE;
 
 const textsOf = (rows: readonly Row[]) => rows.map(row => row.text);
 
@@ -23,8 +26,11 @@ export function readStore(
   const heading = rows.slice(0, Math.min(itemsFrom, MOST_HEADING_ROWS));
   const foot = rows.slice(itemsTo, itemsTo + MOST_FOOT_ROWS);
   const keys = shopKeys(textsOf([...heading, ...foot]));
-  const found = findChain(textsOf(heading), textsOf(foot));
-  if (found && found.score >= CLEAR_SCORE) {
+  const inHeading = findChain(textsOf(heading), []);
+  const found = isClear(inHeading)
+    ? inHeading
+    : findChain(textsOf(heading), textsOf(foot));
+  if (found && isClear(found)) {
     return {name: found.chain.name, kind: found.chain.kind, doubt: null, keys};
   }
 

@@ -6,6 +6,3 @@ export const COMPANY = /株式会社|有限会社|合同会社|\([株有同]\)/;
 
 /** 〇〇店 names a branch, unless 店 is part of the trade, as in 書店. */
 export const BRANCH = /(?<![書商酒飯茶門貨肉売琲理子])店(?=\s|$)/;
-
-export const ADDRESS =
-  /〒|丁目|番地|[都道府県].+[市区町村郡]|[市区町].*\d|\d[-ー]\d|\d[F階]$/;

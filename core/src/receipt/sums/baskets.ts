@@ -20,7 +20,7 @@ export interface Basket extends Tally {
 }
 
 // Keeping only the likeliest few bounds the work for each row, and the chance of balancing by luck.
-const MOST_BASKETS = 48;
+const MOST_BASKETS = 64;
 
 function extend(
   basket: Basket,

@@ -1,7 +1,7 @@
 import {NUMBER, numberOf} from '../rows/amount';
 import type {Row} from '../rows/row';
 import {isSummary, type RowKind} from '../rows/row-kind';
-import type {PricedRow} from './priced-rows';
+import {yenOf, type PricedRow} from './priced-rows';
 
 /** The figures under the items, by which a reading is checked. */
 export interface Footer {
@@ -19,9 +19,11 @@ const GARBLED_RUN = 3;
 const BASE_BESIDE_TAX = new RegExp(String.raw`[\s¥](${NUMBER})[^\d%.点個]*$`);
 
 export const yenOfKind = (footer: Footer, ...kinds: RowKind[]): number[] =>
-  footer.rows
-    .filter(row => kinds.includes(row.kind))
-    .map(row => row.amount.yen);
+  footer.rows.filter(row => kinds.includes(row.kind)).map(yenOf);
+
+/** Every amount that may be a sum of the items, with or without their tax. */
+export const printedSums = (footer: Footer): number[] =>
+  yenOfKind(footer, 'subtotal', 'sum', 'total', 'payment', 'tender', 'text');
 
 function footerRows(priced: readonly PricedRow[]): PricedRow[] {
   const figures = priced.filter(

@@ -9,6 +9,8 @@ export interface PricedRow extends Row {
   isPricedBelow: boolean;
 }
 
+export const yenOf = (row: PricedRow): number => row.amount.yen;
+
 function isPricedBelow({amount, text}: Row, next: Row | undefined): boolean {
   if (
     !next?.amount ||
@@ -29,10 +31,10 @@ export const pricedRows = (rows: readonly Row[]): PricedRow[] =>
   rows.flatMap((row, at) =>
     row.amount
       ? {
-          ...row,
-          amount: row.amount,
           at,
           isPricedBelow: isPricedBelow(row, rows[at + 1]),
+          ...row,
+          amount: row.amount,
         }
       : [],
   );

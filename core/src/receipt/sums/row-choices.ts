@@ -27,18 +27,13 @@ const take = (yen: number, cost = 0): Choice => ({yen, cost, closes: false});
 const leave = (cost = 0): Choice => take(0, cost);
 const close = (cost = 0): Choice => ({yen: 0, cost, closes: true});
 
-/** Where other prices have a yen sign and this one lacks it, the sign may well have spoilt its digits. */
-function readings(
-  row: PricedRow,
-  bounds: Bounds,
-  sign: 1 | -1,
-  cost = 0,
-): Choice[] {
-  const rereading =
-    bounds.hasYenSigns && !row.text.includes('¥') ? COST.slight : COST.unlikely;
+/** An amount is suspect if its count disagrees, or if it lacks the yen sign that other prices have. */
+function readings(row: PricedRow, bounds: Bounds, cost = 0): Choice[] {
+  const lacksSign = bounds.hasYenSigns && !row.text.includes('¥');
+  const rereading = lacksSign || row.count ? COST.slight : COST.farFetched;
   return [
-    take(sign * row.amount.yen, cost),
-    ...row.amount.otherYen.map(yen => take(sign * yen, cost + rereading)),
+    take(row.amount.yen, cost),
+    ...row.amount.otherYen.map(yen => take(yen, cost + rereading)),
   ];
 }
 
@@ -76,8 +71,7 @@ function deductionChoices(
   // Some tills print a discount that the price above already allows for.
   return [
     take(-yen),
-    leave(COST.odd),
-    ...row.amount.otherYen.map(other => take(-other, COST.unlikely)),
+    leave(isNegative ? COST.unlikely : COST.minor),
     ...asItem,
   ];
 }
@@ -111,10 +105,13 @@ function amongItemsChoices(
 ): Choice[] {
   const {yen, form} = row.amount;
   const isTotal = yen === bounds.likeliestTotalYen;
+  if (form === 'implied') {
+    return yen === tally.last?.yen ? [leave()] : [leave(), take(yen, COST.odd)];
+  }
   if (row.isPricedBelow) {
     return [leave(), take(yen, COST.slight)];
   }
-  if (tally.size > 0 && form !== 'implied' && (isTotal || yen === tally.yen)) {
+  if (tally.size > 0 && (isTotal || yen === tally.yen)) {
     // Two of the same thing look like an item and its subtotal.
     const isTwin = tally.size === 1 && !isTotal;
     return [
@@ -134,21 +131,18 @@ function amongItemsChoices(
   if (row.at < bounds.startAt || row.isAside || !looksLikePrice(row)) {
     return [
       leave(),
-      ...readings(
-        row,
-        bounds,
-        1,
-        form === 'money' || form === 'implied' ? COST.odd : COST.unlikely,
-      ),
+      ...readings(row, bounds, form === 'money' ? COST.odd : COST.unlikely),
     ];
   }
   const mayBeTillNumber =
     form !== 'money' &&
     (row.name === '' || (bounds.hasYenSigns && tally.size === 0));
-  const isDispensable = mayBeTillNumber || isTotal || yen === tally.last?.yen;
+  const dwarfsTotal = yen > 3 * (bounds.likeliestTotalYen ?? Infinity);
+  const isDispensable =
+    mayBeTillNumber || dwarfsTotal || isTotal || yen === tally.last?.yen;
   const leaving = form === 'money' ? COST.farFetched : COST.unlikely;
   return [
-    ...readings(row, bounds, 1),
+    ...readings(row, bounds),
     leave(isDispensable ? COST.minor : leaving),
     ...asDiscount(row, tally),
     ...(tally.size > 0 ? [close(COST.farFetched)] : []),

@@ -5,7 +5,14 @@ import {contentsOf, possibleBaskets, type Basket, type Taken} from './baskets';
 import {boundsOf} from './bounds';
 import {footerOf, yenOfKind, type Footer} from './footer';
 import {pricedRows} from './priced-rows';
-import {mostTaxOn, NO_TAX, possibleTaxes, type Tax, type TaxSet} from './taxes';
+import {
+  canLeadTo,
+  isLabelled,
+  NO_TAX,
+  possibleTaxes,
+  type Tax,
+  type TaxSet,
+} from './taxes';
 import {possibleTotals, type Total} from './totals';
 
 /** The reading of a receipt's amounts that its own arithmetic supports best. */
@@ -43,14 +50,12 @@ const PLAIN_COST = 0.5;
 const MOST_COST = 4;
 const COST_PER_EVIDENCE = 0.35;
 
-/** The taxes that could have been added to reach that total. One that isn't printed needs the subtotal's word. */
+/** Enough rereading reaches any sum, so a total earns only as much of it as its own evidence warrants. */
+const costAllowedFor = (total: Total | undefined) =>
+  PLAIN_COST + (total?.evidence ?? 0) * COST_PER_EVIDENCE;
+
 const taxesWithin = (totalYen: number, {footer, taxSets}: Figures) =>
-  taxSets.filter(
-    ({yen, taxes}) =>
-      yen <= mostTaxOn(totalYen - yen, footer) &&
-      (taxes.every(tax => tax.source !== 'workedOut') ||
-        yenOfKind(footer, 'subtotal', 'taxBase').includes(totalYen - yen)),
-  );
+  taxSets.filter(set => canLeadTo(totalYen, set, footer));
 
 function balancedOutcomes(
   baskets: readonly Basket[],
@@ -63,8 +68,7 @@ function balancedOutcomes(
     [NO_TAX, ...taxesWithin(total.yen, figures)].flatMap(tax => {
       const basket = bySum.get(total.yen - tax.yen);
       const cost = (basket?.cost ?? Infinity) + tax.cost;
-      // Enough rereading reaches any sum, so a total earns only as much of it as its own evidence warrants.
-      if (cost > PLAIN_COST + total.evidence * COST_PER_EVIDENCE) {
+      if (cost > costAllowedFor(total)) {
         return [];
       }
       const score = total.evidence + WORTH_OF_BALANCE * (1 - cost / MOST_COST);
@@ -73,28 +77,34 @@ function balancedOutcomes(
   );
 }
 
-/** Where nothing balances: the total that the footer names, and the plain reading that comes nearest to it. */
-function nearestOutcome(baskets: readonly Basket[], figures: Figures): Outcome {
+/** Where the items can't tell, tax is added if it leads from the subtotal to the total, or is said to be. */
+function taxByFooter(total: Total | undefined, figures: Figures): TaxSet {
   const {footer} = figures;
-  const [total] = figures.totals;
+  const taxSets = total ? taxesWithin(total.yen, figures) : figures.taxSets;
+  const bridging = taxSets.find(
+    ({yen}) => total && yenOfKind(footer, 'subtotal').includes(total.yen - yen),
+  );
   const saysAdded = footer.rows.some(
     row => isSummary(row.kind) && /外|税抜/.test(row.label),
   );
-  const isOnTop = ({taxes}: TaxSet) =>
-    saysAdded && taxes.every(tax => tax.cost === 0 && tax.netYen !== null);
-  const taxSets = total ? taxesWithin(total.yen, figures) : figures.taxSets;
-  const tax =
-    taxSets.find(
-      ({yen}) =>
-        total && yenOfKind(footer, 'subtotal').includes(total.yen - yen),
-    ) ??
-    bestOf(taxSets.filter(isOnTop), ({yen}) => yen) ??
-    NO_TAX;
+  const onTop = taxSets.filter(
+    set =>
+      saysAdded &&
+      isLabelled(set) &&
+      set.taxes.every(tax => tax.netYen !== null),
+  );
+  return bridging ?? bestOf(onTop, ({yen}) => yen) ?? NO_TAX;
+}
+
+/** Where nothing balances: the total that the footer names, and the plain reading that comes nearest to it. */
+function nearestOutcome(baskets: readonly Basket[], figures: Figures): Outcome {
+  const [total] = figures.totals;
+  const tax = taxByFooter(total, figures);
+  const missOf = (yen: number) =>
+    total ? Math.abs((yen + tax.yen) / total.yen - 1) : 0;
   const basket = bestOf(
-    baskets,
-    ({yen, cost}) =>
-      -cost -
-      (total ? (4 * Math.abs(yen + tax.yen - total.yen)) / total.yen : 0),
+    baskets.filter(({cost}) => cost <= costAllowedFor(total)),
+    ({yen, cost}) => -cost - MOST_COST * missOf(yen),
   );
   return {
     basket,

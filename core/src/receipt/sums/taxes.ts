@@ -102,6 +102,9 @@ const setOf = (...taxes: Tax[]): TaxSet => ({
 
 export const NO_TAX = setOf();
 
+export const isLabelled = ({taxes}: TaxSet): boolean =>
+  taxes.every(tax => tax.source === 'labelled');
+
 /** What the receipt's tax may be, likeliest first. A tax is printed several times, and counts once. */
 export function possibleTaxes(footer: Footer): TaxSet[] {
   const amounts = [
@@ -134,4 +137,20 @@ export function possibleTaxes(footer: Footer): TaxSet[] {
         .map(other => setOf(tax, other)),
     ])
     .sort((a, b) => a.cost - b.cost);
+}
+
+/** Whether that tax can have been added on top to reach that total. */
+export function canLeadTo(
+  totalYen: number,
+  {taxes, yen}: TaxSet,
+  footer: Footer,
+): boolean {
+  const netYen = totalYen - yen;
+  const isInsideAPart =
+    taxes.every(tax => tax.netYen === null) &&
+    sumOf(taxes, tax => tax.grossYen ?? NaN) < netYen;
+  const isVouchedFor =
+    taxes.every(tax => tax.source !== 'workedOut') ||
+    yenOfKind(footer, 'subtotal', 'taxBase').includes(netYen);
+  return yen <= mostTaxOn(netYen, footer) && isVouchedFor && !isInsideAPart;
 }

@@ -1,10 +1,11 @@
 import {LIMITS} from '../../limits';
 import {sumOf} from '../../money';
 import {isSummary} from '../rows/row-kind';
-import {yenOfKind, type Footer} from './footer';
-import type {PricedRow} from './priced-rows';
+import {printedSums, yenOfKind, type Footer} from './footer';
+import {evidenceAgainst} from './objections';
 import {paymentsOf} from './payments';
-import {mostTaxOn, type TaxSet} from './taxes';
+import {yenOf} from './priced-rows';
+import {isLabelled, type TaxSet} from './taxes';
 
 export interface Total {
   yen: number;
@@ -12,110 +13,74 @@ export interface Total {
   evidence: number;
 }
 
+type Witness = [weight: number, amounts: readonly number[]];
+
 const MOST_TOTALS = 6;
 const LEAST_EVIDENCE = 2;
-
-const yenOf = (row: PricedRow) => row.amount.yen;
 
 const repeats = (amounts: readonly number[]) =>
   amounts.filter((yen, at) => amounts.indexOf(yen) < at);
 
-const isLabelled = ({taxes}: TaxSet) =>
-  taxes.every(tax => tax.source === 'labelled');
-
 /** Tax bases with their tax. A sum that isn't printed counts only if the bases leave none of the subtotal out. */
-function taxedSums(footer: Footer, taxSets: readonly TaxSet[]): number[] {
-  const printed = yenOfKind(
-    footer,
-    'subtotal',
-    'sum',
-    'total',
-    'payment',
-    'tender',
-    'text',
+function sumsWithTax(
+  set: TaxSet,
+  subtotals: readonly number[],
+  printed: readonly number[],
+): number[] {
+  const netYen = sumOf(set.taxes, tax => tax.netYen ?? NaN);
+  const grossYen = sumOf(set.taxes, tax => tax.grossYen ?? NaN);
+  if (!isLabelled(set)) {
+    const isAsPrinted = set.taxes.every(
+      ({source}) => source === 'labelled' || source === 'recognised',
+    );
+    return printed.filter(yen => isAsPrinted && yen === netYen + set.yen);
+  }
+  if (
+    subtotals.length === 1 &&
+    subtotals[0] === netYen &&
+    grossYen !== netYen
+  ) {
+    return [netYen + set.yen];
+  }
+  return [grossYen, ...[netYen, ...subtotals].map(yen => yen + set.yen)].filter(
+    yen => printed.includes(yen),
   );
-  const subtotals = yenOfKind(footer, 'subtotal');
-  return taxSets.flatMap(set => {
-    const {taxes, yen} = set;
-    const netYen = sumOf(taxes, tax => tax.netYen ?? NaN);
-    if (!isLabelled(set)) {
-      return taxes.every(
-        tax => tax.source === 'labelled' || tax.source === 'recognised',
-      ) && printed.includes(netYen + yen)
-        ? netYen + yen
-        : [];
-    }
-    const grossYen = sumOf(taxes, tax => tax.grossYen ?? NaN);
-    const isWhole =
-      subtotals.length === 1 && subtotals[0] === netYen && grossYen !== netYen;
-    const sums = [
-      grossYen,
-      netYen + yen,
-      ...subtotals.map(subtotal => subtotal + yen),
-    ];
-    return isWhole ? [netYen + yen] : sums.filter(sum => printed.includes(sum));
-  });
 }
 
-/** How strongly the rows under an amount say that it was only a stage on the way to the total. */
-function evidenceAgainst(
-  yen: number,
+/** Each way in which a receipt speaks for its total, with the amounts that it speaks for. */
+function witnessesIn(
   footer: Footer,
   taxSets: readonly TaxSet[],
-  finals: readonly number[],
-): number {
-  const at = footer.rows.findIndex(row => yenOf(row) === yen);
-  const below = footer.rows.slice(at + 1);
-  const offYen = sumOf(footer.rows, row =>
-    row.amount.isNegative || row.kind === 'discount' || row.kind === 'points'
-      ? yenOf(row)
-      : 0,
+  paid: readonly number[],
+): Witness[] {
+  const labelled = footer.rows.filter(row => row.kind === 'total');
+  const [first = 0, ...later] = labelled.map(yenOf);
+  const subtotals = yenOfKind(footer, 'subtotal');
+  const printed = printedSums(footer);
+  const underItems = footer.rows.slice(
+    footer.rows.findIndex(row => isSummary(row.kind)),
   );
-  const isDwarfed = footer.rows
-    .slice(0, Math.max(at, 0))
-    .some(
-      row =>
-        row.amount.form === 'money' &&
-        ['subtotal', 'sum', 'text'].includes(row.kind) &&
-        yenOf(row) > 2 * (yen + offYen),
-    );
-  const onTop = taxSets
-    .filter(isLabelled)
-    .filter(({taxes}) =>
-      taxes.every(tax => tax.netYen !== null && tax.netYen !== tax.grossYen),
-    );
-  const steps = [
-    ...onTop.map(set => set.yen),
-    ...below.filter(row => row.kind === 'discount').map(row => -yenOf(row)),
-  ];
-  if (
-    isDwarfed ||
-    steps.some(step => step !== 0 && finals.includes(yen + step))
-  ) {
-    return 4;
-  }
-  if (finals.includes(yen)) {
-    return 0;
-  }
-  const isTaxedLater = onTop.some(({taxes}) =>
-    taxes.some(tax => tax.netYen === yen),
+  const repeated = repeats(
+    underItems.filter(row => row.kind !== 'taxBase').map(yenOf),
   );
-  const isExceeded = below.some(
-    row =>
-      yenOf(row) > yen &&
-      (row.kind === 'total' ||
-        row.kind === 'sum' ||
-        yenOf(row) <= yen + mostTaxOn(yen, footer)) &&
-      row.kind !== 'tender',
-  );
-  const isShare =
-    footer.bases.some(base => base.yen === yen) &&
-    footer.bases.some(base =>
-      yenOfKind(footer, 'subtotal', 'sum', 'total', 'text').includes(
-        yen + base.yen,
+  return [
+    [5, [first]],
+    [3, later.filter(yen => yen !== first)],
+    [1.5, later.filter(yen => yen > first)],
+    [2.5, labelled.flatMap(row => row.amount.otherYen)],
+    [3, paid],
+    [2, yenOfKind(footer, 'payment')],
+    [2, yenOfKind(footer, 'sum')],
+    [2, taxSets.flatMap(set => sumsWithTax(set, subtotals, printed))],
+    [0.5, yenOfKind(footer, 'subtotal', 'tender', 'text')],
+    [0.5, repeated],
+    [
+      1,
+      repeats(repeated).filter(yen =>
+        yenOfKind(footer, 'subtotal', 'taxBase').includes(yen),
       ),
-    );
-  return isTaxedLater || isExceeded || isShare ? 2.5 : 0;
+    ],
+  ];
 }
 
 /** What the total may be, likeliest first. Each is printed, or follows from printed sums, tax and payments. */
@@ -128,52 +93,23 @@ export function possibleTotals(
     ...whole,
     rows: whole.rows.filter(row => !exchanged.includes(row)),
   };
-  const [first = 0, ...later] = yenOfKind(footer, 'total');
-  const sums = footer.rows
-    .slice(footer.rows.findIndex(row => isSummary(row.kind)))
-    .filter(row => row.kind !== 'taxBase')
-    .map(yenOf);
-  const witnesses: [weight: number, amounts: number[]][] = [
-    [5, [first]],
-    [3, later.filter(yen => yen !== first)],
-    [1.5, later.filter(yen => yen > first)],
-    [
-      2.5,
-      footer.rows.flatMap(row =>
-        row.kind === 'total' ? row.amount.otherYen : [],
-      ),
-    ],
-    [3, paid],
-    [2, yenOfKind(footer, 'payment')],
-    [2, yenOfKind(footer, 'sum')],
-    [2, taxedSums(footer, taxSets)],
-    [0.5, yenOfKind(footer, 'subtotal', 'tender', 'text')],
-    [0.5, repeats(sums)],
-    [
-      1,
-      repeats(repeats(sums)).filter(yen =>
-        yenOfKind(footer, 'subtotal', 'taxBase').includes(yen),
-      ),
-    ],
-  ];
-  const evidence = new Map<number, number>();
-  for (const [weight, amounts] of witnesses) {
+  const support = new Map<number, number>();
+  for (const [weight, amounts] of witnessesIn(footer, taxSets, paid)) {
     for (const yen of new Set(amounts)) {
-      evidence.set(yen, (evidence.get(yen) ?? 0) + weight);
+      support.set(yen, (support.get(yen) ?? 0) + weight);
     }
   }
   const finals = [...paid, ...yenOfKind(footer, 'total', 'payment')];
-  return [...evidence]
+  return [...support]
+    .filter(
+      ([yen, weight]) =>
+        yen > 0 && yen <= LIMITS.entryYen && weight >= LEAST_EVIDENCE,
+    )
     .map(([yen, weight]) => ({
       yen,
       evidence: weight - evidenceAgainst(yen, footer, taxSets, finals),
     }))
-    .filter(
-      total =>
-        total.yen > 0 &&
-        total.yen <= LIMITS.entryYen &&
-        total.evidence >= LEAST_EVIDENCE,
-    )
+    .filter(({evidence}) => evidence >= LEAST_EVIDENCE)
     .sort((a, b) => b.evidence - a.evidence || b.yen - a.yen)
     .slice(0, MOST_TOTALS);
 }

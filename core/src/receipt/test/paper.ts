@@ -1,5 +1,7 @@
 import type {PaperRow} from '@tsumoreshi/dev/src/receipts/print-sale';
 import {parseRow, type Row} from '../rows/row';
+import {footerOf, type Footer} from '../sums/footer';
+import {pricedRows} from '../sums/priced-rows';
 import {settle, type Settlement} from '../sums/settle';
 import type {TextLine} from '../text-line';
 
@@ -22,3 +24,8 @@ export const parsedRows = (paper: string): Row[] =>
   paperRows(paper).map(cells => parseRow({text: cells.join('\t').trim()}));
 
 export const settled = (paper: string): Settlement => settle(parsedRows(paper));
+
+export function footerIn(paper: string): Footer {
+  const rows = parsedRows(paper);
+  return footerOf(rows, pricedRows(rows));
+}

@@ -40,5 +40,5 @@ const CONFUSED = new RegExp(
 export const outlineOf = (text: string): string =>
   foldText(text)
     .normalize('NFD')
-    .replace(/[^a-z\dァ-ヶ丁-鿿々]/g, '')
+    .replace(/[^a-z\dァ-ヶ一-鿿々]|(?<=[ァ-ヶ]\p{Mn}?)一/gu, '')
     .replace(CONFUSED, character => PLAIN.get(character) ?? character);

@@ -1,0 +1,18 @@
+import {namePlausibility} from './name-plausibility';
+
+test.each([
+  '牛乳',
+  '米',
+  'ツナとコーンのサラダ',
+  'キッチン用スポンジ 3P',
+  'ノート B5',
+])('%s looks like a name', name => {
+  expect(namePlausibility(name)).toBeGreaterThanOrEqual(0.8);
+});
+
+test.each(['ョーグルト', 'ヨーグ川ト', 'ヨ"グルト', '乍'])(
+  '%s looks misread',
+  name => {
+    expect(namePlausibility(name)).toBeLessThan(0.6);
+  },
+);

@@ -1,0 +1,38 @@
+import {parsedRows} from '../test/paper';
+import {guessName} from './guess-name';
+
+test.each([
+  [
+    'under a greeting',
+    '毎度ありがとうございます\nこもれび商店\n緑市若葉町1-2-3',
+    'こもれび商店',
+  ],
+  [
+    'under a slogan',
+    '旬のおいしさを\nひばり青果\nTEL 03-5550-1234',
+    'ひばり青果',
+  ],
+  [
+    'under a scrap of its logo',
+    'ゑ門\nアトリエこもれび\nみどり台店',
+    'アトリエこもれび',
+  ],
+  [
+    'beside its phone number',
+    '領収書\n◆ひばり青果◆ 03-5550-1234',
+    'ひばり青果',
+  ],
+  ['in spaced letters', 'H I B A R I', 'HIBARI'],
+  ['nowhere', '領収書\n2026/11/03 12:30', ''],
+])('finds a name that stands %s', (_, heading, name) => {
+  expect(guessName(parsedRows(heading), [])).toBe(name);
+});
+
+test('finds a name that is signed at the foot', () => {
+  expect(
+    guessName(
+      parsedRows('領収書'),
+      parsedRows('合計  ¥500\n有限会社ひばり工房'),
+    ),
+  ).toBe('ひばり工房');
+});

@@ -1,0 +1,27 @@
+import {parsedRows} from '../test/paper';
+import {readStore} from './read-store';
+
+test.each([
+  [
+    'a chain',
+    'ウエルシア\nりんご  ¥120',
+    {name: 'ウエルシア', kind: 'drugstore', doubt: null},
+  ],
+  [
+    'a shop that says its trade',
+    'ひばり食堂\n定食  ¥800\nニトリの隣',
+    {name: 'ひばり食堂', kind: 'restaurant', doubt: 'guessed'},
+  ],
+  [
+    'a shop whose receipt gives its trade away',
+    'こもれび\n定食  ¥800\n2名',
+    {name: 'こもれび', kind: 'restaurant'},
+  ],
+  [
+    'no shop in a product named after one',
+    '領収書\nスターバックス ラテ  ¥220',
+    {name: '', doubt: 'missing'},
+  ],
+])('reads %s', (_, paper, store) => {
+  expect(readStore(parsedRows(paper), 1, 2)).toMatchObject(store);
+});
