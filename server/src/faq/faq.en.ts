@@ -125,7 +125,7 @@ export const en = ({
     question: 'What happens when I delete my account?',
     answer: [
       `All your entries and receipt photos are deleted for good. Your ${programme} membership and the points you have earned stay.`,
-      'To avoid paying points twice, we keep only fingerprints of cards and receipts and a record of what was paid, with no link to your account.',
+      'To avoid paying points twice, we keep only fingerprints of receipts and a record of recent awards to the card, with no link to your account.',
     ],
   },
 });

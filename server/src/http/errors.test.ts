@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {rename} from 'node:fs/promises';
 import {errorSchema} from '@tsumoreshi/core/api/errors';
 import {LIMITS} from '@tsumoreshi/core/limits';
@@ -56,6 +57,24 @@ test.each([
     {body: 'x'.repeat(LIMITS.jsonBytes)},
     413,
     /1 MB/,
+  ],
+  [
+    'a flood of empty items',
+    `POST /imports/${randomUUID()}/entries`,
+    {body: {entries: Array(600).fill({lines: Array(500).fill({})})}},
+    413,
+    /20000 items/,
+  ],
+  [
+    'nesting deeper than the stack',
+    'PUT /profile',
+    {
+      body: Buffer.from(
+        `${'{"wallpaperKey":'.repeat(50_000)}1${'}'.repeat(50_000)}`,
+      ),
+    },
+    400,
+    /wallpaperKey/,
   ],
 ])(
   '%s is refused in the one shape',
