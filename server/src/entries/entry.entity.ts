@@ -108,12 +108,15 @@ export class EntryEntity {
   @Column('timestamp with time zone', {name: 'updated_at', precision: 3})
   updatedAt!: Date;
 
-  // These three come from `searchColumns`.
+  // These four come from `searchColumns`.
+  @Column('text', {name: 'folded_text', select: false})
+  foldedText!: string;
+
   @Column('text', {name: 'folded_heading', select: false})
   foldedHeading!: string;
 
-  @Column('text', {name: 'folded_items', select: false})
-  foldedItems!: string;
+  @Column('text', {name: 'folded_items', array: true, select: false})
+  foldedItems!: string[];
 
   @Column('bigint', {name: 'booked_yen', array: true, select: false})
   bookedYen!: number[];

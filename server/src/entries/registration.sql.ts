@@ -32,19 +32,19 @@ export const INSERT_ENTRIES = `
     SELECT * FROM jsonb_to_recordset($3) AS (
       id uuid, kind text, source text, date date, "storeName" text, "totalYen" integer,
       "categoryId" uuid, memo text, refund boolean, "receiptImageKey" uuid, "recurringId" uuid,
-      "importId" uuid, "pointOutcome" json, "foldedHeading" text, "foldedItems" text,
-      "bookedYen" bigint[], lines jsonb
+      "importId" uuid, "pointOutcome" json, "foldedText" text, "foldedHeading" text,
+      "foldedItems" text[], "bookedYen" bigint[], lines jsonb
     )
   ), stored AS (
     INSERT INTO entries (
       member_id, registered_at, updated_at, version, id, kind, source, date, store_name, total_yen,
       category_id, memo, refund, receipt_image_key, recurring_id, import_id, point_outcome,
-      folded_heading, folded_items, booked_yen
+      folded_text, folded_heading, folded_items, booked_yen
     )
     SELECT
       $1, $2, $2, 1, id, kind, source, date, "storeName", "totalYen",
       "categoryId", memo, refund, "receiptImageKey", "recurringId", "importId", "pointOutcome",
-      "foldedHeading", "foldedItems", "bookedYen"
+      "foldedText", "foldedHeading", "foldedItems", "bookedYen"
     FROM entry
   )
   INSERT INTO line_items (

@@ -8,12 +8,18 @@ import {foldText} from '@tsumoreshi/core/text';
 
 /**
  * All that a search needs, kept on the entry's own row so that it never reads the lines. Each line
- * has a field in `foldedItems`, empty unless it is an item, and an amount in `bookedYen`.
+ * has a name in `foldedItems`, empty unless it is an item, and an amount in `bookedYen`.
+ * `foldedText` rules most entries out before those arrays are opened.
  */
-export const searchColumns = (entry: EntryContent) => ({
-  foldedHeading: foldedHeading(entry),
-  foldedItems: entry.lines
-    .map(line => (line.role === 'item' ? foldText(line.name) : ''))
-    .join(FIELD_BREAK),
-  bookedYen: bookedAmounts(entry.lines),
-});
+export function searchColumns(entry: EntryContent) {
+  const heading = foldedHeading(entry);
+  const items = entry.lines.map(line =>
+    line.role === 'item' ? foldText(line.name) : '',
+  );
+  return {
+    foldedText: [heading, ...items].join(FIELD_BREAK),
+    foldedHeading: heading,
+    foldedItems: items,
+    bookedYen: bookedAmounts(entry.lines),
+  };
+}

@@ -5,25 +5,19 @@ import type {
   SearchPage,
   SearchQuery,
 } from '@tsumoreshi/core/api/search';
-import {
-  FIELD_BREAK,
-  matchEntry,
-  searchWords,
-} from '@tsumoreshi/core/search/search-entries';
+import {matchEntry, searchWords} from '@tsumoreshi/core/search/search-entries';
 import {foldText} from '@tsumoreshi/core/text';
 import {DataSource, In} from 'typeorm';
 import {readCursor} from '../book/pages';
 import {entryKeySchema, pageOfEntries} from '../entries/entry-pages';
 import {OccurrencesService} from '../recurring/occurrences.service';
-import {FIND_MATCHES, FIND_PURCHASES} from './search.sql';
+import {FIND_PURCHASES, findMatches} from './search.sql';
 
 const MATCHES_PER_PAGE = 50;
 
 type Found = Pick<SearchPage, 'count' | 'expenseYen' | 'incomeYen'> & {
   ids: string[];
 };
-
-const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
 @Injectable()
 export class SearchService {
@@ -39,13 +33,13 @@ export class SearchService {
     await this.occurrences.catchUp(memberId);
     const words = searchWords(q);
     const [{ids, ...totals}] = await this.database.query<[Found]>(
-      FIND_MATCHES,
+      findMatches(words.length),
       [
         memberId,
-        words.map(containing),
-        FIELD_BREAK,
+
         MATCHES_PER_PAGE + 1,
         ...(cursor ? readCursor(cursor, entryKeySchema) : [null, null, null]),
+        ...words,
       ],
     );
     const {entries, nextCursor} = await pageOfEntries(
@@ -67,7 +61,7 @@ export class SearchService {
     return this.database.query(FIND_PURCHASES, [
       memberId,
       foldText(name),
-      FIELD_BREAK,
+
       barcode ?? null,
     ]);
   }
