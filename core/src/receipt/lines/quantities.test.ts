@@ -29,3 +29,12 @@ describe('a number after one name of two', () => {
     },
   );
 });
+
+test('a column of mostly ones is counts, though the item count includes free extras', () => {
+  const items = ['枝豆 1', '冷奴 1', '生ビール 2'].map(name => ({
+    name,
+    yen: 400,
+    count: null,
+  }));
+  expect(withColumnCounts(items, 6).map(quantityOf)).toEqual([1, 1, 2]);
+});

@@ -74,13 +74,17 @@ export function withColumnCounts<T extends Counted & {name: string}>(
           }
         : item;
     });
-    const changed = counted.filter((item, at) => item !== items[at]).length;
+    const changed = counted.filter((item, at) => item !== items[at]);
     const quantity = sumOf(counted, quantityOf);
     const isFullColumn =
-      changed === items.length && (changed > 1 || quantity === 1);
+      changed.length === items.length && (items.length > 1 || quantity === 1);
+    // Nothing is sold in packs of one, so ones show a column even where the item count includes free things.
+    const hasOnes =
+      changed.filter(item => quantityOf(item) === 1).length >=
+      Math.max(items.length / 2, 2);
     if (
-      changed > 0 &&
-      (itemCount === null ? isFullColumn : quantity === itemCount)
+      changed.length > 0 &&
+      (hasOnes || (itemCount === null ? isFullColumn : quantity === itemCount))
     ) {
       return counted;
     }

@@ -18,7 +18,9 @@ const MARKS = '[\\s*※#★☆◆◇●○◎■□・.,:;!|_=~「」、。)]';
 // Digits before a counter or a size are part of the name: 100円, 500ml.
 const DEPARTMENT_CODE =
   /^(0\d+|\d{4,}(?![\d円年gm])|\d{3}(?=[\s*※#軽内外]))\s?([軽内外非][a-z]?)?/;
-const LEADING_MARKS = new RegExp(`^(${MARKS}|[軽内外非](?=[\\s*※]|$))+`);
+const LEADING_MARKS = new RegExp(
+  `^(${MARKS}|[軽内外非]\\d{0,2}(?=[\\s*※]|$))+`,
+);
 const TRAILING_MARKS = /([\s*※.,:;|_=、。¥(-]|\s[軽内外非]|\([軽内外非]\))+$/;
 const FIGURES =
   /\d ?[円引点個コ本枚名Llg](?![ァ-ー])|数量|単価|\(\w*\)|^\S?[軽内外]$/g;

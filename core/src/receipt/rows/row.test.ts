@@ -39,3 +39,10 @@ test.each([
 ])('the product code in %j is %j', (text, barcode) => {
   expect(parse(text).barcode).toBe(barcode);
 });
+
+test('knows a tax row by its rate and an aside by its closing bracket, whatever their words were read as', () => {
+  expect(parse('ゑ8%ゑゑ\t¥450)')).toMatchObject({
+    kind: 'taxBase',
+    isAside: true,
+  });
+});

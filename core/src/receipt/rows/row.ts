@@ -63,6 +63,28 @@ const SCRAPS = /(?<=¥[\d,.]+[^\d\t]{0,2})(\t[^¥\t※*軽税]{1,3})+$/;
 // A formal receipt closes its one amount with a dash or 也, so that no digit can be added.
 const FORMAL_SUM = /^(金額?\s?)?[¥金][\d,.]+円?\s?[-ー一也]$/;
 
+const GARBLED_RATE = /^\D{0,4}(8|10)%\D{0,6}$/;
+
+/** Where the words say nothing, the row's shape may. */
+function kindOfRow(
+  text: string,
+  label: string,
+  amount: Amount | undefined,
+): RowKind {
+  if (FORMAL_SUM.test(text)) {
+    return 'total';
+  }
+  const kind = kindOf(label);
+  return kind === 'text' &&
+    amount?.isNegative === false &&
+    GARBLED_RATE.test(label)
+    ? 'taxBase'
+    : kind;
+}
+
+// Either bracket may have been lost.
+const ASIDE = /^\((?![^)]*\).*[ぁ-鿿])|^[^(]*¥[\d,.]+\)$/;
+
 export function parseRow({text, reachesPrices, scale}: PrintedRow): Row {
   const counted = splitCount(text);
   const rest = counted?.rest ?? text;
@@ -77,7 +99,7 @@ export function parseRow({text, reachesPrices, scale}: PrintedRow): Row {
   const label =
     factored?.rest ??
     (priced && priced.amount.form !== 'glued' ? priced.before : rest);
-  const kind = FORMAL_SUM.test(text) ? 'total' : kindOf(label);
+  const kind = kindOfRow(text, label, priced?.amount);
   return {
     text,
     reachesPrices,
@@ -92,6 +114,6 @@ export function parseRow({text, reachesPrices, scale}: PrintedRow): Row {
     isMarked:
       /[※*軽Xx]/.test(priced?.marks ?? '') ||
       /^[\d\s]*[※*軽]|[※*軽]\)?\s*$/.test(label),
-    isAside: /^\((?![^)]*\).*[ぁ-鿿])/.test(text) && !counted,
+    isAside: ASIDE.test(text) && !counted,
   };
 }

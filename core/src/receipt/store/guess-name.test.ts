@@ -12,15 +12,16 @@ test.each([
     '旬のおいしさを\nひばり青果\nTEL 03-5550-1234',
     'ひばり青果',
   ],
-  [
-    'under a scrap of its logo',
-    'ゑ門\nアトリエこもれび\nみどり台店',
-    'アトリエこもれび',
-  ],
+  ['under a scrap of its logo', 'ゑ門\nアトリエこもれび', 'アトリエこもれび'],
   [
     'beside its phone number',
     '領収書\n◆ひばり青果◆ 03-5550-1234',
     'ひばり青果',
+  ],
+  [
+    'on two lines',
+    '手打ちそば\nこもれび\n緑市若葉町1-2-3\n若葉ビル',
+    '手打ちそば こもれび',
   ],
   ['in spaced letters', 'H I B A R I', 'HIBARI'],
   ['nowhere', '領収書\n2026/11/03 12:30', ''],

@@ -14,7 +14,10 @@ const IN_NAME: Signs = [
     /ベーカリー|パン(屋|工房)|菓子|製菓|精肉|鮮魚|青果|酒店|弁当|直売所|道の駅|bakery|boulangerie|patisserie/i,
   ],
   ['homeGoods', /ホームセンター|雑貨|金物|家具|文具/],
-  ['supermarket', /スーパー|ストア|マート|市場|生協|食品館|\bmart\b|market/i],
+  [
+    'supermarket',
+    /スーパー|ストア|マート|市場|マルシェ|生協|食品館|\bmart\b|market/i,
+  ],
   ['books', /書店|書房|ブック|\bbooks?\b/i],
   ['salon', /美容[室院]|理容|ヘアー?サロン|クリーニング|\bhair\b|salon/i],
   [

@@ -20,7 +20,10 @@ export function boundsOf(
   likeliestTotalYen?: number,
 ): Bounds {
   const unlabelled = priced.filter(
-    row => row.kind === 'text' && row.amount.form !== 'glued',
+    row =>
+      row.kind === 'text' &&
+      (row.amount.form === 'money' ||
+        (row.amount.form === 'bare' && row.reachesPrices !== false)),
   );
   const firstSum =
     priced.find(row => row.kind === 'subtotal' || row.kind === 'total') ??

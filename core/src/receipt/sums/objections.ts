@@ -62,8 +62,12 @@ export function evidenceAgainst(
       ),
   );
 
+  const later = [
+    ...finals,
+    ...below.filter(row => row.kind !== 'tender').map(yenOf),
+  ];
   const leadsToFinal =
-    added.some(tax => finals.includes(yen + tax.yen)) ||
+    added.some(tax => later.includes(yen + tax.yen)) ||
     below.some(
       row =>
         row.kind === 'discount' &&

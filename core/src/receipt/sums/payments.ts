@@ -28,7 +28,9 @@ function isChangeFrom(
     !change.amount.isNegative &&
     change.percent === null;
   const isCash =
-    WAYS_TO_PAY.includes(tender.kind) || tender.amount.yen % 5 === 0;
+    WAYS_TO_PAY.includes(tender.kind) ||
+    tender.amount.yen % 5 === 0 ||
+    change.amount.yen === 0;
   return (
     change.kind === 'change' ||
     (isUnlabelled && isCash && above.includes(dueYen))

@@ -128,6 +128,9 @@ function amongItemsChoices(
       ? [leave(), take(yen, form === 'money' ? COST.slight : COST.odd)]
       : [leave()];
   }
+  if (row.at < bounds.startAt && !looksLikePrice(row)) {
+    return [leave()];
+  }
   if (row.at < bounds.startAt || row.isAside || !looksLikePrice(row)) {
     return [
       leave(),
@@ -159,7 +162,7 @@ function summaryChoices(
     !tally.isClosed &&
     row.at < bounds.totalAt &&
     row.amount.yen !== bounds.likeliestTotalYen;
-  return mayBeItem && row.kind !== 'subtotal' && row.percent === null
+  return mayBeItem && row.kind !== 'subtotal' && !/対象|費税/.test(row.label)
     ? [plain, take(row.amount.yen, COST.unlikely)]
     : [plain];
 }

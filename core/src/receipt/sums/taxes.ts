@@ -69,7 +69,12 @@ function printedTaxes(
       rate:
         proof && footer.rates.includes(proof.rate) ? proof.rate : row.percent,
       netYen: proof?.netYen ?? null,
-      grossYen: proof?.grossYen ?? null,
+      // A small tax fits its base both ways, and then only its label can say that it is inside.
+      grossYen:
+        proof &&
+        (proof.grossYen !== proof.netYen || /内|うち|込/.test(row.label))
+          ? proof.grossYen
+          : null,
       source,
       cost: COST[source] + (proof ? 0 : COST.unproven),
     };

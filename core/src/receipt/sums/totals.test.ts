@@ -20,6 +20,7 @@ test.each([
     'follows a coupon under 合計',
     '合計  ¥640\nクーポン値引  -100\nお預り  ¥1,000\nお釣り  ¥460',
   ],
+  ['follows a 合計 without tax', '合計ゑゑ  ¥500\n消費税  ¥40\nゑゑゑ  ¥540'],
   ['stands above a smaller 合計 for points', '合計  ¥540\n合計  ¥500'],
 ])('finds a total that %s', (_, paper) => {
   expect(totalsIn(paper)[0]).toBe(540);

@@ -68,6 +68,12 @@ function witnessesIn(
     [3, later.filter(yen => yen !== first)],
     [1.5, later.filter(yen => yen > first)],
     [2.5, labelled.flatMap(row => row.amount.otherYen)],
+    [
+      1.5,
+      footer.rows.flatMap(row =>
+        row.kind === 'sum' ? row.amount.otherYen : [],
+      ),
+    ],
     [3, paid],
     [2, yenOfKind(footer, 'payment')],
     [2, yenOfKind(footer, 'sum')],
