@@ -31,6 +31,7 @@ function explain(error: NodeJS.ErrnoException & {port?: number}) {
 
 async function start() {
   const {DEV_HOST: host, DEV_PORT: port} = settingsSchema.parse(process.env);
+  console.log('Starting. The first build takes a minute or two.');
   const preview = await startPreview({
     bundles: liveBundles,
     keepIn: fromRoot('.dev'),
@@ -47,7 +48,6 @@ async function start() {
     });
   }
 
-  console.log('Building the app. The first time takes about a minute.');
   // A build that fails is shown in the browser, and tried again on the next edit.
   await fetch(preview.url + LIVE_APP_PATH, {method: 'HEAD'}).catch(() => {});
   if (!stopping) {

@@ -23,7 +23,8 @@ export async function startPreview(options: PreviewOptions) {
   const http = createServer();
   const listening = await listen(http, {host, port});
   const {url} = listening;
-  const server = fastify();
+  // Metro's first walk through node_modules can outlast any fixed wait.
+  const server = fastify({pluginTimeout: 0});
   let stack: Stack | undefined;
 
   async function stop() {

@@ -21,8 +21,8 @@ function Caption({
   held: boolean;
 }) {
   return (
-    <span className="block px-1.5 py-1.5">
-      <span className="block font-heavy text-xs">{title}</span>
+    <span className="block py-1.5 pl-1.5 pr-0.5">
+      <span className="block font-heavy text-[11px]">{title}</span>
       <span className={`block text-[11px] ${held ? '' : 'text-muted'}`}>
         {note}
       </span>
@@ -54,7 +54,7 @@ export function SampleReceipts() {
     <Section
       title="Sample receipts"
       note="Choose one, and the app's camera or gallery gets it next. With none chosen, they use your webcam and your files.">
-      <div className="grid grid-cols-[repeat(auto-fit,minmax(88px,1fr))] gap-1.5">
+      <div className="grid grid-cols-2 gap-1.5 lg:grid-cols-4">
         {(Object.keys(SAMPLES) as SampleName[]).map(name => (
           <SampleReceipt key={name} name={name} />
         ))}
