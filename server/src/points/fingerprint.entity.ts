@@ -1,6 +1,6 @@
 import {Entity, PrimaryColumn} from 'typeorm';
 
-/** A receipt that some member has registered. Nothing here leads back to the member or the purchase. */
+/** A receipt that some member has registered. It outlives the account, so it is a digest and names no one. */
 @Entity('receipt_fingerprints')
 export class Fingerprint {
   @PrimaryColumn('bytea')

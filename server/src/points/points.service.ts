@@ -21,9 +21,10 @@ import {
 import {progressOf} from '@tsumoreshi/core/points/progress';
 import {DataSource, type EntityManager, type FindOptionsWhere} from 'typeorm';
 import {z} from 'zod';
-import {changeBook, type BookOwner} from '../book/change-book';
+import type {BookOwner} from '../book/change-book';
 import {cutPage, readCursor} from '../book/pages';
 import {CLOCK} from '../common/clock';
+import {Member} from '../profile/member.entity';
 import {SETTINGS, type Settings} from '../settings/settings';
 import {Award} from './award.entity';
 import {CREDIT_AWARD} from './credit.jobs';
@@ -89,9 +90,10 @@ export class PointsService {
     return {...outcome, awards};
   }
 
-  /** Read under the book's lock, so that the days and the sums are of one moment. */
+  /** Read from one snapshot, so that the days and the sums agree. */
   summary(memberId: string): Promise<PointSummary> {
-    return changeBook(this.database, memberId, async (manager, owner) => {
+    return this.database.transaction('REPEATABLE READ', async manager => {
+      const owner = await manager.findOneByOrFail(Member, {id: memberId});
       const now = this.clock.now();
       const today = dayInJapan(now);
       const monthKey = monthOf(today);
