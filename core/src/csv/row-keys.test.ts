@@ -28,7 +28,15 @@ test('an overlapping file adds only its new rows, also within a receipt', async 
 });
 
 test('keys outlast Excel rereading cells and saving as Shift-JIS', async () => {
-  const texts = ['1-2', '007', '4901234567894', '+α', 'true', '𠮷野 🍺 café〜'];
+  const texts = [
+    '1-2',
+    '007',
+    '4901234567894',
+    '+α',
+    '−20%割引',
+    'true',
+    '𠮷野 🍺 café〜',
+  ];
   const file = zaimFile(texts.map(item => ({date, yen: 100, item})));
   expect(await keysOf(asShiftJis(throughExcel(file)))).toEqual(
     await keysOf(file),

@@ -8,7 +8,7 @@ const NUMBER_OR_DATE = `(?=[^]*\\p{Nd})(?:[\\p{Nd}\\p{P}\\p{S}\\s年月日時分
  * signs), a number, a date or a truth value. It covers what these turn into, such as `#NAME?`.
  */
 export const NOT_KEPT_AS_TEXT = new RegExp(
-  `^(?:['=+\\-@#＝＋－＠]|(?:true|false|${NUMBER_OR_DATE})$)`,
+  `^(?:['=+\\-@#＝＋－−＠]|(?:true|false|${NUMBER_OR_DATE})$)`,
   'iu',
 );
 

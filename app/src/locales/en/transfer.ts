@@ -85,11 +85,9 @@ export const transfer = {
       barcode_dropped: 'A damaged barcode is left out',
     },
     categories: 'Categories',
-    noNewCategories: 'Tap one to change where it goes.',
-    newCategories_one:
-      '{{count}} new category will be made. Tap one to change where it goes.',
-    newCategories_other:
-      '{{count}} new categories will be made. Tap one to change where it goes.',
+    mapHint: 'Tap a category to change where it goes.',
+    newCategories_one: '{{count}} new category will be made.',
+    newCategories_other: '{{count}} new categories will be made.',
     noCategory: 'No category',
     mapping: '{{from}}, {{detail}}, goes to {{to}}',
     mapTitle: 'Where should “{{name}}” go?',
@@ -114,7 +112,7 @@ export const transfer = {
       of: 'Undo the import of {{name}}',
       title: 'Undo this import?',
       message:
-        'Every entry that came from {{name}} will be deleted, even those you have edited since. You can import the file again.',
+        'Every entry that came from this file will be deleted, even those you have edited since. You can import the file again.',
       done: 'The import was undone',
     },
   },

@@ -1,5 +1,6 @@
 import type {Import} from '@tsumoreshi/core/api/imports';
 import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/app-text';
 import {Dialog} from '../../components/dialog';
 import {ErrorNotice} from '../../components/notice';
 import {useToast} from '../../context/toast.context';
@@ -26,7 +27,7 @@ export function UndoImportModal({target, onUndone, onClose}: Props) {
     <Dialog
       icon="arrow-undo-outline"
       title={t('transfer.import.undo.title')}
-      message={t('transfer.import.undo.message', {name: target.fileName})}
+      message={t('transfer.import.undo.message')}
       confirm={{
         label: t('transfer.import.undo.action'),
         danger: true,
@@ -34,6 +35,11 @@ export function UndoImportModal({target, onUndone, onClose}: Props) {
         onPress: () => undo.mutate(target.id, {onSuccess}),
       }}
       onClose={onClose}>
+      <AppText
+        variant="action"
+        className="rounded-card bg-raised p-3 text-center">
+        {target.fileName}
+      </AppText>
       <ErrorNotice error={undo.error} />
     </Dialog>
   );

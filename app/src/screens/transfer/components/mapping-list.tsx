@@ -68,7 +68,6 @@ export function MappingList({mappings, onChange}: Props) {
   const {t} = useTranslation();
   const room = LIMITS.categories - useBook().categories.length;
   const [open, setOpen] = useState<CategoryMapping | null>(null);
-  const count = categoriesToMake(mappings).length;
   const withTarget = (targetId: string) =>
     mappings.map(each => (each === open ? {...each, targetId} : each));
 
@@ -87,9 +86,7 @@ export function MappingList({mappings, onChange}: Props) {
         )}
       </GrowingGroup>
       <AppText variant="note" tone="muted" className="px-1">
-        {count > 0
-          ? t('transfer.import.newCategories', {count})
-          : t('transfer.import.noNewCategories')}
+        {t('transfer.import.mapHint')}
       </AppText>
       {open && (
         <MapCategoryModal

@@ -2,10 +2,9 @@ import type {Import} from '@tsumoreshi/core/api/imports';
 import {dayInJapan} from '@tsumoreshi/core/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {IconTile} from '../../../components/icon';
-import {ListRow} from '../../../components/list-card';
 import {Loaded} from '../../../components/loaded';
 import {useDateText} from '../../../components/use-date-text';
 import {useImports} from '../../../hooks/use-imports';
@@ -16,11 +15,17 @@ function PastImport({past, onUndo}: {past: Import; onUndo: () => void}) {
   const {t} = useTranslation();
   const day = useDateText().full(dayInJapan(new Date(past.createdAt)));
   return (
-    <ListRow
-      tile={<IconTile name="document-text-outline" size={36} />}
-      title={past.fileName}
-      subtitle={`${t('transfer.entries', {count: past.entryCount})}\n${day}`}
-      trailing={
+    <View className="py-2.5 pl-3 pr-2">
+      <View className="flex-row items-center gap-3">
+        <IconTile name="document-text-outline" size={36} />
+        <View className="flex-1">
+          <AppText variant="strong">
+            {t('transfer.entries', {count: past.entryCount})}
+          </AppText>
+          <AppText variant="note" tone="muted">
+            {day}
+          </AppText>
+        </View>
         <Pressable
           role="button"
           aria-label={t('transfer.import.undo.of', {name: past.fileName})}
@@ -30,8 +35,11 @@ function PastImport({past, onUndo}: {past: Import; onUndo: () => void}) {
             {t('common.undo')}
           </AppText>
         </Pressable>
-      }
-    />
+      </View>
+      <AppText variant="note" tone="muted" className="pl-12">
+        {past.fileName}
+      </AppText>
+    </View>
   );
 }
 

@@ -1,4 +1,7 @@
-import type {CategoryMapping} from '@tsumoreshi/core/csv/category-mapping';
+import {
+  categoriesToMake,
+  type CategoryMapping,
+} from '@tsumoreshi/core/csv/category-mapping';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
@@ -20,6 +23,7 @@ export function PreviewStep({job, onRemap, onChoose, onStart}: Props) {
   const {t} = useTranslation();
   const {plan, mappings, fileName} = job;
   const count = plan.drafts.length;
+  const made = categoriesToMake(mappings).length;
   const another = {label: t('transfer.import.another'), onPress: onChoose};
 
   if (count === 0) {
@@ -39,11 +43,18 @@ export function PreviewStep({job, onRemap, onChoose, onStart}: Props) {
   return (
     <ImportPage
       footer={
-        <Button
-          icon="download-outline"
-          label={t('transfer.import.start', {count})}
-          onPress={onStart}
-        />
+        <>
+          {made > 0 && (
+            <AppText variant="note" tone="muted" className="text-center">
+              {t('transfer.import.newCategories', {count: made})}
+            </AppText>
+          )}
+          <Button
+            icon="download-outline"
+            label={t('transfer.import.start', {count})}
+            onPress={onStart}
+          />
+        </>
       }>
       <HeroCard
         icon="document-text-outline"

@@ -1,0 +1,86 @@
+import {screen} from '@testing-library/react-native';
+import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
+import {fillIn, press, renderApp} from '../../test/render-app';
+
+const sees = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+
+async function openEditor(saved?) {
+  const services = createMemoryServices({today: '2027-03-10'});
+  const {api, categories} = await services.signIn();
+  if (saved) {
+    await api.saveRecurring(crypto.randomUUID(), {
+      kind: 'expense',
+      amountYen: 990,
+      categoryId: categories[0].id,
+      storeName: 'Music',
+      memo: '',
+      ...saved,
+    });
+  }
+  renderApp(services);
+  await press('Settings', 'tab');
+  await press(/^Recurring/);
+  await press(saved ? /^Music/ : 'Add recurring entry');
+  return {services, api};
+}
+
+it("says that saving adds today's entry, and starts a day that has passed next month", async () => {
+  await openEditor();
+  await sees('Saving adds an entry now, dated Wed 10 Mar 2027.');
+  await press(/^Repeats on/);
+  await press('Day 9', 'radio');
+  await sees('The next entry is added on Fri 9 Apr 2027.');
+});
+
+it('counts only the months that an ended rule has not had when it is extended', async () => {
+  const {api} = await openEditor({
+    dayOfMonth: 1,
+    startMonth: '2026-11',
+    endMonth: '2027-01',
+  });
+  await sees('No more entries will be added.');
+  await press(/^Ends/);
+  await press('No end', 'radio');
+  await sees('Saving adds 2 entries now, for Feb 2027–Mar 2027.');
+  await press('Save');
+  await sees('Next: Thu 1 Apr');
+  const {entries} = await api.listEntries({
+    from: '2026-01-01',
+    to: '2027-12-31',
+  });
+  expect(entries).toHaveLength(5);
+});
+
+it('shows what is wrong beside its field, and saves nothing', async () => {
+  const {api} = await openEditor();
+  await fillIn('Amount', '12あ');
+  await press('Save');
+  await sees('Enter a whole number, in digits only.');
+  await fillIn('Amount', '1200');
+  await press(/^Ends/);
+  await press('Feb 2027', 'radio');
+  await press('Save');
+  await sees('The end cannot be before the start.');
+  expect(await api.listRecurring()).toEqual([]);
+});
+
+it('keeps the form after a lost reply, and saves one rule', async () => {
+  const {services, api} = await openEditor();
+  await fillIn('Amount', '￥１，２８０');
+  services.backend.setMode('reply-lost');
+  await press('Save');
+  await sees(/needs a connection/);
+  services.backend.setMode('online');
+  await press('Save');
+  await sees('Next: Sat 10 Apr');
+  expect(await api.listRecurring()).toMatchObject([{amountYen: 1280}]);
+});
+
+it('asks before what was typed is lost', async () => {
+  await openEditor();
+  await fillIn('Amount', '500');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('500');
+});
