@@ -152,7 +152,7 @@ export const entry = {
     noCard: 'No points: no card is linked',
     queued: 'Saved on this phone',
     queuedNote:
-      'It is sent by itself as soon as the server can be reached, and counts for points on the day it arrives.',
+      'It will be sent as soon as the server can be reached, and counts for points on the day it arrives.',
     failed: 'This receipt was not registered',
     scanAnother: 'Scan another',
   },

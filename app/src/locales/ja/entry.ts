@@ -19,7 +19,7 @@ export const entry: Japanese<typeof english> = {
     unavailable: '保存済みの写真からレシートを読み取れます。',
     notTaken: '撮影できませんでした。もう一度お試しください。',
     reading: 'レシートを読み取り中…',
-    readingNote: '読み取りは端末内で行うため、通信は不要です。',
+    readingNote: '通信なしで、端末内で読み取ります。',
     noText: '文字を読み取れませんでした',
     noTextNote:
       'しわを伸ばし、明るい場所で近づけて撮影してください。印字が薄いときは、この写真のまま内容を入力できます。',
@@ -43,8 +43,8 @@ export const entry: Japanese<typeof english> = {
     printedUnread: 'レシートの合計は不明',
     printedTitle: 'レシートの合計',
     printedHint: 'レシートに印字された合計です。明細の確認にだけ使います。',
-    linesOver: '明細がレシートの合計より{{yen}}多くなっています。',
-    linesShort: '明細がレシートの合計より{{yen}}少なくなっています。',
+    linesOver: '明細の合計がレシートより{{yen}}多いようです。',
+    linesShort: '明細の合計がレシートより{{yen}}少ないようです。',
     match: '差額を調整',
     correctPrinted: 'レシートの合計を修正します',
     alreadyBooked:
@@ -60,7 +60,7 @@ export const entry: Japanese<typeof english> = {
   doubts: {
     store: {
       missing: '読み取れませんでした。店名を入力してください。',
-      guessed: '推測した店名です。ご確認ください。',
+      guessed: '店名が違うかもしれません。',
     },
     date: {
       missing: '読み取れませんでした。日付を選んでください。',
@@ -135,7 +135,7 @@ export const entry: Japanese<typeof english> = {
     booked: '家計簿に記録しました',
     earned: '今日のポイントを獲得！',
     bonus: 'ボーナス達成！',
-    earnedNote: 'ポイントは順次カードに加算されます。',
+    earnedNote: '順次カードに加算されます。',
     notYet_ordinal_two: NOT_YET,
     notYet_ordinal_few: NOT_YET,
     notYet_ordinal_other: NOT_YET,

@@ -13,6 +13,7 @@ import {useCorrections} from '../../hooks/use-corrections';
 import {useToday} from '../../hooks/use-today';
 import type {Shutter} from '../../services/device/camera';
 import type {Picture} from '../../services/device/files';
+import {LocalFault} from '../../utils/local-fault';
 import {useDraft} from './use-draft';
 
 type Step =
@@ -56,16 +57,13 @@ export function useReceiptReading(onDraft: () => void) {
     setStep({name: 'aiming', error});
   }
 
-  const refusal = (code: 'photo_too_large' | 'photo_unreadable') =>
-    errorText({code, reason: '', fields: [], requestId: ''});
-
-  async function run(work: (isWanted: () => boolean) => Promise<void>) {
+  function run(work: (isWanted: () => boolean) => Promise<void>) {
     if (running.current) {
       return;
     }
     const own = (running.current = {});
     const isWanted = () => running.current === own;
-    await work(isWanted).catch(error => isWanted() && aim(errorText(error)));
+    work(isWanted).catch(error => isWanted() && aim(errorText(error)));
   }
 
   async function keep(uri: string, reading: Reading, isWanted: () => boolean) {
@@ -118,7 +116,7 @@ export function useReceiptReading(onDraft: () => void) {
         return aim();
       }
       return isPhotoTooLarge(picture)
-        ? aim(refusal('photo_too_large'))
+        ? aim(errorText(new LocalFault('photo_too_large')))
         : recognise(picture.uri, isWanted);
     });
 
@@ -126,7 +124,11 @@ export function useReceiptReading(onDraft: () => void) {
     step,
     capture: (shutter: Shutter | null) =>
       shutter && readFrom(() => shutter.capture(), t('entry.camera.notTaken')),
-    pick: () => readFrom(() => gallery.pick(), refusal('photo_unreadable')),
+    pick: () =>
+      readFrom(
+        () => gallery.pick(),
+        errorText(new LocalFault('photo_unreadable')),
+      ),
     typeByHand: (uri: string) =>
       run(isWanted => keep(uri, readReceipt([], today), isWanted)),
     cancel: () => aim(),

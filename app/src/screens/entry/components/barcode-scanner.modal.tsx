@@ -1,6 +1,6 @@
 import {normaliseBarcode} from '@tsumoreshi/core/barcode';
 import type {Scan} from '@tsumoreshi/core/editing/lines';
-import {useRef, useState} from 'react';
+import {useRef, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
@@ -29,7 +29,8 @@ export function BarcodeScannerModal({
   onScan,
   onEditName,
   onClose,
-}: Props) {
+  children,
+}: PropsWithChildren<Props>) {
   const {t} = useTranslation();
   const {Viewfinder} = useServices().scanner;
   const errorText = useErrorText();
@@ -123,6 +124,7 @@ export function BarcodeScannerModal({
       {typing && (
         <BarcodeDigitsModal onCode={take} onClose={() => setTyping(false)} />
       )}
+      {children}
     </BlackModal>
   );
 }

@@ -10,7 +10,7 @@ import {LIMITS} from '@tsumoreshi/core/limits';
 import type {DraftLine} from '@tsumoreshi/core/receipt/draft';
 import {useCallback, useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, Pressable, View} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {Badge} from '../../../components/badge';
 import {Button} from '../../../components/button';
@@ -53,7 +53,8 @@ export function LineEditor({
   const toast = useToast();
   const [task, setTask] = useState<LineTask | null>(null);
   const items = lines.filter(line => line.role === 'item');
-  const doubts = lines.filter(line => line.doubt).length;
+  const inDoubt = lines.filter(line => line.doubt);
+  const [firstInDoubt] = inDoubt;
 
   const onAction = useCallback(
     (action: LineAction, line: DraftLine) => {
@@ -110,27 +111,32 @@ export function LineEditor({
         above={
           <>
             {above}
-            <View className="pt-1">
-              <SectionHeading title={title}>
-                {items.length > 1 && (
-                  <Button
-                    small
-                    variant="quiet"
-                    icon="pricetags-outline"
-                    label={t('entry.lines.allCategories')}
-                    className="-mr-2 shrink"
-                    onPress={() => setTask({action: 'allCategories'})}
-                  />
-                )}
-              </SectionHeading>
-              {doubts > 0 && (
-                <View className="flex-row pb-1">
-                  <Badge
-                    status="warning"
-                    icon="warning"
-                    label={t('entry.lines.toCheck', {count: doubts})}
-                  />
+            <View className="min-h-9 flex-row flex-wrap items-center justify-between">
+              <View className="grow flex-row items-center gap-1">
+                <View className="min-w-16 flex-1">
+                  <SectionHeading title={title} />
                 </View>
+                {firstInDoubt && (
+                  <Pressable
+                    role="button"
+                    onPress={() => onAction('edit', firstInDoubt)}
+                    className="min-h-11 justify-center active:opacity-60">
+                    <Badge
+                      status="warning"
+                      icon="warning"
+                      label={t('entry.lines.toCheck', {count: inDoubt.length})}
+                    />
+                  </Pressable>
+                )}
+              </View>
+              {items.length > 1 && (
+                <Button
+                  small
+                  variant="quiet"
+                  label={t('entry.lines.allCategories')}
+                  className="-mr-3"
+                  onPress={() => setTask({action: 'allCategories'})}
+                />
               )}
             </View>
           </>

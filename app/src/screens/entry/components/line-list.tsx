@@ -48,7 +48,9 @@ export function LineList<Shown extends Line>({
         <View className="gap-3 px-4 pb-1 pt-3">{above}</View>
       }
       ListFooterComponent={
-        <View className="gap-3 px-4 pb-6 pt-3">{below}</View>
+        <View className={`gap-3 px-4 pb-6 ${count > 0 ? 'pt-3' : ''}`}>
+          {below}
+        </View>
       }
     />
   );

@@ -6,6 +6,7 @@ import {
   type LinesChange,
 } from '@tsumoreshi/core/editing/lines';
 import type {DraftLine} from '@tsumoreshi/core/receipt/draft';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CategoryChips} from '../../../components/category-picker';
 import {Sheet} from '../../../components/sheet';
@@ -29,6 +30,7 @@ interface Props {
 export function LineTaskModal({task, lines, kind, onChange, onTask}: Props) {
   const {t} = useTranslation();
   const toast = useToast();
+  const [naming, setNaming] = useState(false);
   const close = () => onTask(null);
 
   function finish(change: LinesChange) {
@@ -65,21 +67,22 @@ export function LineTaskModal({task, lines, kind, onChange, onTask}: Props) {
       </Sheet>
     );
   }
+  const editor = (
+    <LineModal
+      line={line}
+      lines={lines}
+      kind={kind}
+      onDone={edited => finish(all => putLine(all, edited))}
+      onClose={close}
+    />
+  );
   if (action === 'edit') {
-    return (
-      <LineModal
-        line={line}
-        lines={lines}
-        kind={kind}
-        onDone={edited => finish(all => putLine(all, edited))}
-        onClose={close}
-      />
-    );
+    return editor;
   }
   return (
     <BarcodeScannerModal
       lineName={line.name}
-      onEditName={() => onTask({action: 'edit', line})}
+      onEditName={() => setNaming(true)}
       onClose={close}
       onScan={scan => {
         const scanned = withScan(line, scan);
@@ -90,7 +93,8 @@ export function LineTaskModal({task, lines, kind, onChange, onTask}: Props) {
           close();
           toast({message: t('entry.barcode.found', {name: scan.name})});
         }
-      }}
-    />
+      }}>
+      {naming && editor}
+    </BarcodeScannerModal>
   );
 }

@@ -8,7 +8,6 @@ import type {ReactNode} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/button';
-import {CategoryChips} from '../../../components/category-picker';
 import {DateField} from '../../../components/date-field';
 import {DiscardGuard} from '../../../components/discard-guard';
 import {Field} from '../../../components/field';
@@ -18,6 +17,7 @@ import {Segments} from '../../../components/segments';
 import {FormField} from '../../../components/text-field';
 import {useLanguage} from '../../../context/language.context';
 import {AmountPad} from './amount-pad';
+import {CategoryGrid} from './category-grid';
 import {LineEditor} from './line-editor';
 import {useManualForm, type ManualStart} from './use-manual-form';
 import type {Saving} from './use-saving';
@@ -94,7 +94,7 @@ export function ManualForm({title, start, saveLabel, saving, notice}: Props) {
               onTyped={form.noteTyped}
             />
             <Field label={t('common.category')}>
-              <CategoryChips
+              <CategoryGrid
                 kind={kind}
                 value={categoryId}
                 onChange={form.chooseCategory}

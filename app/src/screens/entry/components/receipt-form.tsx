@@ -98,20 +98,20 @@ export function ReceiptForm({
             />
           )}
           {!!linesError && <Notice status="danger" message={linesError} />}
+          {!linesError && lines.length === 0 && (
+            <Notice message={t('entry.lines.none')} />
+          )}
         </>
       }
       below={
-        <>
-          {lines.length === 0 && <Notice message={t('entry.lines.none')} />}
-          <TextField
-            label={t('common.memo')}
-            value={fields.memo}
-            error={errors.memo}
-            autoComplete="off"
-            className="pt-2"
-            onChangeText={memo => onChange(() => ({memo}))}
-          />
-        </>
+        <TextField
+          label={t('common.memo')}
+          value={fields.memo}
+          error={errors.memo}
+          autoComplete="off"
+          className="pt-2"
+          onChangeText={memo => onChange(() => ({memo}))}
+        />
       }
     />
   );

@@ -1,0 +1,225 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {failing} from '@tsumoreshi/dev/src/memory-device/memory-device';
+import {fillIn, press, renderApp} from '../../test/render-app';
+import {
+  openCamera,
+  openReview,
+  phoneThatReads,
+  printed,
+  takePhoto,
+} from './test/scanning';
+
+const MISMATCH = 'The lines are ¥300 more than the printed total.';
+const BARCODE = '4599999000017';
+
+async function register() {
+  await press('Register');
+  await screen.findByTestId('points-earned');
+}
+
+describe('lines of ¥1,916 on a receipt that prints ¥1,616', () => {
+  let book;
+  beforeEach(async () => {
+    ({book} = await openReview(printed({soap: '¥916'})));
+    await screen.findByText(MISMATCH);
+  });
+
+  test('register as they are', async () => {
+    await register();
+    expect(await book()).toMatchObject([{totalYen: 1916}]);
+  });
+
+  test('register as ¥1,616 after one tap', async () => {
+    await press('Adjust');
+    expect(screen.queryByText(MISMATCH)).toBeNull();
+    await register();
+    expect(await book()).toMatchObject([
+      {
+        totalYen: 1616,
+        lines: [{}, {}, {role: 'adjustment', unitPriceYen: -300}],
+      },
+    ]);
+  });
+
+  test('need no warning once the printed total is corrected', async () => {
+    await press(/Printed ¥1,616/);
+    await fillIn('Amount', '1,916');
+    await press('Done');
+    await screen.findByText('Printed ¥1,916');
+    expect(screen.queryByText(MISMATCH)).toBeNull();
+  });
+});
+
+test('a removed line comes back with Undo', async () => {
+  await openReview();
+  await press('Remove: 牛乳');
+  expect(screen.getByTestId('lines-total')).toHaveTextContent('¥616');
+  await press('Undo');
+  expect(screen.getByTestId('lines-total')).toHaveTextContent('¥1,616');
+});
+
+test('one category can be given to every line', async () => {
+  const {book, categories} = await openReview();
+  await press('Category for all');
+  await press('Gifts & social', 'radio');
+  await register();
+  const categoryId = categories.find(
+    category => category.starterKey === 'social',
+  ).id;
+  expect(await book()).toMatchObject([{lines: [{categoryId}, {categoryId}]}]);
+});
+
+test('typed digits look a product up from the line editor', async () => {
+  const {services, book} = await openReview();
+  services.backend.addProduct({barcode: BARCODE, name: 'おいしい牛乳'});
+  await press(/^牛乳/);
+  await press('Scan barcode');
+  await press('Type the digits');
+  await fillIn('Barcode digits', '4599999000018');
+  await press('Look up');
+  await screen.findByText('This is not a product barcode.');
+  await fillIn('Barcode digits', '４ ５９９９９９ ００００１７');
+  await press('Look up');
+  await screen.findByDisplayValue('おいしい牛乳');
+  await press('Done');
+  await screen.findByLabelText('Remove: おいしい牛乳');
+  await register();
+  expect((await book())[0].lines[0]).toMatchObject({
+    barcode: BARCODE,
+    nameSource: 'barcode',
+  });
+});
+
+test('offline, the scanner keeps the code and says that look-up needs a connection', async () => {
+  const {services, book} = await openReview();
+  services.backend.setMode('offline');
+  await press('Scan barcode: 牛乳');
+  services.scanner.show(BARCODE);
+  await screen.findByText(
+    'The code is kept. Looking up its name needs a connection.',
+  );
+  await press('Close');
+  services.backend.setMode('online');
+  await register();
+  expect((await book())[0].lines[0]).toMatchObject({
+    name: '牛乳',
+    barcode: BARCODE,
+  });
+});
+
+test('a receipt that is too old is not registered, but can be kept with its lines and photo', async () => {
+  const {api, book} = await openReview(
+    printed({date: '2026年12月9日(水) 12:00'}),
+  );
+  await press('Register');
+  await screen.findByText(
+    'A receipt more than 90 days old cannot be registered.',
+  );
+  await press('Keep as a manual entry');
+
+  await waitFor(async () =>
+    expect(await book()).toMatchObject([
+      {
+        source: 'manual',
+        date: '2026-12-09',
+        lines: [{}, {}],
+        receiptImageKey: expect.any(String),
+      },
+    ]),
+  );
+  expect(await api.readPointSummary()).toMatchObject({
+    balance: 0,
+    registrationDays: 0,
+  });
+});
+
+test('a date in the future must be corrected first', async () => {
+  const {services, book} = await openReview(
+    printed({date: '2027年3月11日(木) 12:00'}),
+  );
+  await press('Register');
+  await screen.findByText("A receipt's date cannot be in the future.");
+  await press(/^Date/);
+  services.datePicker.pick('2027-03-10');
+  await screen.findByText('Wed 10 Mar 2027');
+  await register();
+  expect(await book()).toMatchObject([{date: '2027-03-10'}]);
+});
+
+test('the same photo again is warned of, saved and earns nothing', async () => {
+  const {services, book} = await phoneThatReads();
+  const picture = services.device.newPicture();
+  services.camera.capture = async () => picture;
+  await openCamera(services);
+  await takePhoto();
+  await register();
+  await press('Scan another');
+  await takePhoto();
+  await screen.findByText(/already has an entry with this store/);
+  await press('Register');
+
+  await screen.findByText('No points: duplicate receipt');
+  expect(await book()).toHaveLength(2);
+});
+
+test('without a card the receipt is saved and the result offers to link one', async () => {
+  const {api, book} = await openReview();
+  await api.unlinkCard();
+  await press('Register');
+  await press('Link your card');
+
+  await screen.findByLabelText('Card number');
+  expect(await book()).toHaveLength(1);
+});
+
+test('a refused receipt shows the reason, and earns once it is edited and resent', async () => {
+  const {services, book} = await openReview();
+  services.backend.setMode('refusing', {reason: 'Not this store'});
+  await press('Register');
+  await screen.findByText(/Not this store/);
+  services.backend.setMode('online');
+  await press('Edit and resend');
+  await fillIn('Store', 'こもれびマート');
+  await press('Send again');
+
+  expect(await screen.findByTestId('points-earned')).toHaveTextContent('+1 pt');
+  expect(await book()).toMatchObject([{storeName: 'こもれびマート'}]);
+});
+
+test('a receipt that cannot be stored stays in Review, also after a restart', async () => {
+  const {services, book} = await openReview();
+  await fillIn('Memo', '週末の分');
+  await waitFor(async () =>
+    expect(await services.storage.getItem('persist:draft')).toContain(
+      '週末の分',
+    ),
+  );
+  services.device.faults.storage = failing(/^set/);
+  await press('Register');
+  await screen.findByText(/has free space/);
+
+  screen.unmount();
+  services.device.faults.storage = undefined;
+  services.restart();
+  renderApp(services);
+  await press(/A receipt is not registered yet/);
+  await register();
+  expect(await book()).toMatchObject([
+    {memo: '週末の分', receiptImageKey: expect.any(String)},
+  ]);
+  expect(await services.files.list()).toEqual([]);
+});
+
+test("one member's draft is not shown to another", async () => {
+  const {services} = await openReview();
+  await waitFor(async () =>
+    expect(await services.storage.getItem('persist:draft')).toContain('牛乳'),
+  );
+  screen.unmount();
+  services.restart();
+  services.chooseAccount('other@example.com');
+  await services.signIn();
+  await openCamera(services);
+  await takePhoto();
+  expect(await services.files.list()).toHaveLength(2);
+});

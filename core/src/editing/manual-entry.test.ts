@@ -1,0 +1,83 @@
+import {randomUUID} from 'node:crypto';
+import {entryContentSchema} from '../api/entries';
+import {newLine} from './lines';
+import {
+  blankEntry,
+  itemsOf,
+  manualContent,
+  manualFormSchema,
+  typedEntryOf,
+} from './manual-entry';
+
+const [food, household] = [randomUUID(), randomUUID()];
+const rest = {id: randomUUID(), language: 'ja'};
+const soap = {
+  ...newLine(randomUUID(), household),
+  name: '洗剤',
+  unitPriceYen: 300,
+};
+const save = (typed, items = []) =>
+  entryContentSchema.parse(
+    manualContent(
+      manualFormSchema.parse({
+        ...blankEntry('2027-03-10'),
+        categoryId: food,
+        ...typed,
+      }),
+      items,
+      rest,
+    ),
+  );
+
+test('an amount and a category make an entry with no lines', () => {
+  expect(save({amount: '￥１，２８０'})).toEqual({
+    kind: 'expense',
+    source: 'manual',
+    date: '2027-03-10',
+    storeName: null,
+    totalYen: 1280,
+    categoryId: food,
+    memo: '',
+    refund: false,
+    lines: [],
+  });
+});
+
+test('a refund is an expense with a positive total', () => {
+  expect(save({type: 'refund', amount: '500'})).toMatchObject({
+    kind: 'expense',
+    refund: true,
+    totalYen: 500,
+  });
+});
+
+test("what the items don't cover is one more line, in the entry's category", () => {
+  expect(save({amount: '1000'}, [soap]).lines).toMatchObject([
+    {name: '洗剤', unitPriceYen: 300, categoryId: household},
+    {name: 'その他', unitPriceYen: 700, categoryId: food},
+  ]);
+});
+
+test('items that exceed the amount raise it', () => {
+  expect(save({amount: '200'}, [soap])).toMatchObject({
+    totalYen: 300,
+    lines: [{name: '洗剤'}],
+  });
+});
+
+test('a new amount changes the line for the rest instead of adding another', () => {
+  const saved = save({amount: '1000'}, [soap]);
+  expect(
+    save({amount: '800'}, itemsOf(saved)).lines.map(line => line.unitPriceYen),
+  ).toEqual([300, 500]);
+});
+
+test.each([
+  [{amount: '1000', storeName: '八百屋', memo: '現金'}, [soap]],
+  [{amount: '300', type: 'refund'}, [soap]],
+  [{amount: '250000', type: 'income'}, []],
+  [{amount: '300'}, [{...soap, name: 'その他', categoryId: food}]],
+])('%j is the same after being opened and saved', (typed, items) => {
+  const saved = save(typed, items);
+  expect(save(typedEntryOf(saved), itemsOf(saved))).toEqual(saved);
+});

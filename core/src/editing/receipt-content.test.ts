@@ -1,0 +1,39 @@
+import {randomUUID} from 'node:crypto';
+import {entryContentSchema} from '../api/entries';
+import {newBookCategories} from '../book/categories';
+import {isAlreadyBooked, receiptContent} from './receipt-content';
+import {supermarketDraft} from './test/supermarket';
+
+const draft = supermarketDraft(newBookCategories(randomUUID), '2027-03-10');
+const faultsOf = (change, source) =>
+  entryContentSchema
+    .safeParse(receiptContent({...draft, ...change}, source))
+    .error?.issues.map(issue => issue.path[0]) ?? [];
+
+test('a receipt totals its lines, whatever was printed', () => {
+  expect(
+    receiptContent({...draft, printedTotalYen: 9}, 'receipt').totalYen,
+  ).toBe(1616);
+});
+
+test('a receipt needs a store, a date and a line, and a manual entry needs no store', () => {
+  expect(faultsOf({}, 'receipt')).toEqual([]);
+  expect(faultsOf({storeName: ' '}, 'receipt')).toEqual(['storeName']);
+  expect(faultsOf({date: null}, 'receipt')).toContain('date');
+  expect(faultsOf({lines: []}, 'receipt')).toEqual(['lines']);
+  expect(faultsOf({storeName: ' '}, 'manual')).toEqual([]);
+});
+
+test.each([
+  [{}, true],
+  [{storeName: 'ｽｰﾊﾟｰ ヒダマリ'}, true],
+  [{source: 'manual'}, true],
+  [{storeName: null}, false],
+  [{date: '2027-03-09'}, false],
+  [{totalYen: 1615}, false],
+  [{refund: true}, false],
+])('an entry that differs by %j is the same purchase: %s', (change, same) => {
+  expect(
+    isAlreadyBooked(draft, [{...receiptContent(draft, 'receipt'), ...change}]),
+  ).toBe(same);
+});
