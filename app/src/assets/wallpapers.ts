@@ -54,7 +54,7 @@ export const WALLPAPERS = {
       {
         path: tiled(64, 30, arch(30) + arch(21) + arch(12)),
         stroke: WHITE,
-        opacity: 0.16,
+        opacity: 0.2,
       },
     ],
   },

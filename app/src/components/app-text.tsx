@@ -39,8 +39,9 @@ export function AppText({
 }: Props) {
   return (
     <Text
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      className={`web:[line-break:strict] ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       {...text}
     />
   );

@@ -1,4 +1,10 @@
-import type {PropsWithChildren} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -8,9 +14,20 @@ type Props = PropsWithChildren<{
   className: string;
 }>;
 
+/** Tells the overlay beneath, if there is one, whether it is covered. Screen readers then skip it. */
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
+
 /** The dimmed layer under a sheet or a dialog. A tap on it, or the back button, dismisses. */
 export function Overlay({label, onDismiss, className, children}: Props) {
   const {top} = useSafeAreaInsets();
+  const [covered, setCovered] = useState(false);
+  const coverBeneath = useContext(CoverContext);
+
+  useEffect(() => {
+    coverBeneath?.(true);
+    return () => coverBeneath?.(false);
+  }, [coverBeneath]);
+
   return (
     <Modal
       transparent
@@ -18,6 +35,7 @@ export function Overlay({label, onDismiss, className, children}: Props) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onDismiss}>
       <Pressable
         aria-hidden
@@ -34,7 +52,7 @@ export function Overlay({label, onDismiss, className, children}: Props) {
           onAccessibilityEscape={onDismiss}
           style={{paddingTop: top + 16}}
           className={`flex-1 items-center ${className}`}>
-          {children}
+          <CoverContext value={setCovered}>{children}</CoverContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -38,7 +38,7 @@ function Drawing({design: {gradient, layers}}: {design: Design}) {
           d={path}
           fill={fill}
           stroke={stroke}
-          strokeWidth={1.5}
+          strokeWidth={2.5}
           opacity={opacity}
         />
       ))}

@@ -1,4 +1,8 @@
 import {configure} from '@testing-library/react-native';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
 
 // A file's first render loads, and on a cold cache compiles, much of React Native.
 configure({asyncUtilTimeout: 20_000});
@@ -7,3 +11,6 @@ configure({asyncUtilTimeout: 20_000});
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// It warns of native views and a UI thread, which Jest does not have.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});

@@ -78,7 +78,7 @@ export const settings: Japanese<typeof english> = {
   export: {title: 'データの書き出し', note: '家計簿をCSVファイルに'},
   sharing: {
     title: 'レビュー連携',
-    note: 'バーコードのある商品をレビューサービスに提供',
+    note: '購入した商品の情報を提供',
     intro:
       'レシートを登録すると、バーコードのある商品の情報を商品レビューサービス「{{recipient}}」に提供します。',
     fields: '提供する情報',

@@ -8,7 +8,7 @@ import {Card} from '../../components/card';
 import {EmptyState} from '../../components/empty-state';
 import {Screen} from '../../components/screen';
 import {Skeleton} from '../../components/skeleton';
-import {Wallpaper} from '../../components/wallpaper';
+import {isPhotoKey, Wallpaper} from '../../components/wallpaper';
 import {useBook} from '../../context/book.context';
 import {useBudgets} from '../../hooks/use-budgets';
 import {useEntries} from '../../hooks/use-entries';
@@ -35,7 +35,9 @@ export function HomeScreen() {
   return (
     <Screen title={t('common.appName')} scrolls={false}>
       <Wallpaper wallpaperKey={wallpaperKey} />
-      <ScrollView contentContainerClassName="gap-3 p-4 pt-8">
+      {/* A member's own photo gets more room to be seen. */}
+      <ScrollView
+        contentContainerClassName={`gap-3 p-4 ${isPhotoKey(wallpaperKey) ? 'pt-44' : 'pt-14'}`}>
         <FailedNotice />
         <DraftNotice />
         {state === 'loading' && <Skeleton hero rows={0} />}

@@ -62,7 +62,8 @@ export function CategoryListScreen() {
         />
       </View>
       <Animated.ScrollView ref={scroller}>
-        <View className="gap-2 px-4 pb-4">
+        {/* In a browser the library's drag shadow comes out black, even at rest. */}
+        <View className="gap-2 px-4 pb-4 web:[&_*]:!shadow-none web:[&_*]:!filter-none">
           <AppText variant="note" tone="muted">
             {t('settings.categories.hint')}
           </AppText>

@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import logo from '../../../assets/logo.png';
 import {AppText} from '../../../components/app-text';
 
-const LOGO = {width: 104, height: 104};
+const LOGO = {width: 128, height: 128};
 
 /** The app's name over a page, for the screens that come before the book. */
 export function BrandPage({
@@ -18,7 +18,7 @@ export function BrandPage({
     <View className="flex-1" style={{paddingBottom: insets.bottom}}>
       <View className="bg-accent" style={{height: insets.top}} />
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <View className="grow items-center justify-center gap-1 rounded-b-sheet bg-accent px-4 pb-7 pt-4">
+        <View className="grow items-center justify-center gap-1 rounded-b-sheet bg-accent px-4 pb-6">
           <Image aria-hidden source={logo} style={LOGO} />
           <AppText role="heading" variant="hero" tone="white">
             {t('common.appName')}

@@ -1,0 +1,86 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
+import {fillIn, press, renderApp} from '../../test/render-app';
+
+async function openSettings(row?) {
+  const services = createMemoryServices();
+  const {api} = await services.signIn();
+  renderApp(services);
+  await press('Settings', 'tab');
+  if (row) {
+    await press(row);
+  }
+  return {...services, api};
+}
+
+const namesOn = async api => (await api.listCategories()).map(({name}) => name);
+
+it("checks a category name's length after conversion to kanji, and never rewrites it", async () => {
+  const {api} = await openSettings(/^Categories/);
+  const start = 'あ'.repeat(18);
+  await press('Add category');
+  await fillIn('Name', `${start}しょくひ`);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue(`${start}しょくひ`);
+  expect(screen.getByLabelText('Name')).not.toHaveProp('maxLength');
+  await press('Save');
+  expect(await screen.findByText('Use up to 20 characters.')).toBeOnTheScreen();
+
+  await fillIn('Name', `${start}食費`);
+  await press('Save');
+  await waitFor(async () =>
+    expect(await namesOn(api)).toContain(`${start}食費`),
+  );
+});
+
+it('keeps a starter category following the language when only its icon changes', async () => {
+  const {api} = await openSettings(/^Categories/);
+  await press('Food');
+  await press('Fish', 'radio');
+  await press('Save');
+  await waitFor(async () =>
+    expect((await api.listCategories())[0]).toMatchObject({
+      icon: 'fish',
+      renamed: false,
+    }),
+  );
+});
+
+it('offers no way to delete Uncategorised', async () => {
+  await openSettings(/^Categories/);
+  await press('Uncategorised');
+  await screen.findByLabelText('Name');
+  expect(screen.queryByText('Delete category')).toBeNull();
+});
+
+it('says that a budget needs a connection, and keeps what was typed', async () => {
+  const {device} = await openSettings(/^Budget/);
+  await press(/^Overall budget/);
+  await fillIn('Amount per period', '50,000円');
+  device.network.setOnline(false);
+  await press('Save');
+  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount per period')).toHaveDisplayValue(
+    '50,000円',
+  );
+});
+
+it('shares nothing until the member agrees on a sheet that names the recipient', async () => {
+  const {api} = await openSettings();
+  await press(/Review sharing/, 'switch');
+  expect(await screen.findByText(/sent to Kaimono Review/)).toBeOnTheScreen();
+  expect((await api.readProfile()).reviewSharing).toBe(false);
+  await press('Agree and turn on');
+  await waitFor(async () =>
+    expect((await api.readProfile()).reviewSharing).toBe(true),
+  );
+});
+
+it('refuses a wallpaper past the limits by naming them', async () => {
+  const {gallery, device} = await openSettings(/^Wallpaper/);
+  gallery.pick = async () => ({
+    ...device.newPicture(),
+    bytes: 11 * 1024 * 1024,
+  });
+  await press('Choose a photo');
+  expect(await screen.findByText(/10 MB and 50 megapixels/)).toBeOnTheScreen();
+});
