@@ -59,6 +59,30 @@ test('in a narrow window the panel never covers the app', async ({page}) => {
   ).toBeVisible();
 });
 
+test('with replies lost, the server books a receipt that the app still holds', async ({
+  page,
+  phone,
+  member,
+}) => {
+  await phone.open(member);
+  await phone.holdReceipt('convenience');
+  await page.getByRole('button', {name: 'Scan receipt'}).first().click();
+  await page.getByRole('button', {name: 'Gallery'}).click();
+  await expect(page.getByText('Printed ¥810')).toBeVisible(WHILE_READING);
+
+  await phone.setNetwork('reply-lost');
+  await page.getByRole('button', {name: 'Register', exact: true}).click();
+  const balance = async () => (await member.api.readPointSummary()).balance;
+  await expect.poll(balance).toBe(1);
+  await expect(page.getByText('Points earned today')).toBeHidden();
+
+  await phone.setNetwork('online');
+  await expect(page.getByText('Points earned today')).toBeVisible({
+    timeout: 30_000,
+  });
+  expect(await balance()).toBe(1);
+});
+
 test('another origin can neither read the mail nor move the date', async ({
   request,
   baseURL,

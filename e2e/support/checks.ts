@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 
 /** Waits for the fonts, and for fades and slides to end. */
-export async function settle(page: Page) {
+async function settle(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
     await Promise.allSettled(

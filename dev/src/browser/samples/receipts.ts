@@ -1,5 +1,5 @@
 /** A printed row: text at the left, and perhaps an amount at the right. An empty row is a gap. */
-export type Row = readonly [left?: string, right?: string];
+type Row = readonly [left?: string, right?: string];
 
 export interface Printout {
   store: string;
