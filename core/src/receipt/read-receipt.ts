@@ -7,7 +7,7 @@ import {uprightBoxes} from './layout/upright-boxes';
 import {readLines} from './lines/read-lines';
 import {bestOf} from './ranking';
 import {readDate} from './read-date';
-import type {Reading} from './reading';
+import type {Reading, ReadStore} from './reading';
 import {parseRow} from './rows/row';
 import {readStore} from './store/read-store';
 import {settle, type Settlement} from './sums/settle';
@@ -16,6 +16,8 @@ import {cleanText} from './text/clean-text';
 
 // Room for the longest entry with every item in several pieces. What lies beyond is not read.
 const MOST_TEXT_LINES = LIMITS.linesPerEntry * 6;
+// Trying other layouts triples the work.
+const MOST_BOXES_TO_RETRY = 800;
 // The slope that moves a price by about one row.
 const ONE_ROW = 0.07;
 // What a labelled total scores when the items plainly come to it.
@@ -31,9 +33,12 @@ function settleBestLayout(lines: readonly TextLine[]): Settlement {
     return settleRows(rowsFromOrder(lines.map(line => line.text)));
   }
   const likeliest = settleRows(rowsFromBoxes(boxes));
-  const others = likeliest.isBalanced
-    ? []
-    : [ONE_ROW, -ONE_ROW].map(bias => settleRows(rowsFromBoxes(boxes, bias)));
+  if (likeliest.isBalanced || boxes.length > MOST_BOXES_TO_RETRY) {
+    return likeliest;
+  }
+  const others = [ONE_ROW, -ONE_ROW].map(bias =>
+    settleRows(rowsFromBoxes(boxes, bias)),
+  );
   return (
     bestOf(
       [
@@ -47,6 +52,17 @@ function settleBestLayout(lines: readonly TextLine[]): Settlement {
   );
 }
 
+function storeOf({rows, taken, footer}: Settlement): ReadStore {
+  const first = taken[0]?.row ?? footer.rows[0];
+  if (!first) {
+    return readStore(rows, rows.length, rows.length);
+  }
+  // An item with no name beside its amount has it on the row above.
+  const itemsFrom =
+    first.name || taken.length === 0 ? first.at : Math.max(first.at - 1, 0);
+  return readStore(rows, itemsFrom, (taken.at(-1)?.row ?? first).at + 1);
+}
+
 /** Reads recognised text as a receipt. `today` only helps to choose between dates. */
 export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
   const cleaned = lines
@@ -54,19 +70,13 @@ export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
     .map(line => ({...line, text: cleanText(line.text)}))
     .filter(line => line.text !== '');
   const settlement = settleBestLayout(cleaned);
-  const {rows, taken, footer, totalYen} = settlement;
-  const itemsFrom = (taken[0]?.row ?? footer.rows[0])?.at ?? rows.length;
   return {
-    store: readStore(
-      rows,
-      itemsFrom - Number(taken[0]?.row.name === '' && itemsFrom > 0),
-      (taken.at(-1)?.row.at ?? itemsFrom) + 1,
-    ),
+    store: storeOf(settlement),
     ...readDate(
-      rows.map(row => row.text),
+      settlement.rows.map(row => row.text),
       today,
     ),
-    totalYen,
+    totalYen: settlement.totalYen,
     lines: readLines(settlement),
   };
 }
