@@ -5,7 +5,7 @@ import PostalMime from 'postal-mime';
 import {SMTPServer} from 'smtp-server';
 import {FaultSwitch} from './fault-switch';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   /** The Message-ID. */
   id: string;
   to: string;
