@@ -17,8 +17,7 @@ const chartLook = (palette: Palette, width: number) => ({
   xAxisLabelsHeight: 0,
   yAxisThickness: 0,
   hideYAxisText: true,
-  // The library reads 0 as unset, and would indent the chart.
-  yAxisLabelWidth: 0.1,
+  yAxisLabelWidth: 0,
   yAxisExtraHeight: MARGIN,
 });
 

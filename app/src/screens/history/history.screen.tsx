@@ -1,4 +1,4 @@
-import type {Kind} from '@tsumoreshi/core/api/fields';
+import {shiftPeriod, type Period} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,6 +8,7 @@ import {Segments} from '../../components/segments';
 import {useEntries} from '../../hooks/use-entries';
 import {useAppNavigation} from '../../navigations/stack';
 import {AddMenu} from './components/add-menu';
+import {KeptView} from './components/kept-view';
 import {UnknownPeriod} from './components/period-states';
 import {PeriodStepper} from './components/period-stepper';
 import {useShownPeriod} from './use-shown-period';
@@ -17,14 +18,19 @@ import {ListView} from './views/list-view';
 
 const VIEWS = ['list', 'calendar', 'graph'] as const;
 
+/** Loads the period before, so that a step back shows no skeleton. */
+function ReadAhead({period}: {period: Period}) {
+  useEntries(shiftPeriod(period, -1));
+  return null;
+}
+
 export function HistoryScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  // Kept here, since the graph is gone while a period loads.
-  const [kind, setKind] = useState<Kind>('expense');
   const shown = useShownPeriod();
   const loaded = useEntries(shown.period);
+  const ready = loaded.state === 'ready';
   const content = {period: shown.period, entries: loaded.entries};
   const views = {
     list: <ListView {...content} />,
@@ -32,8 +38,7 @@ export function HistoryScreen() {
     graph: (
       <GraphView
         {...content}
-        kind={kind}
-        onShowKind={setKind}
+
         onShowMonth={shown.show}
       />
     ),
@@ -63,7 +68,18 @@ export function HistoryScreen() {
           onChange={setView}
         />
       </View>
-      {loaded.state === 'ready' ? views[view] : <UnknownPeriod {...loaded} />}
+      <View className="flex-1">
+        {VIEWS.map(name => (
+          <KeptView key={name} shown={ready && name === view}>
+            {views[name]}
+          </KeptView>
+        ))}
+        {ready ? (
+          <ReadAhead period={shown.period} />
+        ) : (
+          <UnknownPeriod {...loaded} />
+        )}
+      </View>
       <AddMenu />
     </Screen>
   );

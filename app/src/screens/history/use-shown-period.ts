@@ -1,6 +1,6 @@
 import {lastDayOf, monthOf, type MonthKey} from '@tsumoreshi/core/dates';
 import {isInPeriod, periodContaining} from '@tsumoreshi/core/periods';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useBook} from '../../context/book.context';
 import {useToday} from '../../hooks/use-today';
 
@@ -15,13 +15,18 @@ export function useShownPeriod() {
     [within, monthStartDay],
   );
 
-  return {
-    period,
-    isPresent: isInPeriod(today, period),
-    showPresent: () => setChosen(null),
-    show(month: MonthKey) {
+  const show = useCallback(
+    (month: MonthKey) => {
       const present = periodContaining(today, monthStartDay);
       setChosen(month === monthOf(present.from) ? null : month);
     },
+    [today, monthStartDay],
+  );
+
+  return {
+    period,
+    isPresent: isInPeriod(today, period),
+    show,
+    showPresent: () => setChosen(null),
   };
 }

@@ -4,21 +4,24 @@ import type {Period} from '@tsumoreshi/core/periods';
 import {
   useCallback,
   useEffect,
-  useRef,
+  useState,
   type ReactNode,
   type RefObject,
 } from 'react';
 import {View} from 'react-native';
-import type {SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {isDay, type DayListRow} from '../figures/days';
 import {CLEAR_OF_ADD_MENU} from './add-menu';
 import {DayHeading} from './day-heading';
 import {SwipeRow} from './swipe-row';
+import {useRowActions} from './use-row-actions';
 
 export type DayListHandle = FlashListRef<DayListRow>;
 
 const keyOf = (row: DayListRow) => (isDay(row) ? row.day : row.id);
 const typeOf = (row: DayListRow) => (isDay(row) ? 'day' : 'entry');
+
+// Each row drawn past the edge adds to the wait for another period.
+const DRAWN_AHEAD = 150;
 
 // Holding the rows in place would push a new entry out of sight above them.
 const LET_ROWS_MOVE = {disabled: true};
@@ -34,15 +37,26 @@ interface Props {
 
 /** Entries under their days' headings, for the list and for the calendar's chosen day. */
 export function DayList({listRef, period, rows, header, footer}: Props) {
-  const openRow = useRef<SwipeableMethods>(null);
+  const actions = useRowActions();
+  const [openId, setOpenId] = useState<string | null>(null);
+  const onSwipe = useCallback(
+    (id: string, open: boolean) =>
+      setOpenId(open ? id : before => (before === id ? null : before)),
+    [],
+  );
   const renderRow = useCallback(
     ({item}: {item: DayListRow}) =>
       isDay(item) ? (
         <DayHeading bookDay={item} />
       ) : (
-        <SwipeRow entry={item} openRow={openRow} />
+        <SwipeRow
+          entry={item}
+          actions={actions}
+          open={item.id === openId}
+          onSwipe={onSwipe}
+        />
       ),
-    [],
+    [actions, onSwipe, openId],
   );
 
   useScrollToTop(listRef);
@@ -59,7 +73,8 @@ export function DayList({listRef, period, rows, header, footer}: Props) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
-      onScrollBeginDrag={() => openRow.current?.close()}
+      drawDistance={DRAWN_AHEAD}
+      onScrollBeginDrag={() => setOpenId(null)}
       ListHeaderComponent={
         <View className="gap-3 px-4 pb-1 pt-3">{header}</View>
       }

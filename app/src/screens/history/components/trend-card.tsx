@@ -1,6 +1,7 @@
 import type {Kind} from '@tsumoreshi/core/api/fields';
 import {monthOf, type MonthKey} from '@tsumoreshi/core/dates';
 import {formatYen} from '@tsumoreshi/core/money';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
@@ -27,7 +28,7 @@ interface Props {
 }
 
 /** A bar for each period, ending with the one on show. A tap on a bar goes to its period. */
-export function TrendCard({kind, bars, onShowMonth}: Props) {
+export const TrendCard = memo(function Trend({kind, bars, onShowMonth}: Props) {
   const {t} = useTranslation();
   const language = useLanguage();
   const dateText = useDateText();
@@ -94,7 +95,10 @@ export function TrendCard({kind, bars, onShowMonth}: Props) {
                 noOfSections={3}
                 barWidth={BAR_WIDTH}
                 spacing={gap}
-                initialSpacing={gap / 2}
+                // A browser applies `initialSpacing` twice, so the axis makes the indent.
+                initialSpacing={0}
+                yAxisLabelWidth={gap / 2}
+                width={look.width - gap}
                 barBorderTopLeftRadius={7}
                 barBorderTopRightRadius={7}
                 disablePress
@@ -117,4 +121,4 @@ export function TrendCard({kind, bars, onShowMonth}: Props) {
       )}
     </Card>
   );
-}
+});

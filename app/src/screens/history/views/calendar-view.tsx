@@ -1,6 +1,6 @@
 import type {Day} from '@tsumoreshi/core/dates';
 import {isInPeriod} from '@tsumoreshi/core/periods';
-import {useMemo, useRef, useState} from 'react';
+import {memo, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
@@ -25,7 +25,10 @@ function bringDayIntoView(list: DayListHandle) {
   }
 }
 
-export function CalendarView({period, entries}: HistoryViewProps) {
+export const CalendarView = memo(function Calendar({
+  period,
+  entries,
+}: HistoryViewProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const dateText = useDateText();
@@ -87,4 +90,4 @@ export function CalendarView({period, entries}: HistoryViewProps) {
       }
     />
   );
-}
+});

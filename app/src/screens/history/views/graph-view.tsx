@@ -1,6 +1,6 @@
 import {kind as kindSchema, type Kind} from '@tsumoreshi/core/api/fields';
 import type {MonthKey} from '@tsumoreshi/core/dates';
-import {useMemo} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Card} from '../../../components/card';
@@ -16,21 +16,25 @@ import {trendBars, trendPeriods} from '../figures/trend';
 import type {HistoryViewProps} from './view-props';
 
 interface Props extends HistoryViewProps {
-  kind: Kind;
-  onShowKind: (kind: Kind) => void;
   onShowMonth: (month: MonthKey) => void;
 }
 
-export function GraphView({
+export const GraphView = memo(function Graph({
   period,
   entries,
-  kind,
-  onShowKind,
   onShowMonth,
 }: Props) {
   const {t} = useTranslation();
+  const [kind, setKind] = useState<Kind>('expense');
   const periods = useMemo(() => trendPeriods(period), [period]);
   const loaded = useEntriesByPeriod(periods);
+  // The bars lie below the legend, so the ring is drawn without waiting for them.
+  const trend = useDeferredValue(
+    useMemo(
+      () => ({kind, bars: trendBars(periods, loaded, kind)}),
+      [kind, loaded, periods],
+    ),
+  );
   const hasAnyEntry = loaded.some(one => one.entries.length > 0);
 
   return (
@@ -47,19 +51,15 @@ export function GraphView({
                 label: t(KIND_LOOKS[value].name),
               }))}
               value={kind}
-              onChange={onShowKind}
+              onChange={setKind}
             />
             <CategoryBreakdown period={period} entries={entries} kind={kind} />
           </Card>
-          <TrendCard
-            kind={kind}
-            bars={trendBars(periods, loaded, kind)}
-            onShowMonth={onShowMonth}
-          />
+          <TrendCard {...trend} onShowMonth={onShowMonth} />
         </>
       ) : (
         <EmptyPeriod period={period} />
       )}
     </ScrollView>
   );
-}
+});

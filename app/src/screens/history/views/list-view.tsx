@@ -1,11 +1,14 @@
-import {useMemo, useRef} from 'react';
+import {memo, useMemo, useRef} from 'react';
 import {DayList, type DayListHandle} from '../components/day-list';
 import {EmptyPeriod} from '../components/period-states';
 import {PeriodTotals} from '../components/period-totals';
 import {listRows} from '../figures/days';
 import type {HistoryViewProps} from './view-props';
 
-export function ListView({period, entries}: HistoryViewProps) {
+export const ListView = memo(function List({
+  period,
+  entries,
+}: HistoryViewProps) {
   const list = useRef<DayListHandle>(null);
   const rows = useMemo(() => listRows(entries), [entries]);
   return (
@@ -17,4 +20,4 @@ export function ListView({period, entries}: HistoryViewProps) {
       footer={entries.length === 0 && <EmptyPeriod period={period} />}
     />
   );
-}
+});
