@@ -62,8 +62,8 @@ test('signing out clears tokens and caches, even of replies that come later, and
 });
 
 test('a reply from before signing out cannot overwrite what was queued after signing in again', async () => {
-  const release = holdReplies(phone, /addEntry/);
-  await phone.add();
+  const release = holdReplies(phone, /uploadPhoto/);
+  await phone.add(receipt());
   await phone.session.signOut();
   await phone.signIn('a@example.com');
   phone.network.setOnline(false);

@@ -31,9 +31,10 @@ const lost = () => Promise.reject(new Unreachable('Lost'));
 /** Delays, loses and reorders calls, for `device.faults.backend`. `onReply` sees what the server answered. */
 export function createBadNetwork(chance, onReply) {
   const held = [];
+  const heldToTheEnd = [];
   let mended = false;
-  const hold = () =>
-    new Promise(resolve => (mended ? resolve() : held.push(resolve)));
+  const hold = (among = held) =>
+    new Promise(resolve => (mended ? resolve() : among.push(resolve)));
 
   async function around(name, proceed, args) {
     async function arrive() {
@@ -47,7 +48,7 @@ export function createBadNetwork(chance, onReply) {
       slowReply: () => arrive().finally(hold),
       lostReply: () => arrive().then(lost, lost),
       lateRequest() {
-        hold()
+        hold(chance.oneOf([held, heldToTheEnd]))
           .then(arrive)
           .catch(() => {});
         return lost();
@@ -69,7 +70,7 @@ export function createBadNetwork(chance, onReply) {
     releaseOne: () => held.splice(chance.below(held.length || 1), 1)[0]?.(),
     mend() {
       mended = true;
-      held.splice(0).forEach(release => release());
+      [...held, ...heldToTheEnd].forEach(release => release());
     },
   };
 }

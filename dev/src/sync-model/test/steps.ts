@@ -9,11 +9,11 @@ const TOMORROW = '2027-03-11';
 const anyDate = chance => (chance.oneIn(8) ? TOMORROW : chance.oneOf(DATES));
 
 /** An entry on this phone's screen that it has not been told is deleted. Recent ones come up more often. */
-async function anyEntry({chance, promises}, phone) {
+async function anyEntry({chance, promises}, phone, isWanted = () => true) {
   let shown = [];
   await phone.attempt(async () => (shown = await phone.shown()));
   const known = [...promises.keys()].flatMap(
-    id => shown.find(entry => entry.id === id) ?? [],
+    id => shown.find(entry => entry.id === id && isWanted(entry)) ?? [],
   );
   return phone.dead || !phone.member || known.length === 0
     ? null
@@ -66,6 +66,16 @@ export const MEMBER_STEPS = {
   async edit(run, phone) {
     await open(run, phone);
     await save(run, phone);
+  },
+
+  /** Edits what another phone has just changed, and opens it again before the answer can come. */
+  async clash(run, phone) {
+    const isContested = ({id}) =>
+      [...run.promises.get(id).writers].some(writer => writer !== phone);
+    const entry = (phone.form = await anyEntry(run, phone, isContested));
+    await save(run, phone);
+    phone.form =
+      entry && (await anyEntry(run, phone, ({id}) => id === entry.id));
   },
 
   async create(run, phone) {
@@ -150,9 +160,10 @@ export const PHONE_STEPS = {
 
 export const STEP_WEIGHTS = {
   create: 7,
-  edit: 9,
+  edit: 6,
+  clash: 5,
   open: 3,
-  save: 4,
+  save: 7,
   remove: 3,
   undo: 4,
   endUndo: 3,
