@@ -61,7 +61,7 @@ export const history = {
     cheapestAt: 'Cheapest at {{store}}',
     latest: 'Latest',
     average: 'Average',
-    basis: 'Prices are for one piece, after discounts and with tax.',
+    basis: 'Per piece, after discounts and with tax.',
     overTime: 'Price over time',
     monthly: 'Monthly average',
     chart: 'From {{first}} to {{last}}',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Button} from '../../../components/button';
 import {EmptyState} from '../../../components/empty-state';
+import {Notice} from '../../../components/notice';
 import {Skeleton} from '../../../components/skeleton';
 import {useEntries, type PeriodEntries} from '../../../hooks/use-entries';
 import {useToday} from '../../../hooks/use-today';
@@ -33,35 +34,30 @@ export function UnknownPeriod({state, refetch}: PeriodEntries) {
   );
 }
 
-function EmptyPresent({period}: {period: Period}) {
+/** `low` leaves room for the calendar beneath it. */
+export function EmptyPeriod({period, low}: {period: Period; low?: boolean}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const isPresent = isInPeriod(useToday(), period);
   const before = useEntries(shiftPeriod(period, -1));
-  const isNewBook = before.state === 'ready' && before.entries.length === 0;
-  return (
-    <EmptyState
-      icon="receipt-outline"
-      message={t(isNewBook ? 'common.noEntries' : 'history.empty')}>
-      <Button
-        small
-        icon="camera"
-        label={t('common.scanReceipt')}
-        className="self-center px-5"
-        onPress={() => navigation.navigate('ReceiptCamera')}
-      />
-    </EmptyState>
-  );
-}
+  const isNewBook =
+    isPresent && before.state === 'ready' && before.entries.length === 0;
+  const message = t(isNewBook ? 'common.noEntries' : 'history.empty');
 
-export function EmptyPeriod({period}: {period: Period}) {
-  const {t} = useTranslation();
-  return isInPeriod(useToday(), period) ? (
-    <EmptyPresent period={period} />
-  ) : (
-    <EmptyState
-      icon="receipt-outline"
-      tone="muted"
-      message={t('history.empty')}
-    />
+  if (low) {
+    return <Notice icon="receipt-outline" message={message} />;
+  }
+  return (
+    <EmptyState icon="receipt-outline" message={message}>
+      {isPresent && (
+        <Button
+          small
+          icon="camera"
+          label={t('common.scanReceipt')}
+          className="self-center px-5"
+          onPress={() => navigation.navigate('ReceiptCamera')}
+        />
+      )}
+    </EmptyState>
   );
 }

@@ -62,6 +62,7 @@ export const CalendarView = memo(function Calendar({
       header={
         <>
           <PeriodTotals entries={entries} />
+          {entries.length === 0 && <EmptyPeriod low period={period} />}
           <CalendarGrid
             weeks={weeks}
             today={today}
@@ -82,10 +83,9 @@ export const CalendarView = memo(function Calendar({
             variant="quiet"
             icon="add-circle-outline"
             label={t('history.calendar.add', {day: dateText.short(date)})}
-            className="mt-1 bg-link/10"
+            className="mt-2 bg-link/10"
             onPress={() => navigation.navigate('ManualEntry', {date})}
           />
-          {entries.length === 0 && <EmptyPeriod period={period} />}
         </>
       }
     />
