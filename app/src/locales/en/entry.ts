@@ -137,7 +137,7 @@ export const entry = {
     booked: 'Saved in your book',
     earned: 'Points earned today',
     bonus: 'Bonus reached!',
-    earnedNote: 'They are on their way to your card.',
+    earnedNote: 'On the way to your card.',
     notYet_ordinal_one: 'Points start on the {{count}}st',
     notYet_ordinal_two: 'Points start on the {{count}}nd',
     notYet_ordinal_few: 'Points start on the {{count}}rd',

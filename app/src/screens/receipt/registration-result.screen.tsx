@@ -6,7 +6,6 @@ import {EmptyState} from '../../components/empty-state';
 import {EntryRow} from '../../components/entry-row';
 import {RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
-import {useDateText} from '../../components/use-date-text';
 import {useErrorText} from '../../components/use-error-text';
 import {useEntry} from '../../hooks/use-entry';
 import {useRegistration} from '../../hooks/use-registration';
@@ -23,7 +22,6 @@ export function RegistrationResultScreen({
   const {entryId} = route.params;
   const {entry} = useEntry(entryId);
   const state = useRegistration(entryId);
-  const dateText = useDateText();
   const errorText = useErrorText();
   const outcome = state.status === 'registered' ? state.points : null;
 
@@ -75,7 +73,7 @@ export function RegistrationResultScreen({
             role="button"
             onPress={() => navigation.replace('EntryDetail', {entryId})}
             className="active:opacity-60">
-            <EntryRow entry={entry} dateText={dateText.short(entry.date)} />
+            <EntryRow entry={entry} />
           </Pressable>
         </RowGroup>
       )}

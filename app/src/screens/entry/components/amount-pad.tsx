@@ -10,7 +10,7 @@ import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, TextInput, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
-import {Field, fieldBox} from '../../../components/field';
+import {fieldBox} from '../../../components/field';
 import {Icon} from '../../../components/icon';
 import {usePalette} from '../../../context/palette.context';
 
@@ -44,7 +44,6 @@ export function AmountPad({control, warning, hint, onTyped}: Props) {
       lastInput === 'refusedKey'
         ? t('entry.review.overLimit', {yen: formatYen(LIMITS.entryYen)})
         : warning,
-    hint,
   };
 
   function enter(text: string) {
@@ -66,46 +65,59 @@ export function AmountPad({control, warning, hint, onTyped}: Props) {
   }
 
   return (
-    <View className="gap-2">
-      <Field {...look}>
-        <View className={fieldBox(look, true)}>
-          <TextInput
-            ref={field.ref}
-            aria-label={look.label}
-            value={yen === null ? field.value : formatYen(yen)}
-            placeholder={formatYen(0)}
-            placeholderTextColor={palette.muted}
-            cursorColor={palette.link}
-            inputMode="none"
-            autoComplete="off"
-            maxFontSizeMultiplier={1}
-            onChangeText={type}
-            onBlur={() => setLastInput('key')}
-            className="min-h-[54px] min-w-0 flex-1 p-0 text-right font-heavy text-[36px] text-ink web:outline-none"
-          />
-        </View>
-      </Field>
-      <View className="gap-1.5">
-        {ROWS.map(row => (
-          <View key={row[0]} className="flex-row gap-1.5">
-            {row.map(key => (
-              <Pressable
-                key={key}
-                role="button"
-                aria-label={key === ERASE ? t('entry.manual.erase') : key}
-                onPress={() => press(key)}
-                onLongPress={key === ERASE ? () => enter('') : undefined}
-                className="min-h-11 flex-1 items-center justify-center rounded-[10px] border border-edge bg-card active:bg-raised">
-                {key === ERASE ? (
-                  <Icon name="backspace-outline" size={24} />
-                ) : (
-                  <AppText variant="title">{key}</AppText>
-                )}
-              </Pressable>
-            ))}
-          </View>
-        ))}
+    <View className="gap-1.5">
+      {/* Below the amount, a note that came and went would move the keys under the thumb. */}
+      <View className="min-h-[18px] flex-row items-end gap-3">
+        <AppText variant="label" tone="link">
+          {look.label}
+        </AppText>
+        <AppText
+          role={look.error ? 'alert' : undefined}
+          aria-live="polite"
+          variant="note"
+          tone={
+            (look.error && 'danger') || (look.warning && 'warning') || 'muted'
+          }
+          className="flex-1 text-right">
+          {look.error ?? look.warning ?? hint}
+        </AppText>
       </View>
+      <View className={fieldBox(look, true)}>
+        <TextInput
+          ref={field.ref}
+          aria-label={look.label}
+          value={yen === null ? field.value : formatYen(yen)}
+          placeholder={formatYen(0)}
+          placeholderTextColor={palette.muted}
+          cursorColor={palette.link}
+          inputMode="none"
+          autoComplete="off"
+          maxFontSizeMultiplier={1}
+          onChangeText={type}
+          onBlur={() => setLastInput('key')}
+          className="min-h-[54px] min-w-0 flex-1 p-0 text-right font-heavy text-[36px] text-ink web:outline-none"
+        />
+      </View>
+
+      {ROWS.map(row => (
+        <View key={row[0]} className="flex-row gap-1.5">
+          {row.map(key => (
+            <Pressable
+              key={key}
+              role="button"
+              aria-label={key === ERASE ? t('entry.manual.erase') : key}
+              onPress={() => press(key)}
+              onLongPress={key === ERASE ? () => enter('') : undefined}
+              className="min-h-11 flex-1 items-center justify-center rounded-[10px] border border-edge bg-card active:bg-raised">
+              {key === ERASE ? (
+                <Icon name="backspace-outline" size={24} />
+              ) : (
+                <AppText variant="title">{key}</AppText>
+              )}
+            </Pressable>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../../components/app-text';
 import {IconButton} from '../../../components/button';
+import {Overlay} from '../../../components/overlay';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -48,14 +49,10 @@ export function BlackPage({title, actions, onClose, children}: Props) {
 /** Open for as long as it is mounted. */
 export function BlackModal(page: Props) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={page.title}
-      onRequestClose={page.onClose}>
-      <BlackPage {...page} />
-    </Modal>
+    <Overlay label={page.title} onDismiss={page.onClose} className="">
+      <View className="absolute inset-0">
+        <BlackPage {...page} />
+      </View>
+    </Overlay>
   );
 }

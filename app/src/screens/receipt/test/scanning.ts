@@ -7,7 +7,14 @@ export const printed = ({
   date = '2027年3月10日(水) 12:00',
   soap = '¥616',
 } = {}) =>
-  [store, date, '牛乳 ¥1,000', `洗剤 ${soap}`, '合計 ¥1,616']
+  [
+    store,
+    'TEL 03-5550-0100',
+    date,
+    '牛乳 ¥1,000',
+    `洗剤 ${soap}`,
+    '合計 ¥1,616',
+  ]
     .filter(Boolean)
     .map(text => ({text}));
 

@@ -1,0 +1,146 @@
+import type {Page} from '@playwright/test';
+import {en} from '@tsumoreshi/app/src/locales/en';
+import {ja} from '@tsumoreshi/app/src/locales/ja';
+import {SAMPLE_PRODUCTS} from '@tsumoreshi/dev/src/preview/sample-products';
+import {findAccessFaults, findCutOffText} from './support/checks';
+import {leaveDraft} from './support/draft';
+import {expect, test} from './support/fixtures';
+
+const MARCH = {from: '2027-03-01', to: '2027-03-31'};
+
+// A sheet's own button comes after any of that name beneath it.
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true}).last();
+const choice = (page: Page, name: string) =>
+  page.getByRole('radio', {name, exact: true}).last();
+
+async function enter(
+  page: Page,
+  type: string,
+  keys: string[],
+  category: string,
+) {
+  await button(page, 'Manual entry').click();
+  await choice(page, type).click();
+  for (const key of keys) {
+    await button(page, key).click();
+  }
+  await choice(page, category).click();
+  await button(page, 'Save').click();
+}
+
+test('a cash purchase needs no scrolling', async ({page, phone, member}) => {
+  await phone.open(member);
+  await button(page, 'Manual entry').click();
+  for (const control of [
+    choice(page, 'Expense'),
+    button(page, '00'),
+    choice(page, 'Uncategorised'),
+    button(page, 'Save'),
+  ]) {
+    await expect(control).toBeInViewport({ratio: 1});
+  }
+});
+
+test('refund', async ({page, phone, member}) => {
+  await member.api.setBudget({categoryId: null, amountYen: 10_000});
+  await phone.open(member);
+  await enter(page, 'Expense', ['5', '0', '00'], 'Clothes & beauty');
+  await expect(page.getByText('¥5,000 left')).toBeVisible();
+
+  await enter(page, 'Refund', ['1', '2', '00'], 'Clothes & beauty');
+  await expect(page.getByText('¥6,200 left')).toBeVisible();
+  const returned = async () =>
+    (await member.api.listEntries(MARCH)).entries.find(
+      entry => entry.totalYen === 1200,
+    );
+  await expect.poll(returned).toMatchObject({kind: 'expense', refund: true});
+
+  await button(page, /\+¥1,200 Refund/).click();
+  await page
+    .getByRole('checkbox', {name: 'Mark as refund', checked: true})
+    .click();
+  await expect.poll(returned).toMatchObject({refund: false});
+  await button(page, 'Back').click();
+  await expect(page.getByText('¥3,800 left')).toBeVisible();
+});
+
+const VIEWS = [
+  {texts: en, locale: 'en-US', colorScheme: 'light', width: 390, axe: true},
+  {texts: ja, locale: 'ja-JP', colorScheme: 'dark', width: 320, axe: true},
+  {texts: en, locale: 'en-US', colorScheme: 'light', width: 320, axe: false},
+] as const;
+
+for (const {texts, locale, colorScheme, width, axe} of VIEWS) {
+  test.describe(`${locale}, ${colorScheme}, ${width} wide`, () => {
+    test.use({locale, colorScheme, viewport: {width, height: 844}});
+
+    test('the entry screens are accessible and cut no text off', async ({
+      page,
+      phone,
+      member,
+      today,
+    }) => {
+      const {common, entry} = texts;
+      const ofLine = (action: string) => new RegExp(`^${action}.+洗剤`);
+      const press = (name: string | RegExp) => button(page, name).click();
+      async function check(awaited: string | RegExp) {
+        await expect(button(page, awaited)).toBeVisible();
+        expect.soft(await findCutOffText(page), String(awaited)).toEqual([]);
+        expect
+          .soft(axe ? await findAccessFaults(page) : [], String(awaited))
+          .toEqual([]);
+      }
+      async function visit(opener: string | RegExp, closer: string) {
+        await press(opener);
+        await check(closer);
+        await press(closer);
+      }
+
+      await leaveDraft(page, member, today, ({lines}) => ({
+        storeDoubt: 'guessed',
+        lines: lines.map(line =>
+          line.name === '洗剤'
+            ? {...line, unitPriceYen: 99_990_000, doubt: 'amount_unclear'}
+            : line,
+        ),
+      }));
+      await phone.setCamera('refused');
+      await phone.open(member);
+      await visit(common.manualEntry, common.back);
+      await visit(common.scanReceipt, entry.draft.replace);
+      await check(entry.lens.openSettings);
+      await phone.setCamera('granted');
+      await check(entry.camera.shutter);
+      await press(common.close);
+      await press(common.scanReceipt);
+      await press(entry.draft.resume);
+
+      await check(entry.review.match);
+      await visit(/^洗剤/, common.cancel);
+      await visit(/^割引20%/, common.cancel);
+      await visit(entry.lines.allCategories, common.close);
+      await visit(/¥1,616$/, common.cancel);
+      await visit(entry.photo.enlarge, common.close);
+      await visit(ofLine(entry.barcode.scan), entry.barcode.type);
+      await page
+        .getByLabel(entry.barcode.digits)
+        .fill(SAMPLE_PRODUCTS.unknown.barcode);
+      await check(entry.barcode.lookUp);
+      await visit(entry.barcode.lookUp, entry.barcode.again);
+      await press(common.close);
+
+      await phone.setNetwork('offline');
+      await press(entry.review.register);
+      await check(new RegExp(common.queued));
+      await phone.setNetwork('refusing');
+      await check(entry.detail.editAndResend);
+      await phone.setNetwork('online');
+      await visit(entry.detail.editAndResend, entry.detail.resend);
+      await expect(page.getByTestId('points-earned')).toBeVisible();
+      await check(common.done);
+      await press(/スーパーひだまり/);
+      await check(common.edit);
+    });
+  });
+}
