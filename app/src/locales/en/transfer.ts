@@ -112,7 +112,7 @@ export const transfer = {
       of: 'Undo the import of {{name}}',
       title: 'Undo this import?',
       message:
-        'Every entry that came from this file will be deleted, even those you have edited since. You can import the file again.',
+        'All entries from this file will be deleted, even edited ones. You can import it again.',
       done: 'The import was undone',
     },
   },
