@@ -175,7 +175,7 @@ it('says that a month is not on the phone, and never shows it as ¥0', async () 
   await expectLabel('Spending ¥4,200');
   services.backend.setMode('offline');
   await press('Graph', 'radio');
-  await expectLabel('May 2017, Not saved on this phone');
+  await expectLabel('Apr 2017, Not saved on this phone');
 
   await press('Now');
   await expectRing('Spending ¥500');
