@@ -182,7 +182,7 @@ for (const {texts, locale, colorScheme, width} of LOOKS) {
       await check(button(page, /不動産/));
       await button(page, common.back).click();
 
-      await button(page, new RegExp(history.jump.title)).click();
+      await button(page, new RegExp(history.jump)).click();
       await check(choice(page, '2017'));
       await button(page, common.close).click();
       await button(page, history.add).click();

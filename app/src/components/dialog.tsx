@@ -1,10 +1,10 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {AppText} from './app-text';
 import {Button} from './button';
 import {IconTile, type IconName} from './icon';
 import {Overlay} from './overlay';
+import {Statement} from './statement';
 import type {Action} from './status';
 
 export interface Confirmation extends Action {
@@ -47,16 +47,7 @@ export function Dialog({
               tone={danger ? 'danger' : 'link'}
             />
           </View>
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            className="text-center">
-            {title}
-          </AppText>
-          <AppText tone="muted" className="text-center">
-            {message}
-          </AppText>
+          <Statement title={title} message={message} />
           {children}
         </ScrollView>
         <View className="gap-1">

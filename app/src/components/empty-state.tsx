@@ -1,7 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
-import {AppText, type Tone} from './app-text';
+import type {Tone} from './app-text';
 import {IconTile, type IconName} from './icon';
+import {Statement} from './statement';
 
 type Props = PropsWithChildren<{
   icon: IconName;
@@ -15,18 +16,7 @@ export function EmptyState({icon, tone, title, message, children}: Props) {
   return (
     <View className="items-center gap-3 px-4 py-8">
       <IconTile round name={icon} tone={tone} size={64} />
-      {!!title && (
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          className="text-center">
-          {title}
-        </AppText>
-      )}
-      <AppText tone="muted" className="text-center">
-        {message}
-      </AppText>
+      <Statement title={title} message={message} />
       {children && (
         <View className="mt-1 w-full max-w-72 gap-2">{children}</View>
       )}

@@ -20,7 +20,7 @@ export function ListRow({tile, title, subtitle, trailing}: RowProps) {
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="note" tone="muted" numberOfLines={2}>
+          <AppText variant="note" tone="muted" numberOfLines={3}>
             {subtitle}
           </AppText>
         )}

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from './button';
-import {EmptyState} from './empty-state';
 import {Skeleton} from './skeleton';
+import {Unavailable} from './unavailable';
 import {useErrorText} from './use-error-text';
 
 export interface Query<Data> {
@@ -34,18 +33,10 @@ export function Loaded<Data>({
     return skeleton;
   }
   return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="muted"
-      message={query.error ? errorText(query.error) : t('errors.unreachable')}>
-      <Button
-        small
-        variant="outline"
-        icon="refresh"
-        label={t('common.retry')}
-        busy={query.isFetching}
-        onPress={query.refetch}
-      />
-    </EmptyState>
+    <Unavailable
+      message={query.error ? errorText(query.error) : t('errors.unreachable')}
+      retrying={query.isFetching}
+      onRetry={query.refetch}
+    />
   );
 }

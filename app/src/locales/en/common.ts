@@ -53,6 +53,12 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  monthSheet: {
+    year: 'Year',
+    month: 'Month',
+    earlier: 'Earlier years',
+    later: 'Later years',
+  },
   dates: {
     months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
     weekdays: 'Sun Mon Tue Wed Thu Fri Sat',

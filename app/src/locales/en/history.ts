@@ -4,13 +4,7 @@ export const history = {
   earlier: 'Previous month',
   later: 'Next month',
   now: 'Now',
-  jump: {
-    title: 'Go to a month',
-    year: 'Year',
-    month: 'Month',
-    earlier: 'Earlier years',
-    later: 'Later years',
-  },
+  jump: 'Go to a month',
   empty: 'No entries in this period.',
   unavailable:
     'This month is not saved on this phone. Connect to the internet to see it.',

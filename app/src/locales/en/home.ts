@@ -10,7 +10,6 @@ export const home = {
     perDay_other: '{{yen}} a day for {{count}} days',
     used: '{{percent}}% used',
     set: 'Set a budget',
-    unavailable: 'This period is not on this phone yet. Connect to load it.',
   },
   unlinked: 'Receipts earn no points without one.',
   watch: 'Budgets to watch',

@@ -164,8 +164,6 @@ export const transfer = {
     start: 'Starts',
     end: 'Ends',
     noEnd: 'No end',
-    earlierYear: 'Previous year',
-    laterYear: 'Next year',
     next: 'Next: {{date}}',
     ended: 'Ended',
     nextIs: 'The next entry is added on {{date}}.',

@@ -49,6 +49,12 @@ export const common: Japanese<typeof english> = {
     confirm: '破棄する',
     cancel: '入力を続ける',
   },
+  monthSheet: {
+    year: '年',
+    month: '月',
+    earlier: 'もっと前の年',
+    later: 'もっと後の年',
+  },
   dates: {
     months: '1月 2月 3月 4月 5月 6月 7月 8月 9月 10月 11月 12月',
     weekdays: '日 月 火 水 木 金 土',

@@ -7,13 +7,7 @@ export const history: Japanese<typeof english> = {
   earlier: '前の月',
   later: '次の月',
   now: '今月',
-  jump: {
-    title: '表示する月を選ぶ',
-    year: '年',
-    month: '月',
-    earlier: 'もっと前の年',
-    later: 'もっと後の年',
-  },
+  jump: '表示する月を選ぶ',
   empty: 'この期間の記録はありません。',
   unavailable:
     'この月の記録は端末に保存されていません。インターネットに接続すると表示できます。',

@@ -12,8 +12,6 @@ export const home: Japanese<typeof english> = {
     perDay_other: 'あと{{count}}日・1日あたり {{yen}}',
     used: '{{percent}}% 使用',
     set: '予算を設定する',
-    unavailable:
-      'この期間の記録はまだ端末にありません。通信できる場所で読み込んでください。',
   },
   unlinked: '連携するとポイントが貯まります。',
   watch: '使いすぎに注意',

@@ -155,8 +155,6 @@ export const transfer: Japanese<typeof english> = {
     start: '開始月',
     end: '終了月',
     noEnd: '終了なし',
-    earlierYear: '前の年',
-    laterYear: '次の年',
     next: '次回 {{date}}',
     ended: '終了',
     nextIs: '次回は{{date}}に記録します。',

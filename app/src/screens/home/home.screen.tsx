@@ -3,11 +3,10 @@ import {periodContaining} from '@tsumoreshi/core/periods';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
-import {Button} from '../../components/button';
 import {Card} from '../../components/card';
-import {EmptyState} from '../../components/empty-state';
 import {Screen} from '../../components/screen';
 import {Skeleton} from '../../components/skeleton';
+import {Unavailable} from '../../components/unavailable';
 import {isPhotoKey, Wallpaper} from '../../components/wallpaper';
 import {useBook} from '../../context/book.context';
 import {useBudgets} from '../../hooks/use-budgets';
@@ -43,18 +42,7 @@ export function HomeScreen() {
         {state === 'loading' && <Skeleton hero rows={0} />}
         {state === 'unavailable' && (
           <Card hero>
-            <EmptyState
-              icon="cloud-offline-outline"
-              tone="muted"
-              message={t('home.budget.unavailable')}>
-              <Button
-                small
-                variant="outline"
-                icon="refresh"
-                label={t('common.retry')}
-                onPress={refetch}
-              />
-            </EmptyState>
+            <Unavailable message={t('history.unavailable')} onRetry={refetch} />
           </Card>
         )}
         {state === 'ready' && (

@@ -4,12 +4,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/app-text';
+import {GridChoice} from '../../components/grid-choice';
 import {Sheet} from '../../components/sheet';
 import {useDateText} from '../../components/use-date-text';
 import {useBook} from '../../context/book.context';
 import {useChangeProfile} from '../../hooks/use-profile';
 import {useToday} from '../../hooks/use-today';
-import {GridChoice} from '../recurring/components/grid-choice';
 
 const DAYS = Array.from({length: LIMITS.lastMonthStartDay}, (_, at) => at + 1);
 

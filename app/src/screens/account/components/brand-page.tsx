@@ -17,7 +17,7 @@ export function BrandPage({
   return (
     <View className="flex-1" style={{paddingBottom: insets.bottom}}>
       <View className="bg-accent" style={{height: insets.top}} />
-      <ScrollView bounces={false} contentContainerClassName="grow">
+      <ScrollView tabIndex={0} bounces={false} contentContainerClassName="grow">
         <View className="grow items-center justify-center gap-1 rounded-b-sheet bg-accent px-4 pb-6">
           <Image aria-hidden source={logo} style={LOGO} />
           <AppText role="heading" variant="hero" tone="white">

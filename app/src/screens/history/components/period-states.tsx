@@ -5,6 +5,7 @@ import {Button} from '../../../components/button';
 import {EmptyState} from '../../../components/empty-state';
 import {Notice} from '../../../components/notice';
 import {Skeleton} from '../../../components/skeleton';
+import {Unavailable} from '../../../components/unavailable';
 import {useEntries, type PeriodEntries} from '../../../hooks/use-entries';
 import {useToday} from '../../../hooks/use-today';
 import {useAppNavigation} from '../../../navigations/stack';
@@ -17,18 +18,7 @@ export function UnknownPeriod({state, refetch}: PeriodEntries) {
       {state === 'loading' ? (
         <Skeleton />
       ) : (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="muted"
-          message={t('history.unavailable')}>
-          <Button
-            small
-            variant="outline"
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={refetch}
-          />
-        </EmptyState>
+        <Unavailable message={t('history.unavailable')} onRetry={refetch} />
       )}
     </ScrollView>
   );

@@ -7,7 +7,7 @@ import {AppText} from '../../../components/app-text';
 import {Button, IconButton} from '../../../components/button';
 import {Icon} from '../../../components/icon';
 import {useDateText} from '../../../components/use-date-text';
-import {MonthJumpModal} from '../month-jump.modal';
+import {MonthSheet} from '../../../components/month-sheet';
 import type {useShownPeriod} from '../use-shown-period';
 
 export function PeriodStepper({
@@ -27,7 +27,7 @@ export function PeriodStepper({
     <View className="-mr-2 flex-row items-center">
       <Pressable
         role="button"
-        aria-label={`${title}, ${range}. ${t('history.jump.title')}`}
+        aria-label={`${title}, ${range}. ${t('history.jump')}`}
         onPress={() => setJumping(true)}
         className="min-h-11 flex-1 active:opacity-60">
         <View className="flex-row items-center gap-1">
@@ -65,8 +65,9 @@ export function PeriodStepper({
         onPress={() => show(addMonths(month, 1))}
       />
       {jumping && (
-        <MonthJumpModal
-          shown={month}
+        <MonthSheet
+          title={t('history.jump')}
+          value={month}
           onPick={show}
           onClose={() => setJumping(false)}
         />

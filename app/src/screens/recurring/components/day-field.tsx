@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChoiceField} from '../../../components/field';
 import {Sheet} from '../../../components/sheet';
-import {GridChoice} from './grid-choice';
+import {GridChoice} from '../../../components/grid-choice';
 
 const DAYS = Array.from({length: MONTH_END}, (_, at) => at + 1);
 

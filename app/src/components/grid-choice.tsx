@@ -1,5 +1,5 @@
 import {Pressable, View} from 'react-native';
-import {AppText} from '../../../components/app-text';
+import {AppText} from './app-text';
 
 interface Props {
   text: string;
