@@ -37,6 +37,9 @@ export const recurringCalls: Calls<
 
   async saveRecurring(id, input) {
     const change = checked(recurringChangeSchema, input);
+    if (account.tombstones.has(id)) {
+      refuse('entry_deleted');
+    }
     const categoryId = fileUnder(
       account.categories,
       change.kind,
@@ -52,6 +55,10 @@ export const recurringCalls: Calls<
     return rule;
   },
 
-  deleteRecurring: async id =>
-    void (account.recurring.delete(id) || refuse('not_found')),
+  async deleteRecurring(id) {
+    if (!account.recurring.delete(id)) {
+      refuse('not_found');
+    }
+    account.tombstones.add(id);
+  },
 });

@@ -1,14 +1,36 @@
 import {Injectable} from '@nestjs/common';
 import type {Recurring, RecurringChange} from '@tsumoreshi/core/api/recurring';
 import {LIMITS} from '@tsumoreshi/core/limits';
-import {DataSource} from 'typeorm';
+import {DataSource, type EntityManager} from 'typeorm';
 import {changeBook} from '../book/change-book';
-import {notFound, refuseTakenId} from '../book/refusals';
+import {entryDeleted, notFound, refuseTakenId} from '../book/refusals';
 import {CategoryEntity} from '../categories/category.entity';
 import {fileUnder} from '../categories/filing';
 import {ApiError} from '../common/api-error';
+import {Tombstone} from '../entries/tombstone.entity';
 import {OccurrencesService} from './occurrences.service';
 import {RecurringRule} from './recurring-rule.entity';
+
+async function addRule(
+  manager: EntityManager,
+  memberId: string,
+  rule: Omit<Recurring, 'nextDate'>,
+): Promise<void> {
+  // A deleted rule that came back would make the entries of all its past months again.
+  if (await manager.existsBy(Tombstone, {memberId, entryId: rule.id})) {
+    throw entryDeleted();
+  }
+  if (
+    (await manager.countBy(RecurringRule, {memberId})) >=
+    LIMITS.recurringEntries
+  ) {
+    throw new ApiError(
+      'too_many_recurring',
+      `A book can have at most ${LIMITS.recurringEntries} recurring entries`,
+    );
+  }
+  await manager.insert(RecurringRule, {...rule, memberId}).catch(refuseTakenId);
+}
 
 /** Each call first makes what was already due, so the book never depends on when the schedule last ran. */
 @Injectable()
@@ -45,18 +67,7 @@ export class RecurringService {
         rule,
       );
       if (!affected) {
-        if (
-          (await manager.countBy(RecurringRule, {memberId})) >=
-          LIMITS.recurringEntries
-        ) {
-          throw new ApiError(
-            'too_many_recurring',
-            `A book can have at most ${LIMITS.recurringEntries} recurring entries`,
-          );
-        }
-        await manager
-          .insert(RecurringRule, {...rule, memberId})
-          .catch(refuseTakenId);
+        await addRule(manager, memberId, rule);
       }
       return this.occurrences.make(manager, memberId, rule);
     });
@@ -69,6 +80,7 @@ export class RecurringService {
       if (!affected) {
         throw notFound('recurring entry');
       }
+      await manager.insert(Tombstone, {memberId, entryId: id});
     });
   }
 }

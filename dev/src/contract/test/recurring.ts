@@ -34,6 +34,8 @@ export function recurringContract(server) {
 
     await api.deleteRecurring(id);
     await expectRefusal(api.deleteRecurring(id), 'not_found');
+    // A phone that still lists the rule would otherwise make every month's rent again.
+    await expectRefusal(api.saveRecurring(id, rent), 'entry_deleted');
     expect(await made()).toMatchObject([
       {date: '2027-03-31', totalYen: 85_000},
       {date: '2027-01-31', totalYen: 80_000},
