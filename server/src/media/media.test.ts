@@ -1,5 +1,8 @@
 import {createHash} from 'node:crypto';
+import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
+import {request} from 'node:http';
+import {json} from 'node:stream/consumers';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import sharp from 'sharp';
 import {
@@ -85,6 +88,27 @@ test.each([
   expect(
     await sql(stack, 'SELECT FROM photos WHERE member_id = $1', me.id),
   ).toEqual([]);
+});
+
+test('a photo is refused as it passes the limit, without waiting for the rest', async () => {
+  const {accessToken} = await stack.signIn();
+  const unfinished = request(`${stack.url}/media`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${accessToken}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    },
+    signal: AbortSignal.timeout(30_000),
+  });
+  unfinished.write(
+    '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
+  );
+  unfinished.write(Buffer.alloc(LIMITS.photoBytes + 1024));
+
+  const [response] = await once(unfinished, 'response');
+  const refusal = await json(response);
+  unfinished.destroy();
+  expect(refusal.code).toBe('photo_too_large');
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import type {FastifyRequest} from 'fastify';
 import {invalidField} from '../book/refusals';
@@ -18,7 +19,8 @@ export async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   if (part?.fieldname !== 'file') {
     return malformed();
   }
-  const bytes = await part.toBuffer().catch(malformed);
+  const bytes = part.toBuffer();
+  await Promise.race([bytes, once(part.file, 'limit')]).catch(malformed);
   if (part.file.truncated) {
     throw new ApiError(
       'photo_too_large',
