@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import {addDays, dayInJapan} from './dates';
-import {isInPeriod, periodContaining, shiftPeriod} from './periods';
+import {
+  isInPeriod,
+  monthsCovering,
+  periodContaining,
+  shiftPeriod,
+} from './periods';
 
 it('runs from the start day to the day before the next', () => {
   expect(periodContaining('2027-03-25', 25)).toEqual({
@@ -37,4 +42,12 @@ it('puts every day in exactly one period, with no gaps', () => {
       },
     ),
   );
+});
+
+it('names every month that a range touches', () => {
+  expect(monthsCovering({from: '2026-11-25', to: '2027-01-01'})).toEqual([
+    '2026-11',
+    '2026-12',
+    '2027-01',
+  ]);
 });

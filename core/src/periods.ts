@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {dayOfMonth, monthOf, type Day, type MonthKey} from './dates';
+import {addMonths, dayOfMonth, monthOf, type Day, type MonthKey} from './dates';
 
 /** A member's own month. Both days are included. */
 export interface Period {
@@ -27,7 +27,15 @@ export const shiftPeriod = (period: Period, months: number): Period =>
 export const isInPeriod = (day: Day, period: Period): boolean =>
   day >= period.from && day <= period.to;
 
-/** The one or two calendar months that a period touches. */
-export const monthsOfPeriod = (period: Period): MonthKey[] => [
-  ...new Set([monthOf(period.from), monthOf(period.to)]),
-];
+/** Every calendar month that a range of any length touches. */
+export function monthsCovering({from, to}: Period): MonthKey[] {
+  const months = [];
+  for (
+    let month = monthOf(from);
+    month <= monthOf(to);
+    month = addMonths(month, 1)
+  ) {
+    months.push(month);
+  }
+  return months;
+}

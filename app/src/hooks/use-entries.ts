@@ -1,10 +1,10 @@
 import {replaceEqualDeep, useQueries} from '@tanstack/react-query';
 import {useCallback, useMemo, useRef} from 'react';
 import type {Entry} from '@tsumoreshi/core/api/entries';
-import type {Period} from '@tsumoreshi/core/periods';
+import {monthsCovering, type Period} from '@tsumoreshi/core/periods';
 import {useMember} from '../context/member.context';
 import type {BookEntry} from '../models/book-entry';
-import {monthsCovering, overlay} from '../sync/overlay';
+import {overlay} from '../sync/overlay';
 import {useOutbox} from './use-outbox';
 
 export interface PeriodEntries {

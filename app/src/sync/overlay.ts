@@ -1,5 +1,4 @@
 import type {Entry} from '@tsumoreshi/core/api/entries';
-import {addMonths, monthOf, type MonthKey} from '@tsumoreshi/core/dates';
 import {isInPeriod, type Period} from '@tsumoreshi/core/periods';
 import type {BookEntry} from '../models/book-entry';
 import type {Pending, PendingById} from './pending';
@@ -56,17 +55,4 @@ export function overlay(
   ]
     .filter(entry => !period || isInPeriod(entry.date, period))
     .sort(newestFirst);
-}
-
-/** Every calendar month that a range of any length touches. */
-export function monthsCovering({from, to}: Period): MonthKey[] {
-  const months = [];
-  for (
-    let month = monthOf(from);
-    month <= monthOf(to);
-    month = addMonths(month, 1)
-  ) {
-    months.push(month);
-  }
-  return months;
 }

@@ -7,10 +7,10 @@ export const REMEMBERED_CORRECTIONS = 5_000;
 const key = text(200).min(1);
 
 /** Keyed by the shop's phone or invoice registration number. */
-export const storeCorrectionSchema = z.object({key, storeName: name});
+const storeCorrectionSchema = z.object({key, storeName: name});
 
 /** Keyed by the item as it was read. A null name or category means "as the reader has it". */
-export const itemCorrectionSchema = z.object({
+const itemCorrectionSchema = z.object({
   key,
   name: name.nullable(),
   categoryId: id.nullable(),

@@ -12,7 +12,7 @@ export const pointRulesSchema = z.object({
   tiers: z.array(tierSchema),
 });
 
-export const awardSchema = z.object({
+const awardSchema = z.object({
   id: z.string(),
   type: z.enum(['registration', 'bonus']),
   points: z.int(),

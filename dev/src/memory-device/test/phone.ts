@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {createSession} from '@tsumoreshi/app/src/services/session.service';
-import {monthsCovering, overlay} from '@tsumoreshi/app/src/sync/overlay';
+import {overlay} from '@tsumoreshi/app/src/sync/overlay';
+import {monthsCovering} from '@tsumoreshi/core/periods';
 import {v4 as uuid} from 'uuid';
 import {startMemoryServer} from '../../contract/test/memory-server';
 import {FEBRUARY, manual, MARCH} from '../../contract/test/samples';
