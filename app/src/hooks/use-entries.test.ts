@@ -152,3 +152,14 @@ test('after a repeated answer the month is fetched again, since another phone ma
   services.backend.setMode('offline');
   await becomes({entries: [{memo: 'later'}]});
 });
+
+test('a delete that is still to be sent counts as unsent', async () => {
+  const entry = await addManual(api);
+  services.network.setOnline(false);
+  const {result, becomes} = await renderForMember(services, () => ({
+    ...useUnsent(),
+    ...useEntryActions(),
+  }));
+  await result.current.remove(entry);
+  await becomes({queued: [], failed: [], deletes: 1});
+});

@@ -8,8 +8,8 @@ import {useUnsent} from '../../hooks/use-unsent';
 export function SignOutModal({onClose}: {onClose: () => void}) {
   const {t} = useTranslation();
   const signOut = useMutation({mutationFn: useSession().signOut});
-  const {queued, failed} = useUnsent();
-  const count = queued.length + failed.length;
+  const {queued, failed, deletes} = useUnsent();
+  const count = queued.length + failed.length + deletes;
   return (
     <Dialog
       icon="log-out-outline"
