@@ -13,6 +13,7 @@ export const LIMITS = {
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
   jsonBytes: 1024 * 1024,
+  jsonListItems: 20_000,
   importBytes: 20 * 1024 * 1024,
   importRows: 100_000,
   lastMonthStartDay: 28,

@@ -36,8 +36,11 @@ const importedEntrySchema = entryContentSchema.safeExtend({
   rowKeys: z.array(rowKey).min(1).max(LIMITS.linesPerEntry),
 });
 
+// Each entry is a list item, and so is its first row key.
+const ENTRIES_PER_BATCH = LIMITS.jsonListItems / 2;
+
 export const importBatchSchema = z.object({
-  entries: z.array(importedEntrySchema).min(1),
+  entries: z.array(importedEntrySchema).min(1).max(ENTRIES_PER_BATCH),
 });
 
 /** An entry is skipped whole when the book already has any of its rows. */

@@ -149,3 +149,27 @@ test('batches stay under the body limit with the longest text', async () => {
     expect(bytes).toBeLessThan(LIMITS.jsonBytes);
   }
 });
+
+test.each([
+  ['an entry each', ''],
+  ['entries of the most lines', '店'],
+])(
+  'batches stay under the limit on list items with the shortest rows, as %s',
+  async (_case, shop) => {
+    const rows = Array.from({length: LIMITS.jsonListItems / 2 + 1}, () => ({
+      date,
+      yen: 1,
+      shop,
+    }));
+    const {batches, entries} = await importIntoNewBook(zaimFile(rows));
+    expect(entries.flatMap(entry => entry.rowKeys)).toHaveLength(rows.length);
+    for (const batch of batches) {
+      const items = batch.flatMap(entry => [
+        entry,
+        ...entry.lines,
+        ...entry.rowKeys,
+      ]);
+      expect(items.length).toBeLessThanOrEqual(LIMITS.jsonListItems);
+    }
+  },
+);

@@ -1,14 +1,12 @@
 import {Injectable, type PipeTransform} from '@nestjs/common';
+import {LIMITS} from '@tsumoreshi/core/limits';
 import {ApiError} from '../common/api-error';
-
-/** More than the largest request of an import holds. */
-const LIST_ITEMS_PER_BODY = 20_000;
 
 function countListItems(body: unknown): number {
   let count = 0;
   // Not recursive, because JSON can nest deeper than the stack.
   const unvisited = [body];
-  while (unvisited.length > 0 && count <= LIST_ITEMS_PER_BODY) {
+  while (unvisited.length > 0 && count <= LIMITS.jsonListItems) {
     const value = unvisited.pop();
     if (typeof value === 'object' && value !== null) {
       count += Array.isArray(value) ? value.length : 0;
@@ -27,10 +25,10 @@ function countListItems(body: unknown): number {
 @Injectable()
 export class ListItemsPipe implements PipeTransform {
   transform(value: unknown): unknown {
-    if (countListItems(value) > LIST_ITEMS_PER_BODY) {
+    if (countListItems(value) > LIMITS.jsonListItems) {
       throw new ApiError(
         'body_too_large',
-        `The lists in a body can hold at most ${LIST_ITEMS_PER_BODY} items together`,
+        `The lists in a body can hold at most ${LIMITS.jsonListItems} items together`,
       );
     }
     return value;
