@@ -63,15 +63,21 @@ describe('adding', () => {
     },
   );
 
-  test('an accepted receipt again, edited, keeps the edit though its month is not in memory', async () => {
-    const draft = await phone.add(receipt());
-    await phone.restart();
-    await phone.add(
-      {...draft.content, memo: 'edited'},
-      {id: draft.id, photoName: draft.photoName},
-    );
-    expect(await onServer()).toMatchObject([{memo: 'edited'}]);
-  });
+  test.each([
+    ['receipt', receipt],
+    ['manual entry', manual],
+  ])(
+    'an accepted %s again, edited, keeps the edit though its month is not in memory',
+    async (_name, content) => {
+      const draft = await phone.add(content());
+      await phone.restart();
+      await phone.add(
+        {...draft.content, memo: 'edited'},
+        {id: draft.id, photoName: draft.photoName},
+      );
+      expect(await onServer()).toMatchObject([{memo: 'edited'}]);
+    },
+  );
 
   test("remembers a receipt's corrections without another fetch", async () => {
     await phone.member.prefetch();

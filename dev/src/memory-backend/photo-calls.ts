@@ -12,7 +12,7 @@ const digestOf = (bytes: Uint8Array) =>
 
 export const photoCalls: Calls<
   'uploadPhoto' | 'downloadPhoto' | 'deletePhoto'
-> = ({photos}) => ({
+> = ({entries, photos}) => ({
   async uploadPhoto(file) {
     if ('uri' in file) {
       return refuse('photo_unreadable');
@@ -33,5 +33,9 @@ export const photoCalls: Calls<
 
   downloadPhoto: async key => photos.get(key)?.file ?? refuse('not_found'),
 
-  deletePhoto: async key => void photos.delete(key),
+  async deletePhoto(key) {
+    if (![...entries.values()].some(entry => entry.receiptImageKey === key)) {
+      photos.delete(key);
+    }
+  },
 });

@@ -39,6 +39,12 @@ export function entryContract(server) {
     expect((await api.listAwards()).awards).toEqual(first.points.awards);
   });
 
+  test('a create repeated with other content is answered with what was stored', async () => {
+    const {api} = await newMember(server);
+    const entry = await addManual(api);
+    expect(await addManual(api, {id: entry.id, memo: 'other'})).toEqual(entry);
+  });
+
   test('a repeated edit gets its first answer, and an overtaken one is refused', async () => {
     const {api} = await newMember(server);
     const entry = await addManual(api);
@@ -118,6 +124,13 @@ export function entryContract(server) {
     expect([photo.type.split('/')[0], photo.size > 0]).toEqual(['image', true]);
     await api.deletePhoto(key);
     await expectRefusal(api.downloadPhoto(key), 'not_found');
+  });
+
+  test('a photo that an entry shows cannot be deleted on its own', async () => {
+    const {api, newReceipt} = await newMember(server);
+    const {receiptImageKey} = (await api.addEntry(await newReceipt())).entry;
+    await api.deletePhoto(receiptImageKey);
+    expect((await api.downloadPhoto(receiptImageKey)).size).toBeGreaterThan(0);
   });
 
   test('a file that is no picture, or too large, is refused', async () => {
