@@ -142,7 +142,7 @@ test('the same photo again is warned of, saved and earns nothing', async () => {
 });
 
 test('a corrected store is filled in on its next receipt, even before the first is sent', async () => {
-  const {services} = await openReview();
+  const {services} = await openReview(printed({store: 'スーノペーひだまリ'}));
   services.backend.setMode('offline');
   await screen.findByText('This name is a guess. Check it.');
   await fillIn('Store', '駅前のスーパー');
