@@ -79,7 +79,7 @@ for (const {locale, colorScheme, width, words} of LOOKS) {
       await radio(recurring.monthEnd).click();
       await button(recurring.noEnd).click();
       await check(/^2027$/);
-      await radio(recurring.noEnd).click();
+      await button(recurring.noEnd).click();
       await button(common.save).click();
       await check(recurring.monthly);
     });

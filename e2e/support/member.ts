@@ -15,7 +15,7 @@ export async function createMember(stack: Stack, {linked = true} = {}) {
   });
   const cardNumber = newTestCard();
   if (linked) {
-    await api.linkCard(cardNumber);
+    await api.linkCard(cardNumber, 'en');
   }
   return {id: profile.id, email, cardNumber, api};
 }

@@ -15,12 +15,15 @@ interface Props {
 }
 
 /** The member's categories in their own order. A hidden one shows only while it is the one chosen. */
+export const useOfferedCategories = (kind: Kind, chosenId: string | null) =>
+  useBook().categories.filter(
+    category =>
+      category.kind === kind && (!category.hidden || category.id === chosenId),
+  );
+
 export function CategoryChips({kind, value, onChange}: Props) {
   const {t} = useTranslation();
-  const offered = useBook().categories.filter(
-    category =>
-      category.kind === kind && (!category.hidden || category.id === value),
-  );
+  const offered = useOfferedCategories(kind, value);
   return (
     <View
       role="radiogroup"

@@ -5,7 +5,13 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 type Props = PropsWithChildren<{
@@ -35,7 +41,8 @@ export function Overlay({label, onDismiss, className, children}: Props) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
-      aria-hidden={covered}
+      // A phone does this by itself.
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={onDismiss}>
       <Pressable
         aria-hidden

@@ -17,8 +17,9 @@ export const renderApp = services =>
   );
 
 /** Waits for the control, then presses it. */
-export const press = async (name, role = 'button') =>
+export const press = async (name, role = 'button') => {
   fireEvent.press(await screen.findByRole(role, {name}));
+};
 
 export const fillIn = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

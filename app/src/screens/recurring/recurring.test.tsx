@@ -41,7 +41,7 @@ it('counts only the months that an ended rule has not had when it is extended', 
   });
   await sees('No more entries will be added.');
   await press(/^Ends/);
-  await press('No end', 'radio');
+  await press('No end');
   await sees('Saving adds 2 entries now, for Feb 2027–Mar 2027.');
   await press('Save');
   await sees('Next: Thu 1 Apr');

@@ -2,9 +2,9 @@ import type {Kind} from '@tsumoreshi/core/api/fields';
 import {useTranslation} from 'react-i18next';
 import {Pressable, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
+import {useOfferedCategories} from '../../../components/category-picker';
 import {categoryIcon} from '../../../components/category-tile';
 import {Icon} from '../../../components/icon';
-import {useBook} from '../../../context/book.context';
 
 interface Props {
   kind: Kind;
@@ -20,10 +20,7 @@ export function CategoryGrid({kind, value, onChange}: Props) {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
   const column = width / fontScale >= FOUR_COLUMN_WIDTH ? 'w-1/4' : 'w-1/3';
-  const offered = useBook().categories.filter(
-    category =>
-      category.kind === kind && (!category.hidden || category.id === value),
-  );
+  const offered = useOfferedCategories(kind, value);
   return (
     <View
       role="radiogroup"

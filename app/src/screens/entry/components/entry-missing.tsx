@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/button';
 import {EmptyState} from '../../../components/empty-state';
 import {Screen} from '../../../components/screen';
 import {Skeleton} from '../../../components/skeleton';
+import {Unavailable} from '../../../components/unavailable';
 import type {useEntry} from '../../../hooks/use-entry';
 
 /** The screen of an entry that is loading, gone, or not on this phone. */
@@ -25,18 +25,7 @@ export function EntryMissing({
         />
       )}
       {state === 'unavailable' && (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="muted"
-          message={t('errors.unreachable')}>
-          <Button
-            small
-            variant="outline"
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={refetch}
-          />
-        </EmptyState>
+        <Unavailable message={t('errors.unreachable')} onRetry={refetch} />
       )}
     </Screen>
   );
