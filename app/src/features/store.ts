@@ -8,14 +8,15 @@ import {preferencesSlice} from './preferences.slice';
 export function openStore(storage: Storage) {
   // With a time-out, a slow read would start from nothing and then overwrite what was stored.
   const stored = (key: string) => ({key, storage, version: 1, timeout: 0});
+  const reducer = {
+    draft: persistReducer(stored('draft'), draftSlice.reducer),
+    preferences: persistReducer(
+      stored('preferences'),
+      preferencesSlice.reducer,
+    ),
+  };
   const store = configureStore({
-    reducer: {
-      draft: persistReducer(stored('draft'), draftSlice.reducer),
-      preferences: persistReducer(
-        stored('preferences'),
-        preferencesSlice.reducer,
-      ),
-    },
+    reducer,
     middleware: defaults => defaults({serializableCheck: false}),
   });
   return {store, persistor: persistStore(store)};
