@@ -6,6 +6,8 @@ test.each([
   ['レモン石鹸', 'supermarket', 'household'],
   ['フライパン 26cm', 'supermarket', 'household'],
   ['薬味ねぎ', 'supermarket', 'food'],
+  ['消臭スプレー レモン', 'drugstore', 'household'],
+  ['緑茶 1ケース', 'grocer', 'food'],
   ['かぜ薬', 'drugstore', 'health'],
   ['84円切手', 'convenience', 'phone'],
   ['ハイオク', 'transport', 'transport'],

@@ -12,6 +12,12 @@ export function categorise(itemName: string, shopKind: ShopKind): StarterKey {
   const words = knownWordsIn(itemName).filter(
     ({category}) => category === usual || (also?.includes(category) ?? true),
   );
+  const telling = words.filter(isTelling);
+  // A specialist's own goods outweigh their scent or packing: 消臭剤レモン at a drugstore, 緑茶ケース at a grocer's.
+  const isSpecialist = usual !== 'food' || also !== undefined;
+  if (isSpecialist && telling.some(({category}) => category === usual)) {
+    return usual;
+  }
   // A Japanese compound ends with what the thing is: レモン石鹸 is soap.
-  return (words.filter(isTelling).at(-1) ?? words.at(-1))?.category ?? usual;
+  return (telling.at(-1) ?? words.at(-1))?.category ?? usual;
 }
