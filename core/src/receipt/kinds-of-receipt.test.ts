@@ -32,3 +32,10 @@ describe.each([
     expect(spell(readReceipt(recognise(HEADING + paper)))).toBe(reading);
   });
 });
+
+test('takes a digit for a price where taking it for a count does not balance', () => {
+  const lines = textLines(
+    'りんご\nレジ袋\n合計\n297\n3\n¥300\nお預り\n¥500\nお釣り\n¥200',
+  );
+  expect(spell(readReceipt(lines))).toBe('りんご 297, レジ袋 3 = 300');
+});

@@ -17,6 +17,10 @@ test.each([
   '202611月03日',
   '2 0 2 6年1 1月 3日',
   '2O26/11/O3',
+  '2026年1l月03日',
+  '202 6年11月3日',
+  '2026/11103 12:30',
+  '2026ー11ー03 12:30',
 ])('reads %j', row => {
   expect(readDate([row], TODAY)).toEqual({date: '2026-11-03', dateDoubt: null});
 });
@@ -51,6 +55,14 @@ test.each([
     date: '2026-11-03',
     dateDoubt: 'unclear',
   });
+});
+
+test.each([
+  '入庫日時|2026/11/02 22:10|精算日時|2026/11/03 08:45',
+  '前回ご来店 2026/10/01 11:00|2026/11/03 12:30',
+  '2026年11月|3日(火)',
+])('finds the day of purchase in the rows %j', rows => {
+  expect(readDate(rows.split('|'), TODAY).date).toBe('2026-11-03');
 });
 
 test('keeps a likely date whose weekday was misread', () => {

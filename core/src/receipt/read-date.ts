@@ -2,6 +2,7 @@ import {dayFromParts, daysBetween, weekdayOf, type Day} from '../dates';
 import {LIMITS} from '../limits';
 import {bestOf} from './ranking';
 import type {Reading} from './reading';
+import {looksLike, withDigits, withoutSpaces} from './text/digits';
 
 interface Mention {
   day: Day;
@@ -33,9 +34,9 @@ const SPELLINGS = [
     0,
     2,
   ),
-  // 年 or 月 lost
+  // 年, 月 or a slash lost, or read as a digit
   spelling(
-    String.raw`(?<!\d)(20[0-3]\d)年?(0[1-9]|1[0-2])月?([0-3]\d)(?=日| ?\(| \d\d:)`,
+    String.raw`(?<!\d)(20[0-3]\d).??(0[1-9]|1[0-2]).??([0-3]\d)(?=日| ?\(| \d\d?:)`,
     0,
     2,
   ),
@@ -49,8 +50,10 @@ const YEARLESS = new RegExp(
   String.raw`(?<![\d/])${MONTH}[月/] ?${DAY}(?=日| ?\(| \d\d?:)`,
 );
 const TIME = /\d ?[:時] ?[0-5]\d/;
+const LONE_TIME = /^\W?\d\d?[:時]\d\d[^~〜]*$/;
+const LONE_LABEL = /^\D{0,8}(期限|期間|日時?|時刻):?$/;
 const ANOTHER_OCCASION =
-  /期限|有効|まで|迄|から|期間|発売|開催|失効|予定|次回|入庫|[~〜]/;
+  /期限|有効|まで|迄|から|より|期間|発売|開催|失効|予定|[次前]回|入庫|[~〜]/;
 
 function dayIn(
   text: string,
@@ -85,11 +88,27 @@ function dayIn(
   return latest ? {day: latest, score: -1, hasYear: false} : null;
 }
 
+/** Without geometry, a date's label and its end arrive as the rows before and after it. */
+function withNeighbours(rows: readonly string[], at: number): string {
+  const [above = '', row = '', below = ''] = [
+    rows[at - 1],
+    rows[at],
+    rows[at + 1],
+  ];
+  return [
+    /^\d/.test(row) && LONE_LABEL.test(above) ? above : '',
+    row,
+    /\d[年月]$/.test(row) || LONE_TIME.test(below) ? below : '',
+  ].join(' ');
+}
+
 function mentionIn(row: string, today: Day | undefined): Mention | [] {
   const text = row
     .replace(/\s+/g, ' ')
-    .replace(/(?<!\d)\d(?: \d)+(?![\d:])/g, digits => digits.replace(/ /g, ''))
-    .replace(/(?<=\d)[Oo]|[Oo](?=\d)/g, '0');
+    .replace(/(?<!\d)\d(?: \d)+(?![\d:])/g, withoutSpaces)
+    .replace(/2 ?0 ?\d ?\d(?= ?年)/, withoutSpaces)
+    .replace(/(?<=\d)[ー一](?=\d)/g, '-')
+    .replace(/(?<=\d)[OoIl]|[OoIl](?=[\d月日])/g, withDigits);
   const found = dayIn(text, today);
   if (!found) {
     return [];
@@ -109,18 +128,15 @@ function mentionIn(row: string, today: Day | undefined): Mention | [] {
     : [];
 }
 
-const LOOKALIKE_DIGITS = ['0689', '147', '27', '358', '56'];
-
 /** The same day in a likelier year that is one misread digit away and has the printed weekday. */
 function withYearMended({day, weekday}: Mention, today: Day): Day {
   const isFuture = day > today;
   const candidates = [...'0123456789'].flatMap(digit => {
-    const isLookalike = LOOKALIKE_DIGITS.some(
-      group => group.includes(digit) && group.includes(day.charAt(3)),
-    );
     const years = [
       `20${digit}${day.charAt(3)}`,
-      ...(isLookalike || isFuture ? [day.slice(0, 3) + digit] : []),
+      ...(looksLike(digit, day.charAt(3)) || isFuture
+        ? [day.slice(0, 3) + digit]
+        : []),
     ];
     return years.flatMap(
       year =>
@@ -145,9 +161,11 @@ export function readDate(
   rows: readonly string[],
   today?: Day,
 ): Pick<Reading, 'date' | 'dateDoubt'> {
-  const mentions = rows
-    .filter(row => /\d\s?[年月日/.-]/.test(row))
-    .flatMap(row => mentionIn(row, today));
+  const mentions = rows.flatMap((row, at) =>
+    /\d\s?[年月日/.:-]/.test(row)
+      ? mentionIn(withNeighbours(rows, at), today)
+      : [],
+  );
   const isConsistent = ({day, weekday}: Mention) =>
     weekday === null || weekday === weekdayOf(day);
   const best = bestOf(

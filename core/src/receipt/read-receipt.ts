@@ -11,45 +11,47 @@ import type {Reading, ReadStore} from './reading';
 import {parseRow} from './rows/row';
 import {readStore} from './store/read-store';
 import {settle, type Settlement} from './sums/settle';
+import {LABELLED} from './sums/totals';
 import type {TextLine} from './text-line';
 import {cleanText} from './text/clean-text';
+
+type Layout = () => PrintedRow[];
 
 // Room for the longest entry with every item in several pieces. What lies beyond is not read.
 const MOST_TEXT_LINES = LIMITS.linesPerEntry * 6;
 // Trying other layouts triples the work.
-const MOST_BOXES_TO_RETRY = 800;
+const MOST_LINES_TO_RETRY = 800;
 // The slope that moves a price by about one row.
 const ONE_ROW = 0.07;
-// What a labelled total scores when the items plainly come to it.
-const CONVINCING_SCORE = 8;
 
-const settleRows = (printed: readonly PrintedRow[]) =>
-  settle(printed.map(parseRow));
-
-/** Rows are evenly spaced, so prices also line up with the wrong names. The sums tell which layout is right. */
-function settleBestLayout(lines: readonly TextLine[]): Settlement {
+/** The ways in which the lines may have stood on the paper, likeliest first. */
+function layoutsOf(lines: readonly TextLine[]): [Layout, ...Layout[]] {
   const boxes = uprightBoxes(lines);
-  if (!boxes) {
-    return settleRows(rowsFromOrder(lines.map(line => line.text)));
+  if (boxes) {
+    // Rows are evenly spaced, so prices also line up with the wrong names.
+    const sloped = (bias: number) => () => rowsFromBoxes(boxes, bias);
+    return [sloped(0), sloped(ONE_ROW), sloped(-ONE_ROW)];
   }
-  const likeliest = settleRows(rowsFromBoxes(boxes));
-  if (likeliest.isBalanced || boxes.length > MOST_BOXES_TO_RETRY) {
+  // What looks like a count may be the price of a bag.
+  const texts = lines.map(line => line.text);
+  return [() => rowsFromOrder(texts), () => rowsFromOrder(texts, false)];
+}
+
+const settleLayout = (layout: Layout) => settle(layout().map(parseRow));
+
+/** The sums tell which layout is right. */
+function settleBestLayout(lines: readonly TextLine[]): Settlement {
+  const [first, ...others] = layoutsOf(lines);
+  const likeliest = settleLayout(first);
+  if (likeliest.isBalanced || lines.length > MOST_LINES_TO_RETRY) {
     return likeliest;
   }
-  const others = [ONE_ROW, -ONE_ROW].map(bias =>
-    settleRows(rowsFromBoxes(boxes, bias)),
-  );
-  return (
-    bestOf(
-      [
-        likeliest,
-        ...others.filter(
-          other => other.isBalanced && other.score >= CONVINCING_SCORE,
-        ),
-      ],
-      ({score}) => score,
-    ) ?? likeliest
-  );
+  // A wrong shift also balances, with the subtotal as an item or as the total, but it spoils the footer.
+  const least = Math.max(likeliest.evidence, LABELLED);
+  const convincing = others
+    .map(settleLayout)
+    .filter(({isPlain, evidence}) => isPlain && evidence >= least);
+  return bestOf(convincing, ({evidence}) => evidence) ?? likeliest;
 }
 
 function storeOf({rows, taken, footer}: Settlement): ReadStore {

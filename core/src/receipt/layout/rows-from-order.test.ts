@@ -17,6 +17,16 @@ test.each([
     'りんご/2コ×単60/みかん/¥120/¥340',
     'りんご/2コ×単60\t¥120/みかん\t¥340',
   ],
+  [
+    'with counts among the amounts',
+    'りんご/みかん/2/¥120/1/¥340',
+    'りんご/2\t¥120/みかん/1\t¥340',
+  ],
+  [
+    'with unit prices among the amounts',
+    'りんご/みかん/60/2個/¥120/¥340',
+    'りんご/60\t2個\t¥120/みかん\t¥340',
+  ],
   ['by their sign', '割引/みかん/-12/¥340', '割引\t-12/みかん\t¥340'],
   [
     'without a lost label shifting the rest',

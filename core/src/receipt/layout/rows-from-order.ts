@@ -1,5 +1,6 @@
 import {parseRow, type Row} from '../rows/row';
 import {isDeduction, isSummary} from '../rows/row-kind';
+import {isLoneAmount, withCountsJoined} from './figures';
 import type {PrintedRow} from './printed-row';
 
 /** How many labels back an amount may look for its own. */
@@ -25,13 +26,6 @@ interface Pairing {
   fit: number;
   before: Pairing | null;
 }
-
-const isLoneAmount = ({amount, name, kind, percent}: Row) =>
-  amount !== null &&
-  amount.form !== 'implied' &&
-  name === '' &&
-  kind === 'text' &&
-  percent === null;
 
 /** How much a label lacks an amount. */
 function needOf(row: Row, nextLabel: Row | undefined): number {
@@ -138,10 +132,17 @@ const together = (label: Row, amount: Row): string[] =>
     : [`${label.text}\t${amount.text}`];
 
 /** Without geometry, labels and amounts arrive in turns or column by column, but each in its own order. */
-export function rowsFromOrder(lines: readonly string[]): PrintedRow[] {
-  const texts = lines.flatMap(line => line.split(BEFORE_SECOND_LABEL));
-  const rows = withHeadingMarked(texts.map(text => parseRow({text})));
-  const placed = texts.map(text => [text]);
+export function rowsFromOrder(
+  lines: readonly string[],
+  joinsCounts = true,
+): PrintedRow[] {
+  const pieces = lines
+    .flatMap(line => line.split(BEFORE_SECOND_LABEL))
+    .map(text => parseRow({text}));
+  const rows = withHeadingMarked(
+    joinsCounts ? withCountsJoined(pieces) : pieces,
+  );
+  const placed = rows.map(({text}) => [text]);
   for (let pair = pairUp(rows); pair; pair = pair.before) {
     placed[pair.label.at] = together(pair.label.row, pair.amount.row);
     placed[pair.amount.at] = [];

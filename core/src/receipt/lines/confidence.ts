@@ -1,7 +1,8 @@
 import {distance} from 'fastest-levenshtein';
 import type {LineDoubt, ReadLine} from '../reading';
-import {namePlausibility} from './name-plausibility';
 import {multipliesTo} from '../rows/count';
+import {looksLike} from '../text/digits';
+import {namePlausibility} from './name-plausibility';
 import type {Purchase} from './purchases';
 import {quantityOf} from './quantities';
 
@@ -9,13 +10,29 @@ type Assessment = Pick<ReadLine, 'confidence' | 'doubt'>;
 
 const DOUBTFUL_BELOW = 0.6;
 
-/** Whether one misread, lost or added digit would turn one amount into the other. */
-const isOneDigitApart = (a: number, b: number) =>
-  a * b > 0 && distance(String(a), String(b)) === 1;
+/** The amounts in which one wrong digit would explain the gap. Where a lookalike digit would, only those. */
+export function suspectsAmong(
+  purchases: readonly Purchase[],
+  gapYen: number,
+): Set<number> {
+  const near = purchases
+    .map(({yen}) => ({yen, read: String(yen), mended: String(yen + gapYen)}))
+    .filter(
+      ({yen, read, mended}) =>
+        yen * (yen + gapYen) > 0 && distance(read, mended) === 1,
+    );
+  const likely = near.filter(
+    ({read, mended}) =>
+      read.length !== mended.length ||
+      [...read].every((digit, at) => looksLike(digit, mended.charAt(at))),
+  );
+  return new Set((likely.length > 0 ? likely : near).map(({yen}) => yen));
+}
 
 function amountTrust(
   {row, yen, cost, count}: Purchase,
   gapYen: number | null,
+  suspects: ReadonlySet<number>,
 ): number {
   const isPlain = cost === 0 && row.amount.form !== 'glued';
   if (gapYen === 0 || multipliesTo(count, yen)) {
@@ -24,14 +41,18 @@ function amountTrust(
   if (!isPlain) {
     return 0.3;
   }
-  return gapYen !== null && isOneDigitApart(yen, yen + gapYen) ? 0.5 : 0.75;
+  return suspects.has(yen) ? 0.5 : 0.75;
 }
 
 /** `gapYen` is what the lines fall short of the receipt's own sums by, or null if it prints none. */
-export function assess(purchase: Purchase, gapYen: number | null): Assessment {
+export function assess(
+  purchase: Purchase,
+  gapYen: number | null,
+  suspects: ReadonlySet<number>,
+): Assessment {
   const {name, yen, count, row} = purchase;
   const trusts: [LineDoubt, number][] = [
-    ['amount_unclear', amountTrust(purchase, gapYen)],
+    ['amount_unclear', amountTrust(purchase, gapYen, suspects)],
   ];
   if (yen > 0) {
     trusts.push(

@@ -86,9 +86,10 @@ function withoutVoided(purchases: readonly Purchase[]): Purchase[] {
   const gone = new Set<Purchase>();
   const latestByYen = new Map<number, Purchase>();
   for (const purchase of purchases) {
-    const voided =
-      purchase.row.kind === 'void' && latestByYen.get(-purchase.yen);
-    if (voided && !gone.has(voided)) {
+    const voided = latestByYen.get(-purchase.yen);
+    const isVoid =
+      purchase.row.kind === 'void' || purchase.name === voided?.name;
+    if (voided && isVoid && !gone.has(voided)) {
       gone.add(voided).add(purchase);
     }
     latestByYen.set(purchase.yen, purchase);

@@ -11,6 +11,8 @@ interface Counted {
 }
 
 const MOST_WORKED_OUT = 99;
+// A lone digit is easily lost, and a service charge has none.
+const FULL_COLUMN = 0.75;
 
 // Where a number beside a name may be the count: in a column after it, or before it.
 const COUNT_COLUMNS = [
@@ -58,7 +60,7 @@ export function quantityOf({yen, count}: Counted): number {
   return quantity && quantity <= Math.min(yen, LIMITS.quantity) ? quantity : 1;
 }
 
-/** Reads bare numbers beside the names as counts, if the receipt's item count says so or every item has one. */
+/** Reads bare numbers beside the names as counts, if the receipt's item count says so or most items have one. */
 export function withColumnCounts<T extends Counted & {name: string}>(
   items: readonly T[],
   itemCount: number | null,
@@ -77,7 +79,8 @@ export function withColumnCounts<T extends Counted & {name: string}>(
     const changed = counted.filter((item, at) => item !== items[at]);
     const quantity = sumOf(counted, quantityOf);
     const isFullColumn =
-      changed.length === items.length && (items.length > 1 || quantity === 1);
+      changed.length >= FULL_COLUMN * items.length &&
+      (items.length > 1 || quantity === 1);
     // Nothing is sold in packs of one, so ones show a column even where the item count includes free things.
     const hasOnes =
       changed.filter(item => quantityOf(item) === 1).length >=

@@ -21,6 +21,11 @@ test.each([
     [null, 'amount_unclear'],
   ],
   [
+    'only the amount that a lookalike digit would mend',
+    'りんご  ¥110\nみかん  ¥330\n合計  ¥490',
+    [null, 'amount_unclear'],
+  ],
+  [
     'a count that does not multiply',
     'りんご  ¥120\nみかん 3コ×単130  ¥380\n合計  ¥500',
     [null, 'quantity_unclear'],

@@ -4,7 +4,7 @@ import {BARE_ITEM, type ReadLine} from '../reading';
 import {yenOfKind} from '../sums/footer';
 import type {Settlement} from '../sums/settle';
 import type {Tax} from '../sums/taxes';
-import {assess} from './confidence';
+import {assess, suspectsAmong} from './confidence';
 import {purchasesOf, type Purchase} from './purchases';
 import {quantityOf, withColumnCounts} from './quantities';
 import {taxRatesOf} from './tax-rates';
@@ -71,6 +71,7 @@ export function readLines(settlement: Settlement): ReadLine[] {
   const purchases = purchasesOf(settlement);
   const items = itemsByRow(purchases, settlement);
   const gapYen = gapOf(settlement);
+  const suspects = suspectsAmong(purchases, gapYen ?? 0);
   const lines: ReadLine[] = [];
   const lineOf = new Map<Purchase | null, number>();
   for (const purchase of purchases) {
@@ -91,7 +92,7 @@ export function readLines(settlement: Settlement): ReadLine[] {
           settlement.footer.rates.some(rate => rate > taxRate)),
       barcode: item.barcode,
       parent: lineOf.get(item.parent) ?? null,
-      ...assess(item, gapYen),
+      ...assess(item, gapYen, suspects),
     });
   }
   const taxes = settlement.addedTaxes.map(tax =>

@@ -25,7 +25,7 @@ const MEASURE =
 const TAX_MARK = /[※*軽内外非込税円]/;
 const LAST_NUMBER = /^(.*?)(-?¥?-?[*※]?)(\d[\d,.]*\d|\d)(円?)(\D{0,6})$/;
 const WELL_GROUPED = new RegExp(`^(?:${NUMBER})$`);
-const SET_APART = /(^|[\s(:※*軽内外非込計額税])$/;
+const SET_APART = /(^|[\s:※*軽内外非込計額税])\(?$/;
 
 /** A yen sign is read as a digit or fuses with a leading 1, and a mark behind the price is read as a digit. */
 function otherReadings(
@@ -94,7 +94,7 @@ export function splitAmount(
       yen: numberOf(digits),
       // After a yen sign, a closing dash only guards against added digits: ¥1,000-.
       isNegative: sign.includes('-') || (!hasYenSign && after.startsWith('-')),
-      otherYen: otherReadings(digits, hasYenSign, form === 'glued'),
+      otherYen: unit ? [] : otherReadings(digits, hasYenSign, form === 'glued'),
       form,
     },
   };

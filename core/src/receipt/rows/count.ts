@@ -116,11 +116,20 @@ const TWO_COLUMNS = new RegExp(
   String.raw`(?:^|\s)¥?(${NUMBER})[^\d,.]{1,4}(${NUMBER})\D?\s?$`,
 );
 
-/** Two numbers before an amount that multiply to it are its count and unit price, whatever is between them. */
+const COUNT_AFTER_CODE = /^(\d{8,}\s)?([1-9])\s$/;
+
+/**
+ * Two numbers before an amount that multiply to it are its count and unit price, whatever is between them.
+ * On a row with no name, one digit that divides the amount is its count.
+ */
 export function splitFactors(
   label: string,
   yen: number,
 ): {count: Count; rest: string} | null {
+  const [, code = '', digit] = COUNT_AFTER_CODE.exec(label) ?? [];
+  if (yen % Number(digit) === 0) {
+    return {count: {quantity: Number(digit), unitYen: null}, rest: code};
+  }
   const factors = TWO_COLUMNS.exec(label)?.slice(1).map(numberOf) ?? [];
   const quantity = Math.min(...factors);
   const unitYen = Math.max(...factors);

@@ -3,7 +3,6 @@ const KATAKANA_OF: Record<string, string> = {
   '-': 'ー',
   力: 'カ',
   口: 'ロ',
-  卜: 'ト',
   夕: 'タ',
   工: 'エ',
   二: 'ニ',
@@ -12,6 +11,13 @@ const KATAKANA_OF: Record<string, string> = {
   へ: 'ヘ',
   り: 'リ',
 };
+
+/** Inside a word in katakana, a character that looks like one is one. */
+export const withKatakanaRestored = (text: string): string =>
+  text.replace(
+    /(?<=[ァ-ヶ])[^ァ-ヶー](?=[ァ-ヶー])/g,
+    other => KATAKANA_OF[other] ?? other,
+  );
 
 const PRODUCT_CODE = /\d[\d-]{6,}\s?(JAN)?/g;
 const MARKS = '[\\s*※#★☆◆◇●○◎■□・.,:;!|_=~「」、。)]';
@@ -28,17 +34,13 @@ const WORD = /[ぁ-んァ-ヶ一-鿿]|[A-Za-z].*[A-Za-z]/;
 
 /** The label without codes and tax marks. Empty if no word is left. */
 export function nameOf(label: string): string {
-  const name = label
+  const name = withKatakanaRestored(label)
     .replace(PRODUCT_CODE, ' ')
     .replace(/(?<=\d)m[1I|]/, 'ml')
     .replace(LEADING_MARKS, '')
     .replace(DEPARTMENT_CODE, '')
     .replace(LEADING_MARKS, '')
     .replace(TRAILING_MARKS, '')
-    .replace(
-      /(?<=[ァ-ヶ])[一\-力口卜夕工二八才へり](?=[ァ-ヶー])/g,
-      lookalike => KATAKANA_OF[lookalike] ?? lookalike,
-    )
     .replace(/(?<=(?<!\w)\w) (?=\d(?!\d)|[A-Za-z]\b)/g, '')
     .replace(/\s+/g, ' ');
   return WORD.test(name.replace(FIGURES, '')) ? name : '';

@@ -1,3 +1,5 @@
+import {withKatakanaRestored} from './item-name';
+
 export type RowKind =
   /** No keyword: an item, or a label too garbled to know. */
   | 'text'
@@ -7,6 +9,8 @@ export type RowKind =
   | 'void'
   /** Points spent: a discount before the total, a way of paying after it. */
   | 'points'
+  /** For service or a late hour. It is often a tenth of the subtotal, as tax is. */
+  | 'charge'
   | 'subtotal'
   /** A sum that may or may not be the last one. */
   | 'sum'
@@ -22,34 +26,35 @@ export type RowKind =
   | 'note';
 
 const CASHLESS =
-  /[クグ]レ[ジシ][ッツ]ト|電子マネー|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済額?$|^カード(.?.?$|支払|ご?利用)|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|(楽天)?edy|id\b)/i;
+  /[クグ]レ[ジシ][ッツ]ト|電子マネー|マネー$|銀聯|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済額?$|^カード(.?.?$|支払|ご?利用)|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|sugoca|nimoca|manaca|quo|(楽天)?edy|id\b)/i;
 
 // The first that matches decides, so narrower phrases stand before the words they contain.
 const KEYWORDS: [RowKind, RegExp][] = [
   [
     'heading',
-    /\d年\d\d?月\d|20\d\d[/.-]\d\d?[/.-]\d|\d[/.-]\d\d?[/.-]\d.*:\d\d|^領.?[収書証][書証票]?$|(登録|事業者)番号|^tel|電話(番号)?:?\d|明細書?$/i,
+    /\d年\d\d?月\d|20\d\d[/.-]\d\d?[/.-]\d|\d[/.-]\d\d?[/.-]\d.*:\d\d|^領.?[収書証][書証票]?$|(登録|事業者)番号|^tel|電話(番号)?:?\d|明細書?$|領収[書証]$/i,
   ],
   [
     'note',
-    /残高|残額|[まで]す$|ました|ください|下さい|ません|印は|免税額|期限|様$|^但|番号|売上票|伝票|控え?$|方法$|区分|会社|当た?り/,
+    /残高|残額|[まで]す$|ました|ください|下さい|ません|印は|免税額|適用税率|期限|様$|^但|番号|売上票|伝票|控え?$|方法$|区分|会社|当た?り/,
   ],
   [
     'points',
-    /[ポボホ]イント(ご?利用|使用|支払|充当|値引|割引)(?!可)|(利用|使用)[ポボ]イント|還元/,
+    /([ポボホ]イント|point)(ご?利用|使用|支払|充当|値引|割引)(?!可)|(利用|使用)[ポボ]イント|還元/i,
   ],
   ['note', /[ポボホ]イント|point|マイル/i],
   ['itemCount', /[点品個通]数|数量合?計|\d点買/],
   ['void', /取消|取り消|返品|訂正|void/i],
-  ['note', /[値割]引き?(除外|[非不]?対象)|通常価格|定価|元値/],
+  ['note', /[値割]引き?(除外|[非不]?対象)|通常価格|(?<!限)定価|元値/],
   ['subtotal', /[値割]引き?[前後]/],
   ['discountRecap', /[値割]引き?額?(合計|計|総額)|合計[値割]引/],
   [
     'discount',
     /[値割]引|値下|半額|ネビキ|ワリビキ|[クグ]ー[ポボホ]ン|[%円]引|[%円]off|[%円]オフ|割$|discount|coupon/i,
   ],
+  ['charge', /^(サービス|奉仕)料(?!.*税)|^深夜(料|割増)/],
   ['change', /[おぉ]釣|釣り?[銭札]|^.?釣り?$|お?つり銭?$|^change/i],
-  ['tender', /預|あずかり|現金受|受取|投入|^cash/i],
+  ['tender', /預|あずかり|^お..?り合計|現金受|受取|投入|^cash/i],
   [
     'subtotal',
     /小計(?!\+)|税抜き?(合計|計|金?額)|計税抜|本体(合計|計|価格|金額)|商品(合計|計|代)|sub-?total/i,
@@ -65,13 +70,13 @@ const KEYWORDS: [RowKind, RegExp][] = [
   ['payment', CASHLESS],
   [
     'total',
-    /合計|総計|総額|[買売]い?上げ?(計|金?額)|会計(金?額)?$|請求|領収金?額|小計\+|^total/i,
+    /合計|総計|総額|[買売]い?上げ?(計|金?額)|会計(金?額)?$|請求|領収[金額]|小計\+|^total/i,
   ],
   ['payment', /支払|^(ご?利用|取引)?金額$/],
   ['sum', /^.{0,3}(?<![時温度重圧数設])計[額/]?$|^合.?$|^.?十$|買上高/],
   [
     'note',
-    /no[.:\d]|no$|^レジ(?!.*[袋バブ])|担当|^責|取引|テーブル|^卓|[人客]数|\d名|営業時間|^fax|〒|丁目|http|www|\d:\d\d/i,
+    /no[.:\d]|no$|^レジ(?!.*[袋バブ])|担当|^責|責:|取引|テーブル|^卓|[人客]数|\d名|営業時間|^fax|〒|丁目|http|www|\d:\d\d/i,
   ],
 ];
 
@@ -82,7 +87,9 @@ const TAX_CLASS = /(?<=[^%]{3})([内外]税|非課税|税[込抜])$/;
 
 /** What a row's words say it is. The receipt's sums may still overrule them. */
 export function kindOf(label: string): RowKind {
-  const words = label.replace(DECORATION, '').replace(TAX_CLASS, '');
+  const words = withKatakanaRestored(label)
+    .replace(DECORATION, '')
+    .replace(TAX_CLASS, '');
   return (
     (words && KEYWORDS.find(([, pattern]) => pattern.test(words))?.[0]) ||
     'text'

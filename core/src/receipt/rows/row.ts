@@ -83,7 +83,7 @@ function kindOfRow(
 }
 
 // Either bracket may have been lost.
-const ASIDE = /^\((?![^)]*\).*[ぁ-鿿])|^[^(]*¥[\d,.]+\)$/;
+const ASIDE = /^\((?![^)]*\).*[\dぁ-鿿])|^[^(]*¥[\d,.]+\)$/;
 
 export function parseRow({text, reachesPrices, scale}: PrintedRow): Row {
   const counted = splitCount(text);

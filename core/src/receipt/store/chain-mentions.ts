@@ -1,5 +1,5 @@
 import {distance} from 'fastest-levenshtein';
-import {outlineOf} from '../text/outline';
+import {outlineOf, pairsIn} from '../text/outline';
 import {allChains, type Chain} from './chains';
 
 export interface Mention {
@@ -8,13 +8,14 @@ export interface Mention {
   certainty: number;
   /** How many characters of the text's outline it takes up. */
   length: number;
+  /** Too long to occur by chance inside other words. */
+  isDistinctive: boolean;
 }
 
 interface Spelling {
   chain: Chain;
   text: string;
   outline: string;
-  /** Too long to occur by chance inside other words. */
   isDistinctive: boolean;
   misreadsAllowed: number;
   /** How many of its pairs of characters a text must share to be worth comparing. A misread spoils two. */
@@ -34,14 +35,6 @@ const informationIn = (outline: string) =>
   0.2 * outline.replace(/\W/g, '').length;
 
 const DISTINCTIVE = 4.6;
-
-function pairsIn(outline: string): Set<string> {
-  const pairs = new Set<string>();
-  for (let at = 2; at <= outline.length; at++) {
-    pairs.add(outline.slice(at - 2, at));
-  }
-  return pairs;
-}
 
 function spellingOf(chain: Chain, text: string): Spelling {
   const outline = outlineOf(text);
@@ -153,7 +146,7 @@ export function chainMentions(text: string): Mention[] {
   return candidatesFor(outline).flatMap(spelling => {
     const certainty = certaintyOf(spelling, text.toLowerCase(), outline);
     return certainty > 0
-      ? {chain: spelling.chain, certainty, length: spelling.outline.length}
+      ? {...spelling, certainty, length: spelling.outline.length}
       : [];
   });
 }

@@ -2,6 +2,7 @@ import {bestOf} from '../ranking';
 import {outlineOf} from '../text/outline';
 import {chainMentions, type Mention} from './chain-mentions';
 import type {Chain} from './chains';
+import {tradeInName} from './trades';
 import {BRANCH, COMPANY, SENTENCE} from './wording';
 
 export interface FoundChain {
@@ -18,6 +19,12 @@ const BORROWED_NAMES =
 const STREET = /[市区郡][^\s\d]*(\d|丁目)/;
 
 const LEAST_SCORE = 1.7;
+
+/** A short name is an everyday word, which shops of other trades take too: 喫茶ポプラ is no convenience store. */
+const isNamesake = ({chain, isDistinctive}: Mention, text: string) =>
+  !isDistinctive &&
+  !BRANCH.test(text) &&
+  ![undefined, chain.kind, tradeInName(chain.name)].includes(tradeInName(text));
 
 function scoreOf(
   {chain, certainty, length}: Mention,
@@ -51,7 +58,10 @@ export function findChain(
   const scores = new Map<Chain, number>();
   [...stacked, ...heading, ...foot].forEach((row, at) => {
     const text = row.replace(BORROWED_NAMES, ' ').replace(STREET, '');
-    for (const mention of chainMentions(text)) {
+    const mentions = chainMentions(text).filter(
+      mention => !isNamesake(mention, text),
+    );
+    for (const mention of mentions) {
       const score = scoreOf(
         mention,
         text,

@@ -23,10 +23,16 @@ test.each([
     '手打ちそば\nこもれび\n緑市若葉町1-2-3\n若葉ビル',
     '手打ちそば こもれび',
   ],
+  [
+    'again under its misread logo',
+    'アトリエこもゑび\nアトリエこもれび若葉店\nTEL 03-5550-1234',
+    'アトリエこもれび若葉店',
+  ],
+  ['after a label', '事業者名:株式会社ひばり工房', 'ひばり工房'],
   ['in spaced letters', 'H I B A R I', 'HIBARI'],
   ['nowhere', '領収書\n2026/11/03 12:30', ''],
 ])('finds a name that stands %s', (_, heading, name) => {
-  expect(guessName(parsedRows(heading), [])).toBe(name);
+  expect(guessName(parsedRows(heading), []).name).toBe(name);
 });
 
 test('finds a name that is signed at the foot', () => {
@@ -34,6 +40,6 @@ test('finds a name that is signed at the foot', () => {
     guessName(
       parsedRows('領収書'),
       parsedRows('合計  ¥500\n有限会社ひばり工房'),
-    ),
+    ).name,
   ).toBe('ひばり工房');
 });

@@ -25,3 +25,13 @@ test.each([
 ])('reads %s', (_, paper, store) => {
   expect(readStore(parsedRows(paper), 1, 2)).toMatchObject(store);
 });
+
+test.each([
+  ['こもれびマート', 'supermarket', null],
+  ['喫茶ポプラ', 'restaurant', null],
+  ['こも"れびマート', 'supermarket', 'guessed'],
+  ['こもれび', 'unknown', 'guessed'],
+])('reads %s above an address as a %s, with doubt %s', (name, kind, doubt) => {
+  const rows = parsedRows(`${name}\n緑市若葉町1-2-3\nTEL 03-5550-1234`);
+  expect(readStore(rows, 3, 3)).toMatchObject({name, kind, doubt});
+});

@@ -34,10 +34,10 @@ export function readStore(
     return {name: found.chain.name, kind: found.chain.kind, doubt: null, keys};
   }
 
-  const name = guessName(heading, foot);
-  const declared = tradeInName(name);
+  const guess = guessName(heading, foot);
+  const declared = tradeInName(guess.name);
   // A heading such as 〇〇食堂 outweighs a chain that is only mentioned in passing.
-  if (found && (!declared || name.startsWith(found.chain.name))) {
+  if (found && (!declared || guess.name.startsWith(found.chain.name))) {
     return {
       name: found.chain.name,
       kind: found.chain.kind,
@@ -47,6 +47,7 @@ export function readStore(
   }
   const kind = declared ?? tradeInBody(textsOf(rows).join('\n')) ?? 'unknown';
   // Only one business takes in mail.
-  const guess = kind === 'post' ? '郵便局' : name;
-  return {name: guess, kind, doubt: guess ? 'guessed' : 'missing', keys};
+  const name = kind === 'post' && !guess.isClear ? '郵便局' : guess.name;
+  const doubt = name ? 'guessed' : 'missing';
+  return {name, kind, doubt: guess.isClear ? null : doubt, keys};
 }

@@ -25,7 +25,7 @@ const MOST_BASKETS = 64;
 function extend(
   basket: Basket,
   row: PricedRow,
-  {yen, cost, closes = false}: Choice,
+  {yen, cost, closes}: Choice,
 ): Basket {
   const isTaken = yen !== 0;
   return {

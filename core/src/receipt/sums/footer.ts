@@ -1,3 +1,4 @@
+import {sumOf} from '../../money';
 import {NUMBER, numberOf} from '../rows/amount';
 import type {Row} from '../rows/row';
 import {isSummary, type RowKind} from '../rows/row-kind';
@@ -25,6 +26,14 @@ export const yenOfKind = (footer: Footer, ...kinds: RowKind[]): number[] =>
 export const printedSums = (footer: Footer): number[] =>
   yenOfKind(footer, 'subtotal', 'sum', 'total', 'payment', 'tender', 'text');
 
+/** Every printing of an amount but its first. */
+export const repeats = (amounts: readonly number[]): number[] =>
+  amounts.filter((yen, at) => amounts.indexOf(yen) < at);
+
+/** The bases of all the rates together. */
+export const taxedYenOf = ({rates, bases}: Footer): number =>
+  sumOf(rates, rate => bases.find(base => base.rate === rate)?.yen ?? 0);
+
 function footerRows(priced: readonly PricedRow[]): PricedRow[] {
   const figures = priced.filter(
     ({kind, amount}) =>
@@ -37,10 +46,8 @@ function footerRows(priced: readonly PricedRow[]): PricedRow[] {
     at >= figures.length - GARBLED_RUN ||
     figures
       .slice(Math.max(at - GARBLED_RUN, 0), at + GARBLED_RUN)
-      .some(row => isSummary(row.kind));
-  return figures
-    .filter((row, at) => row.kind === 'payment' || isNearSums(at))
-    .slice(-MOST_ROWS);
+      .some(row => isSummary(row.kind) || row.kind === 'payment');
+  return figures.filter((_, at) => isNearSums(at)).slice(-MOST_ROWS);
 }
 
 function baseOf({

@@ -1,7 +1,7 @@
 import {sumOf} from '../../money';
 import type {RowKind} from '../rows/row-kind';
 import {yenOfKind, type Footer} from './footer';
-import type {PricedRow} from './priced-rows';
+import {yenOf, type PricedRow} from './priced-rows';
 
 export interface Payments {
   /** What the purchase cost, going by what was handed over less the change. */
@@ -41,7 +41,11 @@ function isChangeFrom(
 function splitBillYen(footer: Footer, changeYen: number): number[] {
   const parts = new Set(yenOfKind(footer, ...WAYS_TO_PAY, 'points'));
   const yen = sumOf([...parts], part => part) - changeYen;
-  return yenOfKind(footer, 'total', 'sum').includes(yen) ? [yen] : [];
+  const sums = [
+    ...yenOfKind(footer, 'total', 'sum'),
+    ...(parts.size > 1 ? yenOfKind(footer, 'text') : []),
+  ];
+  return sums.includes(yen) ? [yen] : [];
 }
 
 export function paymentsOf(footer: Footer): Payments {
@@ -49,20 +53,17 @@ export function paymentsOf(footer: Footer): Payments {
   const rows = footer.rows.filter(
     ({kind}) => kind !== 'tax' && kind !== 'taxBase',
   );
-  const changeAt = rows.findIndex((row, at) => {
+  const places = rows.flatMap((row, at) => {
     const tender = rows[at - 1];
-    return (
-      tender !== undefined &&
-      isChangeFrom(
-        tender,
-        row,
-        [
-          ...footer.bases,
-          ...rows.slice(0, at - 1).map(({amount}) => amount),
-        ].map(({yen}) => yen),
-      )
-    );
+    const above = [
+      ...footer.bases.map(base => base.yen),
+      ...rows.slice(0, at - 1).map(yenOf),
+    ];
+    return tender && isChangeFrom(tender, row, above) ? at : [];
   });
+  // An item and its free option also look like tender and change.
+  const changeAt =
+    places.find(at => rows[at]?.kind === 'change') ?? places[0] ?? -1;
   const [tender, change] = [rows[changeAt - 1], rows[changeAt]];
   const split = splitBillYen(footer, change?.amount.yen ?? 0);
   if (!tender || !change) {
@@ -73,7 +74,7 @@ export function paymentsOf(footer: Footer): Payments {
   const isCredible =
     WAYS_TO_PAY.includes(tender.kind) ||
     tender.amount.yen % 100 === 0 ||
-    rows.some(row => row.amount.yen === dueYen);
+    footer.rows.some(row => row.amount.yen === dueYen);
   return {
     paid: isCredible && (isPrinted || split.length === 0) ? [dueYen] : split,
     exchanged:

@@ -1,5 +1,6 @@
 import type {Amount} from '../rows/amount';
 import type {Row} from '../rows/row';
+import type {RowKind} from '../rows/row-kind';
 
 /** A row that has an amount, with its index among all rows. */
 export interface PricedRow extends Row {
@@ -27,6 +28,31 @@ function isPricedBelow({amount, text}: Row, next: Row | undefined): boolean {
   return !isPriceItself || unitYen === amount?.yen;
 }
 
+/** Whether that is the tax at that share of the base. Shops round up, down or to the nearest yen. */
+export const isShareOf = (
+  baseYen: number,
+  share: number,
+  yen: number,
+): boolean => Math.abs(baseYen * share - yen) < 1;
+
+/** A rate with no legible word beside it may head a base or its tax. The amount above tells which. */
+function kindUnder(
+  above: Row | undefined,
+  {kind, percent, amount}: Row,
+): RowKind {
+  const isTax =
+    kind === 'taxBase' &&
+    percent !== null &&
+    (above?.percent ?? percent) === percent &&
+    [100, 100 + percent].some(
+      whole =>
+        above?.amount &&
+        amount &&
+        isShareOf(above.amount.yen, percent / whole, amount.yen),
+    );
+  return isTax ? 'tax' : kind;
+}
+
 export const pricedRows = (rows: readonly Row[]): PricedRow[] =>
   rows.flatMap((row, at) =>
     row.amount
@@ -34,6 +60,7 @@ export const pricedRows = (rows: readonly Row[]): PricedRow[] =>
           at,
           isPricedBelow: isPricedBelow(row, rows[at + 1]),
           ...row,
+          kind: kindUnder(rows[at - 1], row),
           amount: row.amount,
         }
       : [],

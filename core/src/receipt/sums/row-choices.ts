@@ -176,6 +176,9 @@ export function choicesFor(
   if (row.amount.isNegative || isDeduction(row.kind)) {
     return deductionChoices(row, tally, bounds);
   }
+  if (row.kind === 'charge' && !row.isAside && row.at < bounds.totalAt) {
+    return [take(row.amount.yen), leave(COST.slight)];
+  }
   if (isSummary(row.kind)) {
     return summaryChoices(row, tally, bounds);
   }

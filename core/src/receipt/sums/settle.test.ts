@@ -48,6 +48,12 @@ test.each([
     [],
   ],
   [
+    'takes sets whose names are in brackets',
+    '(朝セット)  300\n(昼セット)  240\n合計  ¥540',
+    [300, 240],
+    [],
+  ],
+  [
     'multiplies a count whose amount is lost',
     'りんご  ¥240\nみかん\n3コ×単100\n合計  ¥540',
     [240, 300],
@@ -65,6 +71,11 @@ test.each([
 test.each([
   ['a misread digit', 'りんご  ¥200\nみかん  ¥840\n合計  ¥540', [200, 840]],
   ['a lost price', 'りんご  ¥200\nみかん\n小計  ¥540\n合計  ¥540', [200]],
+  [
+    'a misread tax under a first 合計',
+    'りんご  ¥500\n合計  ¥500\n消費税  ¥48\n総合計  ¥540\nお預り  ¥1,000\nお釣り  ¥460',
+    [500],
+  ],
   ['a lost tax row', 'りんご  ¥500\n小計  ¥500\n合計  ¥540', [500]],
 ])('makes nothing up to hide %s', (_, paper, amounts) => {
   expect(outcomeOf(paper)).toEqual({

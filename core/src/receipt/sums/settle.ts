@@ -13,7 +13,7 @@ import {
   type Tax,
   type TaxSet,
 } from './taxes';
-import {possibleTotals, type Total} from './totals';
+import {LABELLED, MENTIONED, possibleTotals, type Total} from './totals';
 
 /** The reading of a receipt's amounts that its own arithmetic supports best. */
 export interface Settlement {
@@ -26,14 +26,16 @@ export interface Settlement {
   totalYen: number | null;
   /** Items less discounts plus added tax come to the total. */
   isBalanced: boolean;
-  /** For comparing layouts of the same receipt. */
-  score: number;
+  /** It balances with next to no rereading. */
+  isPlain: boolean;
+  /** How strongly the footer speaks for the total. */
+  evidence: number;
 }
 
 interface Outcome {
   basket: Basket | undefined;
   tax: TaxSet;
-  totalYen: number | null;
+  total: Total | undefined;
   isBalanced: boolean;
   score: number;
 }
@@ -48,14 +50,29 @@ interface Figures {
 const WORTH_OF_BALANCE = 3.4;
 const PLAIN_COST = 0.5;
 const MOST_COST = 4;
-const COST_PER_EVIDENCE = 0.35;
+const COST_PER_EVIDENCE = 0.42;
+const CONFIRMED = LABELLED + 1.5;
+const CREDIBLE = MENTIONED + 1;
 
 /** Enough rereading reaches any sum, so a total earns only as much of it as its own evidence warrants. */
 const costAllowedFor = (total: Total | undefined) =>
-  PLAIN_COST + (total?.evidence ?? 0) * COST_PER_EVIDENCE;
+  Math.max(PLAIN_COST, (total?.evidence ?? 0) * COST_PER_EVIDENCE);
 
 const taxesWithin = (totalYen: number, {footer, taxSets}: Figures) =>
   taxSets.filter(set => canLeadTo(totalYen, set, footer));
+
+/** Items also come to every subtotal, so they may overrule the likeliest total only if nothing confirms it. */
+function contendersAmong([likeliest, ...others]: readonly Total[]): Total[] {
+  if (!likeliest) {
+    return [];
+  }
+  const rivals = others.filter(({yen, evidence, isContradicted}) =>
+    yen > likeliest.yen
+      ? evidence > MENTIONED
+      : evidence >= CREDIBLE && !isContradicted,
+  );
+  return likeliest.evidence < CONFIRMED ? [likeliest, ...rivals] : [likeliest];
+}
 
 function balancedOutcomes(
   baskets: readonly Basket[],
@@ -64,7 +81,7 @@ function balancedOutcomes(
   const bySum = new Map(
     [...baskets].reverse().map(basket => [basket.yen, basket]),
   );
-  return figures.totals.flatMap(total =>
+  return contendersAmong(figures.totals).flatMap(total =>
     [NO_TAX, ...taxesWithin(total.yen, figures)].flatMap(tax => {
       const basket = bySum.get(total.yen - tax.yen);
       const cost = (basket?.cost ?? Infinity) + tax.cost;
@@ -72,7 +89,7 @@ function balancedOutcomes(
         return [];
       }
       const score = total.evidence + WORTH_OF_BALANCE * (1 - cost / MOST_COST);
-      return {basket, tax, totalYen: total.yen, isBalanced: true, score};
+      return {basket, tax, total, isBalanced: true, score};
     }),
   );
 }
@@ -109,7 +126,7 @@ function nearestOutcome(baskets: readonly Basket[], figures: Figures): Outcome {
   return {
     basket,
     tax: basket?.size ? tax : NO_TAX,
-    totalYen: total?.yen ?? null,
+    total,
     isBalanced: false,
     score: total?.evidence ?? 0,
   };
@@ -135,12 +152,15 @@ export function settle(rows: readonly Row[]): Settlement {
     );
   };
   const plain = bestWithin(PLAIN_COST);
-  const {basket, tax, ...verdict} =
-    plain.isBalanced && plain.totalYen === totals[0]?.yen
+  const {basket, tax, total, isBalanced} =
+    plain.isBalanced && plain.total === totals[0]
       ? plain
       : bestWithin(MOST_COST);
   return {
-    ...verdict,
+    totalYen: total?.yen ?? null,
+    evidence: total?.evidence ?? 0,
+    isBalanced,
+    isPlain: isBalanced && (basket?.cost ?? 0) + tax.cost <= PLAIN_COST,
     rows,
     footer,
     startAt: bounds.startAt,

@@ -1,6 +1,6 @@
 import {sumOf} from '../../money';
 import {yenOfKind, type Footer} from './footer';
-import type {PricedRow} from './priced-rows';
+import {isShareOf, type PricedRow} from './priced-rows';
 
 export interface Tax {
   yen: number;
@@ -51,9 +51,8 @@ function printedTaxes(
   const asPrinted = row.kind === 'tax' ? 'labelled' : 'recognised';
   return [row.amount.yen, ...row.amount.otherYen].flatMap((yen, reading) => {
     const source = reading > 0 ? 'reread' : asPrinted;
-    // Shops round up, down or to the nearest yen.
     const baseAt = (share: number) =>
-      amounts.find(base => Math.abs(base * share - yen) < 1) ?? null;
+      amounts.find(base => isShareOf(base, share, yen)) ?? null;
     const proof = rates
       .map(rate => ({
         rate,
@@ -110,6 +109,9 @@ export const NO_TAX = setOf();
 export const isLabelled = ({taxes}: TaxSet): boolean =>
   taxes.every(tax => tax.source === 'labelled');
 
+export const isAsPrinted = ({taxes}: TaxSet): boolean =>
+  taxes.every(({source}) => source === 'labelled' || source === 'recognised');
+
 /** What the receipt's tax may be, likeliest first. A tax is printed several times, and counts once. */
 export function possibleTaxes(footer: Footer): TaxSet[] {
   const amounts = [
@@ -147,9 +149,10 @@ export function possibleTaxes(footer: Footer): TaxSet[] {
 /** Whether that tax can have been added on top to reach that total. */
 export function canLeadTo(
   totalYen: number,
-  {taxes, yen}: TaxSet,
+  set: TaxSet,
   footer: Footer,
 ): boolean {
+  const {taxes, yen} = set;
   const netYen = totalYen - yen;
   const isInsideAPart =
     taxes.every(tax => tax.netYen === null) &&
@@ -157,5 +160,14 @@ export function canLeadTo(
   const isVouchedFor =
     taxes.every(tax => tax.source !== 'workedOut') ||
     yenOfKind(footer, 'subtotal', 'taxBase').includes(netYen);
-  return yen <= mostTaxOn(netYen, footer) && isVouchedFor && !isInsideAPart;
+  // A bill may be rounded down after its tax.
+  const offYen = Math.min(yenOfKind(footer, 'discount').at(-1) ?? 0, netYen);
+  // Any small amount is a tenth of some other, so it needs its label to be believed.
+  const isLikely = isLabelled(set) || 3 * yen >= mostTaxOn(netYen, footer);
+  return (
+    yen <= mostTaxOn(netYen + offYen, footer) &&
+    isLikely &&
+    isVouchedFor &&
+    !isInsideAPart
+  );
 }

@@ -1,50 +1,62 @@
 import {LIMITS} from '../../limits';
 import {sumOf} from '../../money';
 import {isSummary} from '../rows/row-kind';
-import {printedSums, yenOfKind, type Footer} from './footer';
+import {
+  printedSums,
+  repeats,
+  taxedYenOf,
+  yenOfKind,
+  type Footer,
+} from './footer';
 import {evidenceAgainst} from './objections';
 import {paymentsOf} from './payments';
 import {yenOf} from './priced-rows';
-import {isLabelled, type TaxSet} from './taxes';
+import {isAsPrinted, isLabelled, type TaxSet} from './taxes';
 
 export interface Total {
   yen: number;
   /** How strongly the footer alone speaks for it. The items have no say here. */
   evidence: number;
+  /** Something in the footer says that it was only a stage on the way. */
+  isContradicted: boolean;
 }
+
+/** The evidence that the word 合計 gives by itself. */
+export const LABELLED = 5;
+/** The evidence of one payment or one bare 計. Less makes no total. */
+export const MENTIONED = 2;
 
 type Witness = [weight: number, amounts: readonly number[]];
 
 const MOST_TOTALS = 6;
-const LEAST_EVIDENCE = 2;
 
-const repeats = (amounts: readonly number[]) =>
-  amounts.filter((yen, at) => amounts.indexOf(yen) < at);
-
-/** Tax bases with their tax. A sum that isn't printed counts only if the bases leave none of the subtotal out. */
+/** Tax bases with their tax. A sum that isn't printed counts only if its tax is labelled and leaves nothing out. */
 function sumsWithTax(
   set: TaxSet,
+  footer: Footer,
   subtotals: readonly number[],
   printed: readonly number[],
 ): number[] {
-  const netYen = sumOf(set.taxes, tax => tax.netYen ?? NaN);
-  const grossYen = sumOf(set.taxes, tax => tax.grossYen ?? NaN);
+  const {taxes} = set;
+  const netYen = sumOf(taxes, tax => tax.netYen ?? NaN);
+  const grossYen = sumOf(taxes, tax => tax.grossYen ?? NaN);
+  const taxedYen = taxedYenOf(footer);
+  const ifPrinted = (...sums: number[]) =>
+    sums.filter(yen => printed.includes(yen));
   if (!isLabelled(set)) {
-    const isAsPrinted = set.taxes.every(
-      ({source}) => source === 'labelled' || source === 'recognised',
-    );
-    return printed.filter(yen => isAsPrinted && yen === netYen + set.yen);
+    return isAsPrinted(set)
+      ? ifPrinted(netYen + set.yen, grossYen === taxedYen ? grossYen : NaN)
+      : [];
   }
-  if (
-    subtotals.length === 1 &&
-    subtotals[0] === netYen &&
-    grossYen !== netYen
-  ) {
+  const leavesNothingOut = (yen: number) =>
+    subtotals.every(subtotal => subtotal === yen) &&
+    (subtotals.length > 0 || taxedYen === yen);
+  if (leavesNothingOut(netYen) && grossYen !== netYen) {
     return [netYen + set.yen];
   }
-  return [grossYen, ...[netYen, ...subtotals].map(yen => yen + set.yen)].filter(
-    yen => printed.includes(yen),
-  );
+  return taxedYen === grossYen && leavesNothingOut(grossYen)
+    ? [grossYen]
+    : ifPrinted(grossYen, ...[netYen, ...subtotals].map(yen => yen + set.yen));
 }
 
 /** Each way in which a receipt speaks for its total, with the amounts that it speaks for. */
@@ -64,20 +76,20 @@ function witnessesIn(
     underItems.filter(row => row.kind !== 'taxBase').map(yenOf),
   );
   return [
-    [5, [first]],
+    [LABELLED, [first]],
     [3, later.filter(yen => yen !== first)],
     [1.5, later.filter(yen => yen > first)],
     [2.5, labelled.flatMap(row => row.amount.otherYen)],
     [
       1.5,
       footer.rows.flatMap(row =>
-        row.kind === 'sum' ? row.amount.otherYen : [],
+        row.kind === 'sum' || row.kind === 'payment' ? row.amount.otherYen : [],
       ),
     ],
     [3, paid],
     [2, yenOfKind(footer, 'payment')],
     [2, yenOfKind(footer, 'sum')],
-    [2, taxSets.flatMap(set => sumsWithTax(set, subtotals, printed))],
+    [2, taxSets.flatMap(set => sumsWithTax(set, footer, subtotals, printed))],
     [0.5, yenOfKind(footer, 'subtotal', 'tender', 'text')],
     [0.5, repeated],
     [
@@ -105,17 +117,16 @@ export function possibleTotals(
       support.set(yen, (support.get(yen) ?? 0) + weight);
     }
   }
-  const finals = [...paid, ...yenOfKind(footer, 'total', 'payment')];
   return [...support]
     .filter(
       ([yen, weight]) =>
-        yen > 0 && yen <= LIMITS.entryYen && weight >= LEAST_EVIDENCE,
+        yen > 0 && yen <= LIMITS.entryYen && weight >= MENTIONED,
     )
-    .map(([yen, weight]) => ({
-      yen,
-      evidence: weight - evidenceAgainst(yen, footer, taxSets, finals),
-    }))
-    .filter(({evidence}) => evidence >= LEAST_EVIDENCE)
+    .map(([yen, weight]) => {
+      const against = evidenceAgainst(yen, footer, taxSets, paid);
+      return {yen, evidence: weight - against, isContradicted: against > 0};
+    })
+    .filter(({evidence}) => evidence >= MENTIONED)
     .sort((a, b) => b.evidence - a.evidence || b.yen - a.yen)
     .slice(0, MOST_TOTALS);
 }

@@ -1,41 +1,16 @@
+import {withDigits, withoutSpaces} from './digits';
+
 // Far wider than any till roll, and short enough to keep every pattern fast.
 const LONGEST_LINE = 120;
 
-const DIGIT_OF: Record<string, string> = {
-  O: '0',
-  o: '0',
-  D: '0',
-  I: '1',
-  l: '1',
-  S: '5',
-  B: '8',
-};
-
-// Recognisers that also know Chinese return its forms of these characters.
-const JAPANESE_OF: Record<string, string> = {
-  计: '計',
-  稅: '税',
-  內: '内',
-  对: '対',
-  對: '対',
-  额: '額',
-  预: '預',
-  钓: '釣',
-  买: '買',
-  单: '単',
-  值: '値',
-  现: '現',
-  轻: '軽',
-  费: '費',
-  领: '領',
-  收: '収',
-  个: '個',
-};
-
-const withoutSpaces = (text: string) => text.replace(/ /g, '');
-
-const withDigits = (text: string) =>
-  text.replace(/[A-Za-z]/g, letter => DIGIT_OF[letter] ?? letter);
+// Recognisers that also know Chinese return the first of each pair for the second.
+const JAPANESE_OF = new Map(
+  `计計 稅税 內内 对対 對対 额額 预預 钓釣 买買 单単 值値 现現 轻軽 輕軽 费費 领領 收収 个個 总総 减減 卜ト
+  无無 药薬 东東 乐楽 业業 务務 烧焼 鸡鶏 鱼魚 饭飯 汤湯 盐塩 鲜鮮 场場 馆館 园園 书書 电電 话話 號号 區区`
+    .split(/\s+/)
+    .map(pair => [pair.charAt(0), pair.charAt(1)]),
+);
+const CHINESE_FORM = new RegExp(`[${[...JAPANESE_OF.keys()].join('')}]`, 'g');
 
 /** One spelling for widths, yen and minus signs, and figures that were spaced out or read as letters. */
 export const cleanText = (text: string): string =>
@@ -44,13 +19,11 @@ export const cleanText = (text: string): string =>
     .normalize('NFKC')
     .slice(0, LONGEST_LINE)
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-    .replace(
-      /[计稅內对對额预钓买单值现轻费领收个]/g,
-      form => JAPANESE_OF[form] ?? form,
-    )
+    .replace(CHINESE_FORM, form => JAPANESE_OF.get(form) ?? form)
+    .replace(/Æ/g, 'AE')
     .replace(/言 ?十/g, '計')
     .replace(/[✕✖╳]/g, '×')
-    .replace(/[\\¥]+ ?|(?:^|(?<= ))[Y羊半](?=\d[\d,. ]*[)※*軽内外]?$)/g, '¥')
+    .replace(/[\\¥]+ ?|(?<![^ -])[Y羊半](?=\d[\d,. ]*[)※*軽内外]?$)/g, '¥')
     .replace(
       /[−‐‑–—―]|[▲△] ?(?=¥?\d)|(?:^|(?<=[ ¥]))[ー一-] ?(?=¥?\d[\d,.]*\D?$)/g,
       '-',

@@ -15,6 +15,7 @@ const LOOKALIKES = [
   'ト卜',
   'ニ二',
   'ハ八',
+  'フ7',
   'ヤャ',
   'ユュ',
   'ヨョ',
@@ -42,3 +43,12 @@ export const outlineOf = (text: string): string =>
     .normalize('NFD')
     .replace(/[^a-z\dァ-ヶ一-鿿々]|(?<=[ァ-ヶ]\p{Mn}?)一/gu, '')
     .replace(CONFUSED, character => PLAIN.get(character) ?? character);
+
+/** Its pairs of neighbouring characters, most of which outlast a misread. */
+export function pairsIn(outline: string): Set<string> {
+  const pairs = new Set<string>();
+  for (let at = 2; at <= outline.length; at++) {
+    pairs.add(outline.slice(at - 2, at));
+  }
+  return pairs;
+}

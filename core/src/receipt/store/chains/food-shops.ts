@@ -1,7 +1,7 @@
 export const SUPERMARKETS = `
 マックスバリュ/MaxValu, イオンスタイル/AEON STYLE, ザ・ビッグ/The Big, まいばすけっと/My Basket, ダイエー/daiei, グルメシティ,
 イトーヨーカドー/イトーヨーカ堂/Ito Yokado, ヨークベニマル, ヨークマート, ヨークフーズ, 西友/SEIYU, サニー/SUNNY, リヴィン/LIVIN,
-ライフ/ライフコーポレーション/LIFE, サミット/サミットストア, オーケー/OKストア, マルエツ/maruetsu, いなげや, ヤオコー/YAOKO,
+ライフ/ライフコーポレーション/LIFE/LaCuCa, サミット/サミットストア/SUMMIT, オーケー/OKストア, マルエツ/maruetsu, いなげや/INAGEYA, ヤオコー/YAOKO,
 ベルク/Belc, ベルクス, ベイシア/Beisia, カスミ/KASUMI, ロピア/LOPIA, 業務スーパー, コストコ/COSTCO, トライアル/TRIAL,
 成城石井/SEIJO ISHII, 紀ノ国屋, クイーンズ伊勢丹, 明治屋, 北野エース, 東急ストア/Tokyu Store, 京王ストア, 東武ストア, 京急ストア,
 小田急OX/Odakyu OX, そうてつローゼン/相鉄ローゼン, ピーコックストア, コモディイイダ, オオゼキ, サンワ/スーパー三和, フードワン, オリンピック/Olympic,
@@ -21,7 +21,7 @@ Aコープ/エーコープ, コープさっぽろ, みやぎ生協, コープみ
 
 export const CONVENIENCE_STORES = `
 セブン-イレブン/7-ELEVEN/SEVEN ELEVEN, ファミリーマート/FamilyMart/ファミマ, ローソン/LAWSON, ナチュラルローソン/NATURAL LAWSON,
-ローソンストア100/LAWSON STORE 100, ミニストップ/MINISTOP, デイリーヤマザキ/Daily YAMAZAKI, ヤマザキショップ, セイコーマート/Seicomart,
+ローソンストア100/LAWSON STORE 100, ミニストップ/MINISTOP, デイリーヤマザキ/Daily YAMAZAKI, ヤマザキショップ, セイコーマート/Seicomart/セコマ,
 NewDays/ニューデイズ, キヨスク/キオスク/KIOSK, ベルマート/Bellmart, ポプラ, 生活彩家, スリーエフ, トモニー, アンスリー, ハセガワストア,
 グランドキヨスク, ギフトキヨスク, おみやげ街道, 北海道四季彩館, ANA FESTA, JAL PLAZA`;
 
