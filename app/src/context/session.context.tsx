@@ -12,9 +12,11 @@ import {useServices} from './services.context';
 
 const SessionContext = createContext<SessionService | null>(null);
 
-export function SessionProvider({children}: PropsWithChildren) {
+type Props = PropsWithChildren<{onAccountDeleted?: (memberId: string) => void}>;
+
+export function SessionProvider({onAccountDeleted, children}: Props) {
   const services = useServices();
-  const [session] = useState(() => createSession(services));
+  const [session] = useState(() => createSession(services, onAccountDeleted));
   useEffect(() => {
     void session.restore();
   }, [session]);

@@ -1,6 +1,11 @@
 import {jwtDecode} from 'jwt-decode';
 import type {Backend, TokenSource} from '../services/backend';
-import {isFinalRefusal, Refusal, Unreachable} from '../services/backend-errors';
+import {
+  isFinalRefusal,
+  isRefusal,
+  Refusal,
+  Unreachable,
+} from '../services/backend-errors';
 import type {HeldTokens, TokenVault} from '../services/token-vault.service';
 
 const MARGIN_MS = 60_000;
@@ -20,13 +25,13 @@ const endsSession = (error: unknown) =>
 export function createTokenSource(
   backend: Pick<Backend, 'refreshSession'>,
   vault: TokenVault,
-  onEnded: () => void,
+  onEnded: (accountIsDeleted: boolean) => void,
 ): TokenSource {
   let refreshing: Promise<string> | null = null;
 
   // Not the server's own refusal, which a caller would take for a verdict on its request.
-  function end(): never {
-    onEnded();
+  function end(refusal?: unknown): never {
+    onEnded(isRefusal(refusal, 'account_deleted'));
     throw new Unreachable('Signed out');
   }
 
@@ -37,7 +42,7 @@ export function createTokenSource(
       return tokens.accessToken;
     } catch (error) {
       if (endsSession(error)) {
-        end();
+        end(error);
       }
       throw error;
     }

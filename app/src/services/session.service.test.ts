@@ -9,10 +9,10 @@ import {
 import {Unreachable} from './backend-errors';
 import {createSession} from './session.service';
 
-let server, phone, onServer;
+let server, phone, elsewhere, onServer;
 
 beforeEach(async () => {
-  ({server, phone, onServer} = await signedInPhone());
+  ({server, phone, api: elsewhere, onServer} = await signedInPhone());
 });
 
 async function queue(count = 1) {
@@ -162,6 +162,46 @@ describe('deleting the account', () => {
       expired: false,
     });
   });
+
+  test.each([
+    [
+      'whose reply was lost',
+      async () => {
+        server.setMode('reply-lost');
+        await expect(phone.session.deleteAccount()).rejects.toThrow(
+          Unreachable,
+        );
+        server.setMode('online');
+      },
+    ],
+    [
+      'that was killed before the wipe',
+      async () => {
+        phone.faults.files = () => new Promise(phone.kill);
+        void phone.session.deleteAccount();
+        await quiet();
+        delete phone.faults.files;
+        await phone.restart();
+      },
+    ],
+    ['made on another phone', () => elsewhere.deleteAccount()],
+  ])(
+    'wipes the phone at the next call after a deletion %s',
+    async (_how, leave) => {
+      await queue();
+      await leave();
+      await phone.member?.sendAll();
+      await quiet();
+      expect([
+        await phone.storage.getAllKeys(),
+        await phone.files.list(),
+      ]).toEqual([[], []]);
+      expect(phone.session.get()).toMatchObject({
+        state: 'signedOut',
+        expired: false,
+      });
+    },
+  );
 
   test('changes nothing offline', async () => {
     await queue();

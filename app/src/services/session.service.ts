@@ -25,8 +25,14 @@ type SessionServices = MemberServices &
 
 export type SessionService = ReturnType<typeof createSession>;
 
-/** Signs members in and out, and keeps the data of the one who is signed in open. */
-export function createSession(services: SessionServices) {
+/**
+ * Signs members in and out, and keeps the data of the one who is signed in open.
+ * `onAccountDeleted` is for whatever else the phone holds of a member.
+ */
+export function createSession(
+  services: SessionServices,
+  onAccountDeleted?: (memberId: string) => void,
+) {
   const {backend, keychain, signInBrowser, storage} = services;
   const inTurn = createTurns();
   const status = createObservable<SessionState>({
@@ -37,7 +43,11 @@ export function createSession(services: SessionServices) {
   let open: {member: Member; vault: TokenVault} | null = null;
 
   function enter(memberId: string, vault: TokenVault): Member {
-    const tokens = createTokenSource(backend, vault, () => void expire(vault));
+    const tokens = createTokenSource(
+      backend,
+      vault,
+      accountIsDeleted => void onEnded(vault, accountIsDeleted),
+    );
     open = {member: openMember(services, memberId, tokens), vault};
     return open.member;
   }
@@ -58,13 +68,22 @@ export function createSession(services: SessionServices) {
     return tokens;
   }
 
-  const expire = (vault: TokenVault) =>
+  const end = (expired: boolean) =>
+    Promise.allSettled([storage.removeItem(SESSION_KEY), leave(expired)]);
+
+  /** The tokens go last, so that after a kill the next launch is told again that the account is gone. */
+  async function forget(member: Member) {
+    show(null);
+    onAccountDeleted?.(member.memberId);
+    await member.close();
+    await wipeMember(services, member.memberId);
+    await end(false);
+  }
+
+  const onEnded = (vault: TokenVault, accountIsDeleted: boolean) =>
     inTurn(async () => {
       if (open?.vault === vault) {
-        await Promise.allSettled([
-          storage.removeItem(SESSION_KEY),
-          leave(true),
-        ]);
+        await (accountIsDeleted ? forget(open.member) : end(true));
       }
     });
 
@@ -132,13 +151,9 @@ export function createSession(services: SessionServices) {
         if (!open) {
           throw new Error('Nobody is signed in');
         }
-        const {api, memberId} = open.member;
-        await api.deleteAccount();
-        await Promise.allSettled([
-          storage.removeItem(SESSION_KEY),
-          leave(false),
-        ]);
-        await wipeMember(services, memberId);
+        const {member} = open;
+        await member.api.deleteAccount();
+        await forget(member);
       }),
   };
 }

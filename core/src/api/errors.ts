@@ -6,6 +6,7 @@ export const ERROR_STATUS = {
   unauthorised: 401,
   sign_in_refused: 401,
   session_ended: 401,
+  account_deleted: 401,
   not_found: 404,
   product_unknown: 404,
   id_taken: 409,

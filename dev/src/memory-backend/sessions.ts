@@ -82,9 +82,12 @@ export function createSessions({accounts, clock}: Shared) {
 
     async refreshSession(refreshToken) {
       const grant = refreshTokens.get(refreshToken);
+      if (grant && open.has(grant.session) && !accountIn(grant.session)) {
+        return refuse('account_deleted');
+      }
       if (
         !grant ||
-        !accountIn(grant.session) ||
+        !open.has(grant.session) ||
         grant.generation < grant.session.generation - 1
       ) {
         end(refreshToken);

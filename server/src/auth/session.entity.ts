@@ -7,10 +7,11 @@ export class MemberSession {
   @PrimaryColumn('uuid')
   id!: string;
 
-  @Column('uuid')
-  @ForeignKey(() => Member, {onDelete: 'CASCADE'})
+  /** Null once the account is deleted. The row then opens nothing, and only lets that phone be told. */
+  @Column('uuid', {nullable: true})
+  @ForeignKey(() => Member, {onDelete: 'SET NULL'})
   @Index()
-  memberId!: string;
+  memberId!: string | null;
 
   /** Of the newest refresh token. */
   @Column('integer')

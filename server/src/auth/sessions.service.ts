@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {InjectRepository} from '@nestjs/typeorm';
 import type {Session, SignIn, Tokens} from '@tsumoreshi/core/api/auth';
-import {LessThanOrEqual, Raw, Repository} from 'typeorm';
+import {IsNull, LessThanOrEqual, Raw, Repository} from 'typeorm';
 import {ApiError} from '../common/api-error';
 import {CronJob} from '../jobs/job.decorators';
 import {SignInClient} from '../partners/sign-in.client';
@@ -47,17 +47,21 @@ export class SessionsService {
     if (!grant) {
       throw sessionEnded();
     }
+    const {sessionId: id, memberId} = grant;
     const generation = grant.generation + 1;
     const {affected} = await this.sessions.update(
       // The row can also be behind the token, after a restore from backup.
-      {id: grant.sessionId, generation: LessThanOrEqual(generation)},
+      {id, memberId, generation: LessThanOrEqual(generation)},
       {generation, refreshedAt: () => 'now()'},
     );
-    if (!affected) {
-      await this.sessions.delete({id: grant.sessionId});
-      throw sessionEnded();
+    if (affected) {
+      return this.tokens.issue({...grant, generation});
     }
-    return this.tokens.issue({...grant, generation});
+    await this.sessions.delete({id, memberId});
+    // The phone wipes its unsent entries on this answer, so a member who is merely missing, as from a wrong database, never gets it.
+    throw (await this.sessions.existsBy({id, memberId: IsNull()}))
+      ? new ApiError('account_deleted', 'This account has been deleted')
+      : sessionEnded();
   }
 
   /** Succeeds whether or not the session is still open. */
@@ -69,10 +73,10 @@ export class SessionsService {
   }
 
   // Plain SQL, because every request runs it and the query builder costs more than the query.
-  async isOpen({sessionId}: Caller): Promise<boolean> {
+  async isOpen({sessionId, memberId}: Caller): Promise<boolean> {
     const rows = await this.sessions.query<unknown[]>(
-      'select from sessions where id = $1',
-      [sessionId],
+      'select from sessions where id = $1 and member_id = $2',
+      [sessionId, memberId],
     );
     return rows.length > 0;
   }

@@ -25,9 +25,3 @@ export async function removePhotos(
     });
   }
 }
-
-/** For the transaction that deletes the member. */
-export const queuePhotoRemovals = (
-  manager: EntityManager,
-  memberId: string,
-): Promise<void> => removePhotos(manager, {memberId});

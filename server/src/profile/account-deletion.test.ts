@@ -12,7 +12,7 @@ const storedFiles = async () =>
 const sendAs = (own, route) =>
   send(stack, own.accessToken, route, samplesFor(own)[route]);
 
-test('removes the book, photos and sessions, leaves only what stops a second payment, and says so by mail', async () => {
+test('removes the book and photos, leaves nothing that names the member, and says so by mail', async () => {
   const own = await furnishedMember(stack);
   await stack.signIn(own.email);
   expect(await storedFiles()).toHaveLength(2);
@@ -26,6 +26,7 @@ test('removes the book, photos and sessions, leaves only what stops a second pay
       'counted_days',
       'point_awards',
       'receipt_fingerprints',
+      'sessions',
       'migrations',
       'products',
     ]),

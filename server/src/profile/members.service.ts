@@ -4,7 +4,7 @@ import type {ProfileChange} from '@tsumoreshi/core/api/profile';
 import {Repository, type EntityManager} from 'typeorm';
 import {notSignedIn} from '../auth/caller';
 import {queueNotice} from '../mail/notice.jobs';
-import {queuePhotoRemovals} from '../media/photo-removals';
+import {removePhotos} from '../media/photo-removals';
 import {Member} from './member.entity';
 
 /** The row is gone only if the account was deleted while this request was on its way. */
@@ -35,10 +35,10 @@ export class MembersService {
     });
   }
 
-  /** The book and the sessions go with the row. What stops a card earning twice stays. */
+  /** The book goes with the row, and the sessions end. What stops a card earning twice stays. */
   remove(id: string): Promise<void> {
     return this.withLocked(id, async (member, manager) => {
-      await queuePhotoRemovals(manager, id);
+      await removePhotos(manager, {memberId: id});
       await queueNotice(manager, member.email, {kind: 'account_deleted'});
       await manager.delete(Member, {id});
     });

@@ -13,6 +13,7 @@ export const errors = {
     sign_in_refused: 'Your sign-in could not be confirmed. Please try again.',
     session_ended:
       'You have been signed out. Sign in again to carry on; nothing has been lost.',
+    account_deleted: 'This account has been deleted.',
     not_found: 'This is no longer in your book.',
     product_unknown: "This product can't be looked up — edit the name by hand.",
     id_taken: 'This could not be saved as it is. Open it and save it again.',

@@ -17,6 +17,7 @@ export const errors: Japanese<typeof english> = {
     sign_in_refused: 'ログインを確認できませんでした。もう一度お試しください。',
     session_ended:
       'ログアウトされました。記録は残っていますので、もう一度ログインしてください。',
+    account_deleted: 'このアカウントは削除されています。',
     not_found: 'この項目はもう家計簿にありません。',
     product_unknown: 'この商品は検索できません。品名を手で修正してください。',
     id_taken: 'このままでは保存できませんでした。開いて保存し直してください。',

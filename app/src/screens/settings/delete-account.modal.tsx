@@ -5,26 +5,18 @@ import {Dialog} from '../../components/dialog';
 import {ErrorNotice} from '../../components/notice';
 import {GroupRow, RowGroup} from '../../components/row-group';
 import {Sheet} from '../../components/sheet';
-import {useMember} from '../../context/member.context';
 import {useSession} from '../../context/session.context';
 import {useToast} from '../../context/toast.context';
-import {draftDropped} from '../../features/draft.slice';
-import {useAppDispatch} from '../../features/store';
 import {useAppNavigation} from '../../navigations/stack';
 
 export function DeleteAccountModal({onClose}: {onClose: () => void}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'settings.deleteAccount'});
   const navigation = useAppNavigation();
-  const {memberId} = useMember();
-  const dispatch = useAppDispatch();
   const toast = useToast();
   const [asking, setAsking] = useState(false);
   const deletion = useMutation({
     mutationFn: useSession().deleteAccount,
-    onSuccess() {
-      dispatch(draftDropped(memberId));
-      toast({message: t('done')});
-    },
+    onSuccess: () => toast({message: t('done')}),
   });
 
   function exportFirst() {

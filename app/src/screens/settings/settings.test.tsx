@@ -84,3 +84,18 @@ it('refuses a wallpaper past the limits by naming them', async () => {
   await press('Choose a photo');
   expect(await screen.findByText(/10 MB and 50 megapixels/)).toBeOnTheScreen();
 });
+
+it('drops the draft of an account that was deleted on another phone', async () => {
+  const services = createMemoryServices();
+  const {api, memberId} = await services.signIn();
+  const byMember = JSON.stringify({[memberId]: {storeName: '薬局', lines: []}});
+  await services.storage.setItem('persist:draft', JSON.stringify({byMember}));
+  await api.deleteAccount();
+
+  renderApp(services);
+  await waitFor(async () =>
+    expect(await services.storage.getItem('persist:draft')).not.toContain(
+      '薬局',
+    ),
+  );
+});

@@ -125,10 +125,10 @@ export function accountContract(server) {
     });
     await api.deleteAccount();
     await expectRefusal(api.readProfile(), 'unauthorised');
-    await expectRefusal(
-      server.backend.refreshSession(refreshToken),
-      'session_ended',
-    );
+    const refresh = () => server.backend.refreshSession(refreshToken);
+    await expectRefusal(refresh(), 'account_deleted');
+    // That reply can be lost too.
+    await expectRefusal(refresh(), 'account_deleted');
     expect((await signIn('leaving@example.com')).profile.id).not.toBe(
       profile.id,
     );

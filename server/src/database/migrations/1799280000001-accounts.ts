@@ -26,7 +26,7 @@ export class Accounts1799280000001 implements MigrationInterface {
 
       create table sessions (
         id uuid primary key,
-        member_id uuid not null references members on delete cascade,
+        member_id uuid references members on delete set null,
         generation integer not null,
         refreshed_at timestamptz not null default now()
       );
