@@ -1,15 +1,28 @@
+import {createHash} from 'node:crypto';
 import {Inject, Injectable} from '@nestjs/common';
 import * as ipaddr from 'ipaddr.js';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {DataSource, LessThan} from 'typeorm';
 import {callerOf, type CallerRequest} from '../auth/caller';
 import {CronJob} from '../jobs/job.decorators';
+import {Member} from '../profile/member.entity';
 import {SETTINGS, type Settings} from '../settings/settings';
 import {RateLimitCount} from './rate-limit.entity';
 
 export type RateLimitName = keyof Settings['rateLimits'];
 
 const byMember = (request: CallerRequest) => callerOf(request).memberId;
+
+/** A member who deletes the account and signs in again has a new id, but the same partner account. */
+async function byPartnerAccount(
+  request: CallerRequest,
+  database: DataSource,
+): Promise<string> {
+  const {authUserId} = await database.manager.findOneByOrFail(Member, {
+    id: byMember(request),
+  });
+  return createHash('sha256').update(authUserId).digest('hex');
+}
 
 /** An IPv6 subscriber holds a whole /64. Some proxies write a port after an IPv4 address. */
 function byNetwork({ip}: CallerRequest): string {
@@ -22,7 +35,7 @@ function byNetwork({ip}: CallerRequest): string {
 // Thousands of phones share a carrier's address, so only the route with no member yet counts by network.
 const WINDOWS = {
   signIn: {seconds: 60, keyOf: byNetwork},
-  cardLink: {seconds: 3600, keyOf: byMember},
+  cardLink: {seconds: 3600, keyOf: byPartnerAccount},
   lookUp: {seconds: 60, keyOf: byMember},
   upload: {seconds: 3600, keyOf: byMember},
 };
@@ -49,7 +62,7 @@ export class RateLimitsService {
       duration: seconds,
     });
     try {
-      await limiter.consume(keyOf(request));
+      await limiter.consume(await keyOf(request, this.database));
       return 0;
     } catch (refusal) {
       if (refusal instanceof RateLimiterRes) {

@@ -81,6 +81,17 @@ test.each([
   },
 );
 
+test('deleting the account and signing in again brings no new card guesses', async () => {
+  const body = {cardNumber: '1234567812345678'};
+  const statuses = [];
+  while (statuses.length < 3) {
+    const {accessToken: token} = await stack.signIn('again@example.com');
+    statuses.push((await call(first, 'POST /card/link', {token, body})).status);
+    await call(first, 'DELETE /account', {token});
+  }
+  expect(statuses).toEqual([422, 422, 429]);
+});
+
 test.each([
   ['an address', ['192.0.2.1', '192.0.2.1', '192.0.2.1', '192.0.2.2']],
   [
