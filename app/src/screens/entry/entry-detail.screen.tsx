@@ -13,10 +13,10 @@ import {EntryMissing} from './components/entry-missing';
 import {EntrySummary} from './components/entry-summary';
 import {FailedActions} from './components/failed-actions';
 import {FailureNotice} from './components/failure-notice';
-import {LineList} from './components/line-list';
-import type {LinePlace} from './components/line-parts';
 import {RefundMark} from './components/refund-mark';
-import {SavedLine} from './components/saved-line';
+import {LineList} from './lines/line-list';
+import type {LinePlace} from './lines/line-parts';
+import {SavedLine} from './lines/saved-line';
 
 export function EntryDetailScreen({
   navigation,

@@ -9,9 +9,9 @@ import type {ScreenProps} from '../../models/routes';
 import {useAppNavigation} from '../../navigations/stack';
 import {EntryMissing} from './components/entry-missing';
 import {FailureNotice} from './components/failure-notice';
-import {ManualForm} from './components/manual-form';
-import {ReceiptEdit} from './components/receipt-edit';
-import {useSaving} from './components/use-saving';
+import {ManualForm} from './forms/manual-form';
+import {ReceiptEdit} from './forms/receipt-edit';
+import {useSaving} from './forms/use-saving';
 
 function EntryForm({opened, current}: {opened: BookEntry; current: BookEntry}) {
   const {t} = useTranslation();

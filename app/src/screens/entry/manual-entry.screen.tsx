@@ -6,8 +6,8 @@ import {useToast} from '../../context/toast.context';
 import {useEntryActions} from '../../hooks/use-entry-actions';
 import {useToday} from '../../hooks/use-today';
 import type {ScreenProps} from '../../models/routes';
-import {ManualForm} from './components/manual-form';
-import {useSaving} from './components/use-saving';
+import {ManualForm} from './forms/manual-form';
+import {useSaving} from './forms/use-saving';
 
 export function ManualEntryScreen({
   navigation,

@@ -9,15 +9,15 @@ import {ProgressBar} from '../../components/progress-bar';
 import {useServices} from '../../context/services.context';
 import type {ScreenProps} from '../../models/routes';
 import type {Shutter} from '../../services/device/camera';
-import {BlackPage} from '../entry/components/black-page';
+import {Waiting} from '../entry/components/waiting';
+import {BlackPage} from '../entry/lens/black-page';
 import {
   FrameGuide,
   LensCard,
   LensTrouble,
   TorchSwitch,
-} from '../entry/components/lens-parts';
-import {useLens} from '../entry/components/use-lens';
-import {Waiting} from '../entry/components/waiting';
+} from '../entry/lens/lens-parts';
+import {useLens} from '../entry/lens/use-lens';
 import {CameraControls} from './components/camera-controls';
 import {DraftChoice} from './components/draft-choice';
 import {useDraft} from './use-draft';

@@ -6,7 +6,7 @@ import {useMember} from '../../context/member.context';
 import {useServices} from '../../context/services.context';
 import {useToday} from '../../hooks/use-today';
 import {useAppNavigation} from '../../navigations/stack';
-import {exportBook, WHOLE_BOOK} from './export.service';
+import {exportBook, WHOLE_BOOK} from '../../services/export.service';
 
 /** Writes a range, or the whole book for null, and hands the file to the share sheet. */
 export function useExport() {

@@ -6,7 +6,11 @@ import {useEffect, useRef, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import {useMember} from '../../context/member.context';
 import {useServices} from '../../context/services.context';
-import {previewImport, sendImport, type ImportJob} from './import.service';
+import {
+  previewImport,
+  sendImport,
+  type ImportJob,
+} from '../../services/import.service';
 
 type Step =
   | {name: 'choosing'; error?: unknown}

@@ -9,7 +9,7 @@ import {useDateText} from '../../../components/use-date-text';
 import {useBook} from '../../../context/book.context';
 import type {BookEntry} from '../../../models/book-entry';
 import {yenByCategory} from '../../../utils/yen-by-category';
-import {PhotoThumbnail} from './photo-thumbnail';
+import {PhotoThumbnail} from '../photo/photo-thumbnail';
 
 // The most that fits beside the photo on a small phone at full size.
 const FULL_SIZE_YEN = 99_999;

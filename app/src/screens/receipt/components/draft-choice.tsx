@@ -3,7 +3,7 @@ import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
 import {EmptyState} from '../../../components/empty-state';
 import type {Draft} from '../../../features/draft.slice';
-import {LensCard} from '../../entry/components/lens-parts';
+import {LensCard} from '../../entry/lens/lens-parts';
 import {draftSummary} from './draft-summary';
 
 interface Props {

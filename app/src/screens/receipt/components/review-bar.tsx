@@ -13,7 +13,7 @@ import {Button} from '../../../components/button';
 import {Icon} from '../../../components/icon';
 import {useBook} from '../../../context/book.context';
 import type {Draft} from '../../../features/draft.slice';
-import {LinesTotal, TotalBar} from '../../entry/components/total-bar';
+import {LinesTotal, TotalBar} from '../../entry/lines/total-bar';
 import {PrintedTotalModal} from './printed-total.modal';
 
 interface Props {

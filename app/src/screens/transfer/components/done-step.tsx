@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/button';
 import {useAppNavigation} from '../../../navigations/stack';
-import type {ImportJob} from '../import.service';
+import type {ImportJob} from '../../../services/import.service';
 import {UndoImportModal} from '../undo-import.modal';
 import {HeroCard} from './hero-card';
 import {ImportPage} from './import-page';

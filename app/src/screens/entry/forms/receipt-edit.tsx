@@ -5,9 +5,9 @@ import {DiscardGuard} from '../../../components/discard-guard';
 import {ErrorNotice} from '../../../components/notice';
 import {Screen} from '../../../components/screen';
 import type {BookEntry} from '../../../models/book-entry';
-import {PhotoThumbnail, type PhotoOwner} from './photo-thumbnail';
+import {LinesTotal, TotalBar} from '../lines/total-bar';
+import {PhotoThumbnail, type PhotoOwner} from '../photo/photo-thumbnail';
 import {ReceiptForm, type FieldsChange} from './receipt-form';
-import {LinesTotal, TotalBar} from './total-bar';
 import {useReceiptCheck} from './use-receipt-check';
 import type {Saving} from './use-saving';
 

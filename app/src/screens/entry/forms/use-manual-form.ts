@@ -15,8 +15,8 @@ import {v4 as uuid} from 'uuid';
 import {useSchemaForm} from '../../../components/use-schema-form';
 import {useBook} from '../../../context/book.context';
 import {useLanguage} from '../../../context/language.context';
+import type {LineEditorRef} from '../lines/line-editor';
 import {contentErrors} from './content-errors';
-import type {LineEditorRef} from './line-editor';
 
 export interface ManualStart {
   typed: TypedEntry;

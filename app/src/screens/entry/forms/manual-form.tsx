@@ -16,9 +16,9 @@ import {Screen} from '../../../components/screen';
 import {Segments} from '../../../components/segments';
 import {FormField} from '../../../components/text-field';
 import {useLanguage} from '../../../context/language.context';
+import {LineEditor} from '../lines/line-editor';
 import {AmountPad} from './amount-pad';
 import {CategoryGrid} from './category-grid';
-import {LineEditor} from './line-editor';
 import {useManualForm, type ManualStart} from './use-manual-form';
 import type {Saving} from './use-saving';
 

@@ -6,7 +6,7 @@ import {
 } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {IconButton} from '../../../components/button';
-import {BlackModal} from './black-page';
+import {BlackModal} from '../lens/black-page';
 import {useZoom} from './use-zoom';
 
 const BUTTON = 'bg-white/15';

@@ -11,8 +11,8 @@ import {
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToday} from '../../../hooks/use-today';
+import type {LineEditorRef} from '../lines/line-editor';
 import {contentErrors} from './content-errors';
-import type {LineEditorRef} from './line-editor';
 
 export type ReceiptCheck = ReturnType<typeof useReceiptCheck>;
 

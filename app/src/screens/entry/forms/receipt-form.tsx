@@ -9,7 +9,7 @@ import {DateField} from '../../../components/date-field';
 import {Notice} from '../../../components/notice';
 import {TextField} from '../../../components/text-field';
 import {useToday} from '../../../hooks/use-today';
-import {LineEditor} from './line-editor';
+import {LineEditor} from '../lines/line-editor';
 import type {ReceiptCheck} from './use-receipt-check';
 
 type Fields = ReceiptFields &

@@ -11,7 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {CategoryChips} from '../../../components/category-picker';
 import {Sheet} from '../../../components/sheet';
 import {useToast} from '../../../context/toast.context';
-import {BarcodeScannerModal} from './barcode-scanner.modal';
+import {BarcodeScannerModal} from '../lens/barcode-scanner.modal';
 import {LineModal} from './line.modal';
 
 export type LineTask =

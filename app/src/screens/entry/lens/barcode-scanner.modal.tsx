@@ -10,11 +10,11 @@ import {useErrorText} from '../../../components/use-error-text';
 import {useServices} from '../../../context/services.context';
 import {useProductLookup} from '../../../hooks/use-product-lookup';
 import {Unreachable} from '../../../services/backend-errors';
+import {Waiting} from '../components/waiting';
 import {BarcodeDigitsModal} from './barcode-digits.modal';
 import {BlackModal} from './black-page';
 import {FrameGuide, LensCard, LensTrouble, TorchSwitch} from './lens-parts';
 import {useLens} from './use-lens';
-import {Waiting} from './waiting';
 
 interface Props {
   lineName: string;

@@ -18,7 +18,7 @@ import {Notice} from '../../../components/notice';
 import {Sheet} from '../../../components/sheet';
 import {FormField} from '../../../components/text-field';
 import {useSchemaForm} from '../../../components/use-schema-form';
-import {BarcodeScannerModal} from './barcode-scanner.modal';
+import {BarcodeScannerModal} from '../lens/barcode-scanner.modal';
 import {Chips, LineChoices} from './line-choices';
 import {QuantityField} from './quantity-field';
 
