@@ -1,25 +1,24 @@
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import {json} from 'node:stream/consumers';
-import {isDeepStrictEqual} from 'node:util';
 import {z} from 'zod';
 import type {FaultSwitch} from './fault-switch';
 
 type Reply = [status: number, body: object];
 type Route = (body: unknown, request: IncomingMessage) => Reply;
 
-/** A route that keeps one record per Idempotency-Key, and refuses another body under a key it knows. */
+/** A route that keeps the first body that comes under each Idempotency-Key. */
 export function recordOnce<Body extends object>(
   schema: z.ZodType<Body>,
   records: (Body & {key: string})[],
 ): Route {
-  const byKey = new Map<string, Body>();
+  const keys = new Set<string>();
   return (sent, {headers}) => {
     const key = z.string().min(1).parse(headers['idempotency-key']);
     const body = schema.parse(sent);
-    if (byKey.has(key)) {
-      return [isDeepStrictEqual(byKey.get(key), body) ? 200 : 409, {}];
+    if (keys.has(key)) {
+      return [200, {}];
     }
-    byKey.set(key, body);
+    keys.add(key);
     records.push({...body, key});
     return [201, {}];
   };

@@ -1,5 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import type {NewEntry} from '@tsumoreshi/core/api/entries';
+import {isInStoreCode} from '@tsumoreshi/core/barcode';
 import {EntityManager} from 'typeorm';
 import type {BookOwner} from '../book/change-book';
 import {LineItem} from '../entries/line-item.entity';
@@ -68,7 +69,12 @@ export class ReviewSharesService {
     const member =
       line && (await this.manager.findOneBy(Member, {id: line.memberId}));
     let status: ReviewShare['status'] = 'skipped';
-    if (line?.barcode && member?.reviewSharing) {
+    // A shop's own barcode names no product elsewhere, and its digits often hold the price.
+    if (
+      line?.barcode &&
+      !isInStoreCode(line.barcode) &&
+      member?.reviewSharing
+    ) {
       await this.reviews.shareProduct(id, {
         reviewerId: member.reviewId,
         barcode: line.barcode,

@@ -37,6 +37,34 @@ test('with sharing on, a line with a barcode is sent once, under a pseudonym', a
   );
 });
 
+test("a shop's own barcode, which holds the price, is skipped", async () => {
+  await me.api.changeProfile({reviewSharing: true});
+  const {entry} = await me.register({
+    lines: [me.line('豚こま', 580, {barcode: '0212345005804'})],
+  });
+
+  expect(await statusesOf(entry)).toEqual(['skipped']);
+  expect(stack.review.shares).toEqual([]);
+});
+
+test('a line renamed after a lost reply is shared once', async () => {
+  const jobs = stack.server.get(StuckJobsService);
+  await me.api.changeProfile({reviewSharing: true});
+  stack.review.setMode('reply-lost');
+  const {entry} = await me.register({lines});
+  await eventually(async () => expect(await jobs.listFailed()).toHaveLength(1));
+
+  await me.api.changeEntry(
+    entry.id,
+    editOf(entry, {lines: [{...lines[0], name: '麦茶'}, lines[1]]}),
+  );
+  stack.review.setMode('up');
+  await jobs.retry('all');
+
+  expect(await statusesOf(entry)).toEqual(['sent']);
+  expect(stack.review.shares).toHaveLength(1);
+});
+
 test('with sharing off it is skipped, and agreeing later does not send it', async () => {
   const {entry} = await me.register({lines});
   await me.api.changeProfile({reviewSharing: true});
