@@ -17,6 +17,9 @@ sharp.cache(false);
 /** Far more than a receipt needs to stay legible. It bounds the memory that one upload takes. */
 const STORED_SIDE = 4096;
 
+// Optimised coding saves a tenth of the bytes, but holds the whole picture in memory, which each thread then keeps.
+const STORED_JPEG = {quality: 85, optimiseCoding: false};
+
 const unreadable = (): never => {
   throw new ApiError(
     'photo_unreadable',
@@ -45,7 +48,7 @@ export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
   return picture
     .resize(STORED_SIDE, STORED_SIDE, {fit: 'inside', withoutEnlargement: true})
     .flatten({background: 'white'})
-    .jpeg({quality: 85})
+    .jpeg(STORED_JPEG)
     .toBuffer()
     .catch(unreadable);
 }
