@@ -12,6 +12,9 @@ import {MemberSession} from './session.entity';
 import type {Caller} from './caller';
 import {SESSION_IDLE_DAYS, TokensService} from './tokens.service';
 
+export const FIND_SESSION =
+  'select from sessions where id = $1 and member_id = $2';
+
 const sessionEnded = () =>
   new ApiError('session_ended', 'This session has ended. Sign in again');
 
@@ -74,10 +77,10 @@ export class SessionsService {
 
   // Plain SQL, because every request runs it and the query builder costs more than the query.
   async isOpen({sessionId, memberId}: Caller): Promise<boolean> {
-    const rows = await this.sessions.query<unknown[]>(
-      'select from sessions where id = $1 and member_id = $2',
-      [sessionId, memberId],
-    );
+    const rows = await this.sessions.query<unknown[]>(FIND_SESSION, [
+      sessionId,
+      memberId,
+    ]);
     return rows.length > 0;
   }
 

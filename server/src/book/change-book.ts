@@ -7,7 +7,7 @@ export type BookOwner = Pick<
   'id' | 'cardHash' | 'cardReference' | 'reviewSharing'
 >;
 
-const LOCK_MEMBER = `
+export const LOCK_MEMBER = `
   SELECT id, card_hash AS "cardHash", card_reference AS "cardReference", review_sharing AS "reviewSharing"
   FROM members WHERE id = $1 FOR NO KEY UPDATE`;
 
