@@ -19,7 +19,7 @@ type Layout = () => PrintedRow[];
 
 // Room for the longest entry with every item in several pieces. What lies beyond is not read.
 const MOST_TEXT_LINES = LIMITS.linesPerEntry * 6;
-// Trying other layouts triples the work.
+// Each other layout means parsing every row again.
 const MOST_LINES_TO_RETRY = 800;
 // The slope that moves a price by about one row.
 const ONE_ROW = 0.07;
@@ -37,20 +37,18 @@ function layoutsOf(lines: readonly TextLine[]): [Layout, ...Layout[]] {
   return [() => rowsFromOrder(texts), () => rowsFromOrder(texts, false)];
 }
 
-const settleLayout = (layout: Layout) => settle(layout().map(parseRow));
-
 /** The sums tell which layout is right. */
 function settleBestLayout(lines: readonly TextLine[]): Settlement {
   const [first, ...others] = layoutsOf(lines);
-  const likeliest = settleLayout(first);
+  const likeliest = settle(first().map(parseRow));
   if (likeliest.isBalanced || lines.length > MOST_LINES_TO_RETRY) {
     return likeliest;
   }
   // A wrong shift also balances, with the subtotal as an item or as the total, but it spoils the footer.
   const least = Math.max(likeliest.evidence, LABELLED);
   const convincing = others
-    .map(settleLayout)
-    .filter(({isPlain, evidence}) => isPlain && evidence >= least);
+    .map(layout => settle(layout().map(parseRow), {mayReread: false}))
+    .filter(({isBalanced, evidence}) => isBalanced && evidence >= least);
   return bestOf(convincing, ({evidence}) => evidence) ?? likeliest;
 }
 

@@ -85,7 +85,10 @@ function isBelowTaxed(yen: number, footer: Footer): boolean {
 const fitsOnTop = (set: TaxSet, yen: number, footer: Footer) =>
   sumOf(set.taxes, tax => tax.netYen ?? NaN) === yen &&
   set.taxes.length >= footer.rates.length &&
-  set.yen > SMALL_TAX_YEN;
+  set.yen > SMALL_TAX_YEN &&
+  !/内|うち/.test(
+    footer.rows.find(row => yenOf(row) === set.taxes[0]?.yen)?.label ?? '',
+  );
 
 /** It is only what was left to pay after points. */
 const isRestOfBill = (yen: number, footer: Footer) =>

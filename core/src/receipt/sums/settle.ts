@@ -26,8 +26,6 @@ export interface Settlement {
   totalYen: number | null;
   /** Items less discounts plus added tax come to the total. */
   isBalanced: boolean;
-  /** It balances with next to no rereading. */
-  isPlain: boolean;
   /** How strongly the footer speaks for the total. */
   evidence: number;
 }
@@ -133,7 +131,10 @@ function nearestOutcome(baskets: readonly Basket[], figures: Figures): Outcome {
 }
 
 /** Chooses among the possible readings by the receipt's own sums. No amount is made up to make them agree. */
-export function settle(rows: readonly Row[]): Settlement {
+export function settle(
+  rows: readonly Row[],
+  {mayReread = true} = {},
+): Settlement {
   const priced = pricedRows(rows);
   const footer = footerOf(rows, priced);
   const taxSets = possibleTaxes(footer);
@@ -153,14 +154,13 @@ export function settle(rows: readonly Row[]): Settlement {
   };
   const plain = bestWithin(PLAIN_COST);
   const {basket, tax, total, isBalanced} =
-    plain.isBalanced && plain.total === totals[0]
+    !mayReread || (plain.isBalanced && plain.total === totals[0])
       ? plain
       : bestWithin(MOST_COST);
   return {
     totalYen: total?.yen ?? null,
     evidence: total?.evidence ?? 0,
     isBalanced,
-    isPlain: isBalanced && (basket?.cost ?? 0) + tax.cost <= PLAIN_COST,
     rows,
     footer,
     startAt: bounds.startAt,

@@ -34,6 +34,10 @@ test.each([
     'ゑゑゑ  ¥540\nポイント利用  ¥140\nクレジット  ¥400',
   ],
   ['shows only as the base of its tax', '8%対象  ¥540\n内消費税  ¥40'],
+  [
+    'includes tax at two rates that comes to 8% of it',
+    '合計  ¥540\n(内消費税  ¥43)',
+  ],
   ['stands above a smaller 合計 for points', '合計  ¥540\n合計  ¥500'],
 ])('finds a total that %s', (_, paper) => {
   expect(totalsIn(paper)[0]).toBe(540);
