@@ -22,8 +22,14 @@ module.exports = {
         `rgb(var(--${role}) / <alpha-value>)`,
       ]),
     },
-    fontFamily: {sans: ['NotoSansJP-Medium'], heavy: ['NotoSansJP-ExtraBold']},
     extend: {
+      // Outside `extend`, NativeWind's preset would replace `sans` with the phone's own font.
+      fontFamily: {
+        sans: ['NotoSansJP-Medium'],
+        heavy: ['NotoSansJP-ExtraBold'],
+      },
+      // Yoga's rounding makes five times 20% wider than the row on some Android screens.
+      width: {'1/5': '19.99%'},
       borderRadius: {card: '12px', hero: '20px', dialog: '24px', sheet: '30px'},
       maxWidth: {phone: '480px'},
     },
@@ -33,6 +39,11 @@ module.exports = {
       addBase({
         ':root': variables(palette.light),
         '.dark:root': variables(palette.dark),
+      }),
+    // Android would pad an input to the font's tallest glyph, which is 2.85 em in Noto Sans JP.
+    ({addUtilities}) =>
+      addUtilities({
+        '.font-sans, .font-heavy': {'-rn-include-font-padding': 'false'},
       }),
   ],
 };
