@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {AppText} from './app-text';
 import {Icon, type IconName} from './icon';
+import {useAnnouncement} from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -32,6 +33,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>) {
   const note = error || warning || hint;
+  useAnnouncement(error);
   return (
     <View className={`gap-1.5 ${className}`}>
       <AppText variant="label" tone="link">

@@ -3,6 +3,7 @@ import {AppText} from './app-text';
 import {Button} from './button';
 import {Icon, type IconName} from './icon';
 import {STATUS_LOOKS, type Action, type Status} from './status';
+import {useAnnouncement} from './use-announcement';
 import {useErrorText} from './use-error-text';
 
 interface Props {
@@ -14,10 +15,12 @@ interface Props {
 
 export function Notice({message, status = 'info', icon, action}: Props) {
   const look = STATUS_LOOKS[status];
+  const urgent = status === 'danger';
+  useAnnouncement(urgent ? message : undefined);
   return (
     <View
-      role={status === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={urgent ? 'alert' : undefined}
+      aria-live={urgent ? undefined : 'polite'}
       className={`gap-2 rounded-card p-3 ${look.tint}`}>
       <View className="flex-row gap-2">
         <Icon name={icon ?? look.icon} tone={look.tone} size={21} />

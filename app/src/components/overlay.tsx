@@ -13,6 +13,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IosUpperLayer} from './ios-upper-layer';
 
 type Props = PropsWithChildren<{
   label: string;
@@ -34,16 +35,8 @@ export function Overlay({label, onDismiss, className, children}: Props) {
     return () => coverBeneath?.(false);
   }, [coverBeneath]);
 
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      // A phone does this by itself.
-      aria-hidden={covered && Platform.OS === 'web'}
-      onRequestClose={onDismiss}>
+  const layer = (
+    <>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -62,6 +55,23 @@ export function Overlay({label, onDismiss, className, children}: Props) {
           <CoverContext value={setCovered}>{children}</CoverContext>
         </View>
       </KeyboardAvoidingView>
+    </>
+  );
+
+  if (coverBeneath && Platform.OS === 'ios') {
+    return <IosUpperLayer>{layer}</IosUpperLayer>;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      // A phone does this by itself.
+      aria-hidden={covered && Platform.OS === 'web'}
+      onRequestClose={onDismiss}>
+      {layer}
     </Modal>
   );
 }
