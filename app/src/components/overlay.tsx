@@ -66,7 +66,8 @@ export function Overlay({label, onDismiss, className, children}: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // In a browser the overlay beneath takes the focus back until a fade has ended.
+      animationType={coverBeneath ? 'none' : 'fade'}
       aria-label={label}
       // A phone does this by itself.
       aria-hidden={covered && Platform.OS === 'web'}
