@@ -1,12 +1,13 @@
 import {errorSchema} from '@tsumoreshi/core/api/errors';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import fc from 'fast-check';
-import {stackForTests} from './book/test/harness';
+import {stackForTests, TODAY} from './book/test/harness';
 import {
   everyRow,
   fieldsOf,
   furnishedMember,
-  ROUTES_WITH_INPUT,
+  OUTLINES,
+  ROUTES,
   samplesFor,
   send,
   withField,
@@ -60,11 +61,16 @@ const stack = stackForTests({ROLE: 'api'});
 let own;
 /** The database as last read, or null if a request has been accepted since. */
 let rows;
-beforeEach(async () => {
-  own = await furnishedMember(stack);
-  rows = null;
-});
-afterEach(() => own.make('DELETE /account'));
+
+/** One member for the tests of a `describe`, so that the rows to compare stay few. */
+function withNewMember() {
+  beforeAll(async () => {
+    stack.clock.setToday(TODAY);
+    own = await furnishedMember(stack);
+    rows = null;
+  });
+  afterAll(() => own.make('DELETE /account'));
+}
 
 /** Sends the route's sample with one field replaced. A refusal must have the one shape and write nothing. */
 async function tryField(route, at, value) {
@@ -90,65 +96,80 @@ async function tryField(route, at, value) {
   return {at, value, status, body};
 }
 
-test.each(ROUTES_WITH_INPUT)(
-  '%s takes any value in any field without a fault or a partial write',
-  async route => {
-    const fields = fieldsOf(samplesFor(own)[route]).filter(
-      ({at}) => at.length > 1 || at[0] === 'body',
+const inputsOf = route =>
+  fieldsOf(OUTLINES[route])
+    .filter(({at}) => at.length > 1 || at[0] === 'body')
+    .map(({at}) => [at.join('.'), at]);
+
+// A test for each field, so that none comes near the time limit on a slow machine.
+describe.each(ROUTES.filter(route => inputsOf(route).length > 0))(
+  '%s',
+  route => {
+    withNewMember();
+
+    test.each(inputsOf(route))(
+      'takes any value in %s without a fault or a partial write',
+      async (_field, at) => {
+        const inBody = at[0] === 'body';
+        for (const value of [
+          ...NEVER_VALID,
+          ...(inBody ? NEVER_VALID_IN_JSON : []),
+        ]) {
+          const reason = expect.stringContaining(
+            inBody ? at.slice(1).join('.') : '',
+          );
+          expect(await tryField(route, at, value)).toMatchObject({
+            at,
+            value,
+            status: 400,
+            body: {reason},
+          });
+        }
+        for (const value of SUSPECT) {
+          await tryField(route, at, value);
+        }
+      },
     );
-    expect(fields).not.toEqual([]);
-    for (const {at} of fields) {
-      const inBody = at[0] === 'body';
-      for (const value of [
-        ...NEVER_VALID,
-        ...(inBody ? NEVER_VALID_IN_JSON : []),
-      ]) {
-        const reason = expect.stringContaining(
-          inBody ? at.slice(1).join('.') : '',
-        );
-        expect(await tryField(route, at, value)).toMatchObject({
-          at,
-          value,
-          status: 400,
-          body: {reason},
-        });
-      }
-      for (const value of SUSPECT) {
-        await tryField(route, at, value);
-      }
-    }
   },
 );
 
 const times = (count, [first]) => Array(count).fill(first);
 
-test.each([
-  ['POST /entries', 'lines', LIMITS.linesPerEntry, times],
-  ['POST /entries', 'totalYen', LIMITS.entryYen, Number],
-  ['POST /entries', 'lines.0.quantity', LIMITS.quantity, Number],
-  [
-    'POST /entries',
-    'lines.0.name',
-    LIMITS.nameLength,
-    count => '名'.repeat(count),
-  ],
-  ['POST /entries', 'memo', LIMITS.memoLength, count => '名'.repeat(count)],
-  [
-    'POST /categories',
-    'name',
-    LIMITS.categoryNameLength,
-    count => '名'.repeat(count),
-  ],
-  ['POST /imports', 'categories', LIMITS.categories, times],
-  ['PUT /budgets', 'amountYen', LIMITS.entryYen, Number],
-])(
-  '%s names the limit of %s, which is %d',
-  async (route, field, limit, ofSize) => {
-    const value = ofSize(limit + 1, samplesFor(own)[route].body[field]);
-    const {body} = await tryField(route, ['body', ...field.split('.')], value);
-    expect(body.fields).toContainEqual({
-      path: field,
-      message: expect.stringContaining(String(limit)),
-    });
-  },
-);
+describe('a value past its limit', () => {
+  withNewMember();
+
+  test.each([
+    ['POST /entries', 'lines', LIMITS.linesPerEntry, times],
+    ['POST /entries', 'totalYen', LIMITS.entryYen, Number],
+    ['POST /entries', 'lines.0.quantity', LIMITS.quantity, Number],
+    [
+      'POST /entries',
+      'lines.0.name',
+      LIMITS.nameLength,
+      count => '名'.repeat(count),
+    ],
+    ['POST /entries', 'memo', LIMITS.memoLength, count => '名'.repeat(count)],
+    [
+      'POST /categories',
+      'name',
+      LIMITS.categoryNameLength,
+      count => '名'.repeat(count),
+    ],
+    ['POST /imports', 'categories', LIMITS.categories, times],
+    ['PUT /budgets', 'amountYen', LIMITS.entryYen, Number],
+  ])(
+    '%s names the limit of %s, which is %d',
+    async (route, field, limit, ofSize) => {
+      const value = ofSize(limit + 1, samplesFor(own)[route].body[field]);
+      const {body} = await tryField(
+        route,
+        ['body', ...field.split('.')],
+        value,
+      );
+      expect(body.fields).toContainEqual({
+        path: field,
+        message: expect.stringContaining(String(limit)),
+      });
+    },
+  );
+});

@@ -2,22 +2,33 @@ import {startMemoryServer} from '../contract/test/memory-server';
 import {startRealServer} from '../contract/test/real-server';
 import {runModel} from './test/run';
 
-test.each([
-  [1_000, 'the in-memory backend', startMemoryServer],
-  [12, 'the real server', startRealServer],
-])(
-  'nothing is lost, doubled, revived or shown to another member in %i runs on %s',
-  async (runs, _name, start) => {
-    const server = await start();
-    const happened = new Set();
-    try {
-      for (let seed = 1; seed <= runs; seed++) {
+// A few seeds to a test, so that none comes near the time limit on a slow machine.
+describe.each([
+  [1_000, 'the in-memory backend', 25, startMemoryServer],
+  [12, 'the real server', 1, startRealServer],
+])('%i runs on %s', (runs, _name, seedsPerTest, start) => {
+  const happened = new Set();
+  let server;
+  beforeAll(async () => {
+    server = await start();
+  });
+  afterAll(() => server.stop());
+
+  test.each(
+    Array.from({length: runs / seedsPerTest}, (_, at) => [
+      at * seedsPerTest + 1,
+      (at + 1) * seedsPerTest,
+    ]),
+  )(
+    'nothing is lost, doubled, revived or shown to another member with seeds %i to %i',
+    async (first, last) => {
+      for (let seed = first; seed <= last; seed++) {
         await runModel(server, seed, event => happened.add(event));
       }
-    } finally {
-      await server.stop();
-    }
-    // The runs prove nothing unless they reach these states.
+    },
+  );
+
+  test('the runs reached the states without which they prove nothing', () => {
     expect([...happened]).toEqual(
       expect.arrayContaining([
         'done',
@@ -28,5 +39,5 @@ test.each([
         'receipt_in_future',
       ]),
     );
-  },
-);
+  });
+});

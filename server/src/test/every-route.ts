@@ -123,11 +123,13 @@ export function samplesFor(own) {
   };
 }
 
-const OUTLINES = samplesFor({today: '', picture: new Blob([])});
+/** The samples' shapes, for naming tests before there is a member. */
+export const OUTLINES = samplesFor({
+  today: '',
+  picture: new Blob([]),
+  signIn: {code: '', codeVerifier: '', nonce: '', redirectUri: ''},
+});
 export const ROUTES = Object.keys(OUTLINES);
-export const ROUTES_WITH_INPUT = ROUTES.filter(
-  route => Object.keys(OUTLINES[route]).length > 0,
-);
 
 export function send(stack, token, route, {path, query = {}, body}) {
   const encode = value => encodeURIComponent(String(value).toWellFormed());

@@ -3,7 +3,7 @@ import {createPhone} from '../../memory-device/test/phone';
 const WRITES = /^(set|remove|write|clear)/;
 
 /** A phone whose storage is uneven in speed, and can be told to fail or die at a coming write. */
-export function createBadPhone(server, network, chance) {
+export function createBadPhone(server, network, chance, {counting}) {
   const phone = createPhone(server);
   let onDeath = () => {};
 
@@ -41,10 +41,10 @@ export function createBadPhone(server, network, chance) {
   }
 
   Object.assign(phone.faults, {
-    storage: disk,
-    keychain: disk,
-    files: disk,
-    backend: network.around,
+    storage: counting(disk),
+    keychain: counting(disk),
+    files: counting(disk),
+    backend: counting(network.around),
   });
 
   return Object.assign(phone, {

@@ -45,9 +45,12 @@ export async function checkSettled(run, {api, email, profile}) {
       await phone.signIn(email);
     }
     phone.member.endUndo();
-    await phone.member.sendAll();
+    // If the keychain failed to keep the newest tokens, the next call ends the session.
+    await Promise.allSettled([
+      phone.member.sendAll(),
+      phone.member.api.readProfile(),
+    ]);
     await run.server.idle();
-    // A session can have ended, if the keychain failed to keep its newest tokens.
     if (!phone.member) {
       await phone.signIn(email);
     }
@@ -66,7 +69,13 @@ export async function checkSettled(run, {api, email, profile}) {
     );
     const needed = left.flatMap(({photoName}) => photoName ?? []);
     assert.ok(
-      needed.every(name => photos.includes(name)),
+      // An entry that was deleted elsewhere had arrived, and so had its photo.
+      left.every(
+        ({photoName, failure}) =>
+          !photoName ||
+          photos.includes(photoName) ||
+          failure.code === 'entry_deleted',
+      ),
       "A failed entry's photo is gone",
     );
     assert.ok(

@@ -3,13 +3,14 @@ import {openBareSession} from '../../memory-device/bare-session';
 import {newTestCard} from '../../partners/test-cards';
 import {createBadNetwork} from './bad-network';
 import {createBadPhone} from './bad-phone';
+import {createBounds} from './bounds';
 import {createChance} from './chance';
 import {checkOwnWork, checkSettled} from './checks';
 import {MEMBER_STEPS, PHONE_STEPS, STEP_WEIGHTS} from './steps';
 
 const STEPS = 100;
 
-function createRun(server, seed, tally) {
+function createRun(server, seed, tally, bounds) {
   const chance = createChance(seed);
   /** The server's copies that a phone fetched after being overtaken, by id and version. */
   const seen = new Map();
@@ -27,8 +28,8 @@ function createRun(server, seed, tally) {
     tally,
     emails: [`${uuid()}@example.com`, `${uuid()}@example.com`],
     phones: [
-      createBadPhone(server, network, chance),
-      createBadPhone(server, network, chance),
+      createBadPhone(server, network, chance, bounds),
+      createBadPhone(server, network, chance, bounds),
     ],
     /** For each entry, what its member has been told. */
     promises: new Map(),
@@ -64,9 +65,8 @@ async function takeStep(run) {
   }
 }
 
-/** Two members share two phones through every kind of fault. Throws if a promise made to either is broken. */
-export async function runModel(server, seed, tally) {
-  const run = createRun(server, seed, tally);
+async function play(run) {
+  const {server} = run;
   const members = [];
   for (const email of run.emails) {
     const member = await openBareSession(
@@ -76,23 +76,30 @@ export async function runModel(server, seed, tally) {
     await member.api.linkCard(newTestCard(), 'en');
     members.push({...member, email});
   }
+  for (let step = 0; step < STEPS; step++) {
+    await takeStep(run);
+  }
+  for (const phone of run.phones) {
+    Object.assign(phone, {failingWrites: 0, writesLeft: Infinity});
+    phone.network.setOnline(true);
+  }
+  run.network.mend();
+  await server.idle();
+  for (const phone of run.phones) {
+    await phone.revive();
+    await (phone.member && checkOwnWork(run, phone));
+  }
+  for (const member of members) {
+    await checkSettled(run, member);
+  }
+}
+
+/** Two members share two phones through every kind of fault. Throws if a promise made to either is broken. */
+export async function runModel(server, seed, tally) {
+  const bounds = createBounds();
+  const run = createRun(server, seed, tally, bounds);
   try {
-    for (let step = 0; step < STEPS; step++) {
-      await takeStep(run);
-    }
-    for (const phone of run.phones) {
-      Object.assign(phone, {failingWrites: 0, writesLeft: Infinity});
-      phone.network.setOnline(true);
-    }
-    run.network.mend();
-    await server.idle();
-    for (const phone of run.phones) {
-      await phone.revive();
-      await (phone.member && checkOwnWork(run, phone));
-    }
-    for (const member of members) {
-      await checkSettled(run, member);
-    }
+    await bounds.within(() => play(run));
   } catch (cause) {
     throw new Error(`Seed ${seed}: ${cause.message}`, {cause});
   } finally {

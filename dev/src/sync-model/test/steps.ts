@@ -102,10 +102,18 @@ export const MEMBER_STEPS = {
     if (told !== 'done') {
       run.draftPhotos.add(addition.photoName);
     }
+    return addition.id;
   },
 
-  async remove(run, phone) {
-    const entry = await anyEntry(run, phone);
+  /** Deletes a new entry for good, while its create may still be on the way. */
+  async regret(run, phone) {
+    const created = await MEMBER_STEPS.create(run, phone);
+    await MEMBER_STEPS.remove(run, phone, ({id}) => id === created);
+    phone.member?.endUndo();
+  },
+
+  async remove(run, phone, isWanted) {
+    const entry = await anyEntry(run, phone, isWanted);
     if (!entry) {
       return;
     }
@@ -165,6 +173,7 @@ export const STEP_WEIGHTS = {
   open: 3,
   save: 7,
   remove: 3,
+  regret: 2,
   undo: 4,
   endUndo: 3,
   timer: 10,
