@@ -7,7 +7,7 @@ import {createPaper, photographOnTable, printFont} from './table-top';
 
 const WIDTH = 640;
 const MARGIN = 44;
-const HEAD = 310;
+const HEAD = 360;
 const ROW = 50;
 const TOOTH = 16;
 
@@ -29,7 +29,7 @@ function tearEnds(pen: Pen) {
   pen.fill();
 }
 
-async function print({store, branch, rows}: Printout, time: string) {
+async function print({store, branch, phone, rows}: Printout, time: string) {
   const pen = await createPaper(WIDTH, HEAD + rows.length * ROW + 30);
   pen.letterSpacing = '2px';
   pen.textAlign = 'center';
@@ -37,7 +37,8 @@ async function print({store, branch, rows}: Printout, time: string) {
   pen.fillText(store, WIDTH / 2, 90);
   pen.font = printFont(30);
   pen.fillText(branch, WIDTH / 2, 160);
-  pen.fillText(time, WIDTH / 2, 226);
+  pen.fillText(`TEL ${phone}`, WIDTH / 2, 210);
+  pen.fillText(time, WIDTH / 2, 276);
 
   rows.forEach(([left = '', right = ''], i) => {
     pen.font = printFont(left === '合計' ? 38 : 32);

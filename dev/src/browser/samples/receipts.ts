@@ -4,6 +4,8 @@ type Row = readonly [left?: string, right?: string];
 export interface Printout {
   store: string;
   branch: string;
+  /** A corrected store is remembered by this. No real exchange begins with 1. */
+  phone: string;
   rows: readonly Row[];
 }
 
@@ -51,6 +53,7 @@ export const SAMPLES = {
     printout: {
       store: 'スーパーひだまり',
       branch: 'さくら台店',
+      phone: '03-1234-5671',
       rows: [
         ['牛乳※', '¥396'],
         ['　単198 × 2個'],
@@ -80,6 +83,7 @@ export const SAMPLES = {
     printout: {
       store: 'こもれびマート',
       branch: 'みなと駅前店',
+      phone: '03-1234-5672',
       rows: [
         ['ツナおにぎり※', '¥162'],
         ['ミックスサンド※', '¥324'],
@@ -101,6 +105,7 @@ export const SAMPLES = {
     printout: {
       store: 'あおぞらストア',
       branch: 'みどり野店',
+      phone: '03-1234-5673',
       rows: [
         ...WEEKLY_SHOP.map(([name, price]): Row => [name, yen(price)]),
         [],
