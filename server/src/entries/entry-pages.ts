@@ -1,6 +1,6 @@
 import type {EntryPage} from '@tsumoreshi/core/api/entries';
 import {day, id} from '@tsumoreshi/core/api/fields';
-import type {DataSource, FindOptionsWhere} from 'typeorm';
+import type {Brackets, DataSource, FindOptionsWhere} from 'typeorm';
 import {z} from 'zod';
 import {cutPage, readCursor} from '../book/pages';
 import {entryOf} from './entry-of';
@@ -12,12 +12,12 @@ const milliseconds = z
   .transform(ms => new Date(Number(ms)));
 
 /** Entries sort by date, then by when they were registered, then by id. */
-export const entryKeySchema = z.tuple([day, milliseconds, id]);
+const entryKeySchema = z.tuple([day, milliseconds, id]);
 
 /** Newest first. */
 export async function pageOfEntries(
   database: DataSource,
-  where: FindOptionsWhere<EntryEntity>,
+  where: FindOptionsWhere<EntryEntity> | Brackets,
   size: number,
   cursor?: string,
 ): Promise<EntryPage> {

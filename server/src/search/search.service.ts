@@ -7,17 +7,14 @@ import type {
 } from '@tsumoreshi/core/api/search';
 import {matchEntry, searchWords} from '@tsumoreshi/core/search/search-entries';
 import {foldText} from '@tsumoreshi/core/text';
-import {DataSource, In} from 'typeorm';
-import {readCursor} from '../book/pages';
-import {entryKeySchema, pageOfEntries} from '../entries/entry-pages';
+import {Brackets, DataSource} from 'typeorm';
+import {pageOfEntries} from '../entries/entry-pages';
 import {OccurrencesService} from '../recurring/occurrences.service';
-import {FIND_PURCHASES, findMatches} from './search.sql';
+import {FIND_PURCHASES, MATCH_TOTALS, matchRule} from './search.sql';
 
 const MATCHES_PER_PAGE = 50;
 
-type Found = Pick<SearchPage, 'count' | 'expenseYen' | 'incomeYen'> & {
-  ids: string[];
-};
+type Totals = Pick<SearchPage, 'count' | 'expenseYen' | 'incomeYen'>;
 
 @Injectable()
 export class SearchService {
@@ -32,21 +29,22 @@ export class SearchService {
   ): Promise<SearchPage> {
     await this.occurrences.catchUp(memberId);
     const words = searchWords(q);
-    const [{ids, ...totals}] = await this.database.query<[Found]>(
-      findMatches(words.length),
-      [
-        memberId,
-
-        MATCHES_PER_PAGE + 1,
-        ...(cursor ? readCursor(cursor, entryKeySchema) : [null, null, null]),
-        ...words,
-      ],
-    );
-    const {entries, nextCursor} = await pageOfEntries(
-      this.database,
-      {id: In(ids)},
-      MATCHES_PER_PAGE,
-    );
+    const {amounts, isMatch, parameters} = matchRule(memberId, words);
+    // The page ends its scan early, and is read while the totals go through the whole book.
+    const [totals, {entries, nextCursor}] = await Promise.all([
+      this.database
+        .createQueryBuilder()
+        .select(MATCH_TOTALS)
+        .from(amounts, 'amounts')
+        .setParameters(parameters)
+        .getRawOne() as Promise<Totals>,
+      pageOfEntries(
+        this.database,
+        new Brackets(query => query.where(isMatch, parameters)),
+        MATCHES_PER_PAGE,
+        cursor,
+      ),
+    ]);
     return {
       matches: entries.flatMap(entry => matchEntry(entry, words) ?? []),
       ...totals,
@@ -61,7 +59,6 @@ export class SearchService {
     return this.database.query(FIND_PURCHASES, [
       memberId,
       foldText(name),
-
       barcode ?? null,
     ]);
   }

@@ -1,39 +1,39 @@
-const FIRST_WORD = 6;
-
 /**
- * The rule of core's `matchEntry`, over a whole book: the count, the sums and the ids of one page.
- * It scans the member's own entries, since no text index helps with two-character Japanese words.
- *
- * $1 member, $2 page size, $3–$5 the cursor's key or nulls, then each folded word
+ * The rule of core's `matchEntry`, over a whole book. Its queries scan the member's own entries, since
+ * no text index helps with two-character Japanese words.
  */
-export function findMatches(wordCount: number): string {
+export function matchRule(memberId: string, foldedWords: string[]) {
+  const patterns = foldedWords.map((word, at) => [
+    `word${at}`,
+    `%${word.replace(/[\\%_]/g, '\\$&')}%`,
+  ]);
   const everyWordIn = (...columns: string[]) =>
-    Array.from({length: wordCount}, (_, at) =>
-      columns.map(column => `strpos(${column}, $${FIRST_WORD + at}) > 0`),
-    )
+    patterns
+      .map(([name]) => columns.map(column => `${column} LIKE :${name}`))
       .map(tests => `(${tests.join(' OR ')})`)
       .join(' AND ');
 
-  return `
-    WITH candidate AS MATERIALIZED (
-      SELECT id, date, registered_at, kind, refund,
-        CASE WHEN ${everyWordIn('folded_heading')} THEN total_yen ELSE (
-          SELECT sum(yen::float8) FROM (SELECT unnest(folded_items) AS name, unnest(booked_yen) AS yen) item
-          WHERE ${everyWordIn('name', 'folded_heading')}
-        ) END AS yen
-      FROM entries WHERE member_id = $1 AND ${everyWordIn('folded_text')}
-    )
-    SELECT
-      count(yen)::integer AS count,
-      coalesce(sum(CASE WHEN refund THEN 0 - yen ELSE yen END) FILTER (WHERE kind = 'expense'), 0) AS "expenseYen",
-      coalesce(sum(yen) FILTER (WHERE kind = 'income'), 0) AS "incomeYen",
-      ARRAY(
-        SELECT id FROM candidate
-        WHERE yen IS NOT NULL AND ((date, registered_at, id) < ($3, $4, $5)) IS NOT FALSE
-        ORDER BY date DESC, registered_at DESC, id DESC LIMIT $2
-      ) AS ids
-    FROM candidate`;
+  const mayMatch = `member_id = :memberId AND ${everyWordIn('folded_text')}`;
+  // Null when no single item holds the words.
+  const matchedYen = `
+    CASE WHEN ${everyWordIn('folded_heading')} THEN total_yen ELSE (
+      SELECT sum(yen::float8) FROM (SELECT unnest(folded_items) AS name, unnest(booked_yen) AS yen) item
+      WHERE ${everyWordIn('name', 'folded_heading')}
+    ) END`;
+
+  return {
+    parameters: {memberId, ...Object.fromEntries(patterns)},
+    isMatch: `${mayMatch} AND ${matchedYen} IS NOT NULL`,
+    // Without the OFFSET, each use of `yen` would work it out again.
+    amounts: `(SELECT kind, refund, ${matchedYen} AS yen FROM entries WHERE ${mayMatch} OFFSET 0)`,
+  };
 }
+
+/** Selected from a rule's `amounts`. */
+export const MATCH_TOTALS = `
+  count(yen)::integer AS count,
+  coalesce(sum(CASE WHEN refund THEN 0 - yen ELSE yen END) FILTER (WHERE kind = 'expense'), 0) AS "expenseYen",
+  coalesce(sum(yen) FILTER (WHERE kind = 'income'), 0) AS "incomeYen"`;
 
 /**
  * The rule of core's `purchasesOf`, over a whole book.
