@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {clearInterval, setInterval} from 'node:timers';
+import {clearInterval, setInterval} from 'node:timers';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';

@@ -1,4 +1,5 @@
 import {OWN_ROW_PREFIX} from '@tsumoreshi/core/api/imports';
+import {everyPage} from '@tsumoreshi/server/src/book/test/members';
 import {v4 as uuid} from 'uuid';
 import {expectRefusal, newMember} from './members';
 import {addManual, manual, MARCH} from './samples';
@@ -6,14 +7,6 @@ import {addManual, manual, MARCH} from './samples';
 const row = (key, rest) => ({id: uuid(), rowKeys: [key], ...manual(rest)});
 const start = (api, categories = []) =>
   api.startImport({id: uuid(), fileName: 'book.csv', categories});
-
-async function everyPage(read) {
-  const pages = [await read(undefined)];
-  while (pages.at(-1).nextCursor) {
-    pages.push(await read(pages.at(-1).nextCursor));
-  }
-  return pages;
-}
 
 export function importContract(server) {
   test('a row that the book already has is skipped', async () => {

@@ -1,6 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {createHttpBackend} from '@tsumoreshi/app/src/services/http-backend.service';
-import {ProductsService} from '@tsumoreshi/server/src/products/products.service';
 import {startStack} from '../../stack/start-stack';
 import {TODAY} from './samples';
 
@@ -32,7 +31,7 @@ export async function startRealServer() {
   return {
     ...stack,
     backend: createHttpBackend({baseUrl: stack.url, fetch: spoiling}),
-    addProduct: product => stack.server.get(ProductsService).load([product]),
+    addProduct: product => stack.loadProducts([product]),
     /** Resolves once no call is under way. */
     async idle() {
       do {
