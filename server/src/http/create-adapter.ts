@@ -1,6 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {clearInterval, setInterval} from 'node:timers';
-import {clearInterval, setInterval} from 'node:timers';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -43,10 +41,7 @@ function serveHealthOnly(fastify: FastifyInstance): void {
 /** A kept-alive connection that is busy when the server closes would otherwise hold it open for a minute. */
 function closeConnectionsOnceIdle(fastify: FastifyInstance): void {
   fastify.addHook('preClose', done => {
-    const timer = setInterval(
-      () => fastify.server.closeIdleConnections(),
-      100,
-    ).unref();
+    const timer = setInterval(() => fastify.server.closeIdleConnections(), 100);
     fastify.server.once('close', () => clearInterval(timer));
     done();
   });
