@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Day} from '@tsumoreshi/core/dates';
 import type {EntryRoutes} from '../navigations/entry/routes';
 import type {HistoryRoutes} from '../navigations/history/routes';
 import type {SettingsRoutes} from '../navigations/settings/routes';
@@ -7,7 +8,8 @@ import type {TransferRoutes} from '../navigations/transfer/routes';
 
 export type TabRoutes = {
   Home: undefined;
-  History: undefined;
+  /** With a day, it turns to that day's period. */
+  History: {day?: Day} | undefined;
   Points: undefined;
   Settings: undefined;
 };

@@ -6,7 +6,7 @@ export const entry = {
     unavailable: 'The camera is not available',
   },
   camera: {
-    hint: 'Lay the receipt flat and fit all of it in the frame.',
+    hint: 'Fit the whole receipt in the frame.',
     shutter: 'Take photo',
     gallery: 'Gallery',
     refused:
@@ -28,6 +28,8 @@ export const entry = {
     replaceNote:
       'Scanning another one replaces it, along with your corrections.',
     replace: 'Replace it with a new scan',
+    unstored:
+      'This receipt could not be stored, so closing the app would lose your changes. Free some space on the phone.',
     discard: 'Discard receipt',
     discardTitle: 'Discard this receipt?',
     discardNote: 'Its photo and your corrections will be removed.',

@@ -6,6 +6,7 @@ export const history = {
   now: 'Now',
   jump: 'Go to a month',
   empty: 'No entries in this period.',
+  toLatest: 'Go to the latest entry',
   unavailable:
     'This month is not saved on this phone. Connect to the internet to see it.',
   add: 'Add an entry',

@@ -8,6 +8,8 @@ export const home = {
     over: '{{yen}} over',
     perDay_one: '{{yen}} for today, the last day',
     perDay_other: '{{yen}} a day for {{count}} days',
+    daysLeft_one: 'Today is the last day',
+    daysLeft_other: '{{count}} days to go',
     used: '{{percent}}% used',
     set: 'Set a budget',
   },

@@ -72,7 +72,7 @@ export const settings = {
   },
   import: {
     title: 'Import',
-    note: 'From Zaim, Money Forward ME or a CSV of ours',
+    note: 'From Zaim, Money Forward ME or Tsumoreshi',
   },
   export: {title: 'Export', note: 'Your book as a CSV file'},
   sharing: {
@@ -83,10 +83,10 @@ export const settings = {
     fields: 'What is sent',
     barcode: 'Barcode',
     name: 'Product name',
-    id: 'A pseudonymous id',
+    id: 'A random ID used only for sharing',
     idNote: 'It does not show your name, address or card.',
     never:
-      'Prices, stores and photos are never sent. You can turn this off at any time, and it has no effect on points.',
+      'Prices, stores, dates and photos are never sent. You can turn this off at any time, and it has no effect on points.',
     agree: 'Agree and turn on',
   },
   card: {

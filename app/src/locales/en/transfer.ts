@@ -37,7 +37,7 @@ export const transfer = {
       repeated_column:
         'The column {{column}} is in this file twice. Remove one and try again.',
       broken_quotes:
-        'Row {{row}} does not end, probably because a quotation mark is not closed. Mend it, or export the file again.',
+        'Row {{row}} does not end, probably because a quotation mark is not closed. Correct it, or export the file again.',
       ambiguous_dates:
         'The order of year, month and day in “{{value}}” is unclear. Save the file with dates such as 2026/03/24.',
     },
@@ -59,9 +59,9 @@ export const transfer = {
       repeated: 'Repeated in this file',
     },
     unreadable_one:
-      '{{count}} row cannot be read and will be left out. You can mend it and import the file again; nothing is added twice.',
+      '{{count}} row cannot be read and will be left out. You can correct it and import the file again; nothing is added twice.',
     unreadable_other:
-      '{{count, number}} rows cannot be read and will be left out. You can mend them and import the file again; nothing is added twice.',
+      '{{count, number}} rows cannot be read and will be left out. You can correct them and import the file again; nothing is added twice.',
     unreadableTitle: 'Unreadable rows',
     row: 'Row {{row}}',
     rowFaults: {
@@ -123,7 +123,7 @@ export const transfer = {
       'Save it as a CSV file that opens in Excel and can be imported again. Items are included; receipt photos are not.',
     scope: 'What to export',
     whole: 'Whole book',
-    range: 'A range',
+    range: 'Date range',
     presets: {
       thisMonth: 'This month',
       lastMonth: 'Last month',

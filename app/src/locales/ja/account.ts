@@ -5,16 +5,16 @@ export const account: Japanese<typeof english> = {
   welcome: {
     tagline: 'レシートを撮るたび、ポイントがつもる。',
     read: {
-      title: 'スマホの中で読み取り',
+      title: '撮るだけで読み取り',
       note: '値引きも税も、1円までぴったり',
     },
     earn: {
-      title: '家計簿をつけてポイント',
+      title: '家計簿でポイントが貯まる',
       note: '続けるほどボーナスがアップ',
     },
     keep: {
-      title: '記録はなくしません',
-      note: '圏外でも保存、あとで自動送信',
+      title: '圏外でも安心',
+      note: '端末に保存して、あとで自動送信',
     },
     membership:
       '会員限定のアプリです。\n提携アカウントとポイントカードが必要です。',
@@ -29,7 +29,7 @@ export const account: Japanese<typeof english> = {
       'これからのポイントは新しいカードに付与されます。獲得済みのポイントは元のカードに残ります。',
     programme: 'ポイントカード',
     number: 'カード番号',
-    hint: 'カードに記載の16桁。スペースやハイフンがあっても大丈夫です。',
+    hint: 'カードに記載の16桁です（スペース・ハイフン可）。',
     submit: '連携する',
     linked: 'カードを連携しました。',
     noCard: 'カードをお持ちでない方・未登録の方',

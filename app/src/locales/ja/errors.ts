@@ -8,7 +8,7 @@ export const errors: Japanese<typeof english> = {
     '処理できませんでした。端末の空き容量を確認して、もう一度お試しください。',
   crash: {
     title: '問題が発生しました',
-    message: '記録と未送信のレシートは失われていません。',
+    message: '記録と未送信のレシートはそのまま残っています。',
     restart: 'アプリを開き直す',
   },
   codes: {
@@ -18,8 +18,9 @@ export const errors: Japanese<typeof english> = {
     session_ended:
       'ログアウトされました。記録は残っていますので、もう一度ログインしてください。',
     account_deleted: 'このアカウントは削除されています。',
-    not_found: 'この項目はもう家計簿にありません。',
-    product_unknown: 'この商品は検索できません。品名を手で修正してください。',
+    not_found: '見つかりませんでした。すでに削除された可能性があります。',
+    product_unknown:
+      'この商品は検索できません。\n商品名を直接入力してください。',
     id_taken: 'このままでは保存できませんでした。開いて保存し直してください。',
     card_in_use:
       'このカードは別のアカウントに連携されています。先にそちらで連携を解除してください。',
@@ -38,7 +39,7 @@ export const errors: Japanese<typeof english> = {
     too_many_recurring: '毎月の記録は{{recurring}}件までです。',
     too_many_rows: '取り込めるのは{{rows}}行までです。',
     receipt_in_future: '未来の日付のレシートは登録できません。',
-    receipt_too_old: '{{days}}日より前のレシートは登録できません。',
+    receipt_too_old: '購入から{{days}}日を過ぎたレシートは登録できません。',
     photo_missing: 'レシートの写真が見つかりません。',
     photo_hash_mismatch:
       'レシートの写真が正しく届きませんでした。もう一度送信してください。',
@@ -60,10 +61,10 @@ export const errors: Japanese<typeof english> = {
     not_text: '保存できない文字が含まれています。',
     not_a_number: '整数を数字だけで入力してください。',
     date_out_of_range: '{{first}}年から{{last}}年までの日付を選んでください。',
-    ends_before_start: '終了は開始より前にできません。',
+    ends_before_start: '終了は開始以降にしてください。',
     card_digits: 'カードに記載の16桁の番号を入力してください。',
     barcode: '商品のバーコードではありません。',
-    store_required: 'お店の名前を入力してください。',
+    store_required: '店名を入力してください。',
     lines_required: '明細を1行以上追加してください。',
     photo_required: 'レシートの登録には写真が必要です。',
     expense_only: 'レシートや返金にできるのは支出だけです。',

@@ -9,8 +9,9 @@ export const history: Japanese<typeof english> = {
   now: '今月',
   jump: '表示する月を選ぶ',
   empty: 'この期間の記録はありません。',
+  toLatest: '最新の記録を見る',
   unavailable:
-    'この月の記録は端末に保存されていません。インターネットに接続すると表示できます。',
+    'この月は端末に保存されていません。\n通信できる場所でお試しください。',
   add: '記録を追加',
   calendar: {
     today: '今日',
@@ -37,16 +38,15 @@ export const history: Japanese<typeof english> = {
   },
   search: {
     title: '検索',
-    field: 'お店・品名・メモ',
+    field: 'お店・商品名・メモ',
     example: '例：牛乳',
     clear: '入力を消す',
     introTitle: '過去の買い物を探す',
-    intro:
-      'すべての期間から検索します。見つかった品名をタップすると、いちばん安かったお店がわかります。',
+    intro: 'すべての期間から検索します。\n商品ごとの最安値もわかります。',
     found: '検索結果',
     count_other: '{{digits}}件',
     noneTitle: '見つかりませんでした',
-    none: '短い言葉や、レシートに印字された品名でお試しください。',
+    none: '短い言葉や、レシートに印字された商品名でお試しください。',
     offline: 'オフラインのため、端末に保存されている月だけを検索しました。',
     more: 'もっと見る',
   },
@@ -56,7 +56,7 @@ export const history: Japanese<typeof english> = {
     cheapestAt: '{{store}}が最安',
     latest: '前回',
     average: '平均',
-    basis: '価格は1点あたりの、割引後の税込金額です。',
+    basis: '価格は1点あたりの、値引き後の税込金額です。',
     overTime: '価格の推移',
     monthly: '月ごとの平均',
     chart: '{{first}}から{{last}}へ推移',
@@ -64,7 +64,7 @@ export const history: Japanese<typeof english> = {
     cheapest: '最安',
     purchases_other: '購入履歴（{{digits}}回）',
     pieces: '{{quantity}}点で{{yen}}',
-    noStore: 'お店の記録なし',
+    noStore: '店名なし',
     none: 'この商品の購入履歴は見つかりませんでした。',
   },
 };

@@ -10,6 +10,7 @@ export const home: Japanese<typeof english> = {
     left: '残り {{yen}}',
     over: '{{yen}} 超過',
     perDay_other: 'あと{{count}}日・1日あたり {{yen}}',
+    daysLeft_other: 'あと{{count}}日',
     used: '{{percent}}% 使用',
     set: '予算を設定する',
   },

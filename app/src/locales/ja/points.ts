@@ -10,14 +10,14 @@ export const points: Japanese<typeof english> = {
   notCountedToday: '今日はまだです',
   nextBonus: '次のボーナス',
   toGo_other: 'あと{{count}}日',
-  allTiers: '全達成',
-  allTiersNote: 'すべて獲得しました',
+  allTiers: 'すべて達成',
+  allTiersNote: '今月分は獲得済み',
   unlinked:
     'レシートは保存できますが、カードを連携するまでポイントは貯まりません。',
   stamps: {
     title: '{{month}}のスタンプカード',
     summary: '{{total}}日中{{count}}日分のスタンプ',
-    rule: 'レシートを登録した日にスタンプが1つ。毎月{{first}}日からは、1日ごとに{{points}} ptも貯まります。',
+    rule: 'レシートを登録した日にスタンプが1つ付きます。\n毎月{{first}}日以降は、1日につき{{points}} ptも貯まります。',
     next_other: 'あと{{count}}日で +{{points}} pt',
   },
   history: '獲得履歴',

@@ -11,7 +11,7 @@ export const settings: Japanese<typeof english> = {
   budgets: {
     title: '予算',
     note: '全体とカテゴリ別',
-    intro: '予算は期間ごとにリセットされます。今の期間は{{period}}です。',
+    intro: '予算は期間ごとにリセットされます。\n今の期間は{{period}}です。',
     overall: '全体の予算',
     byCategory: 'カテゴリ別（任意）',
     exceeds: 'カテゴリ別予算の合計（{{yen}}）が全体の予算を超えています。',
@@ -77,17 +77,17 @@ export const settings: Japanese<typeof english> = {
   },
   export: {title: 'データの書き出し', note: '家計簿をCSVファイルに'},
   sharing: {
-    title: 'レビュー連携',
-    note: '購入した商品の情報を提供',
+    title: 'レビューサービスへの共有',
+    note: '購入した商品の情報を共有',
     intro:
-      'レシートを登録すると、バーコードのある商品の情報を商品レビューサービス「{{recipient}}」に提供します。',
-    fields: '提供する情報',
+      'レシートを登録すると、バーコードのある商品の情報を商品レビューサービス「{{recipient}}」に共有します。',
+    fields: '共有する情報',
     barcode: 'バーコード',
     name: '商品名',
-    id: '仮名のID',
-    idNote: '氏名・連絡先・カード番号はわかりません。',
+    id: '共有専用のランダムなID',
+    idNote: '氏名・連絡先・カード番号は含みません。',
     never:
-      '金額・お店・写真は提供しません。いつでもオフにでき、ポイントには影響しません。',
+      '金額・店名・購入日・写真は共有しません。いつでもオフにでき、ポイントには影響しません。',
     agree: '同意してオンにする',
   },
   card: {

@@ -198,3 +198,44 @@ it('marks an entry as queued, and as failed once the server refuses it', async (
   services.network.setOnline(true);
   await expectText('Failed');
 });
+
+describe('a book whose entries are all old', () => {
+  const old = () => [receipt({date: '2023-06-15'})];
+
+  it('shows them on Home with their year, and leads to their period', async () => {
+    await openBook(old, {monthStartDay: 25});
+    await expectText(/15 Jun 2023/);
+    expect(screen.queryByText(/No entries yet/)).toBeNull();
+    await press('See all');
+    await expectText('25 May–24 Jun');
+    await expectLabel('Spending ¥526');
+
+    await press('Now');
+    await expectText('No entries in this period.');
+    await press('Go to the latest entry');
+    await expectLabel('Spending ¥526');
+  });
+
+  it('offers no photo for an imported receipt, which can still be edited', async () => {
+    const {api} = await openBook(old);
+    await press(/みどり商店/);
+    await press('Edit');
+    await press('Remove: 洗剤');
+    expect(screen.queryByLabelText(/photo/i)).toBeNull();
+    await press('Save');
+    await waitFor(async () =>
+      expect(await api.search({q: 'みどり商店'})).toMatchObject({
+        expenseYen: 198,
+      }),
+    );
+  });
+});
+
+it("opens a category's entries from its budget warning on Home", async () => {
+  await openBook(async ({food}, api) => {
+    await api.setBudget({categoryId: food, amountYen: 400});
+    return [manual({categoryId: food})];
+  });
+  await press('Food, ¥100 over');
+  await expectText('1 entry');
+});

@@ -1,8 +1,10 @@
+import {useRoute, type RouteProp} from '@react-navigation/native';
 import {lastDayOf, monthOf, type MonthKey} from '@tsumoreshi/core/dates';
 import {isInPeriod, periodContaining} from '@tsumoreshi/core/periods';
 import {useCallback, useMemo, useState} from 'react';
 import {useBook} from '../../context/book.context';
 import {useToday} from '../../hooks/use-today';
+import type {TabRoutes} from '../../models/routes';
 
 /** The period on show, named by the month it starts in. The present one gives way to the next when it ends. */
 export function useShownPeriod() {
@@ -22,6 +24,13 @@ export function useShownPeriod() {
     },
     [today, monthStartDay],
   );
+
+  const {params: asked} = useRoute<RouteProp<TabRoutes, 'History'>>();
+  const [answered, setAnswered] = useState<typeof asked>();
+  if (asked?.day && asked !== answered) {
+    setAnswered(asked);
+    show(monthOf(periodContaining(asked.day, monthStartDay).from));
+  }
 
   return {
     period,

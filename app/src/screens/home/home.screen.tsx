@@ -56,7 +56,7 @@ export function HomeScreen() {
         <AddButtons />
         <PointTiles />
         {state === 'ready' && budgets && (
-          <BudgetsToWatch entries={entries} budgets={budgets} />
+          <BudgetsToWatch period={period} entries={entries} budgets={budgets} />
         )}
         {state === 'ready' && (
           <RecentEntries period={period} entries={entries} />

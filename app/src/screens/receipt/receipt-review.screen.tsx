@@ -3,10 +3,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, IconButton} from '../../components/button';
 import {Dialog} from '../../components/dialog';
-import {ErrorNotice} from '../../components/notice';
+import {ErrorNotice, Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {useToast} from '../../context/toast.context';
 import type {Draft} from '../../features/draft.slice';
+import {useAppSelector} from '../../features/store';
 import {useEntryActions} from '../../hooks/use-entry-actions';
 import {useAppNavigation} from '../../navigations/stack';
 import {ReceiptForm} from '../entry/forms/receipt-form';
@@ -23,6 +24,7 @@ function Review({draft}: {draft: Draft}) {
   const actions = useEntryActions();
   const toast = useToast();
   const {change, drop} = useDraft();
+  const unstored = useAppSelector(state => state.draftUnstored);
   const [discarding, setDiscarding] = useState(false);
   const {entryId, photoName, date} = draft;
 
@@ -68,6 +70,9 @@ function Review({draft}: {draft: Draft}) {
       }
       footer={
         <>
+          {unstored && !saving.error && (
+            <Notice status="warning" message={t('entry.draft.unstored')} />
+          )}
           <ErrorNotice error={saving.error} />
           <ReviewBar
             draft={draft}

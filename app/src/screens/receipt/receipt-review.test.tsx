@@ -50,12 +50,64 @@ describe('lines of ¥1,916 on a receipt that prints ¥1,616', () => {
   });
 });
 
-test('a removed line comes back with Undo', async () => {
-  await openReview();
+test('removed lines come back with Undo, the last one first', async () => {
+  const {book} = await openReview();
   await press('Remove: 牛乳');
   expect(screen.getByTestId('lines-total')).toHaveTextContent('¥616');
+  await press('Remove: 洗剤');
+  await press('Undo');
+  await screen.findByText('Removed 牛乳');
   await press('Undo');
   expect(screen.getByTestId('lines-total')).toHaveTextContent('¥1,616');
+  await register();
+  expect(await book()).toMatchObject([
+    {lines: [{name: '牛乳'}, {name: '洗剤'}]},
+  ]);
+});
+
+test('Undo is no longer offered once the receipt is registered', async () => {
+  await openReview();
+  await press('Remove: 牛乳');
+  await register();
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('a double tap on Register does not close the result', async () => {
+  await openReview();
+  jest.useFakeTimers();
+  try {
+    await press('Register');
+    await press('Done');
+    expect(await screen.findByTestId('points-earned')).toBeOnTheScreen();
+
+    await jest.advanceTimersByTimeAsync(1_000);
+  } finally {
+    jest.useRealTimers();
+  }
+  await waitFor(async () => {
+    await press('Done');
+    expect(screen.queryByTestId('points-earned')).not.toBeOnTheScreen();
+  });
+});
+
+test('a queued receipt leads to the point rules, though the FAQ was never opened', async () => {
+  const {services} = await openReview();
+  services.backend.setMode('offline');
+  await press('Register');
+  await press('How points work');
+  expect(await screen.findByText(/When do I earn points/)).toBeOnTheScreen();
+});
+
+test('Review warns for as long as the draft cannot be stored', async () => {
+  const {services} = await openReview();
+  services.device.faults.storage = failing(/^set/);
+  await fillIn('Memo', '週末');
+  await screen.findByText(/could not be stored/);
+  services.device.faults.storage = undefined;
+  await fillIn('Memo', '週末の分');
+  await waitFor(() =>
+    expect(screen.queryByText(/could not be stored/)).not.toBeOnTheScreen(),
+  );
 });
 
 test('one category can be given to every line', async () => {

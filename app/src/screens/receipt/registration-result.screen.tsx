@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Button} from '../../components/button';
@@ -14,6 +15,8 @@ import {BonusProgress} from './components/bonus-progress';
 import {PointOutcomeView} from './components/point-outcome';
 import {QueueNotice} from './components/queue-notice';
 
+const DOUBLE_TAP_MS = 500;
+
 export function RegistrationResultScreen({
   navigation,
   route,
@@ -24,6 +27,13 @@ export function RegistrationResultScreen({
   const state = useRegistration(entryId);
   const errorText = useErrorText();
   const outcome = state.status === 'registered' ? state.points : null;
+
+  // Done lies where Register was, so a double tap would close the result unseen.
+  const [justOpened, setJustOpened] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Screen
@@ -37,12 +47,16 @@ export function RegistrationResultScreen({
             className="shrink grow"
             onPress={() => navigation.replace('ReceiptCamera')}
           />
-          <Button
-            variant={state.status === 'failed' ? 'outline' : 'fill'}
-            label={t('common.done')}
-            className="min-w-[36%] grow"
-            onPress={navigation.goBack}
-          />
+          <View
+            pointerEvents={justOpened ? 'box-only' : 'auto'}
+            className="min-w-[36%] grow">
+            <Button
+              variant={state.status === 'failed' ? 'outline' : 'fill'}
+              label={t('common.done')}
+              className="grow"
+              onPress={navigation.goBack}
+            />
+          </View>
         </View>
       }>
       <Card hero aria-live="polite">

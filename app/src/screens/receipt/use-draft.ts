@@ -10,20 +10,18 @@ export function useDraft() {
   const {memberId, outbox} = useMember();
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => state.draft.byMember[memberId]);
-  const entryId = draft?.entryId;
 
-  // An Undo can outlive its draft, and must not touch the next one.
   const change = useCallback(
     (changesTo: (current: Draft) => Partial<Draft>) =>
       dispatch((_, getState) => {
         const current = getState().draft.byMember[memberId];
-        if (current && current.entryId === entryId) {
+        if (current) {
           dispatch(
             draftSaved({memberId, draft: {...current, ...changesTo(current)}}),
           );
         }
       }),
-    [dispatch, memberId, entryId],
+    [dispatch, memberId],
   );
 
   function removePhoto() {

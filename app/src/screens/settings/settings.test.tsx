@@ -99,3 +99,20 @@ it('drops the draft of an account that was deleted on another phone', async () =
     ),
   );
 });
+
+it('warns before signing out with 3 queued entries', async () => {
+  const {backend} = await openSettings();
+  backend.setMode('offline');
+  await press('Home', 'tab');
+  for (const count of ['1', '2', '3']) {
+    await press('Manual entry');
+    await press(count);
+    await press('Save');
+    await screen.findByText(`${count} unsent`);
+  }
+  await press('Settings', 'tab');
+  await press('Sign out');
+  expect(
+    await screen.findByText(/^3 entries have not been sent/),
+  ).toBeOnTheScreen();
+});

@@ -65,6 +65,14 @@ describe('import', () => {
     await sees('Import complete');
   });
 
+  it("opens History at the file's newest month", async () => {
+    await choose(zaimFile(zaimMonth('2024-05')));
+    await press('Import 6 entries');
+    await press('Open History');
+    await sees('May 2024');
+    await sees('¥47,980');
+  });
+
   it('continues after a lost reply, and adds nothing twice', async () => {
     const {services, api} = await choose(zaimFile(LONG.rows));
     let batches = 0;
@@ -139,7 +147,7 @@ describe('export', () => {
       }
     });
     const share = jest.spyOn(services.shareSheet, 'shareCsv');
-    await press('A range', 'radio');
+    await press('Date range', 'radio');
     await press('Last year', 'radio');
     await press('Export as CSV');
     await sees('There are no entries to export.');
@@ -159,12 +167,10 @@ describe('export', () => {
       const session = createSession(phone);
       await session.signIn();
       phone.device.faults.backend = failing(/addEntry/, new Unreachable());
-      await session
-        .get()
-        .member.actions.add({
-          id: crypto.randomUUID(),
-          content: lunch('2027-03-10'),
-        });
+      await session.get().member.actions.add({
+        id: crypto.randomUUID(),
+        content: lunch('2027-03-10'),
+      });
       phone.restart();
     });
     await sees(/^1 change has not been sent yet/);

@@ -9,7 +9,7 @@ import {useDateText} from '../../../components/use-date-text';
 import {useBook} from '../../../context/book.context';
 import type {BookEntry} from '../../../models/book-entry';
 import {yenByCategory} from '../../../utils/yen-by-category';
-import {PhotoThumbnail} from '../photo/photo-thumbnail';
+import {hasPhoto, PhotoThumbnail} from '../photo/photo-thumbnail';
 
 // The most that fits beside the photo on a small phone at full size.
 const FULL_SIZE_YEN = 99_999;
@@ -67,9 +67,7 @@ export function EntrySummary({entry}: {entry: BookEntry}) {
             )}
           </View>
         </View>
-        {!!(entry.receiptImageKey ?? entry.photoName) && (
-          <PhotoThumbnail owner={entry} />
-        )}
+        {hasPhoto(entry) && <PhotoThumbnail owner={entry} />}
       </View>
       {used.length > 0 && (
         <View className="gap-2 border-t border-rule pt-3">

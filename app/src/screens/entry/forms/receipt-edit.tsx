@@ -6,7 +6,11 @@ import {ErrorNotice} from '../../../components/notice';
 import {Screen} from '../../../components/screen';
 import type {BookEntry} from '../../../models/book-entry';
 import {LinesTotal, TotalBar} from '../lines/total-bar';
-import {PhotoThumbnail, type PhotoOwner} from '../photo/photo-thumbnail';
+import {
+  hasPhoto,
+  PhotoThumbnail,
+  type PhotoOwner,
+} from '../photo/photo-thumbnail';
 import {ReceiptForm, type FieldsChange} from './receipt-form';
 import {useReceiptCheck} from './use-receipt-check';
 import type {Saving} from './use-saving';
@@ -71,7 +75,7 @@ export function ReceiptEdit({
         fields={fields}
         check={check}
         canBecomeManual={wasNeverTaken}
-        photo={<PhotoThumbnail owner={photoOwner} />}
+        photo={hasPhoto(photoOwner) && <PhotoThumbnail owner={photoOwner} />}
         notice={notice}
         onChange={onChange}
       />

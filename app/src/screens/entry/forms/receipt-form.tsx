@@ -86,7 +86,7 @@ export function ReceiptForm({
                 onChange={date => onChange(() => ({date, dateDoubt: null}))}
               />
             </View>
-            <View className="w-20 pt-[22px]">{photo}</View>
+            {!!photo && <View className="w-20 pt-[22px]">{photo}</View>}
           </View>
           {dateFault === 'receipt_too_old' && canBecomeManual && (
             <Notice

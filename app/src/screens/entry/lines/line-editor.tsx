@@ -17,13 +17,18 @@ import {Button} from '../../../components/button';
 import {SectionHeading} from '../../../components/section-heading';
 import {useBook} from '../../../context/book.context';
 import {useToast} from '../../../context/toast.context';
-import {UNDO_WINDOW_MS} from '../../../sync/undo-holds';
 import {LineList} from './line-list';
 import type {LinePlace} from './line-parts';
 import {LineRow, type LineAction} from './line-row';
 import {LineTaskModal, type LineTask} from './line-task.modal';
+import {UndoStrip} from './undo-strip';
 
 export type LineEditorRef = FlashListRef<DraftLine>;
+
+interface Removal {
+  line: DraftLine;
+  before: readonly DraftLine[];
+}
 
 interface Props {
   title: string;
@@ -52,6 +57,8 @@ export function LineEditor({
   const {categoryOf} = useBook();
   const toast = useToast();
   const [task, setTask] = useState<LineTask | null>(null);
+  // Newest first. A double tap removes two lines, and both must be able to come back.
+  const [[removal, ...earlierRemovals], setRemovals] = useState<Removal[]>([]);
   const items = lines.filter(line => line.role === 'item');
   const inDoubt = lines.filter(line => line.doubt);
   const [firstInDoubt] = inDoubt;
@@ -60,20 +67,13 @@ export function LineEditor({
     (action: LineAction, line: DraftLine) => {
       Keyboard.dismiss();
       if (action !== 'remove') {
+        setRemovals([]);
         return setTask({action, line});
       }
       onChange(now => removeLine(now, line.id));
-      toast({
-        status: 'info',
-        message: t('entry.lines.removed', {name: line.name}),
-        shownMs: UNDO_WINDOW_MS,
-        action: {
-          label: t('common.undo'),
-          onPress: () => onChange(now => restoreLine(now, lines, line.id)),
-        },
-      });
+      setRemovals(earlier => [{line, before: lines}, ...earlier]);
     },
-    [lines, onChange, t, toast],
+    [lines, onChange],
   );
 
   const rowOf = useCallback(
@@ -154,6 +154,16 @@ export function LineEditor({
           </>
         }
       />
+      {removal && (
+        <UndoStrip
+          lineName={removal.line.name}
+          onClose={() => setRemovals([])}
+          onUndo={() => {
+            setRemovals(earlierRemovals);
+            onChange(now => restoreLine(now, removal.before, removal.line.id));
+          }}
+        />
+      )}
       {task && (
         <LineTaskModal
           task={task}

@@ -61,7 +61,10 @@ export function LineText({line, category}: Props) {
   const yen = lineYen(line);
   const details = [
     role === 'item' ? category.label : t(`entry.lines.roles.${role}`),
-    role === 'tax' && taxRate !== null && `${taxRate}%`,
+    role === 'tax' &&
+      taxRate !== null &&
+      !name.includes(`${taxRate}%`) &&
+      `${taxRate}%`,
     quantity > 1 && `${formatYen(unitPriceYen)}×${quantity}`,
   ].filter(detail => detail && detail !== name);
   return (

@@ -15,6 +15,10 @@ import {PhotoZoomModal} from './photo-zoom.modal';
 
 export type PhotoOwner = Parameters<typeof useEntryPhoto>[0];
 
+/** An imported receipt has none. */
+export const hasPhoto = ({receiptImageKey, photoName}: PhotoOwner): boolean =>
+  !!(receiptImageKey ?? photoName);
+
 /** Opens the photo at full size, or loads it again if it could not be had. */
 export function PhotoThumbnail({owner}: {owner: PhotoOwner}) {
   const {t} = useTranslation();

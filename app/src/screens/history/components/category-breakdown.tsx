@@ -4,67 +4,16 @@ import type {Period} from '@tsumoreshi/core/periods';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {PieChart} from 'react-native-gifted-charts';
 import {AppText} from '../../../components/app-text';
 import {CategoryTile} from '../../../components/category-tile';
 import {EmptyState} from '../../../components/empty-state';
 import {Icon} from '../../../components/icon';
 import {useBook} from '../../../context/book.context';
-import {usePalette} from '../../../context/palette.context';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
 import {categoryRing, type CategoryFigure} from '../figures/categories';
 import {KIND_LOOKS} from './kind-looks';
-
-// The most that fits inside the ring at full size: -¥999,999.
-const FULL_SIZE_LENGTH = 9;
-
-function Ring({
-  slices,
-  label,
-  total,
-}: {
-  slices: CategoryFigure[];
-  label: string;
-  total: string;
-}) {
-  const palette = usePalette();
-  const data = slices.map(({category, yen}) => ({
-    value: yen,
-    color: category.hex,
-  }));
-  return (
-    <View pointerEvents="none" className="my-4 items-center justify-center">
-      <View
-        accessibilityElementsHidden
-        importantForAccessibility="no-hide-descendants">
-        <PieChart
-          donut
-          data={data.length > 0 ? data : [{value: 1, color: palette.rule}]}
-          radius={96}
-          innerRadius={66}
-          innerCircleColor={palette.card}
-          strokeColor={palette.card}
-          strokeWidth={1.5}
-        />
-      </View>
-      <View
-        accessible
-        role="img"
-        aria-label={`${label} ${total}`}
-        className="absolute items-center">
-        <AppText variant="label" tone="muted" maxFontSizeMultiplier={1.2}>
-          {label}
-        </AppText>
-        <AppText
-          variant={total.length > FULL_SIZE_LENGTH ? 'strong' : 'figure'}
-          maxFontSizeMultiplier={1.1}>
-          {total}
-        </AppText>
-      </View>
-    </View>
-  );
-}
+import {Ring} from './ring';
 
 function LegendRow({
   category,
@@ -120,7 +69,7 @@ interface Props {
   kind: Kind;
 }
 
-/** The ring with its total, and the legend that opens each category's entries. */
+/** The ring with its total, and the legend. Either opens a category's entries. */
 export const CategoryBreakdown = memo(function Breakdown({
   period,
   entries,
@@ -129,6 +78,12 @@ export const CategoryBreakdown = memo(function Breakdown({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {legend, slices, totalYen} = categoryRing(entries, kind, useBook());
+  const open = ({category}: CategoryFigure) =>
+    navigation.navigate('CategoryEntries', {
+      categoryId: category.id,
+      kind,
+      period,
+    });
 
   if (legend.length === 0) {
     return (
@@ -145,19 +100,14 @@ export const CategoryBreakdown = memo(function Breakdown({
         slices={slices}
         label={t(KIND_LOOKS[kind].name)}
         total={formatYen(totalYen)}
+        onOpen={open}
       />
       <View role="group" aria-label={t('common.category')}>
         {legend.map(figure => (
           <LegendRow
             key={figure.category.id}
             {...figure}
-            onPress={() =>
-              navigation.navigate('CategoryEntries', {
-                categoryId: figure.category.id,
-                kind,
-                period,
-              })
-            }
+            onPress={() => open(figure)}
           />
         ))}
       </View>

@@ -1,4 +1,5 @@
-import {isInPeriod, shiftPeriod, type Period} from '@tsumoreshi/core/periods';
+import {isInPeriod, type Period} from '@tsumoreshi/core/periods';
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Button} from '../../../components/button';
@@ -6,9 +7,10 @@ import {EmptyState} from '../../../components/empty-state';
 import {Notice} from '../../../components/notice';
 import {Skeleton} from '../../../components/skeleton';
 import {Unavailable} from '../../../components/unavailable';
-import {useEntries, type PeriodEntries} from '../../../hooks/use-entries';
+import type {PeriodEntries} from '../../../hooks/use-entries';
 import {useToday} from '../../../hooks/use-today';
 import {useAppNavigation} from '../../../navigations/stack';
+import {useEarlierEntries} from '../use-earlier-entries';
 
 /** Stands in for a period that is not wholly known, so that a part of it is never shown as its total. */
 export function UnknownPeriod({state, refetch}: PeriodEntries) {
@@ -24,30 +26,67 @@ export function UnknownPeriod({state, refetch}: PeriodEntries) {
   );
 }
 
-/** `low` leaves room for the calendar beneath it. */
-export function EmptyPeriod({period, low}: {period: Period; low?: boolean}) {
+interface EmptyProps {
+  period: Period;
+  /** Leaves room for the calendar beneath it. */
+  low?: boolean;
+}
+
+function Nothing({
+  message,
+  low,
+  children,
+}: PropsWithChildren<{message: string; low?: boolean}>) {
+  return low ? (
+    <Notice icon="receipt-outline" message={message} />
+  ) : (
+    <EmptyState icon="receipt-outline" message={message}>
+      {children}
+    </EmptyState>
+  );
+}
+
+function EmptyPresent({period, low}: EmptyProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const isPresent = isInPeriod(useToday(), period);
-  const before = useEntries(shiftPeriod(period, -1));
-  const isNewBook =
-    isPresent && before.state === 'ready' && before.entries.length === 0;
-  const message = t(isNewBook ? 'common.noEntries' : 'history.empty');
+  const {
+    entries: [latest],
+    isNewBook,
+  } = useEarlierEntries(period.from);
 
-  if (low) {
-    return <Notice icon="receipt-outline" message={message} />;
-  }
   return (
-    <EmptyState icon="receipt-outline" message={message}>
-      {isPresent && (
+    <Nothing
+      low={low}
+      message={t(isNewBook ? 'common.noEntries' : 'history.empty')}>
+      <Button
+        small
+        icon="camera"
+        label={t('common.scanReceipt')}
+        className="self-center px-5"
+        onPress={() => navigation.navigate('ReceiptCamera')}
+      />
+      {latest && (
         <Button
           small
-          icon="camera"
-          label={t('common.scanReceipt')}
-          className="self-center px-5"
-          onPress={() => navigation.navigate('ReceiptCamera')}
+          variant="quiet"
+          label={t('history.toLatest')}
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'History',
+              params: {day: latest.date},
+            })
+          }
         />
       )}
-    </EmptyState>
+    </Nothing>
+  );
+}
+
+export function EmptyPeriod({period, low}: EmptyProps) {
+  const {t} = useTranslation();
+  return isInPeriod(useToday(), period) ? (
+    <EmptyPresent period={period} low={low} />
+  ) : (
+    <Nothing low={low} message={t('history.empty')} />
   );
 }

@@ -59,7 +59,7 @@ export const TrendCard = memo(function Trend({kind, bars, onShowMonth}: Props) {
             tone={tone}
             maxFontSizeMultiplier={1.1}
             className="mb-0.5 bg-card px-0.5">
-            {compactYen(yen, language)}
+            {compactYen(yen, language, '', tallestYen)}
           </AppText>
         )}
         <View

@@ -34,6 +34,17 @@ export function categoryRing(
   };
 }
 
+/** The slice in that direction from the ring's centre. Slices run clockwise from the top. */
+export function sliceToward(
+  slices: readonly CategoryFigure[],
+  right: number,
+  down: number,
+): CategoryFigure | undefined {
+  const turn = (Math.atan2(right, -down) / (2 * Math.PI) + 1) % 1;
+  let end = 0;
+  return slices.find(({share}) => turn < (end += share));
+}
+
 export interface EntryPart {
   entry: BookEntry;
   /** Below zero for a refund. */

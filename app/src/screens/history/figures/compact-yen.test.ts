@@ -12,3 +12,11 @@ it.each([
   expect(compactYen(yen, 'ja', plus)).toBe(japanese);
   expect(compactYen(yen, 'en', plus)).toBe(english);
 });
+
+it.each([
+  [42_832, '4.3万'],
+  [300, '300'],
+  [0, '0'],
+])('writes %i as %s beside a bar of ¥206,000', (yen, text) => {
+  expect(compactYen(yen, 'ja', '', 206_000)).toBe(text);
+});

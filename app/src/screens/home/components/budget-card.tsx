@@ -44,7 +44,7 @@ function Remainder({use, days}: {use: BudgetUse; days: number}) {
           label={t('home.budget.used', {percent: groupDigits(percent)})}
         />
         <AppText variant="note" tone="muted">
-          {t('home.budget.perDay', {
+          {t(leftYen > 0 ? 'home.budget.perDay' : 'home.budget.daysLeft', {
             count: days,
             yen: formatYen(allowancePerDay(leftYen, days)),
           })}

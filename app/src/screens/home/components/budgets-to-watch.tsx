@@ -1,7 +1,8 @@
 import type {Budget} from '@tsumoreshi/core/api/budgets';
 import {budgetLevel} from '@tsumoreshi/core/book/budget-status';
+import type {Period} from '@tsumoreshi/core/periods';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {
   BudgetBar,
@@ -13,17 +14,21 @@ import {CategoryTile} from '../../../components/category-tile';
 import {SectionHeading} from '../../../components/section-heading';
 import {useBook} from '../../../context/book.context';
 import type {BookEntry} from '../../../models/book-entry';
+import {useAppNavigation} from '../../../navigations/stack';
 import {yenByCategory} from '../../../utils/yen-by-category';
 
 /** The categories that are near or over their budgets, worst first. */
 export function BudgetsToWatch({
+  period,
   entries,
   budgets,
 }: {
+  period: Period;
   entries: readonly BookEntry[];
   budgets: Budget[];
 }) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const {categoryOf} = useBook();
   const spent = yenByCategory(entries, 'expense', categoryOf);
   const watched = budgets
@@ -45,10 +50,21 @@ export function BudgetsToWatch({
     return null;
   }
   return (
-    <Card hero className="gap-3 p-4">
+    <Card hero className="gap-2 p-4">
       <SectionHeading title={t('home.watch')} />
       {watched.map(({category, ...use}) => (
-        <View key={category.id} className="flex-row items-center gap-3">
+        <Pressable
+          key={category.id}
+          role="button"
+          aria-label={`${category.label}, ${remainderText(use, t)}`}
+          onPress={() =>
+            navigation.navigate('CategoryEntries', {
+              categoryId: category.id,
+              kind: 'expense',
+              period,
+            })
+          }
+          className="min-h-11 flex-row items-center gap-3 active:opacity-60">
           <CategoryTile category={category} size={36} />
           <View className="flex-1 gap-1.5">
             <View className="flex-row items-center gap-2">
@@ -61,7 +77,7 @@ export function BudgetsToWatch({
             </View>
             <BudgetBar thin label={category.label} use={use} />
           </View>
-        </View>
+        </Pressable>
       ))}
     </Card>
   );

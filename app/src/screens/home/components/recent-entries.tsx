@@ -1,5 +1,4 @@
 import {shiftPeriod, type Period} from '@tsumoreshi/core/periods';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/button';
@@ -9,32 +8,14 @@ import {SectionHeading} from '../../../components/section-heading';
 import {useEntries} from '../../../hooks/use-entries';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
+import {useEarlierEntries} from '../../history/use-earlier-entries';
 import {EntryLink} from './entry-link';
 
 const SHOWN = 5;
 
-export function RecentEntries({
-  period,
-  entries,
-}: {
-  period: Period;
-  entries: readonly BookEntry[];
-}) {
+function EntryCard({entries}: {entries: readonly BookEntry[]}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  // So that the book does not look empty on a period's first day.
-  const before = useEntries(useMemo(() => shiftPeriod(period, -1), [period]));
-  const recent = [...entries, ...before.entries].slice(0, SHOWN);
-
-  if (recent.length === 0) {
-    return (
-      before.state !== 'loading' && (
-        <Card hero>
-          <EmptyState icon="receipt-outline" message={t('common.noEntries')} />
-        </Card>
-      )
-    );
-  }
   return (
     <Card hero className="px-1 py-1.5">
       <View className="pl-3">
@@ -43,13 +24,53 @@ export function RecentEntries({
             small
             variant="quiet"
             label={t('home.seeAll')}
-            onPress={() => navigation.navigate('Tabs', {screen: 'History'})}
+            onPress={() =>
+              navigation.navigate('Tabs', {
+                screen: 'History',
+                params: {day: entries[0]?.date},
+              })
+            }
           />
         </SectionHeading>
       </View>
-      {recent.map(entry => (
+      {entries.slice(0, SHOWN).map(entry => (
         <EntryLink key={entry.id} entry={entry} />
       ))}
     </Card>
+  );
+}
+
+function EarlierEntries({period}: {period: Period}) {
+  const {t} = useTranslation();
+  const {entries, isPending, isNewBook} = useEarlierEntries(period.from);
+  if (entries.length > 0) {
+    return <EntryCard entries={entries} />;
+  }
+  return (
+    !isPending && (
+      <Card hero>
+        <EmptyState
+          icon="receipt-outline"
+          message={t(isNewBook ? 'common.noEntries' : 'history.empty')}
+        />
+      </Card>
+    )
+  );
+}
+
+export function RecentEntries({
+  period,
+  entries,
+}: {
+  period: Period;
+  entries: readonly BookEntry[];
+}) {
+  // So that the book does not look empty on a period's first day, even offline.
+  const before = useEntries(shiftPeriod(period, -1));
+  const recent = [...entries, ...before.entries];
+  return recent.length > 0 ? (
+    <EntryCard entries={recent} />
+  ) : (
+    before.state !== 'loading' && <EarlierEntries period={period} />
   );
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/button';
+import {useToday} from '../../../hooks/use-today';
 import {useAppNavigation} from '../../../navigations/stack';
 import type {ImportJob} from '../../../services/import.service';
 import {UndoImportModal} from '../undo-import.modal';
@@ -16,6 +17,8 @@ interface Props {
 export function DoneStep({job, onLeave}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const today = useToday();
+  const newest = job.plan.range?.to ?? today;
   const [undoing, setUndoing] = useState(false);
   return (
     <ImportPage
@@ -23,7 +26,12 @@ export function DoneStep({job, onLeave}: Props) {
         <>
           <Button
             label={t('transfer.import.openHistory')}
-            onPress={() => navigation.popTo('Tabs', {screen: 'History'})}
+            onPress={() =>
+              navigation.popTo('Tabs', {
+                screen: 'History',
+                params: {day: newest < today ? newest : today},
+              })
+            }
           />
           <Button
             small
