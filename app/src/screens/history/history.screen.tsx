@@ -1,3 +1,4 @@
+import type {MonthKey} from '@tsumoreshi/core/dates';
 import {shiftPeriod, type Period} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,31 +19,47 @@ import {ListView} from './views/list-view';
 
 const VIEWS = ['list', 'calendar', 'graph'] as const;
 
+type ViewName = (typeof VIEWS)[number];
+
 /** Loads the period before, so that a step back shows no skeleton. */
 function ReadAhead({period}: {period: Period}) {
   useEntries(shiftPeriod(period, -1));
   return null;
 }
 
-export function HistoryScreen() {
-  const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const shown = useShownPeriod();
-  const loaded = useEntries(shown.period);
+interface ViewsProps {
+  view: ViewName;
+  period: Period;
+  onShowMonth: (month: MonthKey) => void;
+}
+
+/** Apart from the screen, so that news of the period's fetch does not draw the header again. */
+function PeriodViews({view, period, onShowMonth}: ViewsProps) {
+  const loaded = useEntries(period);
   const ready = loaded.state === 'ready';
-  const content = {period: shown.period, entries: loaded.entries};
+  const content = {period, entries: loaded.entries};
   const views = {
     list: <ListView {...content} />,
     calendar: <CalendarView {...content} />,
-    graph: (
-      <GraphView
-        {...content}
-
-        onShowMonth={shown.show}
-      />
-    ),
+    graph: <GraphView {...content} onShowMonth={onShowMonth} />,
   };
+  return (
+    <View className="flex-1">
+      {VIEWS.map(name => (
+        <KeptView key={name} shown={ready && name === view}>
+          {views[name]}
+        </KeptView>
+      ))}
+      {ready ? <ReadAhead period={period} /> : <UnknownPeriod {...loaded} />}
+    </View>
+  );
+}
+
+export function HistoryScreen() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const [view, setView] = useState<ViewName>('list');
+  const shown = useShownPeriod();
 
   return (
     <Screen
@@ -68,18 +85,7 @@ export function HistoryScreen() {
           onChange={setView}
         />
       </View>
-      <View className="flex-1">
-        {VIEWS.map(name => (
-          <KeptView key={name} shown={ready && name === view}>
-            {views[name]}
-          </KeptView>
-        ))}
-        {ready ? (
-          <ReadAhead period={shown.period} />
-        ) : (
-          <UnknownPeriod {...loaded} />
-        )}
-      </View>
+      <PeriodViews view={view} period={shown.period} onShowMonth={shown.show} />
       <AddMenu />
     </Screen>
   );

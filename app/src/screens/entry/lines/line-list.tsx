@@ -17,6 +17,8 @@ const idOf = (line: Line) => line.id;
 const roleOf = (line: Line) => line.role;
 // Holding a row still would push the form above it away whenever an error appears there.
 const FREE_POSITION = {disabled: true};
+// A screenful at once. By default the list lays the screen out again after every two rows.
+const FIRST_ROWS = {initialDrawBatchSize: 12};
 
 /** A screen's whole scrolling content, of which only the lines in view are drawn. */
 export function LineList<Shown extends Line>({
@@ -43,6 +45,7 @@ export function LineList<Shown extends Line>({
       keyExtractor={idOf}
       getItemType={roleOf}
       maintainVisibleContentPosition={FREE_POSITION}
+      overrideProps={FIRST_ROWS}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View className="gap-3 px-4 pb-1 pt-3">{above}</View>

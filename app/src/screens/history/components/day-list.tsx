@@ -14,6 +14,7 @@ import {CLEAR_OF_ADD_MENU} from './add-menu';
 import {DayHeading} from './day-heading';
 import {SwipeRow} from './swipe-row';
 import {useRowActions} from './use-row-actions';
+import {WhileLaidOut} from './while-laid-out';
 
 export type DayListHandle = FlashListRef<DayListRow>;
 
@@ -66,21 +67,23 @@ export function DayList({listRef, period, rows, header, footer}: Props) {
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      maintainVisibleContentPosition={LET_ROWS_MOVE}
-      drawDistance={DRAWN_AHEAD}
-      onScrollBeginDrag={() => setOpenId(null)}
-      ListHeaderComponent={
-        <View className="gap-3 px-4 pb-1 pt-3">{header}</View>
-      }
-      ListFooterComponent={
-        <View className={`px-4 ${CLEAR_OF_ADD_MENU}`}>{footer}</View>
-      }
-    />
+    <WhileLaidOut>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={LET_ROWS_MOVE}
+        drawDistance={DRAWN_AHEAD}
+        onScrollBeginDrag={() => setOpenId(null)}
+        ListHeaderComponent={
+          <View className="gap-3 px-4 pb-1 pt-3">{header}</View>
+        }
+        ListFooterComponent={
+          <View className={`px-4 ${CLEAR_OF_ADD_MENU}`}>{footer}</View>
+        }
+      />
+    </WhileLaidOut>
   );
 }
