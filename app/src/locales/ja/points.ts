@@ -12,8 +12,7 @@ export const points: Japanese<typeof english> = {
   toGo_other: 'あと{{count}}日',
   allTiers: 'すべて達成',
   allTiersNote: '今月分は獲得済み',
-  unlinked:
-    'レシートは保存できますが、カードを連携するまでポイントは貯まりません。',
+  unlinked: '記録はできますが、ポイントを貯めるにはカードの連携が必要です。',
   stamps: {
     title: '{{month}}のスタンプカード',
     summary: '{{total}}日中{{count}}日分のスタンプ',

@@ -73,6 +73,8 @@ export function CategoryListScreen() {
             data={categories}
             rowGap={8}
             dragActivationDelay={0}
+            // Otherwise a drag that moves off within a frame of the touch is dropped.
+            dragActivationFailOffset={Infinity}
             activeItemScale={1.02}
             inactiveItemOpacity={1}
             overDrag="vertical"

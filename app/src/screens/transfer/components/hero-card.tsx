@@ -13,7 +13,8 @@ type Props = PropsWithChildren<{
 
 export function HeroCard({icon, tone, title, message, children}: Props) {
   return (
-    <Card hero className="items-center gap-3 p-5">
+    // Focusable, so that a keyboard can scroll a step that has no control of its own.
+    <Card hero tabIndex={0} className="items-center gap-3 p-5">
       <IconTile name={icon} tone={tone} size={56} />
       <Statement title={title} message={message} />
       {children}
