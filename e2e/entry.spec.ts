@@ -1,18 +1,11 @@
 import type {Page} from '@playwright/test';
-import {en} from '@tsumoreshi/app/src/locales/en';
-import {ja} from '@tsumoreshi/app/src/locales/ja';
 import {SAMPLE_PRODUCTS} from '@tsumoreshi/dev/src/preview/sample-products';
-import {findAccessFaults, findCutOffText} from './support/checks';
+import {button, choice, field} from './support/controls';
 import {leaveDraft} from './support/draft';
 import {expect, test} from './support/fixtures';
+import {expectSound, inEachLook} from './support/looks';
 
 const MARCH = {from: '2027-03-01', to: '2027-03-31'};
-
-// A sheet's own button comes after any of that name beneath it.
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).last();
-const choice = (page: Page, name: string) =>
-  page.getByRole('radio', {name, exact: true}).last();
 
 async function enter(
   page: Page,
@@ -65,82 +58,61 @@ test('refund', async ({page, phone, member}) => {
   await expect(page.getByText('¥3,800 left')).toBeVisible();
 });
 
-const VIEWS = [
-  {texts: en, locale: 'en-US', colorScheme: 'light', width: 390, axe: true},
-  {texts: ja, locale: 'ja-JP', colorScheme: 'dark', width: 320, axe: true},
-  {texts: en, locale: 'en-US', colorScheme: 'light', width: 320, axe: false},
-] as const;
+inEachLook(({common, entry}) => {
+  test('the entry screens are sound', async ({page, phone, member, today}) => {
+    const ofLine = (action: string) => new RegExp(`^${action}.+洗剤`);
+    const press = (name: string | RegExp) => button(page, name).click();
+    const check = (name: string | RegExp) =>
+      expectSound(page, button(page, name));
+    async function visit(opener: string | RegExp, closer: string) {
+      await press(opener);
+      await check(closer);
+      await press(closer);
+    }
 
-for (const {texts, locale, colorScheme, width, axe} of VIEWS) {
-  test.describe(`${locale}, ${colorScheme}, ${width} wide`, () => {
-    test.use({locale, colorScheme, viewport: {width, height: 844}});
+    await leaveDraft(page, member, today, ({lines}) => ({
+      storeDoubt: 'guessed',
+      lines: lines.map(line =>
+        line.name === '洗剤'
+          ? {...line, unitPriceYen: 99_990_000, doubt: 'amount_unclear'}
+          : line,
+      ),
+    }));
+    await phone.setCamera('refused');
+    await phone.open(member);
+    await visit(common.manualEntry, common.back);
+    await visit(common.scanReceipt, entry.draft.replace);
+    await check(entry.lens.openSettings);
+    await phone.setCamera('granted');
+    await check(entry.camera.shutter);
+    await press(common.close);
+    await press(common.scanReceipt);
+    await press(entry.draft.resume);
 
-    test('the entry screens are accessible and cut no text off', async ({
-      page,
-      phone,
-      member,
-      today,
-    }) => {
-      const {common, entry} = texts;
-      const ofLine = (action: string) => new RegExp(`^${action}.+洗剤`);
-      const press = (name: string | RegExp) => button(page, name).click();
-      async function check(awaited: string | RegExp) {
-        await expect(button(page, awaited)).toBeVisible();
-        expect.soft(await findCutOffText(page), String(awaited)).toEqual([]);
-        expect
-          .soft(axe ? await findAccessFaults(page) : [], String(awaited))
-          .toEqual([]);
-      }
-      async function visit(opener: string | RegExp, closer: string) {
-        await press(opener);
-        await check(closer);
-        await press(closer);
-      }
+    await check(entry.review.match);
+    await visit(/^洗剤/, common.cancel);
+    await visit(/^割引20%/, common.cancel);
+    await visit(entry.lines.allCategories, common.close);
+    await visit(/¥1,616$/, common.cancel);
+    await visit(entry.photo.enlarge, common.close);
+    await visit(ofLine(entry.barcode.scan), entry.barcode.type);
+    await field(page, entry.barcode.digits).fill(
+      SAMPLE_PRODUCTS.unknown.barcode,
+    );
+    await check(entry.barcode.lookUp);
+    await visit(entry.barcode.lookUp, entry.barcode.again);
+    await press(common.close);
 
-      await leaveDraft(page, member, today, ({lines}) => ({
-        storeDoubt: 'guessed',
-        lines: lines.map(line =>
-          line.name === '洗剤'
-            ? {...line, unitPriceYen: 99_990_000, doubt: 'amount_unclear'}
-            : line,
-        ),
-      }));
-      await phone.setCamera('refused');
-      await phone.open(member);
-      await visit(common.manualEntry, common.back);
-      await visit(common.scanReceipt, entry.draft.replace);
-      await check(entry.lens.openSettings);
-      await phone.setCamera('granted');
-      await check(entry.camera.shutter);
-      await press(common.close);
-      await press(common.scanReceipt);
-      await press(entry.draft.resume);
-
-      await check(entry.review.match);
-      await visit(/^洗剤/, common.cancel);
-      await visit(/^割引20%/, common.cancel);
-      await visit(entry.lines.allCategories, common.close);
-      await visit(/¥1,616$/, common.cancel);
-      await visit(entry.photo.enlarge, common.close);
-      await visit(ofLine(entry.barcode.scan), entry.barcode.type);
-      await page
-        .getByLabel(entry.barcode.digits)
-        .fill(SAMPLE_PRODUCTS.unknown.barcode);
-      await check(entry.barcode.lookUp);
-      await visit(entry.barcode.lookUp, entry.barcode.again);
-      await press(common.close);
-
-      await phone.setNetwork('offline');
-      await press(entry.review.register);
-      await check(new RegExp(common.queued));
-      await phone.setNetwork('refusing');
-      await check(entry.detail.editAndResend);
-      await phone.setNetwork('online');
-      await visit(entry.detail.editAndResend, entry.detail.resend);
-      await expect(page.getByTestId('points-earned')).toBeVisible();
-      await check(common.done);
-      await press(/スーパーひだまり/);
-      await check(common.edit);
-    });
+    await phone.setNetwork('offline');
+    await press(entry.review.register);
+    await check(new RegExp(common.queued));
+    await phone.setNetwork('refusing');
+    await check(entry.detail.editAndResend);
+    await phone.setNetwork('online');
+    await visit(entry.detail.editAndResend, entry.detail.resend);
+    await expect(page.getByTestId('points-earned')).toBeVisible();
+    await check(common.done);
+    await press(/スーパーひだまり/);
+    await check(common.edit);
   });
-}
+});

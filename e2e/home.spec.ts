@@ -1,5 +1,13 @@
 import {addManual} from '@tsumoreshi/dev/src/contract/test/samples';
-import {button, openTab, shown} from './support/controls';
+import {
+  button,
+  choice,
+  field,
+  openFromSettings,
+  openTab,
+  row,
+  shown,
+} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {expectSound, inEachLook} from './support/looks';
 
@@ -10,15 +18,14 @@ test('acceptance 9', async ({page, phone, member}) => {
   await addManual(member.api, {date: '2027-03-25', totalYen: 40_000});
   await addManual(member.api, {date: '2027-04-24', totalYen: 1_000});
   await phone.open(member);
-  await openTab(page, 'Settings');
-  await button(page, 'Month start day').click();
-  await page.getByRole('radio', {name: '25'}).click();
+  await openFromSettings(page, 'Month start day');
+  await choice(page, '25').click();
   await button(page, 'Save').click();
 
   await openTab(page, 'Home');
   await button(page, 'Set a budget').click();
-  await button(page, 'Overall budget').click();
-  await page.getByLabel('Amount per period').fill('５０，０００');
+  await row(page, 'Overall budget').click();
+  await field(page, 'Amount per period').fill('５０，０００');
   await button(page, 'Save').click();
   await button(page, 'Back').click();
 
@@ -46,6 +53,8 @@ test('an offline launch shows the book, and the points with their time', async (
   await expect(shown(page, 'あおば市場')).toBeVisible();
   await expect(shown(page, '10 more days')).toBeVisible();
 
+  await phone.untilStored('あおば市場');
+  await phone.untilStored('nextBonusDays');
   await phone.setNetwork('offline');
   await page.reload();
   await expect(shown(page, 'あおば市場')).toBeVisible();

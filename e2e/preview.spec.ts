@@ -1,34 +1,40 @@
 import {findAccessFaults, findCutOffText} from './support/checks';
+import {button, field} from './support/controls';
 import {expect, test, WHILE_READING} from './support/fixtures';
 
 test.describe('beside the dev panel', () => {
   test.use({viewport: {width: 1440, height: 900}, today: '2027-03-02'});
 
-  test('the first steps lead from Welcome to points', async ({page}) => {
+  test('the first steps lead from Welcome to points', async ({page, stack}) => {
     await page.goto('/');
     const app = page.frameLocator('iframe');
     const partner = app.frameLocator('iframe');
-    const press = (name, within = app) =>
-      within.getByRole('button', {name}).first().click();
+    const press = (name, within = app) => button(within, name).click();
 
-    await press('Jump to the 5th', page);
+    await press(/Jump to the 5th/, page);
     await expect(page.getByLabel('Today')).toHaveValue('2027-03-05');
 
-    await press('Sign in');
+    await press('Sign in with partner account');
     await partner.getByRole('textbox').fill('hanako@example.com');
-    await press('Send code', partner);
-    const code = await page.getByLabel('Newest sign-in code').innerText();
-    await partner.locator('input[name=code]').fill(code);
-    await press('Sign in', partner);
+    await press(/Send code/, partner);
+    // Until the panel next reads the mailbox, it shows an earlier test's code.
+    const code = () => page.getByLabel('Newest sign-in code').innerText();
+    await expect(async () =>
+      expect(stack.mailbox.to('hanako@example.com')[0].text).toContain(
+        await code(),
+      ),
+    ).toPass();
+    await partner.locator('input[name=code]').fill(await code());
+    await press(/Sign in/, partner);
 
     const card = await page
       .getByText(/^7000 /)
       .first()
       .innerText();
-    await app.getByRole('textbox', {name: 'Card number'}).fill(card);
+    await field(app, 'Card number').fill(card);
     await press('Link card');
 
-    await press('Corner shop', page);
+    await press(/Corner shop/, page);
     await press('Scan receipt');
     await press('Take photo');
     await expect(app.getByText('Printed ¥810')).toBeVisible(WHILE_READING);
@@ -44,13 +50,13 @@ test('in a narrow window the panel never covers the app', async ({page}) => {
     const app = await page.locator('iframe').boundingBox();
     return (await panel.boundingBox()).y - (app.y + app.height);
   };
-  expect(await gap()).toBeCloseTo(0);
+  await expect.poll(gap).toBeCloseTo(0);
 
   await panel.getByRole('button', {expanded: false}).click();
   await panel.getByRole('button', {name: 'Offline'}).click();
-  expect(await gap()).toBeCloseTo(0);
+  await expect.poll(gap).toBeCloseTo(0);
   expect(await findCutOffText(page)).toEqual([]);
-  expect(await findAccessFaults(page, 'aside')).toEqual([]);
+  await expect.poll(() => findAccessFaults(page, 'aside')).toEqual([]);
 
   await page.reload();
   await panel.getByRole('button', {expanded: false}).click();
@@ -66,12 +72,12 @@ test('with replies lost, the server books a receipt that the app still holds', a
 }) => {
   await phone.open(member);
   await phone.holdReceipt('convenience');
-  await page.getByRole('button', {name: 'Scan receipt'}).first().click();
-  await page.getByRole('button', {name: 'Gallery'}).click();
+  await button(page, 'Scan receipt').click();
+  await button(page, 'Gallery').click();
   await expect(page.getByText('Printed ¥810')).toBeVisible(WHILE_READING);
 
   await phone.setNetwork('reply-lost');
-  await page.getByRole('button', {name: 'Register', exact: true}).click();
+  await button(page, 'Register').click();
   const balance = async () => (await member.api.readPointSummary()).balance;
   await expect.poll(balance).toBe(1);
   await expect(page.getByText('Points earned today')).toBeHidden();

@@ -1,14 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import {SAMPLE_PRODUCTS} from '@tsumoreshi/dev/src/preview/sample-products';
+import {button, buttons, choice, field, openTab} from './support/controls';
 import {leaveDraft, resumeDraft} from './support/draft';
 import {expect, test, WHILE_READING} from './support/fixtures';
 import {createMember, type Member} from './support/member';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-const field = (page: Page, name: string) =>
-  page.getByRole('textbox', {name, exact: true});
 const heading = (page: Page, name: string) => page.getByRole('heading', {name});
 const bookOf = async ({api}: Member) =>
   (await api.listEntries({from: '2026-01-01', to: '2027-12-31'})).entries;
@@ -58,7 +55,7 @@ test('main job', async ({page, phone, stack, today}) => {
   ]);
 
   await button(page, 'Done').click();
-  await page.getByRole('tab', {name: 'Points'}).click();
+  await openTab(page, 'Points');
   await expect(page.getByTestId('point-balance')).toContainText('1 pt');
 });
 
@@ -70,7 +67,7 @@ test('acceptance 3', async ({page, phone, member}) => {
 
   await expect(field(page, 'Store')).toHaveValue(/こもれびマート/);
   await expect(button(page, 'Date: Wed 10 Mar 2027')).toBeVisible();
-  await expect(button(page, /^Scan barcode: /)).toHaveCount(4);
+  await expect(buttons(page, /^Scan barcode: /)).toHaveCount(4);
   await expect(page.getByTestId('lines-total')).toHaveText('¥810');
   await expect(page.getByText('Printed ¥810')).toBeVisible();
 });
@@ -85,13 +82,14 @@ test('a draft survives a restart, and the next receipt needs none of its fixes',
   await phone.open(member);
   await button(page, 'Scan receipt').click();
   await photograph(page);
-  await field(page, 'Store').fill('駅前のコンビニ');
   await rename(page, /¥184$/, '朝のコーヒー');
   await button(page, 'Category: 朝のコーヒー').click();
-  await page.getByRole('radio', {name: 'Leisure'}).click();
+  await choice(page, 'Leisure').click();
+  await field(page, 'Store').fill('駅前のコンビニ');
   await button(page, 'Back').click();
   await expect(button(page, /A receipt is not registered yet/)).toBeVisible();
 
+  await phone.untilStored('駅前のコンビニ');
   await page.reload();
   await button(page, /A receipt is not registered yet/).click();
   await expect(fixedLine).toBeVisible();
@@ -103,6 +101,7 @@ test('a draft survives a restart, and the next receipt needs none of its fixes',
   await button(page, 'Scan another').click();
   await photograph(page);
   await expect(fixedLine).toBeVisible();
+  await expect(field(page, 'Store')).toHaveValue('駅前のコンビニ');
 });
 
 test.describe('a receipt under review', () => {
@@ -171,6 +170,13 @@ test.describe('a receipt under review', () => {
     });
   });
 
+  test('Undo leaves the warning about the totals uncovered', async ({page}) => {
+    await button(page, 'Remove: 洗剤').click();
+    await button(page, 'Adjust').click({trial: true});
+    await button(page, 'Undo').click();
+    await expect(page.getByTestId('lines-total')).toHaveText('¥1,616');
+  });
+
   test.describe('on the 3rd', () => {
     test.use({today: '2027-03-03'});
 
@@ -230,8 +236,13 @@ test.describe('a receipt under review', () => {
   test('the photo zooms by a double tap and follows a drag', async ({page}) => {
     const box = () => page.getByTestId('zoomed-photo').boundingBox();
     await button(page, 'Enlarge the photo').click();
-    await page.getByTestId('zoomed-photo').dblclick({delay: 30});
-    await expect.poll(box).toMatchObject({x: -390, width: 3 * 390});
+    // A busy machine can stretch two taps too far apart to count as one.
+    await expect(async () => {
+      await page.getByTestId('zoomed-photo').dblclick({delay: 30});
+      await expect
+        .poll(box, {timeout: 5_000})
+        .toMatchObject({x: -390, width: 3 * 390});
+    }).toPass();
 
     await page.mouse.down();
     await page.mouse.move(350, 420, {steps: 10});
@@ -251,20 +262,18 @@ test('a receipt of 500 lines draws only those in view, and registers whole', asy
   today,
 }) => {
   await leaveDraft(page, member, today, ({lines}) => ({
-    lines: lines
-      .slice(0, 1)
-      .flatMap(milk =>
-        Array.from({length: 500}, (_, at) => ({
-          ...milk,
-          id: randomUUID(),
-          name: `牛乳 ${at + 1}`,
-        })),
-      ),
+    lines: lines.slice(0, 1).flatMap(milk =>
+      Array.from({length: 500}, (_, at) => ({
+        ...milk,
+        id: randomUUID(),
+        name: `牛乳 ${at + 1}`,
+      })),
+    ),
   }));
   await phone.open(member);
   await resumeDraft(page);
   await button(page, 'Remove: 牛乳 1').hover();
-  expect(await button(page, /^Remove: /).count()).toBeLessThan(50);
+  expect(await buttons(page, /^Remove: /).count()).toBeLessThan(50);
 
   await expect(async () => {
     await page.mouse.wheel(0, 50_000);

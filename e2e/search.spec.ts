@@ -1,5 +1,6 @@
 import {addDays} from '@tsumoreshi/core/dates';
 import {seedBook} from '@tsumoreshi/dev/src/books/invented-book';
+import {button, field, openTab} from './support/controls';
 import {entryOf} from './support/entries';
 import {expect, test} from './support/fixtures';
 
@@ -13,14 +14,12 @@ test('search', async ({page, phone, member}) => {
       entryOf(addDays('2021-01-01', at), `みどりバス ${at + 1}便`, {運賃: 200}),
     ),
   ]);
-  const button = (name: string | RegExp) =>
-    page.getByRole('button', {name, exact: true});
   const figure = (name: string) => page.getByRole('group', {name, exact: true});
-  const field = page.getByRole('textbox', {name: 'Store, item or memo'});
+  const box = field(page, 'Store, item or memo');
   await phone.open(member);
-  await page.getByRole('tab', {name: 'History'}).click();
-  await button('Search').click();
-  await expect(field).toBeFocused();
+  await openTab(page, 'History');
+  await button(page, 'Search').click();
+  await expect(box).toBeFocused();
 
   await test.step('finds a word that is still being converted', async () => {
     const keyboard = await page.context().newCDPSession(page);
@@ -31,44 +30,46 @@ test('search', async ({page, phone, member}) => {
     });
     await expect(figure('Found 3 entries')).toBeVisible();
     await keyboard.send('Input.insertText', {text: 'ヨーグルト'});
-    await expect(field).toHaveValue('ヨーグルト');
+    await expect(box).toHaveValue('ヨーグルト');
     await expect(figure('Spending ¥444')).toBeVisible();
   });
 
   await test.step("shows an item's prices over the years", async () => {
-    await button('ヨーグルト, ¥178. Price history').click();
+    await button(page, 'ヨーグルト, ¥178. Price history').click();
     await expect(page.getByText('Cheapest at やまびこストア')).toBeVisible();
     await expect(
       page.getByRole('img', {name: 'From ¥138 to ¥178'}),
     ).toBeVisible();
-    await button(/2 Apr 2017/).click();
-    await button(/ヨーグルト/).click();
+    await button(page, /2 Apr 2017/).click();
+    await button(page, /ヨーグルト/).click();
     await expect(
       page.getByRole('heading', {name: '3 purchases'}),
     ).toBeVisible();
     for (let screens = 3; screens > 0; screens--) {
-      await button('Back').click();
+      await button(page, 'Back').click();
     }
   });
 
   await test.step('finds a store and a memo in any width and case', async () => {
-    await field.fill('ＣＡＦＥ　打ち合わせ');
+    await box.fill('ＣＡＦＥ　打ち合わせ');
     await expect(figure('Spending ¥500')).toBeVisible();
   });
 
   await test.step('sums every page, and scrolls on to the last', async () => {
-    await field.fill('ばす');
+    await box.fill('ばす');
     await expect(figure('Spending ¥12,000')).toBeVisible();
     await page.mouse.move(200, 500);
     await expect(async () => {
       await page.mouse.wheel(0, 10_000);
-      await expect(button(/^みどりバス 1便/)).toBeInViewport({timeout: 500});
-    }).toPass({timeout: 20_000});
+      await expect(button(page, /^みどりバス 1便/)).toBeInViewport({
+        timeout: 500,
+      });
+    }).toPass();
   });
 
   await test.step('searches the saved months when offline', async () => {
     await phone.setNetwork('offline');
-    await field.fill('ヨーグルト');
+    await box.fill('ヨーグルト');
     await expect(
       page.getByText(
         'Offline: only the months saved on this phone were searched.',

@@ -1,17 +1,24 @@
 import {randomUUID} from 'node:crypto';
 import {addManual} from '@tsumoreshi/dev/src/contract/test/samples';
 import sharp from 'sharp';
-import {button, openTab} from './support/controls';
+import {
+  button,
+  choice,
+  chooseFile,
+  field,
+  openFromSettings,
+  openTab,
+  row,
+} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {expectSound, inEachLook} from './support/looks';
 
 test('acceptance 10', async ({page, phone, member}) => {
   await phone.open(member);
-  await openTab(page, 'Settings');
-  await button(page, /^Categories/).click();
+  await openFromSettings(page, 'Categories');
   await button(page, 'Add category').click();
-  await page.getByLabel('Name').fill('Pets');
-  await page.getByRole('radio', {name: 'Paw'}).click();
+  await field(page, 'Name').fill('Pets');
+  await choice(page, 'Paw').click();
   await button(page, 'Save').click();
   await expect(button(page, 'Pets')).toBeVisible();
   const pets = (await member.api.listCategories()).find(
@@ -19,16 +26,15 @@ test('acceptance 10', async ({page, phone, member}) => {
   );
   await addManual(member.api, {storeName: 'Vet', categoryId: pets.id});
   await page.reload();
-  await expect(button(page, 'Vet')).toContainText('Pets');
+  await expect(row(page, 'Vet')).toContainText('Pets');
 
-  await openTab(page, 'Settings');
-  await button(page, /^Categories/).click();
+  await openFromSettings(page, 'Categories');
   await button(page, 'Pets').click();
   await button(page, 'Delete category').click();
-  await button(page, /^Delete$/).click();
+  await button(page, 'Delete').click();
   await button(page, 'Back').click();
   await openTab(page, 'History');
-  await expect(button(page, /^Vet/)).toContainText('Uncategorised');
+  await expect(row(page, 'Vet')).toContainText('Uncategorised');
 });
 
 test('acceptance 11', async ({page, phone, member: {api}, member}) => {
@@ -44,19 +50,23 @@ test('acceptance 11', async ({page, phone, member: {api}, member}) => {
   }
   await api.orderCategories({kind: 'expense', ids});
   await phone.open(member);
-  await openTab(page, 'Settings');
-  await button(page, /^Categories/).click();
+  await openFromSettings(page, 'Categories');
 
-  await page.getByTestId('drag Charlie').hover();
-  const top = await page.getByTestId('drag Alpha').boundingBox();
-  await page.mouse.down();
+  const handleOf = name => page.getByTestId(`drag ${name}`);
+  // The list ignores a press until it has measured its rows, so the whole drag is what is tried again.
   await expect(async () => {
-    await page.mouse.move(top.x + 28, top.y + 30, {steps: 10});
-    await page.mouse.move(top.x + 28, top.y + 10, {steps: 5});
-    expect(
-      (await page.getByTestId('drag Alpha').boundingBox()).y,
-    ).toBeGreaterThan(top.y + 40);
-  }).toPass();
+    await page.mouse.up();
+    await handleOf('Charlie').hover();
+    const top = await handleOf('Alpha').boundingBox();
+    await page.mouse.down();
+    await expect(async () => {
+      await page.mouse.move(top.x + 28, top.y + 30, {steps: 10});
+      await page.mouse.move(top.x + 28, top.y + 10, {steps: 5});
+      expect((await handleOf('Alpha').boundingBox()).y).toBeGreaterThan(
+        top.y + 40,
+      );
+    }).toPass({timeout: 10_000});
+  }).toPass({timeout: 60_000});
   await page.mouse.up();
   await expect
     .poll(async () => (await api.listCategories())[0].name)
@@ -69,7 +79,7 @@ test('acceptance 11', async ({page, phone, member: {api}, member}) => {
   await expect(page.getByRole('radio', ours)).toHaveText(order);
   await button(page, 'Back').click();
   await openTab(page, 'History');
-  await page.getByRole('radio', {name: 'Graph'}).click();
+  await choice(page, 'Graph').click();
   await expect(page.getByRole('button', ours)).toHaveText(order);
 });
 
@@ -81,14 +91,9 @@ test('acceptance 12', async ({page, phone, member}) => {
     .png()
     .toBuffer();
   await phone.open(member);
-  await openTab(page, 'Settings');
-  await button(page, 'Wallpaper').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a photo').click();
-  await (
-    await chooser
-  ).setFiles({name: 'garden.png', mimeType: 'image/png', buffer});
-  await expect(page.getByRole('radio', {name: 'Your photo'})).toBeChecked();
+  await openFromSettings(page, 'Wallpaper');
+  await chooseFile(page, 'Choose a photo', buffer, 'garden.png', 'image/png');
+  await expect(choice(page, 'Your photo')).toBeChecked();
 
   await page.reload();
   await expect(button(page, 'Scan receipt')).toBeVisible();
@@ -107,12 +112,12 @@ test('acceptance 12', async ({page, phone, member}) => {
 
 test('language and appearance are kept', async ({page, phone, member}) => {
   await phone.open(member);
-  await openTab(page, 'Settings');
-  await button(page, 'Language and appearance').click();
-  await page.getByRole('radio', {name: 'Dark'}).click();
-  await page.getByRole('radio', {name: '日本語'}).click();
+  await openFromSettings(page, 'Language and appearance');
+  await choice(page, '日本語').click();
+  await choice(page, 'ダーク').click();
   await button(page, '閉じる').click();
 
+  await phone.untilStored('dark');
   await page.reload();
   await expect(button(page, 'レシートを撮る')).toBeVisible();
   await expect(page.getByRole('tablist')).toHaveCSS(
@@ -125,12 +130,12 @@ inEachLook(({common, settings}) => {
   test('Settings is sound', async ({page, phone, member}) => {
     const {budgets, categories, card, deleteAccount} = settings;
     const open = async (name, landmark) => {
-      await button(page, new RegExp(`^${name}`)).click();
+      await row(page, name).click();
       await expectSound(page, landmark);
     };
     const leave = async (...ways) => {
       for (const way of ways) {
-        await button(page, new RegExp(`^${way}$`)).click();
+        await button(page, way).click();
       }
     };
     await phone.open(member);

@@ -1,21 +1,20 @@
 import {readFile} from 'node:fs/promises';
-import type {Page} from '@playwright/test';
-import {WHOLE_BOOK} from '@tsumoreshi/app/src/screens/transfer/export.service';
+import {WHOLE_BOOK} from '@tsumoreshi/app/src/services/export.service';
 import {totalsOf} from '@tsumoreshi/core/book/totals';
 import {zaimMonth} from '@tsumoreshi/dev/src/csv-files/invented-books';
 import {asShiftJis, asUtf8} from '@tsumoreshi/dev/src/csv-files/saving';
 import {zaimFile} from '@tsumoreshi/dev/src/csv-files/zaim-file';
+import {
+  button,
+  choice,
+  chooseFile,
+  field,
+  openFromSettings,
+} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {createMember, type Member} from './support/member';
-import {chooseFile, openFromSettings} from './support/transfer';
 
 const MARCH = zaimMonth('2027-03');
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).click();
-
-const pick = (page: Page, name: string) =>
-  page.getByRole('radio', {name, exact: true}).click();
 
 const entriesOf = async ({api}: Member) =>
   (await api.listEntries(WHOLE_BOOK)).entries;
@@ -44,7 +43,7 @@ test('import and export', async ({page, phone, member, stack}) => {
   await phone.open(member);
 
   await test.step('the preview changes nothing', async () => {
-    await openFromSettings(page, /^Import/);
+    await openFromSettings(page, 'Import');
     await chooseFile(page, 'Choose a file', asShiftJis(zaimFile(MARCH)));
     await expect(page.getByRole('heading', {name: 'From Zaim'})).toBeVisible();
     await expect(page.getByText('¥47,980')).toBeVisible();
@@ -55,10 +54,10 @@ test('import and export', async ({page, phone, member, stack}) => {
   });
 
   await test.step('the import follows a changed mapping', async () => {
-    await press(page, /^クルマ/);
-    await pick(page, 'Transport');
-    await press(page, 'Import 6 entries');
-    await press(page, 'Open History');
+    await button(page, /^クルマ/).click();
+    await choice(page, 'Transport').click();
+    await button(page, 'Import 6 entries').click();
+    await button(page, 'Open History').click();
     await expect(
       page.getByText('こだま市場 髙﨑店').filter({visible: true}).last(),
     ).toBeVisible();
@@ -74,7 +73,7 @@ test('import and export', async ({page, phone, member, stack}) => {
 
   await test.step('an overlapping file adds its one new row, once', async () => {
     const refund = {date: '2027-03-09', yen: -980, memo: '=1+1'};
-    await openFromSettings(page, /^Import/);
+    await openFromSettings(page, 'Import');
     await chooseFile(page, 'Choose a file', asUtf8(zaimFile(MARCH)));
     await expect(page.getByText('Nothing to add')).toBeVisible();
     await chooseFile(
@@ -82,19 +81,19 @@ test('import and export', async ({page, phone, member, stack}) => {
       'Choose another file',
       asUtf8(zaimFile([...MARCH, refund])),
     );
-    await press(page, 'Import 1 entry');
+    await button(page, 'Import 1 entry').click();
     await expect(page.getByText('Import complete')).toBeVisible();
     expect(totalsOf(await entriesOf(member))).toEqual({
       expenseYen: 47_000,
       incomeYen: 250_000,
     });
-    await press(page, 'Back');
+    await button(page, 'Back').click();
   });
 
   const file = await test.step('the export is safe for Excel', async () => {
-    await openFromSettings(page, /^Export/);
+    await openFromSettings(page, 'Export');
     const download = page.waitForEvent('download');
-    await press(page, 'Export as CSV');
+    await button(page, 'Export as CSV').click();
     const bytes = await readFile(await (await download).path());
     await expect(page.getByText('Exported 7 entries.')).toBeVisible();
     expect(bytes.toString()).toMatch(/^\ufeffDate,.*\r\n/);
@@ -107,16 +106,16 @@ test('import and export', async ({page, phone, member, stack}) => {
 
   await test.step('it gives an empty account the same book', async () => {
     await phone.open(newcomer);
-    await openFromSettings(page, /^Import/);
+    await openFromSettings(page, 'Import');
     await chooseFile(page, 'Choose a file', file);
-    await press(page, 'Import 7 entries');
-    await press(page, 'Import another file');
+    await button(page, 'Import 7 entries').click();
+    await button(page, 'Import another file').click();
     expect(await bookOf(newcomer)).toEqual(await bookOf(member));
   });
 
   await test.step('undo takes out its entries and its categories', async () => {
-    await press(page, /^Undo the import of/);
-    await press(page, 'Undo import');
+    await button(page, /^Undo the import of/).click();
+    await button(page, 'Undo import').click();
     await expect(page.getByText('The import was undone')).toBeVisible();
     expect(await entriesOf(newcomer)).toEqual([]);
     expect(await newcomer.api.listCategories()).toEqual(starters);
@@ -130,18 +129,18 @@ test('recurring', async ({page, phone, member}) => {
   await phone.open(member);
 
   await test.step('a rule that began in January says what it adds now', async () => {
-    await openFromSettings(page, /^Recurring/);
-    await press(page, 'Add recurring entry');
-    await page.getByLabel('Amount').fill('８０，０００');
-    await page.getByLabel('Name or store').fill('Rent');
-    await press(page, /^Repeats on/);
-    await pick(page, 'Month end');
-    await press(page, /^Starts/);
-    await pick(page, 'Jan 2027');
+    await openFromSettings(page, 'Recurring');
+    await button(page, 'Add recurring entry').click();
+    await field(page, 'Amount').fill('８０，０００');
+    await field(page, 'Name or store').fill('Rent');
+    await button(page, /^Repeats on/).click();
+    await choice(page, 'Month end').click();
+    await button(page, /^Starts/).click();
+    await choice(page, 'Jan 2027').click();
     await expect(
       page.getByText('Saving adds 2 entries now, for Jan 2027–Feb 2027.'),
     ).toBeVisible();
-    await press(page, 'Save');
+    await button(page, 'Save').click();
     await expect(page.getByText('Next: Wed 31 Mar')).toBeVisible();
     expect(await made()).toEqual([
       ['2027-02-28', 80_000],
@@ -152,19 +151,15 @@ test('recurring', async ({page, phone, member}) => {
   await test.step('a change holds from now on, and a deleted entry stays deleted', async () => {
     const [february] = await entriesOf(member);
     await member.api.deleteEntry(february.id);
-    await press(page, rule);
-    await page.getByLabel('Amount').fill('82000');
+    await button(page, rule).click();
+    await field(page, 'Amount').fill('82000');
     await expect(page.getByText(/^Saving adds/)).toBeHidden();
-    await press(page, 'Save');
-    await expect(page.getByRole('button', {name: rule})).toContainText(
-      '¥82,000',
-    );
+    await button(page, 'Save').click();
+    await expect(button(page, rule)).toContainText('¥82,000');
 
     await phone.setToday('2027-03-31');
     await page.reload();
-    await expect(page.getByRole('button', {name: /^Rent/})).toContainText(
-      '¥82,000',
-    );
+    await expect(button(page, /^Rent/)).toContainText('¥82,000');
     expect(await made()).toEqual([
       ['2027-03-31', 82_000],
       ['2027-01-31', 80_000],
@@ -172,10 +167,10 @@ test('recurring', async ({page, phone, member}) => {
   });
 
   await test.step('a deleted rule keeps its entries and makes no more', async () => {
-    await openFromSettings(page, /^Recurring/);
-    await press(page, rule);
-    await press(page, 'Delete recurring entry');
-    await press(page, 'Delete');
+    await openFromSettings(page, 'Recurring');
+    await button(page, rule).click();
+    await button(page, 'Delete recurring entry').click();
+    await button(page, 'Delete').click();
     await expect(page.getByText('Never type the rent again')).toBeVisible();
     await phone.setToday('2027-05-01');
     expect(await made()).toHaveLength(2);

@@ -5,6 +5,7 @@ import {en} from '@tsumoreshi/app/src/locales/en';
 import type {ja} from '@tsumoreshi/app/src/locales/ja';
 import {supermarketDraft} from '@tsumoreshi/core/editing/test/supermarket';
 import {STORAGE} from '@tsumoreshi/dev/src/browser/stored-state';
+import {button} from './controls';
 import type {Member} from './member';
 
 /** Leaves the draft and photo that reading a ¥1,616 receipt would have left, without the seconds of recognition. */
@@ -66,8 +67,6 @@ export async function leaveDraft(
 
 /** From Home to Review, by way of the question that the camera asks. */
 export async function resumeDraft(page: Page, {common, entry}: typeof ja = en) {
-  await page.getByRole('button', {name: common.scanReceipt}).click();
-  await page
-    .getByRole('button', {name: entry.draft.resume, exact: true})
-    .click();
+  await button(page, common.scanReceipt).click();
+  await button(page, entry.draft.resume).click();
 }

@@ -49,6 +49,22 @@ export class Phone {
     await submit('code', code());
   }
 
+  /** The app stores in the background, so a test waits for this before a restart that must find the text. */
+  async untilStored(text: string) {
+    const read = ({database, store}: typeof STORAGE) =>
+      new Promise<string>(resolve => {
+        const opening = indexedDB.open(database);
+        opening.onsuccess = () => {
+          const reading = opening.result
+            .transaction(store)
+            .objectStore(store)
+            .getAll();
+          reading.onsuccess = () => resolve(reading.result.join());
+        };
+      });
+    await expect.poll(() => this.page.evaluate(read, STORAGE)).toContain(text);
+  }
+
   /** For the app and the server together. */
   setToday(day: Day) {
     const {clock} = this.preview.stack;
