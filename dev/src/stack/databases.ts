@@ -23,8 +23,14 @@ const SCHEMA_SOURCE = [
   .map(path => readFileSync(path, 'utf8'))
   .join();
 
-const drop = (client: Client, name: string) =>
-  client.query(`drop database if exists ${name} with (force)`);
+// `with (force)` fails for an ordinary role while autovacuum is at work. A plain drop stops that by itself.
+async function drop(client: Client, name: string): Promise<void> {
+  await client.query(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await client.query(`drop database if exists ${name}`);
+}
 
 /** Templates of other schemas, and the databases of runs that were killed. */
 async function dropLeftovers(client: Client): Promise<void> {
