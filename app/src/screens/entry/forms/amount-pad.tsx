@@ -12,6 +12,7 @@ import {Keyboard, Pressable, TextInput, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {fieldBox} from '../../../components/field';
 import {Icon} from '../../../components/icon';
+import {useAnnouncement} from '../../../components/use-announcement';
 import {usePalette} from '../../../context/palette.context';
 
 const ROWS = [
@@ -45,6 +46,7 @@ export function AmountPad({control, warning, hint, onTyped}: Props) {
         ? t('entry.review.overLimit', {yen: formatYen(LIMITS.entryYen)})
         : warning,
   };
+  useAnnouncement(look.error ?? look.warning);
 
   function enter(text: string) {
     field.onChange(text);
@@ -73,7 +75,6 @@ export function AmountPad({control, warning, hint, onTyped}: Props) {
         </AppText>
         <AppText
           role={look.error ? 'alert' : undefined}
-          aria-live="polite"
           variant="note"
           tone={
             (look.error && 'danger') || (look.warning && 'warning') || 'muted'

@@ -36,7 +36,8 @@ export function PhotoZoomModal({
                 aria-label={t('entry.photo.title')}
                 source={{uri}}
                 resizeMode="contain"
-                resizeMethod="scale"
+                // Otherwise Android shrinks a large photo, and zoomed print blurs.
+                resizeMethod="none"
                 style={StyleSheet.absoluteFill}
               />
             </Animated.View>
