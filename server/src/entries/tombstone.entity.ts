@@ -1,7 +1,7 @@
 import {Entity, ForeignKey, PrimaryColumn} from 'typeorm';
 import {Member} from '../profile/member.entity';
 
-/** All that is left of a deleted entry. It stops a late resend from bringing the entry back. */
+/** All that is left of a deleted entry or recurring entry. It stops a late resend from bringing that back. */
 @Entity('tombstones')
 export class Tombstone {
   @PrimaryColumn('uuid', {name: 'member_id'})
