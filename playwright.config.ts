@@ -2,15 +2,8 @@ import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {chromiumOptions} from './dev/src/preview/chromium';
 
-// Through the environment, because each worker reads this file again without the command line.
-process.env.E2E_RUN ??= String(process.pid);
-process.env.E2E_SCRATCH ??= String(process.argv.some(a => /scratch/.test(a)));
-
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: process.env.E2E_SCRATCH === 'true' ? [] : '**/e2e/scratch/**',
-  // Playwright empties this folder when it starts, so runs that overlap each need their own.
-  outputDir: `test-results/${process.env.E2E_RUN}`,
   globalSetup: './e2e/support/build.ts',
   // Left to SWC: see e2e/support/compile-server.ts.
   build: {external: ['**/server/src/**']},
