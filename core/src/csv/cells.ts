@@ -12,8 +12,9 @@ import type {TableRow} from './table';
 const QUOTED_LENGTH = 40;
 const UNSTORABLE = /[\0\p{Cs}]/gu;
 const PLAIN_NUMBER = /^-?\d+$|^-?\d+(\.\d+)?e[+-]?\d+$/i;
-// Accounting formats write minus 116 as (116) or 116-.
-const ACCOUNTING_MINUS = /^[(（](.+)[)）]$|^(.+)-$/;
+// Accounting formats write zero as ¥-, and minus 116 as (116), ¥(116) or 116-.
+const ACCOUNTING_ZERO = /^[¥￥\\]\s*-$/;
+const ACCOUNTING_MINUS = /^[¥￥\\]?\s*[(（](.+)[)）]$|^(.+)-$/;
 
 /** Reads the cells of a file's rows, one row at a time. What cannot be read throws a `RowFault`. */
 export class Cells<Column extends string> {
@@ -100,7 +101,9 @@ export class Cells<Column extends string> {
     const cell = this.raw(column);
     const number = PLAIN_NUMBER.test(cell)
       ? Number(cell) + 0
-      : parseWhole(cell.replace(ACCOUNTING_MINUS, '-$1$2'));
+      : parseWhole(
+          cell.replace(ACCOUNTING_ZERO, '0').replace(ACCOUNTING_MINUS, '-$1$2'),
+        );
     return Number.isInteger(number) ? number : null;
   }
 

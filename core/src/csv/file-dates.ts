@@ -21,7 +21,8 @@ const SERIAL_ZERO = '1899-12-30';
 const LONGEST_DATE = 40;
 const MOMENT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:[\d.]+)?(Z|[+-]\d\d:\d\d)$/;
 const TIME = /[\st]*(午[前後])?\s*\d{1,2}[:時]\d.*$/;
-const WEEKDAY = /\(.{1,3}\)|.曜日?|^(sun|mon|tue|wed|thu|fri|sat)[a-z]*/g;
+const WEEKDAY =
+  /\(.{1,3}\)|.曜日?|\s[日月火水木金土]$|\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*/g;
 const ERA = /^(令和|平成|昭和|[rhs])\s*(元|\d{1,2})/;
 
 function dayOf(year = '', month = '', day = ''): Day | null {

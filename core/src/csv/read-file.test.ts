@@ -31,6 +31,10 @@ test.each([
   ['a title', `家計簿, 2026年\n\n${saved({delimiter: '\t'})}`],
   ['empty rows', `${clean.replace('\n', '\n\n  \n')},,,\n\n`],
   ['a total row', `${clean}合計,,,,,,,,,,250000,47980\n`],
+  ['a longer label on its total', `${clean}合計金額,,,,,,,,,,250000,47980\n`],
+  ['a spaced label on its total', `${clean}合　計：,,,,,,,,,,250000,47980\n`],
+  ['AutoSum below the amounts', `${clean},,,,,,,,,,250000,"¥47,980",,,,\n`],
+  ['zero in the accounting format', clean.replace(/,0(?=,)/g, ', ¥- ')],
   ['moved columns', edited(clean, rows => rows.map(row => row.reverse()))],
   ['an added column', edited(clean, rows => rows.map(row => ['済', ...row]))],
 ])('a file saved with %s reads like the clean one', async (_, file) => {
@@ -43,6 +47,9 @@ test.each([
   '20260324',
   '２０２６年３月２４日(火)',
   '26年3月24日 火曜日',
+  '2026/3/24 火',
+  '2026/03/24 Tue',
+  '2026 年 3 月 24 日',
   '令和8年3月24日',
   'R8.3.24',
   '2026/3/24 23:59',
@@ -70,6 +77,8 @@ test.each([
   ['1.28E+03', 1280],
   ['▲1,280', -1280],
   ['(1,280)', -1280],
+  ['(¥1,280)', -1280],
+  ['¥ (1,280)', -1280],
   ['1280-', -1280],
 ])('the amount %s is %d', async (yen, expenseYen) => {
   expect(await planOf(zaimFile([{date, yen}]))).toMatchObject({expenseYen});
@@ -104,6 +113,18 @@ test('unreadable rows are numbered as in a spreadsheet, and the rest are read', 
 });
 
 const [header, firstRow] = clean.split('\n');
+
+test.each([
+  ['has lost its date', firstRow.replace(/^[^,]+/, '')],
+  ['is cut short', ',1280'],
+  [
+    'holds only an amount, above other rows',
+    `,,,,,,,,,,,1280,,,,\n${firstRow}`,
+  ],
+])('a row that %s is not taken for a total', async (_case, rows) => {
+  const {unreadable} = await planOf(`${header}\n${firstRow}\n${rows}`);
+  expect(unreadable.map(fault => fault.place.row)).toEqual([3]);
+});
 
 test.each([
   ['no_rows', '', {}],

@@ -1,4 +1,6 @@
 import {LIMITS} from '../limits';
+import {parseWhole} from '../money';
+import {foldText} from '../text';
 import {Cells} from './cells';
 import {FileFault, RowFault} from './faults';
 import {readDates} from './file-dates';
@@ -22,7 +24,7 @@ export interface BookFile {
 
 const LAYOUTS = [zaim, moneyForward, ownLayout('ja'), ownLayout('en')];
 
-const TOTAL = /^(合計|総計|小計|集計|(grand )?total|sum)$/i;
+const TOTAL = /^(総?合計(金?額)?|総[計額]|小計|集計|(grand|sub)?total|sum):?$/;
 
 export function checkFileSize(bytes: number): void {
   if (bytes > LIMITS.importBytes) {
@@ -37,7 +39,13 @@ const dateCell = (row: TableRow, header: Header) =>
 const isDecoration = (row: TableRow, header: Header) =>
   dateCell(row, header) === dateCell(header.row, header) ||
   (!/\p{Nd}/u.test(dateCell(row, header)) &&
-    TOTAL.test(row.cells.find(cell => cell.trim())?.trim() ?? ''));
+    TOTAL.test(foldText(row.cells.find(cell => cell.trim()) ?? '')));
+
+/** What AutoSum leaves below the last row: amounts, with no label. */
+const isBareSum = (row: TableRow, header: Header) =>
+  dateCell(row, header) === '' &&
+  row.cells.length === header.row.cells.length &&
+  row.cells.every(cell => !cell.trim() || parseWhole(cell) !== null);
 
 /** Reads each row of a Zaim, Money Forward ME or Tsumoreshi file. Rejects with a `FileFault`. */
 export async function readBookFile(
@@ -56,10 +64,15 @@ export async function readBookFile(
   }
   const {layout} = header;
 
+  const last = table.rows.at(-1);
   const body: TableRow[] = [];
   const dates = new Set<string>();
   await forEachPaced(table.rows, pause, row => {
-    if (row.number > header.row.number && !isDecoration(row, header)) {
+    if (
+      row.number > header.row.number &&
+      !isDecoration(row, header) &&
+      !(row === last && isBareSum(row, header))
+    ) {
       body.push(row);
       dates.add(dateCell(row, header));
     }
