@@ -3,24 +3,11 @@ import {
   errorSchema,
   type ErrorCode,
 } from '@tsumoreshi/core/api/errors';
-import {LIMITS} from '@tsumoreshi/core/limits';
-import {groupDigits} from '@tsumoreshi/core/money';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {LIMIT_FIGURES} from '../locales/limit-figures';
 import {Refusal, Unreachable} from '../services/backend-errors';
 import {LocalFault} from '../utils/local-fault';
-
-const MEGABYTE = 1024 * 1024;
-
-const FIGURES = {
-  days: LIMITS.receiptAgeDays,
-  categories: LIMITS.categories,
-  recurring: LIMITS.recurringEntries,
-  rows: groupDigits(LIMITS.importRows),
-  bodyMegabytes: LIMITS.jsonBytes / MEGABYTE,
-  photoMegabytes: LIMITS.photoBytes / MEGABYTE,
-  megapixels: LIMITS.photoPixels / 1_000_000,
-};
 
 const isKnown = (code: string): code is ErrorCode => code in ERROR_STATUS;
 
@@ -30,7 +17,7 @@ export function useErrorText(): (error: unknown) => string {
   return useCallback(
     error => {
       if (error instanceof LocalFault) {
-        return t(`errors.codes.${error.code}`, FIGURES);
+        return t(`errors.codes.${error.code}`, LIMIT_FIGURES);
       }
       const body =
         error instanceof Refusal
@@ -45,7 +32,7 @@ export function useErrorText(): (error: unknown) => string {
       }
       const {code, reason} = body;
       return isKnown(code)
-        ? t(`errors.codes.${code}`, {...FIGURES, reason})
+        ? t(`errors.codes.${code}`, {...LIMIT_FIGURES, reason})
         : reason;
     },
     [t],

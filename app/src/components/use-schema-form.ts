@@ -1,17 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {problemOf} from '@tsumoreshi/core/api/problems';
-import {LIMITS} from '@tsumoreshi/core/limits';
-import {formatYen, groupDigits} from '@tsumoreshi/core/money';
+import {groupDigits} from '@tsumoreshi/core/money';
 import type {TFunction} from 'i18next';
 import {useForm, type DefaultValues, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
-
-const FIGURES = {
-  yen: formatYen(LIMITS.entryYen),
-  first: LIMITS.firstDate.slice(0, 4),
-  last: LIMITS.lastDate.slice(0, 4),
-};
+import {LIMIT_FIGURES} from '../locales/limit-figures';
 
 /** What a schema found wrong, in the member's language. */
 export function issueText(
@@ -39,7 +33,7 @@ export function issueText(
   }
   const problem = problemOf(issue);
   return problem
-    ? t(`errors.problems.${problem}`, FIGURES)
+    ? t(`errors.problems.${problem}`, LIMIT_FIGURES)
     : t('errors.fields.invalid');
 }
 

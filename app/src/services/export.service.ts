@@ -16,7 +16,7 @@ interface ExportFile {
 
 const utf8Bytes = (text: string) => new TextEncoder().encode(text).length;
 
-/** The server's entries of that range as a CSV, oldest first. Only one page is held at a time. */
+/** The server's entries of that range as a CSV, oldest first. Each page becomes text as it arrives, to spare memory. */
 export async function exportBook(
   api: MemberApi,
   range: Period,

@@ -23,3 +23,6 @@ export const press = async (name, role = 'button') => {
 
 export const fillIn = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const sees = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();

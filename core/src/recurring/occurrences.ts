@@ -2,7 +2,10 @@ import type {RecurringChange} from '../api/recurring';
 import {addMonths, lastDayOf, monthOf, type Day, type MonthKey} from '../dates';
 import {LIMITS} from '../limits';
 
-type Schedule = Pick<RecurringChange, 'dayOfMonth' | 'startMonth' | 'endMonth'>;
+export type Schedule = Pick<
+  RecurringChange,
+  'dayOfMonth' | 'startMonth' | 'endMonth'
+>;
 
 /** Worked out afresh for each month, so that February does not pull March back to the 28th. */
 export function occurrenceIn(month: MonthKey, dayOfMonth: number): Day {

@@ -2,7 +2,7 @@ import {lineYen, type Line} from '@tsumoreshi/core/api/lines';
 import type {StarterKey} from '@tsumoreshi/core/book/starter-categories';
 import {daysBetween, type Day} from '@tsumoreshi/core/dates';
 import {sumOf} from '@tsumoreshi/core/money';
-import type {Random} from '../receipts/random';
+import type {Random} from '../random';
 import type {Good, Shop} from './household';
 
 export interface Inventor {

@@ -8,7 +8,7 @@ import {addDays, daysBetween, type Day} from '@tsumoreshi/core/dates';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {newestFirst} from '@tsumoreshi/core/search/newest-first';
 import {v4, v5} from 'uuid';
-import {seededRandom} from '../receipts/random';
+import {seededRandom} from '../random';
 import type {Inventor} from './invented-basket';
 import {billsAndPayOn, everydayEntry} from './invented-entries';
 

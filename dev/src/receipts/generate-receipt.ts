@@ -1,7 +1,7 @@
 import type {TextLine} from '@tsumoreshi/core/receipt/text-line';
+import {seededRandom} from '../random';
 import {misread} from './misread';
 import {printSale} from './print-sale';
-import {seededRandom} from './random';
 import {randomSale, type Sale} from './sale';
 import {scanAsText, scanWithCorners, scanWithFrames} from './scan';
 

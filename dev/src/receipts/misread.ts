@@ -1,5 +1,5 @@
+import type {Random} from '../random';
 import type {PaperRow} from './print-sale';
-import type {Random} from './random';
 
 type Misread = [seen: RegExp, read: string];
 

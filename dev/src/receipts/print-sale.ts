@@ -1,6 +1,6 @@
 import {weekdayOf, type Day} from '@tsumoreshi/core/dates';
 import {formatYen, groupDigits, sumOf} from '@tsumoreshi/core/money';
-import type {Random} from './random';
+import type {Random} from '../random';
 import type {Sale, SoldItem} from './sale';
 
 /** A row of the paper: its text, and what stands at the right margin. */

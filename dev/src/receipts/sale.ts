@@ -1,6 +1,6 @@
 import {addDays, type Day} from '@tsumoreshi/core/dates';
 import {sumOf} from '@tsumoreshi/core/money';
-import type {Random} from './random';
+import type {Random} from '../random';
 import type {Summary} from './summary';
 
 export interface SoldItem {

@@ -1,6 +1,6 @@
 import {newTestCard, TEST_CARDS} from '@tsumoreshi/dev/src/partners/test-cards';
 import {startStack} from '@tsumoreshi/dev/src/stack/start-stack';
-import {DataSource} from 'typeorm';
+import {sql} from '../book/test/harness';
 import {call} from '../test/call';
 import {eventually} from '../test/eventually';
 
@@ -9,8 +9,6 @@ beforeAll(async () => {
   stack = await startStack();
 });
 afterAll(() => stack.stop());
-
-const sql = (...query) => stack.server.get(DataSource).query(...query);
 
 async function newMember(email?) {
   const {accessToken: token, profile} = await stack.signIn(email);
@@ -21,7 +19,7 @@ async function newMember(email?) {
       call(stack, 'POST /card/link', {token, body: {cardNumber}, headers}),
     unlink: () => call(stack, 'DELETE /card/link', {token}),
     row: async () =>
-      (await sql('select * from members where id = $1', [profile.id]))[0],
+      (await sql(stack, 'select * from members where id = $1', profile.id))[0],
   };
 }
 
@@ -142,7 +140,7 @@ describe('the card', () => {
     await member.unlink();
     await member.unlink();
     await eventually(async () =>
-      expect(await sql('select from graphile_worker.jobs')).toEqual([]),
+      expect(await sql(stack, 'select from graphile_worker.jobs')).toEqual([]),
     );
 
     const notices = stack.mailbox.to('mailed@example.com').slice(1);

@@ -1,5 +1,5 @@
 import {startStack} from '@tsumoreshi/dev/src/stack/start-stack';
-import {DataSource} from 'typeorm';
+import {sql} from '../book/test/harness';
 import {createServer} from '../create-server';
 import {readSettings} from '../settings/settings';
 import {call} from '../test/call';
@@ -37,8 +37,7 @@ afterAll(async () => {
   await stack.stop();
 });
 
-const sql = query => stack.server.get(DataSource).query(query);
-beforeEach(() => sql('delete from rate_limits'));
+beforeEach(() => sql(stack, 'delete from rate_limits'));
 
 async function signInsFrom(server, addresses) {
   const body = {
@@ -129,10 +128,10 @@ test('a count ends with its window, and is then swept', async () => {
     '192.0.2.1',
     '192.0.2.2',
   ]);
-  await sql('update rate_limits set expire = expire - 60000');
+  await sql(stack, 'update rate_limits set expire = expire - 60000');
   expect(await signInsFrom(second, ['192.0.2.1'])).toEqual([401]);
   await stack.server.get(RateLimitsService).sweep();
-  expect(await sql('select key from rate_limits')).toEqual([
+  expect(await sql(stack, 'select key from rate_limits')).toEqual([
     {key: 'signIn:192.0.2.1'},
   ]);
 });

@@ -1,4 +1,4 @@
-import {isPhotoTooLarge} from '@tsumoreshi/core/editing/photo-size';
+import {isPhotoTooLarge} from '@tsumoreshi/core/photo-size';
 import {draftFromReading} from '@tsumoreshi/core/receipt/draft';
 import {readReceipt} from '@tsumoreshi/core/receipt/read-receipt';
 import type {Reading} from '@tsumoreshi/core/receipt/reading';

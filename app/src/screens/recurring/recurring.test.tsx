@@ -1,9 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
-import {fillIn, press, renderApp} from '../../test/render-app';
-
-const sees = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
+import {fillIn, press, renderApp, sees} from '../../test/render-app';
 
 async function openEditor(saved?) {
   const services = createMemoryServices({today: '2027-03-10'});

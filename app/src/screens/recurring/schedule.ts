@@ -1,4 +1,4 @@
-import type {Recurring, RecurringChange} from '@tsumoreshi/core/api/recurring';
+import type {Recurring} from '@tsumoreshi/core/api/recurring';
 import {
   addDays,
   addMonths,
@@ -10,12 +10,8 @@ import {LIMITS} from '@tsumoreshi/core/limits';
 import {
   occurrenceIn,
   planOccurrences,
+  type Schedule,
 } from '@tsumoreshi/core/recurring/occurrences';
-
-export type Schedule = Pick<
-  RecurringChange,
-  'dayOfMonth' | 'startMonth' | 'endMonth'
->;
 
 /** A day that has passed starts next month, since the member has probably entered this month's by hand. */
 export const firstMonthAhead = (dayOfMonth: number, today: Day): MonthKey =>

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {isPhotoTooLarge} from '@tsumoreshi/core/editing/photo-size';
+import {isPhotoTooLarge} from '@tsumoreshi/core/photo-size';
 import {v4 as uuid} from 'uuid';
 import type {Preset} from '../../assets/wallpapers';
 import {

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {waitFor} from '@testing-library/react-native';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {
   longZaimBook,
@@ -9,14 +9,11 @@ import {failing} from '@tsumoreshi/dev/src/memory-device/memory-device';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
 import {Unreachable} from '../../services/backend-errors';
 import {createSession} from '../../services/session.service';
-import {press, renderApp} from '../../test/render-app';
+import {press, renderApp, sees} from '../../test/render-app';
 
 const MARCH = zaimFile(zaimMonth('2027-03'));
 // Two batches.
 const LONG = longZaimBook(2400);
-
-const sees = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function open(row, prepare = async () => {}) {
   const services = createMemoryServices();

@@ -1,4 +1,4 @@
-import {seededRandom} from '../../receipts/random';
+import {seededRandom} from '../../random';
 
 /** Every choice of one run, fixed by its seed. */
 export function createChance(seed) {

@@ -1,10 +1,11 @@
 import type {Recurring} from '@tsumoreshi/core/api/recurring';
+import type {Schedule} from '@tsumoreshi/core/recurring/occurrences';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Notice} from '../../../components/notice';
 import {useDateText} from '../../../components/use-date-text';
 import {useToday} from '../../../hooks/use-today';
-import {effectOfSaving, type Schedule} from '../schedule';
+import {effectOfSaving} from '../schedule';
 
 interface Props {
   schedule: Schedule;

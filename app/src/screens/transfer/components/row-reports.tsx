@@ -1,10 +1,9 @@
 import type {ImportPlan} from '@tsumoreshi/core/csv/plan';
-import {LIMITS} from '@tsumoreshi/core/limits';
-import {formatYen} from '@tsumoreshi/core/money';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Notice} from '../../../components/notice';
 import {GroupRow, RowGroup} from '../../../components/row-group';
+import {LIMIT_FIGURES} from '../../../locales/limit-figures';
 import {GrowingGroup} from './growing-group';
 
 interface Props {
@@ -23,12 +22,6 @@ const ICONS = {
   negative_income: 'swap-vertical-outline',
   barcode_dropped: 'barcode-outline',
 } as const;
-
-const FIGURES = {
-  yen: formatYen(LIMITS.entryYen),
-  first: LIMITS.firstDate.slice(0, 4),
-  last: LIMITS.lastDate.slice(0, 4),
-};
 
 const NUMBERS_SHOWN = 8;
 
@@ -57,7 +50,7 @@ export function UnreadableRows({plan: {unreadable}}: Props) {
               tone="warning"
               title={t('transfer.import.row', {row})}
               note={
-                t(`transfer.import.rowFaults.${code}`, FIGURES) +
+                t(`transfer.import.rowFaults.${code}`, LIMIT_FIGURES) +
                 (column ? `\n${column}: ${value || '—'}` : '')
               }
             />
