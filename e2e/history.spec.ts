@@ -1,6 +1,6 @@
+import {randomUUID} from 'node:crypto';
 import type {Locator, Page} from '@playwright/test';
 import {inventBook, seedBook} from '@tsumoreshi/dev/src/books/invented-book';
-import {randomUUID} from 'node:crypto';
 import {findAccessFaults} from './support/checks';
 import {button, buttons, choice, openTab, shown} from './support/controls';
 import {entryOf} from './support/entries';

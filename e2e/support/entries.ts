@@ -1,7 +1,7 @@
+import {randomUUID} from 'node:crypto';
 import {entryContentSchema} from '@tsumoreshi/core/api/entries';
 import type {Day} from '@tsumoreshi/core/dates';
 import {sumOf} from '@tsumoreshi/core/money';
-import {randomUUID} from 'node:crypto';
 
 /** A purchase for `seedBook`, from each item's name and price. With no category it lands in Uncategorised. */
 export function entryOf(

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
-import {useMemo} from 'react';
 import type {Corrections} from '@tsumoreshi/core/api/corrections';
 import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
+import {useMemo} from 'react';
 import {useMember} from '../context/member.context';
 import {oldestFirst} from '../sync/pending';
 import {useOutbox} from './use-outbox';

@@ -1,7 +1,7 @@
 import {replaceEqualDeep, useQueries} from '@tanstack/react-query';
-import {useCallback, useMemo, useRef} from 'react';
 import type {Entry} from '@tsumoreshi/core/api/entries';
 import {monthsCovering, type Period} from '@tsumoreshi/core/periods';
+import {useCallback, useMemo, useRef} from 'react';
 import {useMember} from '../context/member.context';
 import type {BookEntry} from '../models/book-entry';
 import {overlay} from '../sync/overlay';

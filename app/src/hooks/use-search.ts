@@ -3,8 +3,8 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import {useCallback} from 'react';
 import type {PriceQuery} from '@tsumoreshi/core/api/search';
+import {useCallback} from 'react';
 import {useMember} from '../context/member.context';
 import {
   fetchPurchases,

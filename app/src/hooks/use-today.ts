@@ -1,6 +1,6 @@
+import {dayInJapan, type Day} from '@tsumoreshi/core/dates';
 import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
-import {dayInJapan, type Day} from '@tsumoreshi/core/dates';
 import {useServices} from '../context/services.context';
 
 // Nothing announces a clock that is set forward or back, so a timer for midnight would not do.

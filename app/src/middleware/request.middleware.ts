@@ -1,5 +1,5 @@
-import type {z} from 'zod';
 import {errorSchema} from '@tsumoreshi/core/api/errors';
+import type {z} from 'zod';
 import {Refusal, Unreachable} from '../services/backend-errors';
 
 const TIMEOUT_MS = 15_000;

@@ -2,11 +2,11 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {useLanguage} from '../context/language.context';
-import {useFaq} from '../hooks/use-faq';
 import {useIsFocused} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
+import {useLanguage} from '../context/language.context';
+import {useFaq} from '../hooks/use-faq';
 import type {TabRoutes} from '../models/routes';
 import {HistoryScreen} from '../screens/history/history.screen';
 import {HomeScreen} from '../screens/home/home.screen';

@@ -1,5 +1,5 @@
-import {MemberProvider} from '../context/member.context';
 import {BookProvider} from '../context/book.context';
+import {MemberProvider} from '../context/member.context';
 import {useSession} from '../context/session.context';
 import {useCategories} from '../hooks/use-categories';
 import {useProfile} from '../hooks/use-profile';

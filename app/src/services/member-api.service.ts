@@ -1,4 +1,3 @@
-import type {z} from 'zod';
 import {budgetSchema} from '@tsumoreshi/core/api/budgets';
 import {categorySchema} from '@tsumoreshi/core/api/categories';
 import {correctionsSchema} from '@tsumoreshi/core/api/corrections';
@@ -19,6 +18,7 @@ import {productSchema} from '@tsumoreshi/core/api/products';
 import {profileSchema} from '@tsumoreshi/core/api/profile';
 import {recurringSchema} from '@tsumoreshi/core/api/recurring';
 import {purchaseSchema, searchPageSchema} from '@tsumoreshi/core/api/search';
+import type {z} from 'zod';
 import {
   asImage,
   asJson,

@@ -1,5 +1,5 @@
-import {z} from 'zod';
 import {tokensSchema, type Tokens} from '@tsumoreshi/core/api/auth';
+import {z} from 'zod';
 import {createTurns} from '../sync/in-turn';
 import {parseStored} from '../sync/stored-json';
 import {Unreachable} from './backend-errors';

@@ -1,10 +1,10 @@
-import {v4 as uuid} from 'uuid';
 import type {Corrections} from '@tsumoreshi/core/api/corrections';
 import {
   entryContentSchema,
   type EntryContent,
 } from '@tsumoreshi/core/api/entries';
 import {monthOf} from '@tsumoreshi/core/dates';
+import {v4 as uuid} from 'uuid';
 import type {BookEntry} from '../models/book-entry';
 import type {Services} from '../services/services';
 import type {MonthCache} from './month-cache';

@@ -1,7 +1,7 @@
-import {v4 as uuid} from 'uuid';
 import type {Entry, EntryContent} from '@tsumoreshi/core/api/entries';
 import type {ErrorBody} from '@tsumoreshi/core/api/errors';
 import {monthOf} from '@tsumoreshi/core/dates';
+import {v4 as uuid} from 'uuid';
 import type {Pending, Write} from './pending';
 
 const PHOTO_FAULTS = ['photo_missing', 'photo_too_large', 'photo_unreadable'];

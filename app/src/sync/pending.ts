@@ -1,7 +1,7 @@
-import {z} from 'zod';
 import type {Corrections} from '@tsumoreshi/core/api/corrections';
 import type {EntryContent} from '@tsumoreshi/core/api/entries';
 import {errorSchema} from '@tsumoreshi/core/api/errors';
+import {z} from 'zod';
 
 // Only the outline is checked. A rule that is tightened later must fail an entry visibly, at the server.
 const outline = z.object({

@@ -10,8 +10,8 @@ import {isInPeriod} from '@tsumoreshi/core/periods';
 import {isPurchaseReceipt} from '@tsumoreshi/core/points/earning';
 import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
 import {entriesOf, insertEntry, putEntry} from './book';
-import {settlePoints} from './point-calls';
 import {pageOf} from './pages';
+import {settlePoints} from './point-calls';
 import type {Calls} from './records';
 import {checked, refuse} from './refusals';
 

@@ -5,13 +5,13 @@ import type {Day} from '@tsumoreshi/core/dates';
 import {createMemoryBackend} from '../memory-backend/memory-backend';
 import {newTestCard} from '../partners/test-cards';
 import {createMovableClock} from '../stack/movable-clock';
+import {openBareSession} from './bare-session';
 import {createMemoryDevice} from './memory-device';
 import {
   createMemoryCamera,
   createMemoryDatePicker,
   createMemoryScanner,
 } from './memory-views';
-import {openBareSession} from './bare-session';
 
 interface MemoryOptions {
   today?: Day;

@@ -8,8 +8,8 @@ import {CronJob} from '../jobs/job.decorators';
 import {SignInClient} from '../partners/sign-in.client';
 import {enrolMember} from '../profile/enrol-member';
 import {profileOf} from '../profile/profile-of';
-import {MemberSession} from './session.entity';
 import type {Caller} from './caller';
+import {MemberSession} from './session.entity';
 import {SESSION_IDLE_DAYS, TokensService} from './tokens.service';
 
 export const FIND_SESSION =

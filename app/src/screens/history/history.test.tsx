@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   fireEvent,
   screen,
@@ -6,7 +7,6 @@ import {
 } from '@testing-library/react-native';
 import {item, manual, receipt} from '@tsumoreshi/dev/src/contract/test/samples';
 import {pictureFile} from '@tsumoreshi/dev/src/memory-device/memory-files';
-import {randomUUID} from 'node:crypto';
 import {PieChart} from 'react-native-gifted-charts';
 import {press} from '../../test/render-app';
 import {openBook, openHistory} from './test/open-history';

@@ -1,5 +1,5 @@
-import type {ComponentType} from 'react';
 import type {Day} from '@tsumoreshi/core/dates';
+import type {ComponentType} from 'react';
 
 export interface DatePickerProps {
   title: string;

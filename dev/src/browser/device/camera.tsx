@@ -1,16 +1,16 @@
-import {useImperativeHandle, useMemo, useRef, type Ref} from 'react';
 import type {
   Camera,
   CameraAccess,
   Shutter,
   ViewfinderProps,
 } from '@tsumoreshi/app/src/services/device/camera';
+import {useImperativeHandle, useMemo, useRef, type Ref} from 'react';
 import {changeControls, readControls, useControl} from '../controls';
 import {photographReceipt} from '../samples/receipt-photo';
 import {useToday} from './clock';
 import {Lens} from './lens';
-import type {FrameSource} from './still';
 import {toPicture} from './picture';
+import type {FrameSource} from './still';
 
 // The browser asks its own question when the webcam starts.
 async function request() {

@@ -1,5 +1,5 @@
-import {useSyncExternalStore} from 'react';
 import {dayInJapan, type Clock} from '@tsumoreshi/core/dates';
+import {useSyncExternalStore} from 'react';
 import {readControls, watchControls} from '../controls';
 
 export const clock: Clock = {

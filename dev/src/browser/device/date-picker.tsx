@@ -1,10 +1,10 @@
-import {useState} from 'react';
-import {Modal} from 'react-native';
 import type {
   DatePicker,
   DatePickerProps,
 } from '@tsumoreshi/app/src/services/device/date-picker';
 import {LIMITS} from '@tsumoreshi/core/limits';
+import {useState} from 'react';
+import {Modal} from 'react-native';
 
 function Prompt({title, value, latest, onPick, onDismiss}: DatePickerProps) {
   const [day, setDay] = useState(value);

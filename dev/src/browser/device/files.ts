@@ -1,5 +1,5 @@
-import * as idb from 'idb-keyval';
 import type {Files} from '@tsumoreshi/app/src/services/device/files';
+import * as idb from 'idb-keyval';
 
 const store = idb.createStore('preview-files', 'files');
 // One address a file, so that an image that asks again is not loaded again.

@@ -1,3 +1,4 @@
+import type {ViewfinderProps} from '@tsumoreshi/app/src/services/device/camera';
 import {
   useEffect,
   useImperativeHandle,
@@ -5,7 +6,6 @@ import {
   useState,
   type Ref,
 } from 'react';
-import type {ViewfinderProps} from '@tsumoreshi/app/src/services/device/camera';
 import {useControl} from '../controls';
 import {Still, type FrameSource, type Scene} from './still';
 

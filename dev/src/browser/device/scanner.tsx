@@ -1,10 +1,10 @@
-import {useEffect, useEffectEvent, useMemo, useRef} from 'react';
-import {transfer} from 'comlink';
 import type {
   Scanner,
   ScannerProps,
 } from '@tsumoreshi/app/src/services/device/scanner';
 import {normaliseBarcode} from '@tsumoreshi/core/barcode';
+import {transfer} from 'comlink';
+import {useEffect, useEffectEvent, useMemo, useRef} from 'react';
 import {changeControls, readControls, useControl} from '../controls';
 import {photographBarcode, photographHint} from '../samples/barcode-photo';
 import {vision} from '../vision/client';

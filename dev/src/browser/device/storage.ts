@@ -1,6 +1,6 @@
-import * as idb from 'idb-keyval';
 import type {Keychain} from '@tsumoreshi/app/src/services/device/keychain';
 import type {Storage} from '@tsumoreshi/app/src/services/device/storage';
+import * as idb from 'idb-keyval';
 import {KEYCHAIN_KEY, STORAGE} from '../stored-state';
 
 const store = idb.createStore(STORAGE.database, STORAGE.store);

@@ -1,5 +1,5 @@
-import {proxy} from 'comlink';
 import type {TextRecognition} from '@tsumoreshi/app/src/services/device/text-recognition';
+import {proxy} from 'comlink';
 import {vision} from '../vision/client';
 
 export const textRecognition: TextRecognition = {

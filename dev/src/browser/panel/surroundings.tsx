@@ -1,6 +1,6 @@
-import {useEffect, useState} from 'react';
 import {addDays, dayOfMonth, monthOf} from '@tsumoreshi/core/dates';
 import {LIMITS} from '@tsumoreshi/core/limits';
+import {useEffect, useState} from 'react';
 import {changeControls, useControl} from '../controls';
 import {moveToday} from '../dev-api';
 import {useToday} from '../device/clock';

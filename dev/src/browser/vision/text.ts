@@ -1,5 +1,5 @@
-import {Image, normalizeInputToRgb, type Box} from 'paddleocr';
 import type {TextLine} from '@tsumoreshi/core/receipt/text-line';
+import {Image, normalizeInputToRgb, type Box} from 'paddleocr';
 import {copyScaled, pixelsOf} from '../canvas';
 import {chooseReading, isSettled} from './choose-reading';
 import {loadEngines} from './engines';

@@ -6,8 +6,8 @@ import {AppText, type Tone} from '../../../components/app-text';
 import {Card} from '../../../components/card';
 import {useDateText} from '../../../components/use-date-text';
 import {useLanguage} from '../../../context/language.context';
-import {dayTotals, type BookDay} from '../figures/days';
 import {compactYen} from '../figures/compact-yen';
+import {dayTotals, type BookDay} from '../figures/days';
 import {KIND_LOOKS} from './kind-looks';
 
 // Japanese calendars print Sunday in red and Saturday in blue.

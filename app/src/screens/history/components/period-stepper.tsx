@@ -6,8 +6,8 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Button, IconButton} from '../../../components/button';
 import {Icon} from '../../../components/icon';
-import {useDateText} from '../../../components/use-date-text';
 import {MonthSheet} from '../../../components/month-sheet';
+import {useDateText} from '../../../components/use-date-text';
 import type {useShownPeriod} from '../use-shown-period';
 
 export function PeriodStepper({

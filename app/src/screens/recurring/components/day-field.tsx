@@ -5,8 +5,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChoiceField} from '../../../components/field';
-import {Sheet} from '../../../components/sheet';
 import {GridChoice} from '../../../components/grid-choice';
+import {Sheet} from '../../../components/sheet';
 
 const DAYS = Array.from({length: MONTH_END}, (_, at) => at + 1);
 
