@@ -14,8 +14,8 @@ sharp.unblock({
 // Each photo is seen once, so a cache would only hold memory.
 sharp.cache(false);
 
-/** Far more than a receipt needs to stay legible. It bounds the memory that one upload takes. */
-const STORED_SIDE = 4096;
+/** Holds all that the app sends, a long strip included. It bounds the memory that one upload takes. */
+const STORED_SIZE = {width: 2048, height: 8192};
 
 // Optimised coding saves a tenth of the bytes, but holds the whole picture in memory, which each thread then keeps.
 const STORED_JPEG = {quality: 85, optimiseCoding: false};
@@ -46,7 +46,7 @@ export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
     );
   }
   return picture
-    .resize(STORED_SIDE, STORED_SIDE, {fit: 'inside', withoutEnlargement: true})
+    .resize({...STORED_SIZE, fit: 'inside', withoutEnlargement: true})
     .flatten({background: 'white'})
     .jpeg(STORED_JPEG)
     .toBuffer()
