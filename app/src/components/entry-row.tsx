@@ -9,6 +9,7 @@ import {AppText} from './app-text';
 import {Badge} from './badge';
 import {CategoryTile} from './category-tile';
 import {ListRow} from './list-card';
+import {UnsentBadge} from './unsent-badge';
 
 function largestCategoryId(entry: BookEntry): string | null {
   const [largest] = [...totalsByCategory([entry], entry.kind)].sort(
@@ -58,19 +59,8 @@ export const EntryRow = memo(function Row({entry, dateText}: Props) {
           {entry.recurringId !== null && (
             <Badge icon="repeat" label={t('common.recurring')} />
           )}
-          {entry.status === 'queued' && (
-            <Badge
-              status="warning"
-              icon="time-outline"
-              label={t('common.queued')}
-            />
-          )}
-          {entry.status === 'failed' && (
-            <Badge
-              status="danger"
-              icon="alert-circle"
-              label={t('common.failed')}
-            />
+          {entry.status !== 'registered' && (
+            <UnsentBadge status={entry.status} />
           )}
         </View>
       }

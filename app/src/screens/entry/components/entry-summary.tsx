@@ -5,6 +5,7 @@ import {AppText} from '../../../components/app-text';
 import {Badge} from '../../../components/badge';
 import {Card} from '../../../components/card';
 import {CategoryTile} from '../../../components/category-tile';
+import {UnsentBadge} from '../../../components/unsent-badge';
 import {useDateText} from '../../../components/use-date-text';
 import {useBook} from '../../../context/book.context';
 import type {BookEntry} from '../../../models/book-entry';
@@ -51,20 +52,7 @@ export function EntrySummary({entry}: {entry: BookEntry}) {
             ) : (
               <Badge icon="repeat" label={t('common.recurring')} />
             )}
-            {status === 'queued' && (
-              <Badge
-                status="warning"
-                icon="time-outline"
-                label={t('common.queued')}
-              />
-            )}
-            {status === 'failed' && (
-              <Badge
-                status="danger"
-                icon="alert-circle"
-                label={t('common.failed')}
-              />
-            )}
+            {status !== 'registered' && <UnsentBadge status={status} />}
           </View>
         </View>
         {hasPhoto(entry) && <PhotoThumbnail owner={entry} />}
