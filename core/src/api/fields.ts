@@ -15,6 +15,10 @@ export const id = z.uuid().toLowerCase();
 export const name = text(LIMITS.nameLength).min(1);
 export const memo = text(LIMITS.memoLength);
 export const kind = z.enum(['expense', 'income']);
+/** How it was paid. `qr` is a code payment such as PayPay, and `emoney` a prepaid card such as Suica. */
+export const payment = z.enum(['cash', 'card', 'qr', 'emoney', 'bank']);
+/** `special` counts in the year alone, and `excluded` nowhere. */
+export const counting = z.enum(['ordinary', 'special', 'excluded']);
 export const positiveYen = z.int().min(1).max(LIMITS.entryYen);
 export const instant = z.iso.datetime();
 export const monthKey = z
@@ -54,3 +58,5 @@ export const typedNumber = (rule: z.ZodNumber) =>
     .pipe(rule);
 
 export type Kind = z.infer<typeof kind>;
+export type Payment = z.infer<typeof payment>;
+export type Counting = z.infer<typeof counting>;
