@@ -23,7 +23,11 @@ async function swipeLeft(page: Page, row: Locator) {
   await page.mouse.up();
 }
 
-test('acceptance 2', async ({page, phone, member}) => {
+test('acceptance 2: an empty book shows the empty state in all three views', async ({
+  page,
+  phone,
+  member,
+}) => {
   await phone.open(member);
   await openTab(page, 'History');
   for (const view of ['List', 'Calendar', 'Graph']) {

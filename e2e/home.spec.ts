@@ -13,7 +13,11 @@ import {expectSound, inEachLook} from './support/looks';
 
 test.use({today: '2027-04-18'});
 
-test('acceptance 9', async ({page, phone, member}) => {
+test('acceptance 9: the budget bar turns amber in a period from the 25th', async ({
+  page,
+  phone,
+  member,
+}) => {
   await addManual(member.api, {date: '2027-03-24', totalYen: 7_000});
   await addManual(member.api, {date: '2027-03-25', totalYen: 40_000});
   await addManual(member.api, {date: '2027-04-24', totalYen: 1_000});

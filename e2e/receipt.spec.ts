@@ -59,7 +59,11 @@ test('main job', async ({page, phone, stack, today}) => {
   await expect(page.getByTestId('point-balance')).toContainText('1 pt');
 });
 
-test('acceptance 3', async ({page, phone, member}) => {
+test('acceptance 3: a clear photo gives Review its store, date, lines and total', async ({
+  page,
+  phone,
+  member,
+}) => {
   await phone.holdReceipt('convenience', {seed: 2});
   await phone.open(member);
   await button(page, 'Scan receipt').click();
@@ -117,7 +121,11 @@ test.describe('a receipt under review', () => {
     return (await bookOf(member))[0]?.lines[0];
   }
 
-  test('acceptance 4', async ({page, phone, member}) => {
+  test('acceptance 4: a known barcode replaces a misread name', async ({
+    page,
+    phone,
+    member,
+  }) => {
     const {barcode, name} = SAMPLE_PRODUCTS.milk;
     await button(page, 'Scan barcode: 牛乳').click();
     await phone.showBarcode(barcode);
@@ -129,7 +137,11 @@ test.describe('a receipt under review', () => {
     });
   });
 
-  test('acceptance 5', async ({page, phone, member}) => {
+  test('acceptance 5: an unknown barcode says so and leaves the name', async ({
+    page,
+    phone,
+    member,
+  }) => {
     await button(page, 'Scan barcode: 牛乳').click();
     await phone.showBarcode(SAMPLE_PRODUCTS.unknown.barcode);
     await expect(
@@ -180,7 +192,10 @@ test.describe('a receipt under review', () => {
   test.describe('on the 3rd', () => {
     test.use({today: '2027-03-03'});
 
-    test('acceptance 6', async ({page, member}) => {
+    test('acceptance 6: on the 3rd a receipt is saved and points start on the 5th', async ({
+      page,
+      member,
+    }) => {
       await button(page, 'Register').click();
       await expect(heading(page, 'Points start on the 5th')).toBeVisible();
       expect(await bookOf(member)).toMatchObject([
@@ -196,7 +211,12 @@ test.describe('a receipt under review', () => {
   test.describe('on the 6th', () => {
     test.use({today: '2027-03-06'});
 
-    test('acceptance 7', async ({page, phone, member, today}) => {
+    test('acceptance 7: a second receipt in a day has already earned', async ({
+      page,
+      phone,
+      member,
+      today,
+    }) => {
       await button(page, 'Register').click();
       await expect(page.getByTestId('registration-days')).toHaveText('1 day');
 
@@ -216,7 +236,11 @@ test.describe('a receipt under review', () => {
     });
   });
 
-  test('acceptance 8', async ({page, phone, member}) => {
+  test('acceptance 8: a receipt queues offline and registers on reconnecting', async ({
+    page,
+    phone,
+    member,
+  }) => {
     await phone.setNetwork('offline');
     await button(page, 'Register').click();
     await expect(heading(page, 'Saved on this phone')).toBeVisible();

@@ -13,7 +13,11 @@ import {
 import {expect, test} from './support/fixtures';
 import {expectSound, inEachLook} from './support/looks';
 
-test('acceptance 10', async ({page, phone, member}) => {
+test('acceptance 10: entries of a deleted category show under Uncategorised', async ({
+  page,
+  phone,
+  member,
+}) => {
   await phone.open(member);
   await openFromSettings(page, 'Categories');
   await button(page, 'Add category').click();
@@ -37,7 +41,12 @@ test('acceptance 10', async ({page, phone, member}) => {
   await expect(row(page, 'Vet')).toContainText('Uncategorised');
 });
 
-test('acceptance 11', async ({page, phone, member: {api}, member}) => {
+test('acceptance 11: a dragged category keeps its place after a restart', async ({
+  page,
+  phone,
+  member: {api},
+  member,
+}) => {
   const ids = [];
   for (const name of ['Alpha', 'Bravo', 'Charlie']) {
     const {id} = await api.addCategory({
@@ -83,7 +92,11 @@ test('acceptance 11', async ({page, phone, member: {api}, member}) => {
   await expect(page.getByRole('button', ours)).toHaveText(order);
 });
 
-test('acceptance 12', async ({page, phone, member}) => {
+test('acceptance 12: a gallery photo becomes the wallpaper of Home', async ({
+  page,
+  phone,
+  member,
+}) => {
   const background = {r: 0, g: 160, b: 80};
   const buffer = await sharp({
     create: {width: 300, height: 600, channels: 3, background},
