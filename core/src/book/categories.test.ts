@@ -2,8 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {categorySchema} from '../api/categories';
 import {
   categoryName,
+  changedCategory,
   freeColour,
   isUncategorised,
+  namesakeOf,
   newBookCategories,
 } from './categories';
 
@@ -32,4 +34,28 @@ it('gives a new category a colour that is not in use', () => {
   expect(expenses.map(category => category.colour)).not.toContain(
     freeColour(expenses),
   );
+});
+
+describe('the starter category Food', () => {
+  const food = starters.find(({starterKey}) => starterKey === 'food');
+
+  it('takes its own Japanese name in English too', () => {
+    expect(categoryName(changedCategory(food, {name: '食費'}), 'en')).toBe(
+      '食費',
+    );
+    expect(categoryName(changedCategory(food, {icon: 'egg'}), 'en')).toBe(
+      'Food',
+    );
+  });
+
+  it.each([
+    [{name: '食費'}, true],
+    [{name: 'ＦＯＯＤ'}, true],
+    [{name: '食費', kind: 'income'}, false],
+    [{name: '食費', id: food.id}, false],
+  ])('is the namesake of %j: %s', (other, taken) => {
+    expect(
+      namesakeOf(starters, {id: randomUUID(), kind: 'expense', ...other}),
+    ).toBe(taken ? food : undefined);
+  });
 });

@@ -1,5 +1,10 @@
-import {CATEGORY_COLOURS, type Category} from '../api/categories';
+import {
+  CATEGORY_COLOURS,
+  type Category,
+  type CategoryChange,
+} from '../api/categories';
 import type {Kind} from '../api/fields';
+import {foldText} from '../text';
 import {
   STARTER_CATEGORIES,
   STARTER_KEYS,
@@ -17,6 +22,30 @@ export const categoryName = (category: Category, language: Language): string =>
   category.starterKey && !category.renamed
     ? STARTER_CATEGORIES[category.starterKey][language]
     : category.name;
+
+/** Any name that is given is the member's own from then on, even a starter's name in the other language. */
+export const changedCategory = <C extends Category>(
+  before: C,
+  change: CategoryChange,
+): C => ({
+  ...before,
+  ...change,
+  renamed: before.renamed || change.name !== undefined,
+});
+
+/** The other category that would look the same in a picker, in either language. */
+export const namesakeOf = <C extends Category>(
+  categories: readonly C[],
+  {id, kind, name}: Pick<Category, 'id' | 'kind' | 'name'>,
+): C | undefined =>
+  categories.find(
+    other =>
+      other.kind === kind &&
+      other.id !== id &&
+      [categoryName(other, 'ja'), categoryName(other, 'en')]
+        .map(foldText)
+        .includes(foldText(name)),
+  );
 
 export function uncategorisedOf<
   C extends Pick<Category, 'kind' | 'starterKey'>,
