@@ -18,6 +18,35 @@ const noImportsFrom = (...parts) => ({
   ],
 });
 
+/** A folder of app/src imports only from those on its own row and below. */
+const APP_LAYERS = [
+  ['screens'],
+  ['components', 'context', 'features', 'hooks'],
+  ['sync'],
+  ['services'],
+  ['middleware'],
+  ['utils'],
+];
+
+const appLayerRules = APP_LAYERS.slice(1).map((folders, at) => {
+  const above = APP_LAYERS.slice(0, at + 1).flat();
+  const [level, {patterns}] = noImportsFrom('server', 'dev', 'e2e', 'bench')[
+    'no-restricted-imports'
+  ];
+  const upwards = {
+    regex: `^(\\.\\./)+(${above.join('|')})/`,
+    message:
+      'Imports run one way: screens, hooks, sync, services, then middleware.',
+  };
+  return {
+    files: folders.map(folder => `app/src/${folder}/**`),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [level, {patterns: [...patterns, upwards]}],
+    },
+  };
+});
+
 const rulesOf = configs =>
   Object.assign({}, ...configs.map(config => config.rules));
 
@@ -64,6 +93,7 @@ module.exports = [
     ignores: TESTS,
     rules: noImportsFrom('server', 'dev', 'e2e', 'bench'),
   },
+  ...appLayerRules,
   {
     files: ['server/src/**'],
     ignores: TESTS,

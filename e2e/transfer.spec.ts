@@ -1,9 +1,9 @@
-import {readFile} from 'node:fs/promises';
-import {WHOLE_BOOK} from '@tsumoreshi/app/src/services/export.service';
+import {WHOLE_BOOK} from '@tsumoreshi/app/src/sync/transfer/export-book';
 import {totalsOf} from '@tsumoreshi/core/book/totals';
 import {zaimMonth} from '@tsumoreshi/dev/src/csv-files/invented-books';
 import {asShiftJis, asUtf8} from '@tsumoreshi/dev/src/csv-files/saving';
 import {zaimFile} from '@tsumoreshi/dev/src/csv-files/zaim-file';
+import {readFile} from 'node:fs/promises';
 import {
   button,
   choice,

@@ -2,9 +2,9 @@ import type {Day} from '@tsumoreshi/core/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../context/services.context';
+import {useDateText} from '../hooks/use-date-text';
 import {useToday} from '../hooks/use-today';
 import {ChoiceField, type FieldProps} from './field';
-import {useDateText} from './use-date-text';
 
 interface Props extends FieldProps {
   value: Day | null;

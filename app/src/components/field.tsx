@@ -1,8 +1,8 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
+import {useAnnouncement} from '../hooks/use-announcement';
 import {AppText} from './app-text';
 import {Icon, type IconName} from './icon';
-import {useAnnouncement} from './use-announcement';
 
 export interface FieldProps {
   label: string;

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useErrorText} from '../hooks/use-error-text';
 import {Skeleton} from './skeleton';
 import {Unavailable} from './unavailable';
-import {useErrorText} from './use-error-text';
 
 export interface Query<Data> {
   data: Data | undefined;

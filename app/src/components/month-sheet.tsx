@@ -3,13 +3,13 @@ import {LIMITS} from '@tsumoreshi/core/limits';
 import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useDateText} from '../hooks/use-date-text';
 import {useToday} from '../hooks/use-today';
 import {AppText} from './app-text';
 import {IconButton} from './button';
 import {Field} from './field';
 import {GridChoice} from './grid-choice';
 import {Sheet} from './sheet';
-import {useDateText} from './use-date-text';
 
 const YEARS_A_PAGE = 12;
 

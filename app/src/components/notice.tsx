@@ -1,10 +1,10 @@
 import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/use-announcement';
+import {useErrorText} from '../hooks/use-error-text';
 import {AppText} from './app-text';
 import {Button} from './button';
 import {Icon, type IconName} from './icon';
 import {STATUS_LOOKS, type Action, type Status} from './status';
-import {useAnnouncement} from './use-announcement';
-import {useErrorText} from './use-error-text';
 
 interface Props {
   message: string;

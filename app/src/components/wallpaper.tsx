@@ -2,8 +2,8 @@ import {memo, useEffect, useId, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {CANVAS, presetOf, WALLPAPERS, type Design} from '../assets/wallpapers';
-import {useMember} from '../context/member.context';
 import {useServices} from '../context/services.context';
+import {useSync} from '../context/sync.context';
 
 const PHOTO = 'photo:';
 
@@ -53,7 +53,7 @@ export const Wallpaper = memo(function Backdrop({
   wallpaperKey: string | null;
 }) {
   const {files} = useServices();
-  const {memberId} = useMember();
+  const {memberId} = useSync();
   const photoName = isPhotoKey(wallpaperKey)
     ? wallpaperFileName(memberId, wallpaperKey)
     : null;

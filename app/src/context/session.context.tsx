@@ -6,11 +6,11 @@ import {
   useSyncExternalStore,
   type PropsWithChildren,
 } from 'react';
-import {createSession, type SessionService} from '../services/session.service';
+import {createSession, type SessionStore} from '../sync/session';
 import {useRequired} from './required';
 import {useServices} from './services.context';
 
-const SessionContext = createContext<SessionService | null>(null);
+const SessionContext = createContext<SessionStore | null>(null);
 
 type Props = PropsWithChildren<{onAccountDeleted?: (memberId: string) => void}>;
 

@@ -1,13 +1,13 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import type {BudgetChange} from '@tsumoreshi/core/api/budgets';
-import {useMember} from '../context/member.context';
-import {nullIfGone} from '../services/backend-errors';
+import {useSync} from '../context/sync.context';
+import {nullIfGone} from '../middleware/backend-errors';
 import {without} from '../sync/record-lists';
 
-export const useBudgets = () => useQuery(useMember().queries.budgets);
+export const useBudgets = () => useQuery(useSync().queries.budgets);
 
 export function useSetBudget() {
-  const {api, queries, records} = useMember();
+  const {api, queries, records} = useSync();
   return useMutation({
     mutationFn: (change: BudgetChange) => api.setBudget(change),
     onSuccess: budget =>
@@ -20,7 +20,7 @@ export function useSetBudget() {
 }
 
 export function useDeleteBudget() {
-  const {api, queries, records} = useMember();
+  const {api, queries, records} = useSync();
   return useMutation({
     mutationFn: (id: string) => api.deleteBudget(id).catch(nullIfGone),
     onSuccess: (_nothing, id) =>

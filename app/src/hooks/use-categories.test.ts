@@ -1,7 +1,7 @@
 import {addManual, MARCH} from '@tsumoreshi/dev/src/contract/test/samples';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
 import {holdReplies, quiet} from '@tsumoreshi/dev/src/memory-device/test/phone';
-import {Unreachable} from '../services/backend-errors';
+import {Unreachable} from '../middleware/backend-errors';
 import {renderForMember} from './test/render-for-member';
 import {useBudgets} from './use-budgets';
 import {

@@ -5,15 +5,15 @@ import type {
   CategoryOrder,
   NewCategory,
 } from '@tsumoreshi/core/api/categories';
-import {useMember} from '../context/member.context';
-import {nullIfGone} from '../services/backend-errors';
+import {useSync} from '../context/sync.context';
+import {nullIfGone} from '../middleware/backend-errors';
 import {inOrder, withCategory, without} from '../sync/record-lists';
 
 /** By kind, and then in the member's order. */
-export const useCategories = () => useQuery(useMember().queries.categories);
+export const useCategories = () => useQuery(useSync().queries.categories);
 
 export function useAddCategory() {
-  const {api, queries, records} = useMember();
+  const {api, queries, records} = useSync();
   return useMutation({
     mutationFn: (category: NewCategory) => api.addCategory(category),
     onSuccess: added =>
@@ -23,7 +23,7 @@ export function useAddCategory() {
 }
 
 export function useChangeCategory() {
-  const {api, queries, records} = useMember();
+  const {api, queries, records} = useSync();
   return useMutation({
     mutationFn: ({id, ...change}: CategoryChange & {id: string}) =>
       api.changeCategory(id, change),
@@ -35,7 +35,7 @@ export function useChangeCategory() {
 
 /** Shows the new order at once, and goes back to the old one if it cannot be saved. */
 export function useOrderCategories() {
-  const {api, queries, queryClient, records} = useMember();
+  const {api, queries, queryClient, records} = useSync();
   const {queryKey} = queries.categories;
   const mutationKey = ['order-categories'];
   // Quick drags are saved in turn, and only the last one's outcome may move the list.
@@ -62,7 +62,7 @@ export function useOrderCategories() {
 
 /** Its entries, budget and recurring entries change with it, so the whole book is fetched again. */
 export function useDeleteCategory() {
-  const {api, queries, records, refreshBook} = useMember();
+  const {api, queries, records, refreshBook} = useSync();
   return useMutation({
     mutationFn: (id: string) => api.deleteCategory(id).catch(nullIfGone),
     async onSuccess(_nothing, id) {

@@ -2,7 +2,7 @@ import {replaceEqualDeep, useQueries} from '@tanstack/react-query';
 import type {Entry} from '@tsumoreshi/core/api/entries';
 import {monthsCovering, type Period} from '@tsumoreshi/core/periods';
 import {useCallback, useMemo, useRef} from 'react';
-import {useMember} from '../context/member.context';
+import {useSync} from '../context/sync.context';
 import type {BookEntry} from '../models/book-entry';
 import {overlay} from '../sync/overlay';
 import {useOutbox} from './use-outbox';
@@ -31,7 +31,7 @@ function useSameArray<Item>(items: Item[]): Item[] {
 
 /** One result for each period, in their order. It stays the same object until the entries change. */
 export function useEntriesByPeriod(wanted: readonly Period[]): PeriodEntries[] {
-  const {months: monthCache, outbox, queryClient} = useMember();
+  const {months: monthCache, outbox, queryClient} = useSync();
   const unsent = useOutbox();
   const lastPeriods = useRef(wanted);
   const periods = (lastPeriods.current = replaceEqualDeep(

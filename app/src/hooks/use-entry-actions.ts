@@ -1,4 +1,4 @@
-import {useMember} from '../context/member.context';
+import {useSync} from '../context/sync.context';
 
 /** `add`, `change`, `remove`, `discard` and `waitForRegistration`. The same object for as long as the member is signed in. */
-export const useEntryActions = () => useMember().actions;
+export const useEntryActions = () => useSync().actions;

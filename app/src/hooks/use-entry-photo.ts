@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
-import {useMember} from '../context/member.context';
 import {useServices} from '../context/services.context';
+import {useSync} from '../context/sync.context';
 import type {BookEntry} from '../models/book-entry';
 
 // An `Image` that fetched the photo itself could not renew a token, and would leave it in a cache on disk.
@@ -18,7 +18,7 @@ export function useEntryPhoto({
   receiptImageKey,
 }: Pick<BookEntry, 'photoName' | 'receiptImageKey'>) {
   const {files} = useServices();
-  const {api} = useMember();
+  const {api} = useSync();
   return useQuery({
     queryKey: ['photo', receiptImageKey ?? photoName],
     async queryFn() {

@@ -1,8 +1,8 @@
 import {notifyManager, useQuery} from '@tanstack/react-query';
 import {useCallback, useSyncExternalStore} from 'react';
-import {useMember} from '../context/member.context';
+import {useSync} from '../context/sync.context';
+import {nullIfGone} from '../middleware/backend-errors';
 import type {BookEntry} from '../models/book-entry';
-import {nullIfGone} from '../services/backend-errors';
 import {unsentEntry} from '../sync/overlay';
 import {usePending} from './use-outbox';
 
@@ -15,7 +15,7 @@ interface OneEntry {
 
 /** One entry, from the outbox, a cached month or the server, in that order. */
 export function useEntry(id: string): OneEntry {
-  const {api, months, queryClient} = useMember();
+  const {api, months, queryClient} = useSync();
   const pending = usePending(id);
   const subscribe = useCallback(
     (onChange: () => void) =>

@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import type {Language} from '@tsumoreshi/core/book/starter-categories';
-import {useMember} from '../context/member.context';
+import {useSync} from '../context/sync.context';
 
 export const useFaq = (language: Language) =>
-  useQuery(useMember().queries.faq(language));
+  useQuery(useSync().queries.faq(language));

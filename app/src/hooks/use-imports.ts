@@ -1,11 +1,11 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
-import {useMember} from '../context/member.context';
-import {nullIfGone} from '../services/backend-errors';
+import {useSync} from '../context/sync.context';
+import {nullIfGone} from '../middleware/backend-errors';
 
-export const useImports = () => useQuery(useMember().queries.imports);
+export const useImports = () => useQuery(useSync().queries.imports);
 
 export function useUndoImport() {
-  const {api, refreshBook} = useMember();
+  const {api, refreshBook} = useSync();
   return useMutation({
     mutationFn: (id: string) => api.undoImport(id).catch(nullIfGone),
     onSuccess: refreshBook,

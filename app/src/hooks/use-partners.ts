@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useMember} from '../context/member.context';
+import {useSync} from '../context/sync.context';
 
 /** The names and addresses of the loyalty programme and the review service. */
-export const usePartners = () => useQuery(useMember().queries.partners);
+export const usePartners = () => useQuery(useSync().queries.partners);

@@ -1,12 +1,12 @@
 import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import type {AwardPage} from '@tsumoreshi/core/api/points';
-import {useMember} from '../context/member.context';
+import {useSync} from '../context/sync.context';
 
-export const usePointSummary = () => useQuery(useMember().queries.pointSummary);
+export const usePointSummary = () => useQuery(useSync().queries.pointSummary);
 
 /** Newest first, a page at a time. */
 export function useAwards() {
-  const {api, records} = useMember();
+  const {api, records} = useSync();
   return useInfiniteQuery<AwardPage>({
     queryKey: ['points', 'awards'],
     queryFn: ({pageParam}) =>

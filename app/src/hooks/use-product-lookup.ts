@@ -1,9 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
-import {useMember} from '../context/member.context';
+import {useSync} from '../context/sync.context';
 
 /** Gives null for a product that can't be looked up, and fails with `Unreachable` offline. */
 export function useProductLookup() {
-  const {api} = useMember();
+  const {api} = useSync();
   return useMutation({
     mutationFn: (barcode: string) => api.lookUpProduct(barcode),
   });

@@ -1,15 +1,15 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
 import {useLanguage} from '../context/language.context';
-import {useMember} from '../context/member.context';
+import {useSync} from '../context/sync.context';
 import type {MemberApi} from '../services/backend';
 
-export const useProfile = () => useQuery(useMember().queries.profile);
+export const useProfile = () => useQuery(useSync().queries.profile);
 
 function useProfileMutation<Input = void>(
   call: (api: MemberApi, input: Input) => Promise<Profile>,
 ) {
-  const {api, queries, queryClient, records} = useMember();
+  const {api, queries, queryClient, records} = useSync();
   return useMutation({
     mutationFn: (input: Input) => call(api, input),
     onSuccess(profile) {

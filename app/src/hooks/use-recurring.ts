@@ -1,14 +1,14 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import type {RecurringChange} from '@tsumoreshi/core/api/recurring';
-import {useMember} from '../context/member.context';
-import {nullIfGone} from '../services/backend-errors';
+import {useSync} from '../context/sync.context';
+import {nullIfGone} from '../middleware/backend-errors';
 import {withItem, without} from '../sync/record-lists';
 
-export const useRecurring = () => useQuery(useMember().queries.recurring);
+export const useRecurring = () => useQuery(useSync().queries.recurring);
 
 /** Adds or changes. The server makes the occurrences that are already due, so the book is fetched again. */
 export function useSaveRecurring() {
-  const {api, queries, records, refreshBook} = useMember();
+  const {api, queries, records, refreshBook} = useSync();
   return useMutation({
     mutationFn: ({id, ...change}: RecurringChange & {id: string}) =>
       api.saveRecurring(id, change),
@@ -21,7 +21,7 @@ export function useSaveRecurring() {
 }
 
 export function useDeleteRecurring() {
-  const {api, queries, records} = useMember();
+  const {api, queries, records} = useSync();
   return useMutation({
     mutationFn: (id: string) => api.deleteRecurring(id).catch(nullIfGone),
     onSuccess: (_nothing, id) =>

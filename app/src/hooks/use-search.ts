@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import type {PriceQuery} from '@tsumoreshi/core/api/search';
 import {useCallback} from 'react';
-import {useMember} from '../context/member.context';
+import {useSync} from '../context/sync.context';
 import {
   fetchPurchases,
   fetchSearchPage,
@@ -16,7 +16,7 @@ import {useOutbox} from './use-outbox';
 
 /** `data` has the matches of every page so far. It is the last search's until this one is answered, and undefined for an empty one. */
 export function useSearchResults(typed: string) {
-  const member = useMember();
+  const member = useSync();
   const {pending} = useOutbox();
   const q = typed.trim();
   return useInfiniteQuery({
@@ -37,7 +37,7 @@ export function useSearchResults(typed: string) {
 
 /** `data` is `{purchases, offline}`, newest first. */
 export function usePurchases(query: PriceQuery) {
-  const member = useMember();
+  const member = useSync();
   return useQuery({
     queryKey: ['search', 'purchases', query],
     queryFn: () => fetchPurchases(member, query),

@@ -3,7 +3,7 @@ import {
   quiet,
   signedInPhone,
 } from '@tsumoreshi/dev/src/memory-device/test/phone';
-import {Refusal, Unreachable} from '../services/backend-errors';
+import {Refusal, Unreachable} from './backend-errors';
 import {createTokenSource} from './refresh.middleware';
 
 const MINUTE = 60_000;

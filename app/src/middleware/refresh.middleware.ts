@@ -1,12 +1,20 @@
+import type {Tokens} from '@tsumoreshi/core/api/auth';
 import {jwtDecode} from 'jwt-decode';
-import type {Backend, TokenSource} from '../services/backend';
 import {
   isFinalRefusal,
   isRefusal,
   Refusal,
   Unreachable,
-} from '../services/backend-errors';
-import type {HeldTokens, TokenVault} from '../services/token-vault.service';
+} from './backend-errors';
+import type {TokenSource} from './bearer.middleware';
+
+/** `receivedAt` is by the phone's own clock. */
+type HeldTokens = Tokens & {receivedAt: number};
+
+interface TokenStore {
+  read(): Promise<HeldTokens | null>;
+  keep(tokens: Tokens): Promise<void>;
+}
 
 const MARGIN_MS = 60_000;
 
@@ -23,8 +31,8 @@ const endsSession = (error: unknown) =>
 
 /** `onEnded` is called when the session cannot go on: the server refused it, or its tokens are gone. */
 export function createTokenSource(
-  backend: Pick<Backend, 'refreshSession'>,
-  vault: TokenVault,
+  backend: {refreshSession(refreshToken: string): Promise<Tokens>},
+  vault: TokenStore,
   onEnded: (accountIsDeleted: boolean) => void,
 ): TokenSource {
   let refreshing: Promise<string> | null = null;

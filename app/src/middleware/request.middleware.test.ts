@@ -1,5 +1,5 @@
-import {Refusal, Unreachable} from '../services/backend-errors';
 import {createHttpBackend} from '../services/http-backend.service';
+import {Refusal, Unreachable} from './backend-errors';
 
 const apiOver = fetch =>
   createHttpBackend({baseUrl: 'https://api.example/', fetch}).forMember({

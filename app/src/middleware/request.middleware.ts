@@ -1,6 +1,6 @@
 import {errorSchema} from '@tsumoreshi/core/api/errors';
 import type {z} from 'zod';
-import {Refusal, Unreachable} from '../services/backend-errors';
+import {Refusal, Unreachable} from './backend-errors';
 
 const TIMEOUT_MS = 15_000;
 

@@ -1,6 +1,6 @@
 import {BookProvider} from '../context/book.context';
-import {MemberProvider} from '../context/member.context';
 import {useSession} from '../context/session.context';
+import {SyncProvider} from '../context/sync.context';
 import {useCategories} from '../hooks/use-categories';
 import {useProfile} from '../hooks/use-profile';
 import {OpeningScreen} from '../screens/account/opening.screen';
@@ -24,9 +24,9 @@ export function Root() {
   const {state, memberId} = useSession();
   if (state === 'signedIn') {
     return (
-      <MemberProvider key={memberId}>
+      <SyncProvider key={memberId}>
         <SignedIn />
-      </MemberProvider>
+      </SyncProvider>
     );
   }
   return state === 'signedOut' && <WelcomeScreen />;

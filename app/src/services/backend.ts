@@ -39,15 +39,8 @@ import type {
   SearchQuery,
 } from '@tsumoreshi/core/api/search';
 import type {Language} from '@tsumoreshi/core/book/starter-categories';
+import type {TokenSource} from '../middleware/bearer.middleware';
 import type {FilePart} from './device/files';
-
-/** One member's tokens, so that a call can never go out under another member's. */
-export interface TokenSource {
-  /** An access token that is not about to lapse. */
-  current(): Promise<string>;
-  /** A new access token, after the server refused this one. */
-  renew(refused: string): Promise<string>;
-}
 
 /** The calls that need a signed-in member. */
 export interface MemberApi {

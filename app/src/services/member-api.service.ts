@@ -19,6 +19,7 @@ import {profileSchema} from '@tsumoreshi/core/api/profile';
 import {recurringSchema} from '@tsumoreshi/core/api/recurring';
 import {purchaseSchema, searchPageSchema} from '@tsumoreshi/core/api/search';
 import type {z} from 'zod';
+import {isRefusal} from '../middleware/backend-errors';
 import {
   asImage,
   asJson,
@@ -27,7 +28,6 @@ import {
   type Send,
 } from '../middleware/request.middleware';
 import type {MemberApi} from './backend';
-import {isRefusal} from './backend-errors';
 
 /** For calls that carry a photo or touch the whole book. */
 const SLOW = {timeoutMs: 90_000};

@@ -1,8 +1,8 @@
 import {tokensSchema, type Tokens} from '@tsumoreshi/core/api/auth';
 import {z} from 'zod';
-import {createTurns} from '../sync/in-turn';
-import {parseStored} from '../sync/stored-json';
-import {Unreachable} from './backend-errors';
+import {Unreachable} from '../middleware/backend-errors';
+import {createMutex} from '../utils/mutex';
+import {parseStored} from '../utils/stored-json';
 import type {Keychain} from './device/keychain';
 
 const heldSchema = tokensSchema.extend({
@@ -12,12 +12,12 @@ const heldSchema = tokensSchema.extend({
   receivedAt: z.number(),
 });
 
-export type HeldTokens = z.infer<typeof heldSchema>;
+type HeldTokens = z.infer<typeof heldSchema>;
 export type TokenVault = ReturnType<typeof createTokenVault>;
 
 /** One member's tokens. They are used from memory, so a keychain that locks later holds nothing up. */
 export function createTokenVault(keychain: Keychain, memberId: string) {
-  const inTurn = createTurns();
+  const runExclusive = createMutex();
   let held: HeldTokens | null = null;
   let unsaved = false;
   let emptied = false;
@@ -42,7 +42,7 @@ export function createTokenVault(keychain: Keychain, memberId: string) {
   return {
     /** Null if this member has no tokens. Rejects while the keychain cannot say. */
     read: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (emptied) {
           return null;
         }
@@ -53,7 +53,7 @@ export function createTokenVault(keychain: Keychain, memberId: string) {
       }),
 
     keep: ({accessToken, refreshToken}: Tokens) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (!emptied) {
           const receivedAt = Date.now();
           held = {format: 1, memberId, accessToken, refreshToken, receivedAt};
@@ -63,7 +63,7 @@ export function createTokenVault(keychain: Keychain, memberId: string) {
 
     /** For good: a refresh still under way cannot put tokens back. Returns those it held. */
     empty: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         emptied = true;
         const last = held ?? (await load().catch(() => null));
         // A secret left behind opens nothing, and the next launch clears it.

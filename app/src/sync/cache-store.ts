@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import type {Storage} from '../services/device/storage';
+import {createMutex} from '../utils/mutex';
+import {parseStored} from '../utils/stored-json';
 import {removeKeys} from './clean-up';
-import {createTurns} from './in-turn';
 import {cachePrefix, namesUnder} from './storage-keys';
-import {parseStored} from './stored-json';
 
 // A UTF-16 unit takes at most three bytes, which keeps a part under 2 MB.
 const PART_LENGTH = 600_000;
@@ -39,7 +39,7 @@ export type CacheStore = ReturnType<typeof createCacheStore>;
 /** One member's copies of what the server holds, by name. */
 export function createCacheStore(storage: Storage, memberId: string) {
   const prefix = cachePrefix(memberId);
-  const inTurn = createTurns();
+  const runExclusive = createMutex();
   let closed = false;
 
   async function readText(key: string) {
@@ -64,7 +64,7 @@ export function createCacheStore(storage: Storage, memberId: string) {
 
     /** Writes all of the values or none. */
     write: (values: Record<string, unknown>) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (closed) {
           throw new Error('The cache is closed');
         }
@@ -89,7 +89,7 @@ export function createCacheStore(storage: Storage, memberId: string) {
 
     /** Once this resolves nothing more is written, so a late reply cannot refill a cleared cache. */
     close: () =>
-      inTurn(() => {
+      runExclusive(() => {
         closed = true;
       }),
   };

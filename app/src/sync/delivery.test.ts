@@ -10,7 +10,7 @@ import {
   quiet,
   signedInPhone,
 } from '@tsumoreshi/dev/src/memory-device/test/phone';
-import {Refusal, Unreachable} from '../services/backend-errors';
+import {Refusal, Unreachable} from '../middleware/backend-errors';
 
 let server, phone, api, onServer;
 

@@ -4,7 +4,7 @@ import {
   isFinalRefusal,
   nullIfGone,
   type Refusal,
-} from '../services/backend-errors';
+} from '../middleware/backend-errors';
 import type {MonthCache} from './month-cache';
 import type {Pending, Write} from './pending';
 import {

@@ -4,7 +4,7 @@ import {
   quiet,
   signedInPhone,
 } from '@tsumoreshi/dev/src/memory-device/test/phone';
-import {Unreachable} from '../services/backend-errors';
+import {Unreachable} from '../middleware/backend-errors';
 import {UNDO_WINDOW_MS} from './undo-holds';
 
 let server, phone, onServer;

@@ -1,13 +1,13 @@
-import {isFinalRefusal} from '../services/backend-errors';
+import {isFinalRefusal} from '../middleware/backend-errors';
 import type {Network} from '../services/device/network';
-import type {Member} from './member';
+import type {SyncClient} from './sync-client';
 
 const RETRY_EVERY_MS = 10_000;
 /** Long enough for the first screen to have loaded. */
 const PREFETCH_AFTER_MS = 2_000;
 
 /** Sends now, on reconnecting and on a timer, until stopped. Call `wake` when the app comes to the front. */
-export function keepInSync(member: Member, network: Network) {
+export function keepInSync(member: SyncClient, network: Network) {
   const {queryClient} = member;
   let prefetchTimer: ReturnType<typeof setTimeout> | undefined;
 

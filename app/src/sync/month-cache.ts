@@ -7,8 +7,8 @@ import {
   type MonthKey,
 } from '@tsumoreshi/core/dates';
 import type {MemberApi} from '../services/backend';
+import {createMutex} from '../utils/mutex';
 import type {CacheStore} from './cache-store';
-import {createTurns} from './in-turn';
 import {applied, sharedById, type Acknowledgement} from './month-entries';
 import {latestCopies} from './overlay';
 import {namesUnder} from './storage-keys';
@@ -24,7 +24,7 @@ export function createMonthCache(
   store: CacheStore,
   api: MemberApi,
 ) {
-  const inTurn = createTurns();
+  const runExclusive = createMutex();
   /** For each download under way, what was acknowledged since it began. */
   const downloads = new Set<Acknowledgement[]>();
   const lastLanded = new Map<MonthKey, number>();
@@ -76,7 +76,7 @@ export function createMonthCache(
 
   /** Brings a stored month into memory, without asking the server. */
   const restore = (month: MonthKey) =>
-    inTurn(async () => {
+    runExclusive(async () => {
       const entries = await read(month).catch(() => undefined);
       if (entries && !inMemory(month)) {
         client.setQueryData(keyOf(month), entries, {updatedAt: 0});
@@ -90,7 +90,7 @@ export function createMonthCache(
     downloads.add(missed);
     try {
       const fetched = await fetchPages(month);
-      return await inTurn(async () => {
+      return await runExclusive(async () => {
         const isOvertaken = order < (lastLanded.get(month) ?? 0);
         const newer = isOvertaken && (await read(month));
         if (newer) {
@@ -126,7 +126,7 @@ export function createMonthCache(
      * Rejects unless that is stored. A month that is not cached stays so, since one entry is not the month.
      */
     acknowledge: (ack: Acknowledgement, formerMonth: MonthKey) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         downloads.forEach(missed => missed.push(ack));
         const touched = new Set([
           formerMonth,
@@ -166,7 +166,7 @@ export function createMonthCache(
 
     /** Forgets every other month, except one that is on screen. */
     keepOnly: (months: MonthKey[]) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         client.removeQueries({
           queryKey: ['month'],
           type: 'inactive',

@@ -1,6 +1,7 @@
 import type {Services} from '../services/services';
-import {createTurns} from './in-turn';
-import {createObservable} from './observable';
+import {createMutex} from '../utils/mutex';
+import {createObservable} from '../utils/observable';
+import {parseStored} from '../utils/stored-json';
 import {
   oldestFirst,
   pendingSchema,
@@ -8,7 +9,6 @@ import {
   type PendingById,
 } from './pending';
 import {namesUnder, outboxPrefix} from './storage-keys';
-import {parseStored} from './stored-json';
 
 export interface OutboxState {
   state: 'loading' | 'ready' | 'unavailable';
@@ -23,7 +23,7 @@ export function createOutbox(
   memberId: string,
 ) {
   const prefix = outboxPrefix(memberId);
-  const inTurn = createTurns();
+  const runExclusive = createMutex();
   const current = createObservable<OutboxState>({
     state: 'loading',
     pending: new Map(),
@@ -65,7 +65,7 @@ export function createOutbox(
 
     /** Reads whatever has not been read yet. */
     load: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (unread?.size !== 0) {
           await readStored().catch(() =>
             current.set({...current.get(), state: 'unavailable'}),
@@ -75,7 +75,7 @@ export function createOutbox(
 
     /** Stores an entry's next state. With nothing left to send, it leaves the outbox. */
     update: (id: string, step: (pending?: Pending) => Pending | undefined) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (closed) {
           throw new Error('The outbox is closed');
         }
@@ -100,7 +100,7 @@ export function createOutbox(
 
     /** Once this resolves nothing more is written, so the member's next outbox is the only writer. */
     close: () =>
-      inTurn(() => {
+      runExclusive(() => {
         closed = true;
       }),
   };

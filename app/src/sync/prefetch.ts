@@ -4,8 +4,8 @@ import {
   monthOf,
   type Clock,
 } from '@tsumoreshi/core/dates';
+import {coalesce} from '../utils/mutex';
 import type {CacheStore} from './cache-store';
-import {coalesce} from './in-turn';
 import type {MonthCache} from './month-cache';
 
 const MONTHS_KEPT = 13;

@@ -2,11 +2,11 @@ import type {PriceQuery, SearchPage} from '@tsumoreshi/core/api/search';
 import {newestFirst} from '@tsumoreshi/core/search/newest-first';
 import {purchasesOf} from '@tsumoreshi/core/search/purchases';
 import {searchEntries} from '@tsumoreshi/core/search/search-entries';
+import {isFinalRefusal} from '../middleware/backend-errors';
 import type {BookEntry} from '../models/book-entry';
-import {isFinalRefusal} from '../services/backend-errors';
-import type {Member} from './member';
 import {latestCopies, overlay} from './overlay';
 import type {PendingById} from './pending';
+import type {SyncClient} from './sync-client';
 
 export interface SearchResults {
   matches: {entry: BookEntry; lineIds: string[]; matchedYen: number}[];
@@ -19,7 +19,7 @@ export interface SearchResults {
 
 export type Page = SearchPage & {offline: boolean};
 
-async function cachedInstead({months}: Member, error: unknown) {
+async function cachedInstead({months}: SyncClient, error: unknown) {
   if (isFinalRefusal(error)) {
     throw error;
   }
@@ -27,7 +27,7 @@ async function cachedInstead({months}: Member, error: unknown) {
 }
 
 export const fetchSearchPage = (
-  member: Member,
+  member: SyncClient,
   q: string,
   cursor?: string,
 ): Promise<Page> =>
@@ -69,7 +69,7 @@ export function searchResults(
   };
 }
 
-export const fetchPurchases = (member: Member, query: PriceQuery) =>
+export const fetchPurchases = (member: SyncClient, query: PriceQuery) =>
   member.api.listPurchases(query).then(
     purchases => ({purchases, offline: false}),
     async (error: unknown) => {

@@ -1,13 +1,13 @@
 import type {EntryContent, Registration} from '@tsumoreshi/core/api/entries';
 import {ERROR_STATUS} from '@tsumoreshi/core/api/errors';
 import type {Upload} from '@tsumoreshi/core/api/media';
-import type {MemberApi} from '../services/backend';
 import {
   isRefusal,
   nullIfGone,
   Refusal,
   Unreachable,
-} from '../services/backend-errors';
+} from '../middleware/backend-errors';
+import type {MemberApi} from '../services/backend';
 import type {Files} from '../services/device/files';
 import type {Outbox} from './outbox';
 import type {Pending} from './pending';

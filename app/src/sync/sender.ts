@@ -1,4 +1,4 @@
-import {coalesce} from './in-turn';
+import {coalesce} from '../utils/mutex';
 import type {Outbox} from './outbox';
 import type {Pending} from './pending';
 

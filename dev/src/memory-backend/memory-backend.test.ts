@@ -1,4 +1,4 @@
-import {Unreachable} from '@tsumoreshi/app/src/services/backend-errors';
+import {Unreachable} from '@tsumoreshi/app/src/middleware/backend-errors';
 import {expectRefusal, newMember} from '../contract/test/members';
 import {startMemoryServer} from '../contract/test/memory-server';
 import {addManual, MARCH} from '../contract/test/samples';

@@ -1,4 +1,4 @@
-import {Unreachable} from '@tsumoreshi/app/src/services/backend-errors';
+import {Unreachable} from '@tsumoreshi/app/src/middleware/backend-errors';
 import type {ErrorCode} from '@tsumoreshi/core/api/errors';
 import type {Around} from './intercept';
 import {refuse} from './refusals';

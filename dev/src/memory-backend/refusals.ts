@@ -1,4 +1,4 @@
-import {Refusal} from '@tsumoreshi/app/src/services/backend-errors';
+import {Refusal} from '@tsumoreshi/app/src/middleware/backend-errors';
 import {
   ERROR_STATUS,
   type ErrorBody,

@@ -1,5 +1,5 @@
+import {Unreachable} from '@tsumoreshi/app/src/middleware/backend-errors';
 import type {Backend} from '@tsumoreshi/app/src/services/backend';
-import {Unreachable} from '@tsumoreshi/app/src/services/backend-errors';
 import {
   intercept,
   interceptBackend,

@@ -1,5 +1,5 @@
 import type {Network} from '@tsumoreshi/app/src/services/device/network';
-import {createObservable} from '@tsumoreshi/app/src/sync/observable';
+import {createObservable} from '@tsumoreshi/app/src/utils/observable';
 
 export function createMemoryNetwork(): Network & {
   setOnline(online: boolean): void;

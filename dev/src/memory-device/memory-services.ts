@@ -1,5 +1,5 @@
 import type {Services} from '@tsumoreshi/app/src/services/services';
-import {createSession} from '@tsumoreshi/app/src/services/session.service';
+import {createSession} from '@tsumoreshi/app/src/sync/session';
 import type {Language} from '@tsumoreshi/core/book/starter-categories';
 import type {Day} from '@tsumoreshi/core/dates';
 import {createMemoryBackend} from '../memory-backend/memory-backend';

@@ -7,7 +7,7 @@ import type {
 import type {DatePickerProps} from '@tsumoreshi/app/src/services/device/date-picker';
 import type {Picture} from '@tsumoreshi/app/src/services/device/files';
 import type {ScannerProps} from '@tsumoreshi/app/src/services/device/scanner';
-import {createObservable} from '@tsumoreshi/app/src/sync/observable';
+import {createObservable} from '@tsumoreshi/app/src/utils/observable';
 import type {Day} from '@tsumoreshi/core/dates';
 import {
   useEffect,

@@ -1,14 +1,14 @@
 import {renderHook, waitFor} from '@testing-library/react-native';
-import {MemberProvider} from '../../context/member.context';
 import {ServicesProvider} from '../../context/services.context';
 import {SessionProvider} from '../../context/session.context';
+import {SyncProvider} from '../../context/sync.context';
 
 /** Runs a hook under the real providers. `becomes` waits until its result matches. */
 export async function renderForMember(services, useHook) {
   const wrapper = ({children}) => (
     <ServicesProvider value={services}>
       <SessionProvider>
-        <MemberProvider>{children}</MemberProvider>
+        <SyncProvider>{children}</SyncProvider>
       </SessionProvider>
     </ServicesProvider>
   );

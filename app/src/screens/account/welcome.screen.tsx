@@ -4,9 +4,9 @@ import {AppText} from '../../components/app-text';
 import {Button} from '../../components/button';
 import {Notice} from '../../components/notice';
 import {GroupRow, RowGroup} from '../../components/row-group';
-import {useErrorText} from '../../components/use-error-text';
 import {useSession} from '../../context/session.context';
-import {Refusal, Unreachable} from '../../services/backend-errors';
+import {useErrorText} from '../../hooks/use-error-text';
+import {Refusal, Unreachable} from '../../middleware/backend-errors';
 import {BrandPage} from './components/brand-page';
 
 const PROMISES = [

@@ -6,7 +6,7 @@ import {AppText} from '../../components/app-text';
 import {Button} from '../../components/button';
 import {Screen} from '../../components/screen';
 import {SectionHeading} from '../../components/section-heading';
-import {useDeleteEntry} from '../../components/use-delete-entry';
+import {useDeleteEntry} from '../../hooks/use-delete-entry';
 import {useEntry} from '../../hooks/use-entry';
 import type {ScreenProps} from '../../models/routes';
 import {EntryMissing} from './components/entry-missing';

@@ -1,13 +1,13 @@
 import {useQuery} from '@tanstack/react-query';
 import {addDays, type Day} from '@tsumoreshi/core/dates';
 import {LIMITS} from '@tsumoreshi/core/limits';
-import {useMember} from '../../context/member.context';
+import {useSync} from '../../context/sync.context';
 import {useOutbox} from '../../hooks/use-outbox';
 import {overlay} from '../../sync/overlay';
 
 /** The newest entries before that day, however old. They tell a new book from one that was imported or set aside. */
 export function useEarlierEntries(day: Day) {
-  const {api} = useMember();
+  const {api} = useSync();
   const {pending} = useOutbox();
   const range = {from: LIMITS.firstDate, to: addDays(day, -1)};
   const {data, isPending} = useQuery({

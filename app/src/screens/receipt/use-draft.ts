@@ -1,13 +1,13 @@
 import {useCallback} from 'react';
-import {useMember} from '../../context/member.context';
 import {useServices} from '../../context/services.context';
+import {useSync} from '../../context/sync.context';
 import {draftDropped, draftSaved, type Draft} from '../../features/draft.slice';
 import {useAppDispatch, useAppSelector} from '../../features/store';
 
 /** The signed-in member's receipt under review, if there is one. */
 export function useDraft() {
   const {files} = useServices();
-  const {memberId, outbox} = useMember();
+  const {memberId, outbox} = useSync();
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => state.draft.byMember[memberId]);
 

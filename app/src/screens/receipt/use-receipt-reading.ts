@@ -5,11 +5,11 @@ import type {Reading} from '@tsumoreshi/core/receipt/reading';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
-import {useErrorText} from '../../components/use-error-text';
 import {useBook} from '../../context/book.context';
-import {useMember} from '../../context/member.context';
 import {useServices} from '../../context/services.context';
+import {useSync} from '../../context/sync.context';
 import {useCorrections} from '../../hooks/use-corrections';
+import {useErrorText} from '../../hooks/use-error-text';
 import {useToday} from '../../hooks/use-today';
 import type {Shutter} from '../../services/device/camera';
 import type {Picture} from '../../services/device/files';
@@ -29,7 +29,7 @@ const isBlank = ({lines, date, totalYen}: Reading) =>
 export function useReceiptReading(onDraft: () => void) {
   const {t} = useTranslation();
   const {crashReporter, files, gallery, textRecognition} = useServices();
-  const {memberId} = useMember();
+  const {memberId} = useSync();
   const {categories} = useBook();
   const {replace} = useDraft();
   const errorText = useErrorText();

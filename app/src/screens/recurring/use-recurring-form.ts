@@ -13,8 +13,8 @@ import {dayOfMonth, monthOf, type MonthKey} from '@tsumoreshi/core/dates';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {groupDigits} from '@tsumoreshi/core/money';
 import {useRef} from 'react';
-import {useSchemaForm} from '../../components/use-schema-form';
 import {useBook} from '../../context/book.context';
+import {useSchemaForm} from '../../hooks/use-schema-form';
 import {useToday} from '../../hooks/use-today';
 import {firstMonthAhead} from './schedule';
 

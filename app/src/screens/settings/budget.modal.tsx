@@ -6,8 +6,8 @@ import {AppText} from '../../components/app-text';
 import {Button} from '../../components/button';
 import {Sheet} from '../../components/sheet';
 import {FormField} from '../../components/text-field';
-import {useSchemaForm} from '../../components/use-schema-form';
 import {useDeleteBudget, useSetBudget} from '../../hooks/use-budgets';
+import {useSchemaForm} from '../../hooks/use-schema-form';
 
 export interface BudgetTarget {
   title: string;

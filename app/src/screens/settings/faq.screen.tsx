@@ -8,8 +8,8 @@ import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {GroupRow, RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
-import {useDateText} from '../../components/use-date-text';
 import {useLanguage} from '../../context/language.context';
+import {useDateText} from '../../hooks/use-date-text';
 import {useFaq} from '../../hooks/use-faq';
 import {useOnline} from '../../hooks/use-online';
 

@@ -6,8 +6,8 @@ import {Dialog} from '../../components/dialog';
 import {ErrorNotice} from '../../components/notice';
 import {GroupRow, RowGroup} from '../../components/row-group';
 import {Sheet} from '../../components/sheet';
-import {useDateText} from '../../components/use-date-text';
 import {useBook} from '../../context/book.context';
+import {useDateText} from '../../hooks/use-date-text';
 import {useUnlinkCard} from '../../hooks/use-profile';
 import {useAppNavigation} from '../../navigations/stack';
 

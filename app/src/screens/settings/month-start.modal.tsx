@@ -6,8 +6,8 @@ import {View} from 'react-native';
 import {AppText} from '../../components/app-text';
 import {GridChoice} from '../../components/grid-choice';
 import {Sheet} from '../../components/sheet';
-import {useDateText} from '../../components/use-date-text';
 import {useBook} from '../../context/book.context';
+import {useDateText} from '../../hooks/use-date-text';
 import {useChangeProfile} from '../../hooks/use-profile';
 import {useToday} from '../../hooks/use-today';
 

@@ -8,14 +8,14 @@ import {
   wallpaperFileName,
 } from '../../components/wallpaper';
 import {useBook} from '../../context/book.context';
-import {useMember} from '../../context/member.context';
 import {useServices} from '../../context/services.context';
+import {useSync} from '../../context/sync.context';
 import {useChangeProfile} from '../../hooks/use-profile';
 import {LocalFault} from '../../utils/local-fault';
 
 export function useWallpaperChoice() {
   const {files, gallery} = useServices();
-  const {memberId} = useMember();
+  const {memberId} = useSync();
   const current = useBook().profile.wallpaperKey;
   const changeProfile = useChangeProfile();
 

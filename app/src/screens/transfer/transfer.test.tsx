@@ -7,8 +7,8 @@ import {
 import {zaimFile} from '@tsumoreshi/dev/src/csv-files/zaim-file';
 import {failing} from '@tsumoreshi/dev/src/memory-device/memory-device';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
-import {Unreachable} from '../../services/backend-errors';
-import {createSession} from '../../services/session.service';
+import {Unreachable} from '../../middleware/backend-errors';
+import {createSession} from '../../sync/session';
 import {press, renderApp, sees} from '../../test/render-app';
 
 const MARCH = zaimFile(zaimMonth('2027-03'));

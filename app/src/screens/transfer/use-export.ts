@@ -2,15 +2,15 @@ import {useMutation} from '@tanstack/react-query';
 import type {Period} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useLanguage} from '../../context/language.context';
-import {useMember} from '../../context/member.context';
 import {useServices} from '../../context/services.context';
+import {useSync} from '../../context/sync.context';
 import {useToday} from '../../hooks/use-today';
 import {useAppNavigation} from '../../navigations/stack';
-import {exportBook, WHOLE_BOOK} from '../../services/export.service';
+import {exportBook, WHOLE_BOOK} from '../../sync/transfer/export-book';
 
 /** Writes a range, or the whole book for null, and hands the file to the share sheet. */
 export function useExport() {
-  const {api} = useMember();
+  const {api} = useSync();
   const {shareSheet} = useServices();
   const navigation = useAppNavigation();
   const language = useLanguage();

@@ -4,13 +4,13 @@ import {
 } from '@tsumoreshi/core/csv/category-mapping';
 import {useEffect, useRef, useState} from 'react';
 import {v4 as uuid} from 'uuid';
-import {useMember} from '../../context/member.context';
 import {useServices} from '../../context/services.context';
+import {useSync} from '../../context/sync.context';
 import {
   previewImport,
   sendImport,
   type ImportJob,
-} from '../../services/import.service';
+} from '../../sync/transfer/import-book';
 
 type Step =
   | {name: 'choosing'; error?: unknown}
@@ -21,7 +21,7 @@ type Step =
 
 export function useImportFlow() {
   const {documents} = useServices();
-  const {api, queries, queryClient, refreshBook} = useMember();
+  const {api, queries, queryClient, refreshBook} = useSync();
   const [step, setStep] = useState<Step>({name: 'choosing'});
   // Set while a file is being picked, read or sent, so that a double tap starts nothing twice.
   const running = useRef<AbortController | null>(null);

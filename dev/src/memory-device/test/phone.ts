@@ -1,7 +1,7 @@
-import {setImmediate} from 'node:timers/promises';
-import {createSession} from '@tsumoreshi/app/src/services/session.service';
 import {overlay} from '@tsumoreshi/app/src/sync/overlay';
+import {createSession} from '@tsumoreshi/app/src/sync/session';
 import {monthsCovering} from '@tsumoreshi/core/periods';
+import {setImmediate} from 'node:timers/promises';
 import {v4 as uuid} from 'uuid';
 import {startMemoryServer} from '../../contract/test/memory-server';
 import {FEBRUARY, manual, MARCH} from '../../contract/test/samples';

@@ -1,4 +1,4 @@
-import {Unreachable} from '@tsumoreshi/app/src/services/backend-errors';
+import {Unreachable} from '@tsumoreshi/app/src/middleware/backend-errors';
 import {createHttpBackend} from '@tsumoreshi/app/src/services/http-backend.service';
 import {refuse} from '../../memory-backend/refusals';
 

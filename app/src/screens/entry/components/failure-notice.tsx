@@ -1,7 +1,7 @@
 import type {ErrorBody} from '@tsumoreshi/core/api/errors';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/notice';
-import {useErrorText} from '../../../components/use-error-text';
+import {useErrorText} from '../../../hooks/use-error-text';
 
 /** Why the server refused an entry, and what sending it again will do where that is not plain. */
 export function FailureNotice({failure}: {failure: ErrorBody | undefined}) {

@@ -12,8 +12,8 @@ import {Keyboard, Pressable, TextInput, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {fieldBox} from '../../../components/field';
 import {Icon} from '../../../components/icon';
-import {useAnnouncement} from '../../../components/use-announcement';
 import {usePalette} from '../../../context/palette.context';
+import {useAnnouncement} from '../../../hooks/use-announcement';
 
 const ROWS = [
   ['1', '2', '3'],

@@ -5,7 +5,7 @@ import {
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {formatYen} from '@tsumoreshi/core/money';
 import type {TFunction} from 'i18next';
-import {issueText} from '../../../components/use-schema-form';
+import {issueText} from '../../../hooks/use-schema-form';
 
 /** What the server would refuse of an entry, by field and in the member's language. */
 export function contentErrors(

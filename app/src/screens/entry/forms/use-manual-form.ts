@@ -12,9 +12,9 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
-import {useSchemaForm} from '../../../components/use-schema-form';
 import {useBook} from '../../../context/book.context';
 import {useLanguage} from '../../../context/language.context';
+import {useSchemaForm} from '../../../hooks/use-schema-form';
 import type {LineEditorRef} from '../lines/line-editor';
 import {contentErrors} from './content-errors';
 

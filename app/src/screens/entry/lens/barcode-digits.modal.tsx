@@ -2,7 +2,7 @@ import {productSchema} from '@tsumoreshi/core/api/products';
 import {useTranslation} from 'react-i18next';
 import {Sheet} from '../../../components/sheet';
 import {FormField} from '../../../components/text-field';
-import {useSchemaForm} from '../../../components/use-schema-form';
+import {useSchemaForm} from '../../../hooks/use-schema-form';
 
 const schema = productSchema.pick({barcode: true});
 

@@ -17,7 +17,7 @@ import {IconButton} from '../../../components/button';
 import {Notice} from '../../../components/notice';
 import {Sheet} from '../../../components/sheet';
 import {FormField} from '../../../components/text-field';
-import {useSchemaForm} from '../../../components/use-schema-form';
+import {useSchemaForm} from '../../../hooks/use-schema-form';
 import {BarcodeScannerModal} from '../lens/barcode-scanner.modal';
 import {Chips, LineChoices} from './line-choices';
 import {QuantityField} from './quantity-field';

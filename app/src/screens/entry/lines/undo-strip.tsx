@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Button, IconButton} from '../../../components/button';
-import {useAnnouncement} from '../../../components/use-announcement';
+import {useAnnouncement} from '../../../hooks/use-announcement';
 
 interface Props {
   lineName: string;

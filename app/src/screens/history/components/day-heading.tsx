@@ -2,7 +2,7 @@ import {formatYen} from '@tsumoreshi/core/money';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import {dayTotals, type BookDay} from '../figures/days';
 import {KIND_LOOKS} from './kind-looks';
 

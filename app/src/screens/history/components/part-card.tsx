@@ -5,8 +5,8 @@ import {AppText} from '../../../components/app-text';
 import {Badge} from '../../../components/badge';
 import {CategoryTile} from '../../../components/category-tile';
 import {ListCard} from '../../../components/list-card';
-import {useDateText} from '../../../components/use-date-text';
 import type {ShownCategory} from '../../../context/book.context';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useAppNavigation} from '../../../navigations/stack';
 import type {EntryPart} from '../figures/categories';
 

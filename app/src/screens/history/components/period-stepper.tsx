@@ -7,7 +7,7 @@ import {AppText} from '../../../components/app-text';
 import {Button, IconButton} from '../../../components/button';
 import {Icon} from '../../../components/icon';
 import {MonthSheet} from '../../../components/month-sheet';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import type {useShownPeriod} from '../use-shown-period';
 
 export function PeriodStepper({

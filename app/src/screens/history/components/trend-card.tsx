@@ -10,9 +10,9 @@ import {Card} from '../../../components/card';
 import {CHART_HEIGHT, ChartFrame} from '../../../components/chart-frame';
 import {Icon} from '../../../components/icon';
 import {SectionHeading} from '../../../components/section-heading';
-import {useDateText} from '../../../components/use-date-text';
 import {useLanguage} from '../../../context/language.context';
 import {usePalette} from '../../../context/palette.context';
+import {useDateText} from '../../../hooks/use-date-text';
 import {compactYen} from '../figures/compact-yen';
 import type {TrendBar} from '../figures/trend';
 

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IconName} from '../../../components/icon';
-import {useDeleteEntry} from '../../../components/use-delete-entry';
+import {useDeleteEntry} from '../../../hooks/use-delete-entry';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
 

@@ -4,7 +4,7 @@ import {memo, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useToday} from '../../../hooks/use-today';
 import {useAppNavigation} from '../../../navigations/stack';
 import {CalendarGrid} from '../components/calendar-grid';

@@ -17,7 +17,7 @@ import {
 import {Button} from '../../../components/button';
 import {Card} from '../../../components/card';
 import {Figures} from '../../../components/figures';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useAppNavigation} from '../../../navigations/stack';
 
 function Remainder({use, days}: {use: BudgetUse; days: number}) {

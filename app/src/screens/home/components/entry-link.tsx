@@ -1,6 +1,6 @@
 import {Pressable} from 'react-native';
 import {EntryRow} from '../../../components/entry-row';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useToday} from '../../../hooks/use-today';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';

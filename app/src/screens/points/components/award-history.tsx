@@ -6,7 +6,7 @@ import {IconTile} from '../../../components/icon';
 import {ListCard} from '../../../components/list-card';
 import {Loaded} from '../../../components/loaded';
 import {ErrorNotice} from '../../../components/notice';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import type {useAwards} from '../../../hooks/use-points';
 import {useAppNavigation} from '../../../navigations/stack';
 

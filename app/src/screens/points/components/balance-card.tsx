@@ -7,7 +7,7 @@ import {Badge} from '../../../components/badge';
 import {Card} from '../../../components/card';
 import {Figures} from '../../../components/figures';
 import {IconTile} from '../../../components/icon';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 
 export function BalanceCard({
   summary,

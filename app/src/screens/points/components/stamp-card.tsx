@@ -7,7 +7,7 @@ import {Button} from '../../../components/button';
 import {Card} from '../../../components/card';
 import {Icon} from '../../../components/icon';
 import {SectionHeading} from '../../../components/section-heading';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useAppNavigation} from '../../../navigations/stack';
 
 const PER_ROW = 5;

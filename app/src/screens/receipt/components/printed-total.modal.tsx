@@ -5,7 +5,7 @@ import {z} from 'zod';
 import {AppText} from '../../../components/app-text';
 import {Sheet} from '../../../components/sheet';
 import {FormField} from '../../../components/text-field';
-import {useSchemaForm} from '../../../components/use-schema-form';
+import {useSchemaForm} from '../../../hooks/use-schema-form';
 
 const schema = z.object({total: typedNumber(entrySchema.shape.totalYen)});
 

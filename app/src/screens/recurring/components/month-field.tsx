@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/button';
 import {ChoiceField, type FieldProps} from '../../../components/field';
 import {MonthSheet} from '../../../components/month-sheet';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 
 interface Props extends FieldProps {
   value: MonthKey | null;

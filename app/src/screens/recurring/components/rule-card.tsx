@@ -6,8 +6,8 @@ import {AppText} from '../../../components/app-text';
 import {Badge} from '../../../components/badge';
 import {CategoryTile} from '../../../components/category-tile';
 import {ListCard} from '../../../components/list-card';
-import {useDateText} from '../../../components/use-date-text';
 import {useBook} from '../../../context/book.context';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useToday} from '../../../hooks/use-today';
 import {dayText} from './day-field';
 

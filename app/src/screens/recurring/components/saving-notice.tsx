@@ -3,7 +3,7 @@ import type {Schedule} from '@tsumoreshi/core/recurring/occurrences';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Notice} from '../../../components/notice';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useToday} from '../../../hooks/use-today';
 import {effectOfSaving} from '../schedule';
 

@@ -6,7 +6,7 @@ import {AppText} from '../../../components/app-text';
 import {Card} from '../../../components/card';
 import {EntryRow} from '../../../components/entry-row';
 import {Icon} from '../../../components/icon';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useAppNavigation} from '../../../navigations/stack';
 import type {SearchResults} from '../../../sync/search';
 

@@ -9,7 +9,7 @@ import {Button} from '../../../components/button';
 import {EmptyState} from '../../../components/empty-state';
 import {FigureStrip} from '../../../components/figure-strip';
 import {ErrorNotice} from '../../../components/notice';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import type {useSearchResults} from '../../../hooks/use-search';
 import type {SearchResults} from '../../../sync/search';
 import {MatchCard, type Match} from './match-card';

@@ -9,8 +9,8 @@ import {AppText} from '../../../components/app-text';
 import {Card} from '../../../components/card';
 import {ChartFrame} from '../../../components/chart-frame';
 import {SectionHeading} from '../../../components/section-heading';
-import {useDateText} from '../../../components/use-date-text';
 import {usePalette} from '../../../context/palette.context';
+import {useDateText} from '../../../hooks/use-date-text';
 import {AXIS_SECTIONS, priceAxis, priceTrend} from '../price-trend';
 
 // Keeps the first and last dots whole.

@@ -10,7 +10,7 @@ import {IconTile} from '../../../components/icon';
 import {ListRow} from '../../../components/list-card';
 import {RowGroup} from '../../../components/row-group';
 import {SectionHeading} from '../../../components/section-heading';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 
 const STORES_SHOWN = 10;
 

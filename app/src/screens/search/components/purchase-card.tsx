@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {IconTile} from '../../../components/icon';
 import {ListCard} from '../../../components/list-card';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useAppNavigation} from '../../../navigations/stack';
 
 export type PricedPurchase = PriceSummary['latest'];

@@ -5,8 +5,8 @@ import {ActivityIndicator, type TextInput} from 'react-native';
 import {IconButton} from '../../../components/button';
 import {Icon} from '../../../components/icon';
 import {TextField} from '../../../components/text-field';
-import {issueText} from '../../../components/use-schema-form';
 import {usePalette} from '../../../context/palette.context';
+import {issueText} from '../../../hooks/use-schema-form';
 
 const TYPING_PAUSE_MS = 200;
 

@@ -6,7 +6,7 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {IconTile} from '../../../components/icon';
 import {Loaded} from '../../../components/loaded';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 import {useImports} from '../../../hooks/use-imports';
 import {UndoImportModal} from '../undo-import.modal';
 import {GrowingGroup} from './growing-group';

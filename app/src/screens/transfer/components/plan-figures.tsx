@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Figures} from '../../../components/figures';
-import {useDateText} from '../../../components/use-date-text';
+import {useDateText} from '../../../hooks/use-date-text';
 
 export function PlanFigures({plan}: {plan: ImportPlan}) {
   const {t} = useTranslation();

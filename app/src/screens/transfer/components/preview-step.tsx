@@ -5,7 +5,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
-import type {ImportJob} from '../../../services/import.service';
+import type {ImportJob} from '../../../sync/transfer/import-book';
 import {HeroCard} from './hero-card';
 import {ImportPage} from './import-page';
 import {MappingList} from './mapping-list';

@@ -6,7 +6,7 @@ import {Button} from '../../../components/button';
 import {ErrorNotice} from '../../../components/notice';
 import {ProgressBar} from '../../../components/progress-bar';
 import {usePalette} from '../../../context/palette.context';
-import type {ImportJob} from '../../../services/import.service';
+import type {ImportJob} from '../../../sync/transfer/import-book';
 import {HeroCard} from './hero-card';
 import {ImportPage} from './import-page';
 

@@ -6,8 +6,8 @@ import {
   quiet,
   signedInPhone,
 } from '@tsumoreshi/dev/src/memory-device/test/phone';
-import {Unreachable} from './backend-errors';
-import {createSession} from './session.service';
+import {Unreachable} from '../middleware/backend-errors';
+import {createSession} from './session';
 
 let server, phone, elsewhere, onServer;
 

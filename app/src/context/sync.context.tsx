@@ -3,15 +3,15 @@ import {createContext, useEffect, useRef, type PropsWithChildren} from 'react';
 import {AppState} from 'react-native';
 import {useToday} from '../hooks/use-today';
 import {keepInSync} from '../sync/keep-in-sync';
-import type {Member} from '../sync/member';
+import type {SyncClient} from '../sync/sync-client';
 import {useRequired} from './required';
 import {useServices} from './services.context';
 import {useSessionState} from './session.context';
 
-const MemberContext = createContext<Member | null>(null);
+const SyncContext = createContext<SyncClient | null>(null);
 
 /** Provides the signed-in member's data and keeps it in step with the server. Renders nothing for nobody. */
-export function MemberProvider({children}: PropsWithChildren) {
+export function SyncProvider({children}: PropsWithChildren) {
   const {network} = useServices();
   const {member} = useSessionState();
 
@@ -42,13 +42,13 @@ export function MemberProvider({children}: PropsWithChildren) {
 
   return (
     member && (
-      <MemberContext value={member}>
+      <SyncContext value={member}>
         <QueryClientProvider client={member.queryClient}>
           {children}
         </QueryClientProvider>
-      </MemberContext>
+      </SyncContext>
     )
   );
 }
 
-export const useMember = (): Member => useRequired(MemberContext);
+export const useSync = (): SyncClient => useRequired(SyncContext);

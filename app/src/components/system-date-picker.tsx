@@ -4,10 +4,10 @@ import DateTimePicker, {
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
-import {Sheet} from '../../components/sheet';
-import {usePalette} from '../../context/palette.context';
-import type {DatePicker, DatePickerProps} from './date-picker';
-import {localDayOf, localNoonOf} from './local-day';
+import {usePalette} from '../context/palette.context';
+import type {DatePicker, DatePickerProps} from '../services/device/date-picker';
+import {localDayOf, localNoonOf} from '../services/device/local-day';
+import {Sheet} from './sheet';
 
 function AndroidPrompt({value, latest, onPick, onDismiss}: DatePickerProps) {
   const finish = useEffectEvent((picked?: Date) =>

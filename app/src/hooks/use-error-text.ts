@@ -6,7 +6,7 @@ import {
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LIMIT_FIGURES} from '../locales/limit-figures';
-import {Refusal, Unreachable} from '../services/backend-errors';
+import {Refusal, Unreachable} from '../middleware/backend-errors';
 import {LocalFault} from '../utils/local-fault';
 
 const isKnown = (code: string): code is ErrorCode => code in ERROR_STATUS;

@@ -1,9 +1,9 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../context/toast.context';
-import {useEntryActions} from '../hooks/use-entry-actions';
 import type {BookEntry} from '../models/book-entry';
 import {UNDO_WINDOW_MS} from '../sync/undo-holds';
+import {useEntryActions} from './use-entry-actions';
 import {useErrorText} from './use-error-text';
 
 /** Deletes an entry and offers Undo in a toast. Resolves to whether it was deleted; a failure is shown, not thrown. */

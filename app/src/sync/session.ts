@@ -1,29 +1,36 @@
 import {v4 as uuid} from 'uuid';
 import {z} from 'zod';
 import {createTokenSource} from '../middleware/refresh.middleware';
-import {clearCaches, wipeMember} from '../sync/clean-up';
-import {createTurns} from '../sync/in-turn';
-import {openMember, type Member, type MemberServices} from '../sync/member';
-import {createObservable} from '../sync/observable';
-import {SESSION_KEY} from '../sync/storage-keys';
-import {parseStored} from '../sync/stored-json';
-import type {Services} from './services';
-import {createTokenVault, type TokenVault} from './token-vault.service';
+import type {Services} from '../services/services';
+import {
+  createTokenVault,
+  type TokenVault,
+} from '../services/token-vault.service';
+import {createMutex} from '../utils/mutex';
+import {createObservable} from '../utils/observable';
+import {parseStored} from '../utils/stored-json';
+import {clearCaches, wipeMember} from './clean-up';
+import {SESSION_KEY} from './storage-keys';
+import {
+  openSyncClient,
+  type SyncClient,
+  type SyncServices,
+} from './sync-client';
 
 /** Says who is signed in. The keychain cannot: it may be locked, and on iOS it outlives an uninstall. */
 const markSchema = z.object({format: z.literal(1), memberId: z.string()});
 
 interface SessionState {
   state: 'loading' | 'signedOut' | 'signedIn';
-  member: Member | null;
+  member: SyncClient | null;
   /** The session ended without the member asking. */
   expired: boolean;
 }
 
-type SessionServices = MemberServices &
+type SessionServices = SyncServices &
   Pick<Services, 'keychain' | 'signInBrowser'>;
 
-export type SessionService = ReturnType<typeof createSession>;
+export type SessionStore = ReturnType<typeof createSession>;
 
 /**
  * Signs members in and out, and keeps the data of the one who is signed in open.
@@ -34,25 +41,25 @@ export function createSession(
   onAccountDeleted?: (memberId: string) => void,
 ) {
   const {backend, keychain, signInBrowser, storage} = services;
-  const inTurn = createTurns();
+  const runExclusive = createMutex();
   const status = createObservable<SessionState>({
     state: 'loading',
     member: null,
     expired: false,
   });
-  let open: {member: Member; vault: TokenVault} | null = null;
+  let open: {member: SyncClient; vault: TokenVault} | null = null;
 
-  function enter(memberId: string, vault: TokenVault): Member {
+  function enter(memberId: string, vault: TokenVault): SyncClient {
     const tokens = createTokenSource(
       backend,
       vault,
       accountIsDeleted => void onEnded(vault, accountIsDeleted),
     );
-    open = {member: openMember(services, memberId, tokens), vault};
+    open = {member: openSyncClient(services, memberId, tokens), vault};
     return open.member;
   }
 
-  const show = (member: Member | null, expired = false) =>
+  const show = (member: SyncClient | null, expired = false) =>
     status.set({state: member ? 'signedIn' : 'signedOut', member, expired});
 
   async function leave(expired: boolean) {
@@ -72,7 +79,7 @@ export function createSession(
     Promise.allSettled([storage.removeItem(SESSION_KEY), leave(expired)]);
 
   /** The tokens go last, so that after a kill the next launch is told again that the account is gone. */
-  async function forget(member: Member) {
+  async function forget(member: SyncClient) {
     show(null);
     onAccountDeleted?.(member.memberId);
     await member.close();
@@ -81,7 +88,7 @@ export function createSession(
   }
 
   const onEnded = (vault: TokenVault, accountIsDeleted: boolean) =>
-    inTurn(async () => {
+    runExclusive(async () => {
       if (open?.vault === vault) {
         await (accountIsDeleted ? forget(open.member) : end(true));
       }
@@ -93,7 +100,7 @@ export function createSession(
 
     /** Needs neither the network nor the keychain, so the book opens whatever state they are in. */
     restore: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (status.get().state !== 'loading') {
           return;
         }
@@ -118,7 +125,7 @@ export function createSession(
         return;
       }
       const {profile, ...tokens} = await backend.openSession({...grant, nonce});
-      await inTurn(async () => {
+      await runExclusive(async () => {
         await leave(false);
         await clearCaches(storage);
         const vault = createTokenVault(keychain, profile.id);
@@ -136,7 +143,7 @@ export function createSession(
 
     /** Works offline. The outbox and the member's pictures stay for their return. */
     signOut: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         await storage.removeItem(SESSION_KEY);
         const tokens = await leave(false);
         if (tokens) {
@@ -147,7 +154,7 @@ export function createSession(
 
     // In one turn, so that a call refused meanwhile is not taken for an expired session.
     deleteAccount: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (!open) {
           throw new Error('Nobody is signed in');
         }

@@ -3,7 +3,7 @@ import {exportHeader, exportRows} from '@tsumoreshi/core/csv/write-export';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {sumOf} from '@tsumoreshi/core/money';
 import type {Period} from '@tsumoreshi/core/periods';
-import type {MemberApi} from './backend';
+import type {MemberApi} from '../../services/backend';
 
 export const WHOLE_BOOK: Period = {from: LIMITS.firstDate, to: LIMITS.lastDate};
 

@@ -1,7 +1,7 @@
 import {QueryClient} from '@tanstack/query-core';
 import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
-import type {TokenSource} from '../services/backend';
-import {Unreachable} from '../services/backend-errors';
+import {Unreachable} from '../middleware/backend-errors';
+import type {TokenSource} from '../middleware/bearer.middleware';
 import type {Services} from '../services/services';
 import {createCacheStore} from './cache-store';
 import {createDelivery} from './delivery';
@@ -15,12 +15,12 @@ import {createRegistrations} from './registrations';
 import {createSender} from './sender';
 import {createUndoHolds} from './undo-holds';
 
-export type MemberServices = Pick<
+export type SyncServices = Pick<
   Services,
   'backend' | 'clock' | 'crashReporter' | 'files' | 'network' | 'storage'
 >;
 
-export type Member = ReturnType<typeof openMember>;
+export type SyncClient = ReturnType<typeof openSyncClient>;
 
 // Nothing pauses offline: a call fails at once, and `keepInSync` asks again when it is worth it.
 const createQueryClient = () =>
@@ -38,8 +38,8 @@ const createQueryClient = () =>
   });
 
 /** Opens one signed-in member's data. Nothing is sent or fetched until something asks. */
-export function openMember(
-  services: MemberServices,
+export function openSyncClient(
+  services: SyncServices,
   memberId: string,
   tokens: TokenSource,
 ) {

@@ -9,8 +9,8 @@ import {planImport, type ImportPlan} from '@tsumoreshi/core/csv/plan';
 import {checkFileSize, readBookFile} from '@tsumoreshi/core/csv/read-file';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {clipText} from '@tsumoreshi/core/text';
-import type {MemberApi} from './backend';
-import type {PickedDocument} from './device/documents';
+import type {MemberApi} from '../../services/backend';
+import type {PickedDocument} from '../../services/device/documents';
 
 export interface ImportJob {
   id: string;
