@@ -16,9 +16,12 @@ import {
   type StoreDoubt,
 } from './reading';
 import {recallItem, recallStore, type ItemCorrection} from './recall';
+import type {Frame} from './text-line';
 
 export interface DraftLine extends Line {
   doubt: LineDoubt | null;
+  /** Where it is printed in the photo. Hand-made lines lack it. */
+  frame?: Frame | null;
   /** How an item was filled in, which tells later what the member changed. Hand-made lines lack it. */
   filledIn?: {
     name: string;
@@ -28,8 +31,13 @@ export interface DraftLine extends Line {
   };
 }
 
-/** A receipt under review. It is plain JSON, so that it can be stored. */
-export interface ReceiptDraft {
+/** A receipt under review. It is plain JSON, so that it can be stored. One stored by 1.0.0 lacks the optional fields. */
+export interface ReceiptDraft extends Partial<
+  Pick<
+    Reading,
+    'totalDoubted' | 'refund' | 'payment' | 'mayNotBeReceipt' | 'frames'
+  >
+> {
   /** Empty if none was read. */
   storeName: string;
   storeDoubt: StoreDoubt | null;
@@ -38,6 +46,8 @@ export interface ReceiptDraft {
   date: Day | null;
   dateDoubt: DateDoubt | null;
   printedTotalYen: number | null;
+  /** What else a doubted total may be, and the lines that go with it. */
+  otherTotal?: {printedTotalYen: number; lines: DraftLine[]} | null;
   lines: DraftLine[];
 }
 
@@ -119,6 +129,7 @@ function draftLines(reading: Reading, member: Member): DraftLine[] {
       ocrConfidence: read.confidence,
       nameSource: 'ocr',
       doubt: read.doubt,
+      frame: read.frame,
     };
     return read.role === 'item'
       ? filledIn(line, read, reading.store.kind, member)
@@ -131,7 +142,7 @@ export function draftFromReading(
   reading: Reading,
   member: Member,
 ): ReceiptDraft {
-  const {store} = reading;
+  const {store, otherTotal} = reading;
   const remembered = recallStore(member.corrections.stores, store.keys);
   const storeName = remembered ?? clipText(store.name, LIMITS.nameLength);
   return {
@@ -142,6 +153,15 @@ export function draftFromReading(
     date: reading.date,
     dateDoubt: reading.dateDoubt,
     printedTotalYen: reading.totalYen,
+    totalDoubted: reading.totalDoubted,
+    otherTotal: otherTotal && {
+      printedTotalYen: otherTotal.totalYen,
+      lines: draftLines({...reading, ...otherTotal}, member),
+    },
     lines: draftLines(reading, member),
+    refund: reading.refund,
+    payment: reading.payment,
+    mayNotBeReceipt: reading.mayNotBeReceipt,
+    frames: reading.frames,
   };
 }

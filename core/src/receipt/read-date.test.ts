@@ -22,7 +22,11 @@ test.each([
   '2026/11103 12:30',
   '2026ー11ー03 12:30',
 ])('reads %j', row => {
-  expect(readDate([row], TODAY)).toEqual({date: '2026-11-03', dateDoubt: null});
+  expect(readDate([row], TODAY)).toEqual({
+    date: '2026-11-03',
+    dateDoubt: null,
+    rowAt: 0,
+  });
 });
 
 test.each([
@@ -54,6 +58,7 @@ test.each([
   expect(readDate([row], TODAY)).toEqual({
     date: '2026-11-03',
     dateDoubt: 'unclear',
+    rowAt: 0,
   });
 });
 
@@ -69,6 +74,7 @@ test('keeps a likely date whose weekday was misread', () => {
   expect(readDate(['2026年11月3日(水)'], TODAY)).toEqual({
     date: '2026-11-03',
     dateDoubt: 'unclear',
+    rowAt: 0,
   });
 });
 

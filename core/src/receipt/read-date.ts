@@ -102,7 +102,7 @@ function withNeighbours(rows: readonly string[], at: number): string {
   ].join(' ');
 }
 
-function mentionIn(row: string, today: Day | undefined): Mention | [] {
+function mentionIn(row: string, today: Day | undefined): Mention | null {
   const text = row
     .replace(/\s+/g, ' ')
     .replace(/(?<!\d)\d(?: \d)+(?![\d:])/g, withoutSpaces)
@@ -111,7 +111,7 @@ function mentionIn(row: string, today: Day | undefined): Mention | [] {
     .replace(/(?<=\d)[OoIl]|[OoIl](?=[\d月日])/g, withDigits);
   const found = dayIn(text, today);
   if (!found) {
-    return [];
+    return null;
   }
   const [, letter] =
     /\( ?([日月火水木金土]) ?[)曜]/.exec(text) ??
@@ -125,7 +125,7 @@ function mentionIn(row: string, today: Day | undefined): Mention | [] {
     (today && found.day > today ? 0.75 : 0);
   return score > 0
     ? {...found, score, weekday: letter ? WEEKDAYS.indexOf(letter) : null}
-    : [];
+    : null;
 }
 
 /** The same day in a likelier year that is one misread digit away and has the printed weekday. */
@@ -160,12 +160,13 @@ function withYearMended({day, weekday}: Mention, today: Day): Day {
 export function readDate(
   rows: readonly string[],
   today?: Day,
-): Pick<Reading, 'date' | 'dateDoubt'> {
-  const mentions = rows.flatMap((row, at) =>
-    /\d\s?[年月日/.:-]/.test(row)
-      ? mentionIn(withNeighbours(rows, at), today)
-      : [],
-  );
+): Pick<Reading, 'date' | 'dateDoubt'> & {rowAt?: number} {
+  const mentions = rows.flatMap((row, rowAt) => {
+    const mention =
+      /\d\s?[年月日/.:-]/.test(row) &&
+      mentionIn(withNeighbours(rows, rowAt), today);
+    return mention ? {...mention, rowAt} : [];
+  });
   const isConsistent = ({day, weekday}: Mention) =>
     weekday === null || weekday === weekdayOf(day);
   const best = bestOf(
@@ -176,10 +177,15 @@ export function readDate(
     return {date: null, dateDoubt: 'missing'};
   }
   if (isConsistent(best)) {
-    return {date: best.day, dateDoubt: best.hasYear ? null : 'unclear'};
+    return {
+      date: best.day,
+      dateDoubt: best.hasYear ? null : 'unclear',
+      rowAt: best.rowAt,
+    };
   }
   return {
     date: today ? withYearMended(best, today) : best.day,
     dateDoubt: 'unclear',
+    rowAt: best.rowAt,
   };
 }

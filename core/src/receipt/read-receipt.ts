@@ -1,5 +1,6 @@
 import type {Day} from '../dates';
 import {LIMITS} from '../limits';
+import {storeFrame, totalFrame} from './field-frames';
 import type {PrintedRow} from './layout/printed-row';
 import {rowsFromBoxes} from './layout/rows-from-boxes';
 import {rowsFromOrder} from './layout/rows-from-order';
@@ -7,6 +8,7 @@ import {uprightBoxes} from './layout/upright-boxes';
 import {readLines} from './lines/read-lines';
 import {bestOf} from './ranking';
 import {readDate} from './read-date';
+import {readPayment} from './read-payment';
 import type {Reading, ReadStore} from './reading';
 import {parseRow} from './rows/row';
 import {readStore} from './store/read-store';
@@ -70,13 +72,27 @@ export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
     .map(line => ({...line, text: cleanText(line.text)}))
     .filter(line => line.text !== '');
   const settlement = settleBestLayout(cleaned);
+  const {rows, totalYen} = settlement;
+  const store = storeOf(settlement);
+  const {date, dateDoubt, rowAt} = readDate(
+    rows.map(row => row.text),
+    today,
+  );
   return {
-    store: storeOf(settlement),
-    ...readDate(
-      settlement.rows.map(row => row.text),
-      today,
-    ),
-    totalYen: settlement.totalYen,
+    store,
+    date,
+    dateDoubt,
+    totalYen,
+    totalDoubted: false,
+    otherTotal: null,
     lines: readLines(settlement),
+    refund: false,
+    payment: readPayment(settlement),
+    mayNotBeReceipt: totalYen === null && date === null,
+    frames: {
+      store: storeFrame(rows, store.name),
+      date: rows[rowAt ?? -1]?.frame ?? null,
+      total: totalFrame(rows, totalYen),
+    },
   };
 }

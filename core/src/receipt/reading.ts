@@ -1,5 +1,7 @@
+import type {Payment} from '../api/fields';
 import type {ShopKind} from '../categoriser/shop-kind';
 import type {Day} from '../dates';
+import type {Frame} from './text-line';
 
 /** Why a line deserves a second look. */
 export type LineDoubt =
@@ -37,6 +39,8 @@ export interface ReadLine {
   /** From 0 to 1. */
   confidence: number;
   doubt: LineDoubt | null;
+  /** Around the rows that it is printed on. Null without geometry. */
+  frame: Frame | null;
 }
 
 /** An item of which nothing is known yet. */
@@ -51,6 +55,7 @@ export const BARE_ITEM: ReadLine = {
   parent: null,
   confidence: 0,
   doubt: null,
+  frame: null,
 };
 
 export interface ReadStore {
@@ -69,5 +74,16 @@ export interface Reading {
   dateDoubt: DateDoubt | null;
   /** As printed: never a sum of the lines. */
   totalYen: number | null;
+  /** The receipt's own figures don't settle the total, so the member is asked to check it. */
+  totalDoubted: boolean;
+  /** What else a doubted total may be, with the lines as they would then read. */
+  otherTotal: {totalYen: number; lines: ReadLine[]} | null;
   lines: ReadLine[];
+  /** It is a return. Its amounts read as a purchase's do. */
+  refund: boolean;
+  payment: Payment | null;
+  /** It lacks the signs of a sale, as a menu or a poster does. */
+  mayNotBeReceipt: boolean;
+  /** The rows that these were read from. Null without geometry. */
+  frames: Record<'store' | 'date' | 'total', Frame | null>;
 }

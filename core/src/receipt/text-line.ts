@@ -3,10 +3,18 @@ export interface Point {
   y: number;
 }
 
+/** A rectangle in the photo's own pixels. */
+export interface Frame {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
 /** One line as a text recogniser gives it. Some recognisers give no geometry. */
 export interface TextLine {
   text: string;
-  frame?: {left: number; top: number; width: number; height: number};
+  frame?: Frame;
   /** Clockwise from the top left of the text as it reads. */
   cornerPoints?: readonly Point[];
 }

@@ -25,7 +25,23 @@ test('prints a line for each readable file, and says why the others are not', ()
     },
   );
 
-  expect({file: good, ...sale}).toMatchObject(JSON.parse(stdout));
+  expect(JSON.parse(stdout)).toMatchObject({
+    file: good,
+    store: sale.store,
+    date: sale.date,
+    totalYen: sale.totalYen,
+    totalDoubted: false,
+    refund: false,
+    payment: expect.any(String),
+    discountYen: sale.discountYen,
+    addedTaxYen: sale.addedTaxYen,
+    items: sale.items.map(({name, quantity, amountYen}) => ({
+      name,
+      quantity,
+      amountYen,
+      category: expect.any(String),
+    })),
+  });
   expect(stderr).toContain(`Cannot read ${missing}: ENOENT`);
   expect(stderr).toContain(
     `Cannot read ${wrong}: it does not hold recognised text lines`,

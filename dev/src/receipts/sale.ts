@@ -14,7 +14,7 @@ export interface SoldItem {
 }
 
 /** What was bought and paid: the truth that a generated receipt is printed from. */
-export interface Sale extends Summary {
+export interface Sale extends Pick<Summary, 'discountYen' | 'addedTaxYen'> {
   store: string;
   date: Day;
   items: SoldItem[];

@@ -1,5 +1,6 @@
 import {sumOf} from '../../money';
 import {median, quantile} from '../ranking';
+import {frameAround} from './frames';
 import type {PrintedRow} from './printed-row';
 import {rowSlopes} from './row-slopes';
 import type {Box} from './upright-boxes';
@@ -76,5 +77,6 @@ export function rowsFromBoxes(boxes: readonly Box[], bias = 0): PrintedRow[] {
       box => rightOf(box) > priceEdge - PRICE_COLUMN_SLACK * lineHeight,
     ),
     scale: Math.max(...row.map(box => box.height)) / lineHeight,
+    frame: frameAround(row),
   }));
 }

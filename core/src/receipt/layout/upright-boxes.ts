@@ -1,6 +1,7 @@
 import {sumOf} from '../../money';
 import {median} from '../ranking';
-import type {Point, TextLine} from '../text-line';
+import type {Frame, Point, TextLine} from '../text-line';
+import {frameOf} from './frames';
 
 /** A piece of text on the upright receipt. `x` and `y` are its centre. */
 export interface Box extends Point {
@@ -9,6 +10,8 @@ export interface Box extends Point {
   height: number;
   /** How steeply its own text still runs downhill, where the recogniser tells. */
   slope: number | null;
+  /** Where it lay in the photo. */
+  frame: Frame | null;
 }
 
 type Corners = readonly [Point, Point, Point, Point];
@@ -22,17 +25,18 @@ const turned = ({x, y}: Point, angle: number): Point => ({
 });
 
 function fromCorners(
-  lines: readonly {text: string; corners: Corners}[],
+  lines: readonly (Pick<Box, 'text' | 'frame'> & {corners: Corners})[],
 ): Box[] {
   const angle = Math.atan2(
     sumOf(lines, ({corners: [from, to]}) => to.y - from.y),
     sumOf(lines, ({corners: [from, to]}) => to.x - from.x),
   );
-  return lines.map(({text, corners: [a, b, c, d]}) => {
+  return lines.map(({text, frame, corners: [a, b, c, d]}) => {
     const along = turned({x: b.x - a.x, y: b.y - a.y}, angle);
     const {x, y} = turned({x: (a.x + c.x) / 2, y: (a.y + c.y) / 2}, angle);
     return {
       text,
+      frame,
       x,
       y,
       width: Math.hypot(along.x, along.y),
@@ -91,13 +95,16 @@ function fromFrames(frames: readonly Box[]): Box[] {
 }
 
 function boxesOf(lines: readonly TextLine[]): Box[] {
-  const cornered = lines.flatMap(({text, cornerPoints: corners}) =>
-    hasCorners(corners) ? {text, corners} : [],
+  const cornered = lines.flatMap(line =>
+    hasCorners(line.cornerPoints)
+      ? {text: line.text, frame: frameOf(line), corners: line.cornerPoints}
+      : [],
   );
   const framed = lines.flatMap(({text, frame}) =>
     frame
       ? {
           text,
+          frame,
           x: frame.left + frame.width / 2,
           y: frame.top + frame.height / 2,
           width: frame.width,

@@ -1,8 +1,10 @@
+import {frameAround} from '../layout/frames';
 import type {Count} from '../rows/count';
 import type {Row} from '../rows/row';
 import {isSummary} from '../rows/row-kind';
 import type {Taken} from '../sums/baskets';
 import type {Settlement} from '../sums/settle';
+import type {Frame} from '../text-line';
 import {countFor} from './quantities';
 import {
   isNaming,
@@ -21,6 +23,7 @@ export interface Purchase extends Taken {
   parent: Purchase | null;
   /** Names between it and the purchase before that no amount was found for. */
   unpricedNames: string[];
+  frame: Frame | null;
 }
 
 const PUMPED_VOLUME = /\d\.\d\d ?[Ll]/;
@@ -56,6 +59,7 @@ function itemOf(
     isMarked: own.some(other => other.isMarked),
     parent: null,
     unpricedNames: around.overName.filter(isNaming).map(other => other.name),
+    frame: frameAround([...own, ...around.below]),
   };
 }
 
@@ -78,6 +82,7 @@ function discountOf(
     isMarked: false,
     parent: item && -yen <= item.yen && !isBasketWide ? item : null,
     unpricedNames: [],
+    frame: row.frame ?? null,
   };
 }
 

@@ -91,6 +91,7 @@ export function readLines(settlement: Settlement): ReadLine[] {
         (taxRate !== null &&
           settlement.footer.rates.some(rate => rate > taxRate)),
       barcode: item.barcode,
+      frame: item.frame,
       parent: lineOf.get(item.parent) ?? null,
       ...assess(item, gapYen, suspects),
     });

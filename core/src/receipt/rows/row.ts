@@ -85,7 +85,7 @@ function kindOfRow(
 // Either bracket may have been lost.
 const ASIDE = /^\((?![^)]*\).*[\dぁ-鿿])|^[^(]*¥[\d,.]+\)$/;
 
-export function parseRow({text, reachesPrices, scale}: PrintedRow): Row {
+export function parseRow({text, reachesPrices, scale, frame}: PrintedRow): Row {
   const counted = splitCount(text);
   const rest = counted?.rest ?? text;
   const priced = splitAmount(
@@ -104,6 +104,7 @@ export function parseRow({text, reachesPrices, scale}: PrintedRow): Row {
     text,
     reachesPrices,
     scale,
+    frame,
     kind,
     label,
     name: nameOf(label),

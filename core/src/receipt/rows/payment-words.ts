@@ -1,0 +1,24 @@
+import type {Payment} from '../../api/fields';
+
+// The first that matches decides: QUICPay is no code payment, and nor is a PayPayカード.
+const WAYS: [Payment, RegExp][] = [
+  [
+    'emoney',
+    /quic ?pay|クイック[ペべベ]イ|(apple|google) ?pay|waon|nanaco|suica|pasmo|icoca|sugoca|nimoca|manaca|toica|kitaca|pitapa|majica|cogca|edy|\bquo|\bid\b(?!:|.?番号)|^(ワオン|ナナコ|エディ|はやかけん)|クオ・?カ[ー-]ド|交通系|ic(カ[ー-]ド|支払)|プリ[ペベ]イド|プリカ/i,
+  ],
+  [
+    'qr',
+    /(pay|[ペべベ]イ)(?![a-zァ-ー])|\bd ?払い|qr|コ[ー-]ド(決済|支払|払)|スマホ決済|wechat/i,
+  ],
+  ['emoney', /電子マネ|マネ[ー-](?![ァ-ー])/],
+  [
+    'card',
+    /[クグ]レ[ジシ]|クレカ|デ[ビピ]ット|銀聯|信[用販]計?$|(?<!ギフト|図書|[ポボ]イント)カ[ー-]ド(?![ァ-ー])|visa|master|jcb|amex|diners|credit|\bcard\b|\betc\b/i,
+  ],
+  ['bank', /振込|口座振替|引き?落/],
+  ['cash', /現 ?[金計]|\bcash\b/i],
+];
+
+/** The way of paying that these words name. */
+export const paymentNamedIn = (words: string): Payment | null =>
+  WAYS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
