@@ -14,6 +14,9 @@ export class Refusal extends Error {
 /** No answer that we can read: offline, timed out, or a proxy's page. The call may still have been carried out. */
 export class Unreachable extends Error {}
 
+/** The phone itself has no connection. Only this may be called offline on a screen. */
+export class Offline extends Unreachable {}
+
 export const isRefusal = (error: unknown, code: ErrorCode): error is Refusal =>
   error instanceof Refusal && error.body.code === code;
 

@@ -1,4 +1,4 @@
-import {Unreachable} from '@tsumoreshi/app/src/middleware/backend-errors';
+import {Offline, Unreachable} from '@tsumoreshi/app/src/middleware/backend-errors';
 import type {ErrorCode} from '@tsumoreshi/core/api/errors';
 import type {Around} from './intercept';
 import {refuse} from './refusals';
@@ -38,9 +38,10 @@ export function createModes() {
     }
     if (mode === 'reply-lost') {
       await Promise.allSettled([proceed()]);
-    }
-    if (mode === 'reply-lost' || mode === 'offline') {
       throw new Unreachable('No readable reply');
+    }
+    if (mode === 'offline') {
+      throw new Offline();
     }
     return copyOf(await proceed());
   };

@@ -1,4 +1,4 @@
-import {Unreachable} from '@tsumoreshi/app/src/middleware/backend-errors';
+import {Offline} from '@tsumoreshi/app/src/middleware/backend-errors';
 import type {Backend} from '@tsumoreshi/app/src/services/backend';
 import {
   intercept,
@@ -26,7 +26,7 @@ export function createMemoryDevice(backend: Backend) {
   let running: object | null = null;
 
   const connected = interceptBackend(backend, async (_name, proceed) =>
-    network.isOnline() ? proceed() : Promise.reject(new Unreachable('Offline')),
+    network.isOnline() ? proceed() : Promise.reject(new Offline()),
   );
 
   return {
