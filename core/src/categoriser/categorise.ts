@@ -21,3 +21,17 @@ export function categorise(itemName: string, shopKind: ShopKind): StarterKey {
   // A Japanese compound ends with what the thing is: レモン石鹸 is soap.
   return (telling.at(-1) ?? words.at(-1))?.category ?? usual;
 }
+
+export type TaxClass = 'reduced' | 'standard';
+
+/** Only food has the reduced rate, so such an item is read as it would be at a grocer's. */
+export const categoriseItems = (
+  items: readonly {name: string; taxClass: TaxClass | null}[],
+  shopKind: ShopKind,
+): StarterKey[] =>
+  items.map(({name, taxClass}) =>
+    categorise(
+      name,
+      taxClass === 'reduced' && shopKind !== 'restaurant' ? 'grocer' : shopKind,
+    ),
+  );

@@ -1,5 +1,9 @@
 import {correctionsSchema, REMEMBERED_CORRECTIONS} from '../api/corrections';
-import {correctionsOf, mergeCorrections} from './corrections';
+import {
+  correctionsOf,
+  correctionsOfEdit,
+  mergeCorrections,
+} from './corrections';
 import {categoryId, draftOf, NO_CORRECTIONS} from './test/member';
 import {textLines} from './test/paper';
 
@@ -25,9 +29,12 @@ function fixesToFirstReceipt() {
   return correctionsSchema.parse(correctionsOf(draft));
 }
 
-test.each(['ョーグ川トドリンク', 'ヨーグ小トドリソク'])(
+test.each([
+  ['ョーグ川トドリンク', null],
+  ['ヨーグ小トドリソク', 'name_guessed'],
+])(
   "the second receipt from a shop, read as %s, needs none of the first one's fixes",
-  yoghurt => {
+  (yoghurt, doubt) => {
     const second = draftOf(receipt('乙もれぴ', yoghurt), {
       corrections: fixesToFirstReceipt(),
     });
@@ -38,7 +45,7 @@ test.each(['ョーグ川トドリンク', 'ヨーグ小トドリソク'])(
         {
           name: 'ヨーグルトドリンク',
           categoryId: categoryId('food'),
-          doubt: null,
+          doubt,
         },
         {name: 'ふわりん', categoryId: categoryId('health'), doubt: null},
       ],
@@ -72,6 +79,50 @@ test('nothing is remembered of a price, a line that had no name, or a line made 
     {...named, name: 'ぶどう', filledIn: undefined},
   ];
   expect(correctionsOf({...draft, lines})).toEqual(NO_CORRECTIONS);
+});
+
+test('a guess is remembered once the member confirms it', () => {
+  const lines = receipt('ゑもれひ', 'ヨーグ小トドリソク');
+  const older = fixesToFirstReceipt();
+  const guessed = draftOf(lines, {corrections: older});
+  const newer = correctionsOf(withLine(guessed, 0, {doubt: null}));
+  expect(
+    draftOf(lines, {corrections: mergeCorrections(older, newer)}).lines[0],
+  ).toMatchObject({name: 'ヨーグルトドリンク', doubt: null});
+});
+
+describe('an edit of a registered receipt', () => {
+  const lines = receipt('ゑもれひ', 'ョーグ川トドリンク');
+  const saved = corrections => ({
+    ...draftOf(lines, {corrections}),
+    source: 'receipt',
+  });
+
+  test.each([
+    ['as it was read', () => NO_CORRECTIONS],
+    ['as it was corrected before', fixesToFirstReceipt],
+  ])('saved %s is remembered', (_, made) => {
+    const known = made();
+    const before = saved(known);
+    const after = {
+      ...withLine(before, 0, {name: '飲むヨーグルト'}),
+      storeName: '木もれび商店',
+    };
+    const corrections = mergeCorrections(
+      known,
+      correctionsSchema.parse(correctionsOfEdit(before, after, known)),
+    );
+    expect(draftOf(lines, {corrections})).toMatchObject({
+      storeName: '木もれび商店',
+      lines: [{name: '飲むヨーグルト', doubt: null}, {name: 'ふわりん'}],
+    });
+  });
+
+  test('that changes only a price is not', () => {
+    const before = saved(NO_CORRECTIONS);
+    const after = withLine(before, 0, {unitPriceYen: 1});
+    expect(correctionsOfEdit(before, after, NO_CORRECTIONS)).toBeUndefined();
+  });
 });
 
 test('past the limit, the corrections least recently made are forgotten', () => {

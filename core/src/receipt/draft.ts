@@ -2,20 +2,21 @@ import type {Category} from '../api/categories';
 import type {Corrections} from '../api/corrections';
 import type {Line} from '../api/lines';
 import {uncategorisedOf} from '../book/categories';
-import {categorise} from '../categoriser/categorise';
-import type {ShopKind} from '../categoriser/shop-kind';
 import type {Day} from '../dates';
 import {LIMITS} from '../limits';
 import {clipText} from '../text';
+import {filledInLines} from './fill-in';
 import {
   BARE_ITEM,
   type DateDoubt,
   type LineDoubt,
   type Reading,
   type ReadLine,
+  type ReadStore,
   type StoreDoubt,
 } from './reading';
-import {recallItem, recallStore, type ItemCorrection} from './recall';
+import type {ItemCorrection} from './recall/recall-item';
+import {recallStore} from './recall/recall-store';
 import type {Frame} from './text-line';
 
 export interface DraftLine extends Line {
@@ -26,6 +27,9 @@ export interface DraftLine extends Line {
   filledIn?: {
     name: string;
     categoryId: string;
+    barcode?: string | null;
+    /** The name is a guess, to be remembered only if the member confirms it. */
+    isGuess?: boolean;
     /** Keyed by the item as it was read, with what had been corrected before. */
     correction: ItemCorrection;
   };
@@ -54,6 +58,8 @@ export interface ReceiptDraft extends Partial<
 interface Member {
   categories: readonly Category[];
   corrections: Corrections;
+  /** The shops that the book already holds, from `shopsOf`. */
+  shops?: readonly string[];
   newId: () => string;
 }
 
@@ -78,46 +84,17 @@ const linesOf = ({lines, totalYen}: Reading): ReadLine[] =>
     ? [{...BARE_ITEM, amountYen: totalYen, doubt: 'name_missing'}]
     : lines;
 
-function filledIn(
-  line: DraftLine,
-  read: ReadLine,
-  shopKind: ShopKind,
-  {categories, corrections}: Member,
-): DraftLine {
-  const correction = read.name
-    ? recallItem(corrections.items, read.name, line.unitPriceYen)
-    : null;
-  const name = correction?.name ?? line.name;
-  // Only food has the reduced rate, so such an item is read as it would be at a grocer's.
-  const starterKey = categorise(
-    name,
-    read.hasReducedRate && shopKind !== 'restaurant' ? 'grocer' : shopKind,
-  );
-  const shown = categories.filter(
-    ({kind, hidden}) => kind === 'expense' && !hidden,
-  );
-  const category =
-    shown.find(({id}) => id === correction?.categoryId) ??
-    shown.find(other => other.starterKey === starterKey);
-  const categoryId = category?.id ?? line.categoryId;
-  return {
-    ...line,
-    name,
-    categoryId,
-    ...(correction && {filledIn: {name, categoryId, correction}}),
-    ...(correction?.name && {nameSource: 'manual'}),
-    ...((correction?.name ?? correction?.categoryId) &&
-      line.doubt === 'name_unclear' && {doubt: null, ocrConfidence: 1}),
-  };
-}
-
-function draftLines(reading: Reading, member: Member): DraftLine[] {
+function draftLines(
+  reading: Reading,
+  store: ReadStore,
+  member: Member,
+): DraftLine[] {
   const uncategorised = uncategorisedOf(member.categories, 'expense');
   const identified = linesOf(reading).map(line => ({
     ...line,
     id: member.newId(),
   }));
-  return identified.map(read => {
+  const plain = identified.map(read => {
     const line: DraftLine = {
       ...priced(read),
       id: read.id,
@@ -131,10 +108,9 @@ function draftLines(reading: Reading, member: Member): DraftLine[] {
       doubt: read.doubt,
       frame: read.frame,
     };
-    return read.role === 'item'
-      ? filledIn(line, read, reading.store.kind, member)
-      : line;
+    return {line, read};
   });
+  return filledInLines(plain, reading, store, member);
 }
 
 /** Fills in a member's categories and the corrections they made on earlier receipts. */
@@ -142,12 +118,13 @@ export function draftFromReading(
   reading: Reading,
   member: Member,
 ): ReceiptDraft {
-  const {store, otherTotal} = reading;
-  const remembered = recallStore(member.corrections.stores, store.keys);
-  const storeName = remembered ?? clipText(store.name, LIMITS.nameLength);
+  const {otherTotal} = reading;
+  const {corrections, shops = []} = member;
+  const store = recallStore(reading.store, corrections.stores, shops);
+  const storeName = clipText(store.name, LIMITS.nameLength);
   return {
     storeName,
-    storeDoubt: remembered ? null : store.doubt,
+    storeDoubt: store.doubt,
     filledInStoreName: storeName,
     storeKeys: store.keys,
     date: reading.date,
@@ -156,9 +133,9 @@ export function draftFromReading(
     totalDoubted: reading.totalDoubted,
     otherTotal: otherTotal && {
       printedTotalYen: otherTotal.totalYen,
-      lines: draftLines({...reading, ...otherTotal}, member),
+      lines: draftLines({...reading, ...otherTotal}, store, member),
     },
-    lines: draftLines(reading, member),
+    lines: draftLines(reading, store, member),
     refund: reading.refund,
     payment: reading.payment,
     mayNotBeReceipt: reading.mayNotBeReceipt,

@@ -9,6 +9,8 @@ export type LineDoubt =
   | 'name_missing'
   /** The name does not look like real words. */
   | 'name_unclear'
+  /** The name comes from the member's correction of an item that may not be this one. */
+  | 'name_guessed'
   /** The amount was lost or hard to read, and the receipt's sums don't confirm it. */
   | 'amount_unclear'
   /** The printed count times the printed unit price is not the amount. */
@@ -16,7 +18,7 @@ export type LineDoubt =
   /** The receipt would balance without this line. */
   | 'maybe_extra';
 
-/** `guessed` is a heading taken for the shop's name, or a chain that the receipt names only in passing. */
+/** `guessed` is a heading taken for the shop's name, a chain named only in passing, or a like name from the book. */
 export type StoreDoubt = 'missing' | 'guessed';
 
 /** `unclear` is a date that was incomplete or disagreed with its printed weekday. */

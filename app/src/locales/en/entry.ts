@@ -68,6 +68,7 @@ export const entry = {
     line: {
       name_missing: 'No name was read',
       name_unclear: 'The name may be misread',
+      name_guessed: 'Name guessed from an earlier correction',
       amount_unclear: 'The price may be misread',
       quantity_unclear: 'Quantity and price disagree',
       maybe_extra: 'The total matches without this line',

@@ -71,6 +71,7 @@ export const entry: Japanese<typeof english> = {
     line: {
       name_missing: '商品名を読み取れませんでした',
       name_unclear: '商品名が違うかもしれません',
+      name_guessed: '以前の修正から推測した商品名です',
       amount_unclear: '金額が違うかもしれません',
       quantity_unclear: '数量と金額が合いません',
       maybe_extra: 'この行を除くと合計が合います',

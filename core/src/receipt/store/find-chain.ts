@@ -19,6 +19,10 @@ const BORROWED_NAMES =
 const STREET = /[市区郡][^\s\d]*(\d|丁目)/;
 
 const LEAST_SCORE = 1.7;
+const CLEAR_SCORE = 2.6;
+
+export const isClear = (found: FoundChain | undefined): boolean =>
+  (found?.score ?? 0) >= CLEAR_SCORE;
 
 /** A short name is an everyday word, which shops of other trades take too: 喫茶ポプラ is no convenience store. */
 const isNamesake = ({chain, isDistinctive}: Mention, text: string) =>

@@ -1,16 +1,12 @@
 import type {ReadStore} from '../reading';
 import type {Row} from '../rows/row';
-import {findChain, type FoundChain} from './find-chain';
+import {findChain, isClear} from './find-chain';
 import {guessName} from './guess-name';
 import {shopKeys} from './shop-keys';
 import {tradeInBody, tradeInName} from './trades';
 
 const MOST_HEADING_ROWS = 25;
 const MOST_FOOT_ROWS = 80;
-const CLEAR_SCORE = 2.6;
-
-const isClear = (found: FoundChain | undefined) =>
-  (found?.score ?? 0) >= CLEAR_SCORE;
 
 const textsOf = (rows: readonly Row[]) => rows.map(row => row.text);
 

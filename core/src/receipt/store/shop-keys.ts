@@ -28,3 +28,6 @@ export function shopKeys(rows: readonly string[]): string[] {
     ...(registration ? [`T${registration}`] : []),
   ];
 }
+
+/** A phone number is one shop's own, unlike its other keys. */
+export const isPhoneKey = (key: string): boolean => key.startsWith('tel:');

@@ -6,3 +6,7 @@ export const COMPANY = /株式会社|有限会社|合同会社|\([株有同]\)/;
 
 /** 〇〇店 names a branch, unless 店 is part of the trade, as in 書店. */
 export const BRANCH = /(?<![書商酒飯茶門貨肉売琲理子])店(?=\s|$)/;
+
+/** ライフ 中野店 is ライフ. A branch that no space sets apart stays. */
+export const withoutBranch = (name: string): string =>
+  name.trim().replace(/\s+\S+$/, last => (BRANCH.test(last) ? '' : last));

@@ -12,10 +12,11 @@ export const categoryId = starterKey =>
 
 export const draftOf = (
   lines,
-  {categories = CATEGORIES, corrections = NO_CORRECTIONS} = {},
+  {categories = CATEGORIES, corrections = NO_CORRECTIONS, shops = []} = {},
 ) =>
   draftFromReading(readReceipt(lines), {
     categories,
     corrections,
+    shops,
     newId: randomUUID,
   });
