@@ -15,6 +15,8 @@ export const account = {
     },
     membership:
       'Membership is required. You need a partner account and a loyalty card to link to it.',
+    membershipOf:
+      'Membership of {{programme}} is required. You need its partner account and a loyalty card to link to it.',
     signIn: 'Sign in with partner account',
     failed: 'Sign-in did not finish. Please try again.',
   },

@@ -18,6 +18,8 @@ export const account: Japanese<typeof english> = {
     },
     membership:
       '会員限定のアプリです。\n提携アカウントとポイントカードが必要です。',
+    membershipOf:
+      '{{programme}}の会員限定アプリです。\n提携アカウントとポイントカードが必要です。',
     signIn: '提携アカウントでログイン',
     failed: 'ログインが完了しませんでした。もう一度お試しください。',
   },

@@ -77,3 +77,10 @@ it('reports a crash, and starts again with the member still signed in', async ()
     await screen.findByRole('button', {name: 'Scan receipt'}),
   ).toBeOnTheScreen();
 });
+
+it('names the programme whose account it asks for', async () => {
+  renderApp(createMemoryServices());
+  expect(
+    await screen.findByText(/Membership of Midori Point/),
+  ).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import {useSession} from '../../context/session.context';
 import {useErrorText} from '../../hooks/use-error-text';
 import {Refusal, Unreachable} from '../../middleware/backend-errors';
 import {BrandPage} from './components/brand-page';
+import {useProgrammeName} from './use-programme-name';
 
 const PROMISES = [
   {name: 'read', icon: 'scan-outline', tone: 'link'},
@@ -19,6 +20,7 @@ export function WelcomeScreen() {
   const {t} = useTranslation();
   const session = useSession();
   const errorText = useErrorText();
+  const programme = useProgrammeName();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
 
@@ -43,7 +45,9 @@ export function WelcomeScreen() {
         <Notice message={t('errors.codes.session_ended')} />
       )}
       <AppText variant="note" tone="muted" className="text-center">
-        {t('account.welcome.membership')}
+        {programme
+          ? t('account.welcome.membershipOf', {programme})
+          : t('account.welcome.membership')}
       </AppText>
       <Button
         icon={failure ? 'refresh' : 'log-in-outline'}
