@@ -8,7 +8,7 @@ export const settings = {
   budgets: {
     title: 'Budget',
     note: 'Overall and by category',
-    intro: 'A budget starts afresh each period. This one is {{period}}.',
+    intro: 'The same budget applies to each period. This one is {{period}}.',
     overall: 'Overall budget',
     byCategory: 'By category (optional)',
     exceeds:
@@ -32,6 +32,10 @@ export const settings = {
     new: 'New category',
     edit: 'Edit category',
     name: 'Name',
+    taken: 'There is already a category called “{{category}}”.',
+    takenInOtherLanguage:
+      'This is already the Japanese name of the category “{{category}}”.',
+    takenByHidden: 'That category is hidden.',
     icon: 'Icon',
     up: 'Move up',
     down: 'Move down',

@@ -11,7 +11,8 @@ export const settings: Japanese<typeof english> = {
   budgets: {
     title: '予算',
     note: '全体とカテゴリ別',
-    intro: '予算は期間ごとにリセットされます。\n今の期間は{{period}}です。',
+    intro:
+      '設定した予算は、毎月そのまま使われます。\n今の期間は{{period}}です。',
     overall: '全体の予算',
     byCategory: 'カテゴリ別（任意）',
     exceeds: 'カテゴリ別予算の合計（{{yen}}）が全体の予算を超えています。',
@@ -34,6 +35,10 @@ export const settings: Japanese<typeof english> = {
     new: '新しいカテゴリ',
     edit: 'カテゴリを編集',
     name: '名前',
+    taken: '「{{category}}」というカテゴリがすでにあります。',
+    takenInOtherLanguage:
+      'この名前は、カテゴリ「{{category}}」の英語名として使われています。',
+    takenByHidden: 'そのカテゴリは非表示になっています。',
     icon: 'アイコン',
     up: '上へ移動',
     down: '下へ移動',

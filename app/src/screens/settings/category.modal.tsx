@@ -1,6 +1,7 @@
 import {categorySchema} from '@tsumoreshi/core/api/categories';
 import type {Kind} from '@tsumoreshi/core/api/fields';
-import {isUncategorised} from '@tsumoreshi/core/book/categories';
+import {isUncategorised, namesakeOf} from '@tsumoreshi/core/book/categories';
+import {foldText} from '@tsumoreshi/core/text';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -8,11 +9,11 @@ import {v4 as uuid} from 'uuid';
 import {GroupRow, RowGroup} from '../../components/row-group';
 import {Sheet} from '../../components/sheet';
 import {FormField} from '../../components/text-field';
-import type {ShownCategory} from '../../context/book.context';
+import {useBook, type ShownCategory} from '../../context/book.context';
 import {useAddCategory, useChangeCategory} from '../../hooks/use-categories';
 import {useSchemaForm} from '../../hooks/use-schema-form';
 import {IconChoices} from './components/icon-choices';
-import {SwitchRow} from './components/switch-row';
+import {SwitchRow} from '../../components/switch-row';
 import {DeleteCategoryModal} from './delete-category.modal';
 
 const schema = categorySchema.pick({name: true, icon: true, hidden: true});
@@ -26,10 +27,11 @@ interface Props {
 
 export function CategoryModal({kind, category, onClose}: Props) {
   const {t} = useTranslation();
+  const {categories} = useBook();
   // Fixed now, so that saving again after a lost reply adds it once.
   const [id] = useState(() => category?.id ?? uuid());
   const [deleting, setDeleting] = useState(false);
-  const {control, formState, handleSubmit} = useSchemaForm(schema, {
+  const {control, formState, handleSubmit, setError} = useSchemaForm(schema, {
     name: category?.label ?? '',
     icon: category?.icon ?? 'pricetag',
     hidden: category?.hidden ?? false,
@@ -41,15 +43,31 @@ export function CategoryModal({kind, category, onClose}: Props) {
   const {error, isPending} = category ? change : add;
   const fixed = category && isUncategorised(category);
 
-  const save = handleSubmit(({name, icon, hidden}) =>
-    category
-      ? // A name that is left as it was goes on following the app's language.
-        change.mutate(
-          {id, icon, hidden, ...(name !== category.label && {name})},
-          {onSuccess: onClose},
-        )
-      : add.mutate({id, kind, name, icon}, {onSuccess: onClose}),
-  );
+  function refuseName(name: string, {label, hidden}: ShownCategory) {
+    const why =
+      foldText(label) === foldText(name) ? 'taken' : 'takenInOtherLanguage';
+    const message = [
+      t(`settings.categories.${why}`, {category: label}),
+      ...(hidden ? [t('settings.categories.takenByHidden')] : []),
+    ].join('\n');
+    setError('name', {message}, {shouldFocus: true});
+  }
+
+  const save = handleSubmit(({name, icon, hidden}) => {
+    // A name that is left as it was goes on following the app's language.
+    const isNamed = name !== category?.label;
+    const namesake = isNamed && namesakeOf(categories, {id, kind, name});
+    if (namesake) {
+      refuseName(name, namesake);
+    } else if (category) {
+      change.mutate(
+        {id, icon, hidden, ...(isNamed && {name})},
+        {onSuccess: onClose},
+      );
+    } else {
+      add.mutate({id, kind, name, icon}, {onSuccess: onClose});
+    }
+  });
 
   return (
     <Sheet

@@ -32,6 +32,16 @@ it("checks a category name's length after conversion to kanji, and never rewrite
   );
 });
 
+it('names the category that has a name already, though under another in this language', async () => {
+  await openSettings(/^Categories/);
+  await press('Add category');
+  await fillIn('Name', '外食');
+  await press('Save');
+  expect(
+    await screen.findByText(/Japanese name of the category “Eating out”/),
+  ).toBeOnTheScreen();
+});
+
 it('keeps a starter category following the language when only its icon changes', async () => {
   const {api} = await openSettings(/^Categories/);
   await press('Food');

@@ -5,7 +5,7 @@ import {useToast} from '../../../context/toast.context';
 import {useErrorText} from '../../../hooks/use-error-text';
 import {useChangeProfile} from '../../../hooks/use-profile';
 import {SharingConsentModal} from '../sharing-consent.modal';
-import {SwitchRow} from './switch-row';
+import {SwitchRow} from '../../../components/switch-row';
 
 /** Turning sharing on asks for consent first. Turning it off takes effect at once. */
 export function SharingRow() {

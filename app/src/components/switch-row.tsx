@@ -1,6 +1,6 @@
 import type {ComponentProps} from 'react';
 import {Pressable, View} from 'react-native';
-import {GroupRow} from '../../../components/row-group';
+import {GroupRow} from './row-group';
 
 interface Props extends Omit<
   ComponentProps<typeof GroupRow>,
