@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
-import {SAMPLE_PRODUCTS} from '@tsumoreshi/dev/src/preview/sample-products';
 import {button, buttons, choice, field, openTab} from './support/controls';
 import {leaveDraft, resumeDraft} from './support/draft';
 import {expect, test, WHILE_READING} from './support/fixtures';
@@ -115,73 +114,6 @@ test.describe('a receipt under review', () => {
     await resumeDraft(page);
   });
 
-  async function registeredFirstLine(page: Page, member: Member) {
-    await button(page, 'Register').click();
-    await expect(page.getByTestId('points-earned')).toBeVisible();
-    return (await bookOf(member))[0]?.lines[0];
-  }
-
-  test('acceptance 4: a known barcode replaces a misread name', async ({
-    page,
-    phone,
-    member,
-  }) => {
-    const {barcode, name} = SAMPLE_PRODUCTS.milk;
-    await button(page, 'Scan barcode: 牛乳').click();
-    await phone.showBarcode(barcode);
-    await expect(button(page, `Scan barcode: ${name}`)).toBeVisible();
-    expect(await registeredFirstLine(page, member)).toMatchObject({
-      name,
-      barcode,
-      nameSource: 'barcode',
-    });
-  });
-
-  test('acceptance 5: an unknown barcode says so and leaves the name', async ({
-    page,
-    phone,
-    member,
-  }) => {
-    await button(page, 'Scan barcode: 牛乳').click();
-    await phone.showBarcode(SAMPLE_PRODUCTS.unknown.barcode);
-    await expect(
-      page.getByText(
-        "This product can't be looked up — edit the name by hand.",
-      ),
-    ).toBeVisible();
-    await button(page, 'Edit the name').click();
-    await expect(field(page, 'Name')).toHaveValue('牛乳');
-    await button(page, 'Cancel').click();
-    expect(await registeredFirstLine(page, member)).toMatchObject({
-      name: '牛乳',
-      nameSource: 'ocr',
-    });
-  });
-
-  test('typed digits look a product up from the line editor', async ({
-    page,
-    member,
-  }) => {
-    const {barcode, name} = SAMPLE_PRODUCTS.milk;
-    await button(page, /^牛乳/).click();
-    await button(page, 'Scan barcode').click();
-    await button(page, 'Type the digits').click();
-    await field(page, 'Barcode digits').fill('4599999000018');
-    await button(page, 'Look up').click();
-    await expect(
-      page.getByText('This is not a product barcode.'),
-    ).toBeVisible();
-    await field(page, 'Barcode digits').fill('４ ５９９９９９ ００００１７');
-    await button(page, 'Look up').click();
-    await expect(field(page, 'Name')).toHaveValue(name);
-    await button(page, 'Done').click();
-    expect(await registeredFirstLine(page, member)).toMatchObject({
-      name,
-      barcode,
-      nameSource: 'barcode',
-    });
-  });
-
   test('Undo leaves the warning about the totals uncovered', async ({page}) => {
     await button(page, 'Remove: 洗剤').click();
     await button(page, 'Adjust').click({trial: true});
@@ -286,6 +218,7 @@ test('a receipt of 500 lines draws only those in view, and registers whole', asy
   today,
 }) => {
   await leaveDraft(page, member, today, ({lines}) => ({
+    printedTotalYen: 500 * 396,
     lines: lines.slice(0, 1).flatMap(milk =>
       Array.from({length: 500}, (_, at) => ({
         ...milk,

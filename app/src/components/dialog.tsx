@@ -17,16 +17,19 @@ type Props = PropsWithChildren<{
   title: string;
   message: string;
   confirm: Confirmation;
+  /** Further answers, shown under the main one. */
+  alternatives?: readonly Action[];
   cancelLabel?: string;
   onClose: () => void;
 }>;
 
-/** A question with two answers. Open for as long as it is mounted. */
+/** A question and its answers. Open for as long as it is mounted. */
 export function Dialog({
   icon,
   title,
   message,
   confirm: {danger, ...confirm},
+  alternatives = [],
   cancelLabel,
   onClose,
   children,
@@ -52,6 +55,14 @@ export function Dialog({
         </ScrollView>
         <View className="gap-1">
           <Button variant={danger ? 'danger' : 'fill'} {...confirm} />
+          {alternatives.map(answer => (
+            <Button
+              key={answer.label}
+              variant="outline"
+              className="mt-1"
+              {...answer}
+            />
+          ))}
           <Button
             variant="quiet"
             label={cancelLabel ?? t('common.cancel')}

@@ -100,6 +100,9 @@ export const fileUnder = (
 ): DraftLine[] =>
   lines.map(line => (applies(line) ? {...line, categoryId} : line));
 
+export const isNameDoubted = ({doubt}: DraftLine): boolean =>
+  doubt?.startsWith('name_') ?? false;
+
 /** The code is kept even without a name, since it still tells this product from others. */
 export const withScan = (line: DraftLine, {barcode, name}: Scan): DraftLine =>
   name === null
@@ -109,8 +112,24 @@ export const withScan = (line: DraftLine, {barcode, name}: Scan): DraftLine =>
         barcode,
         name,
         nameSource: 'barcode',
-        doubt: line.doubt?.startsWith('name_') ? null : line.doubt,
+        doubt: isNameDoubted(line) ? null : line.doubt,
       };
+
+/** The printed codes of the lines whose names are in doubt. */
+export const codesToLookUp = (lines: readonly DraftLine[]): string[] => [
+  ...new Set(lines.filter(isNameDoubted).flatMap(line => line.barcode ?? [])),
+];
+
+/** A name that the member has typed or confirmed is in no doubt, so it stays. */
+export const withLookedUpName = (
+  lines: readonly DraftLine[],
+  scan: Scan,
+): DraftLine[] =>
+  lines.map(line =>
+    line.barcode === scan.barcode && isNameDoubted(line)
+      ? withScan(line, scan)
+      : line,
+  );
 
 /** The rates that the receipt itself marks, lowest first. */
 export const taxRatesOf = (lines: readonly Line[]): number[] =>

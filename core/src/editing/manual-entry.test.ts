@@ -10,14 +10,15 @@ import {
 } from './manual-entry';
 
 const [food, household] = [randomUUID(), randomUUID()];
-const rest = {id: randomUUID(), language: 'ja'};
+const entryId = randomUUID();
 const soap = {
   ...newLine(randomUUID(), household),
   name: '洗剤',
   unitPriceYen: 300,
 };
-const save = (typed, items = []) =>
-  entryContentSchema.parse(
+const save = (typed, items = []) => ({
+  id: entryId,
+  ...entryContentSchema.parse(
     manualContent(
       manualFormSchema.parse({
         ...blankEntry('2027-03-10'),
@@ -25,12 +26,14 @@ const save = (typed, items = []) =>
         ...typed,
       }),
       items,
-      rest,
+      {entryId, language: 'ja'},
     ),
-  );
+  ),
+});
 
 test('an amount and a category make an entry with no lines', () => {
   expect(save({amount: '￥１，２８０'})).toEqual({
+    id: entryId,
     kind: 'expense',
     source: 'manual',
     date: '2027-03-10',
@@ -70,6 +73,20 @@ test('a new amount changes the line for the rest instead of adding another', () 
   expect(
     save({amount: '800'}, itemsOf(saved)).lines.map(line => line.unitPriceYen),
   ).toEqual([300, 500]);
+});
+
+test('a line that the member named その他 keeps its amount when another is added', () => {
+  const typed = {
+    ...newLine(randomUUID(), food),
+    name: 'その他',
+    unitPriceYen: 700,
+  };
+  const eggs = {...newLine(randomUUID(), food), name: '卵', unitPriceYen: 250};
+  const saved = save({amount: '1000'}, [soap, typed]);
+  expect(save(typedEntryOf(saved), [...itemsOf(saved), eggs])).toMatchObject({
+    totalYen: 1250,
+    lines: [{unitPriceYen: 300}, {unitPriceYen: 700}, {unitPriceYen: 250}],
+  });
 });
 
 test.each([

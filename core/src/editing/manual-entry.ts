@@ -52,31 +52,26 @@ export const typedEntryOf = (entry: EntryContent): TypedEntry => ({
 });
 
 /** A saved entry's lines without the one for the rest, which is worked out again at each save. */
-export function itemsOf({lines, categoryId}: EntryContent): Line[] {
-  const last = lines.at(-1);
-  const endsWithRest =
-    lines.length > 1 &&
-    last?.role === 'item' &&
-    last.quantity === 1 &&
-    last.categoryId === categoryId &&
-    Object.values(REST_NAMES).includes(last.name);
-  return endsWithRest ? lines.slice(0, -1) : lines;
-}
+export const itemsOf = (entry: {id: string; lines: readonly Line[]}): Line[] =>
+  entry.lines.filter(line => line.id !== entry.id);
 
 /** What the items leave uncovered. An entry with no items needs no line for it. */
 export const restYen = (amountYen: number, items: readonly Line[]): number =>
   items.length === 0 ? 0 : Math.max(amountYen - linesYen(items), 0);
 
-/** Items that exceed the amount raise it. What they don't cover is one more line, in the entry's category. */
+/**
+ * Items that exceed the amount raise it. What they don't cover is one more line, in the entry's category.
+ * That line has the entry's own id, which tells it from one that the member gave the same name.
+ */
 export function manualContent(
   {type, amount, storeName, ...typed}: CheckedEntry & {categoryId: string},
   items: readonly Line[],
-  rest: {id: string; language: Language},
+  {entryId, language}: {entryId: string; language: Language},
 ): EntryContent {
   const unitPriceYen = restYen(amount, items);
   const restLine = {
-    ...newLine(rest.id, typed.categoryId),
-    name: REST_NAMES[rest.language],
+    ...newLine(entryId, typed.categoryId),
+    name: REST_NAMES[language],
     unitPriceYen,
   };
   return {

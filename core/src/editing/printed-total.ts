@@ -1,17 +1,89 @@
-import {lineYen, type Line} from '../api/lines';
-import type {DraftLine} from '../receipt/draft';
-import {linesYen, putLine, removeLine} from './lines';
+import {lineYen} from '../api/lines';
+import type {DraftLine, ReceiptDraft} from '../receipt/draft';
+import {isNameDoubted, linesYen, putLine, removeLine} from './lines';
 
 /** Tills round tax in their own ways. */
 const TOLERATED_YEN = 1;
+/** Further than this share from the lines, a printed total is more likely misread than they are. */
+const TRUSTED_GAP = 0.2;
 
-/** What the lines lack of the printed total, or 0 if that is too little to warn about. */
-export function missingYen(
-  lines: readonly Line[],
-  printedYen: number | null,
-): number {
-  const gap = printedYen === null ? 0 : printedYen - linesYen(lines);
-  return Math.abs(gap) > TOLERATED_YEN ? gap : 0;
+type Totalled = Pick<
+  ReceiptDraft,
+  'lines' | 'printedTotalYen' | 'totalDoubted' | 'otherTotal'
+>;
+
+/** An amount that a receipt could be registered at. */
+export interface TotalChoice {
+  yen: number;
+  from: 'lines' | 'printed';
+}
+
+/** What the lines lack of the printed total. */
+export const missingYen = ({lines, printedTotalYen}: Totalled): number =>
+  printedTotalYen === null ? 0 : printedTotalYen - linesYen(lines);
+
+export const isMismatch = (draft: Totalled): boolean =>
+  Math.abs(missingYen(draft)) > TOLERATED_YEN;
+
+/** What the printed total may be, the likelier first. */
+export const printedReadings = ({
+  printedTotalYen,
+  totalDoubted,
+  otherTotal,
+}: Totalled): number[] => [
+  ...(printedTotalYen === null ? [] : [printedTotalYen]),
+  ...(totalDoubted && otherTotal ? [otherTotal.printedTotalYen] : []),
+];
+
+/** The answers to the question that Register asks, the main one first. Empty if there is nothing to ask. */
+export function totalChoices(draft: Totalled): TotalChoice[] {
+  if (!draft.totalDoubted && !isMismatch(draft)) {
+    return [];
+  }
+  const asItIs: TotalChoice = {yen: linesYen(draft.lines), from: 'lines'};
+  const printed = printedReadings(draft)
+    .filter(yen => Math.abs(yen - asItIs.yen) > TOLERATED_YEN)
+    .map((yen): TotalChoice => ({yen, from: 'printed'}));
+  const trustsPrinted =
+    !draft.totalDoubted &&
+    Math.abs(missingYen(draft)) <= asItIs.yen * TRUSTED_GAP;
+  return trustsPrinted ? [...printed, asItIs] : [asItIs, ...printed];
+}
+
+/** The amounts of another reading, with the names, categories and lines that the member has given since. */
+function rereadLines(
+  lines: readonly DraftLine[],
+  reading: readonly DraftLine[],
+): DraftLine[] {
+  const byId = new Map(lines.map(line => [line.id, line]));
+  const reread = reading.map(read => {
+    const {quantity, unitPriceYen} = read;
+    const own = byId.get(read.id) ?? read;
+    return {
+      ...own,
+      quantity,
+      unitPriceYen,
+      doubt: isNameDoubted(own) ? own.doubt : null,
+    };
+  });
+  return lines
+    .filter(line => line.ocrConfidence === null && line.role !== 'adjustment')
+    .reduce(putLine, reread);
+}
+
+/** The member has said what the paper prints. If that is the other reading, the two change places. */
+export function withPrintedTotal(
+  {lines, printedTotalYen, otherTotal}: Totalled,
+  yen: number,
+): Totalled {
+  const settled = {printedTotalYen: yen, totalDoubted: false};
+  return otherTotal?.printedTotalYen === yen
+    ? {
+        ...settled,
+        lines: rereadLines(lines, otherTotal.lines),
+        otherTotal: printedTotalYen === null ? null : {printedTotalYen, lines},
+      }
+    : {...settled, lines, otherTotal};
 }
 
 /** Makes the lines come to the printed total. `blank` becomes the adjustment, unless there is one to change. */

@@ -33,7 +33,6 @@ test.each([
   [{totalYen: 1615}, false],
   [{refund: true}, false],
 ])('an entry that differs by %j is the same purchase: %s', (change, same) => {
-  expect(
-    isAlreadyBooked(draft, [{...receiptContent(draft, 'receipt'), ...change}]),
-  ).toBe(same);
+  const content = receiptContent(draft, 'receipt');
+  expect(isAlreadyBooked(content, [{...content, ...change}])).toBe(same);
 });

@@ -6,12 +6,12 @@ import {linesYen} from './lines';
 /** What a member can change of a receipt, before or after it is registered. */
 export type ReceiptFields = Pick<
   ReceiptDraft,
-  'storeName' | 'date' | 'lines'
+  'storeName' | 'date' | 'lines' | 'refund'
 > & {memo: string};
 
 /** Yet to be checked: a missing date or store is left empty for `entryContentSchema` to find. */
 export const receiptContent = (
-  {storeName, date, memo, lines}: ReceiptFields,
+  {storeName, date, memo, lines, refund = false}: ReceiptFields,
   source: EntryContent['source'],
 ): EntryContent => ({
   kind: 'expense',
@@ -21,24 +21,22 @@ export const receiptContent = (
   totalYen: linesYen(lines),
   categoryId: null,
   memo,
-  refund: false,
+  refund,
   lines,
 });
 
-/** Whether the book already holds a purchase of that store, date and total. */
+/** Whether the book already holds a purchase, or for a refund a refund, of that store, date and total. */
 export function isAlreadyBooked(
-  {storeName, date, lines}: ReceiptFields,
+  {storeName, date, totalYen, refund}: EntryContent,
   entries: readonly EntryContent[],
 ): boolean {
-  const store = foldText(storeName);
-  const totalYen = linesYen(lines);
+  const store = foldText(storeName ?? '');
   return entries.some(
     entry =>
       entry.kind === 'expense' &&
-      !entry.refund &&
+      entry.refund === refund &&
       entry.date === date &&
       entry.totalYen === totalYen &&
-      entry.storeName !== null &&
-      foldText(entry.storeName) === store,
+      foldText(entry.storeName ?? '') === store,
   );
 }

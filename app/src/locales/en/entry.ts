@@ -44,10 +44,13 @@ export const entry = {
     printedHint: 'The 合計 on the paper. It is only used to check the lines.',
     linesOver: 'The lines are {{yen}} more than the printed total.',
     linesShort: 'The lines are {{yen}} less than the printed total.',
+    rounding: '{{yen}} apart, probably from rounding.',
     match: 'Adjust',
     correctPrinted: 'Corrects the printed total',
     alreadyBooked:
       'Your book already has an entry with this store, date and total. If this is another purchase, go ahead.',
+    mayNotBeReceipt:
+      'This may not be a receipt. Check the photo before you register it.',
     tooOld:
       'If the date is right, keep it as a manual entry with its lines and photo. It earns no points.',
     keepAsManual: 'Keep as a manual entry',
@@ -55,6 +58,31 @@ export const entry = {
     dateRequired: 'Choose the date on the receipt.',
     belowZero: 'The lines come to less than ¥0. Check the discounts.',
     overLimit: 'An entry can come to {{yen}} at most.',
+  },
+  total: {
+    which: 'Which total does the receipt show?',
+    doubted: 'The total may be misread. Check the receipt.',
+    confirm: 'It is right',
+    question: 'Check the total',
+    mismatchNote:
+      'The printed total is {{printed}}, but the lines come to {{lines}}. Taking the printed total adds a line for the difference.',
+    doubtedNote: 'The total was hard to read. Compare it with the receipt.',
+    registerAt: 'Register {{yen}}',
+    checkAgain: 'Go back and check',
+  },
+  refund: {
+    title: 'Record a refund',
+    note: 'For all or part of this purchase, which stays in your book.',
+    purchase: 'Purchase',
+    amount: 'Amount refunded',
+    date: 'Date of the refund',
+    items: 'Items returned (optional)',
+    effect: 'A refund lowers your spending. It is not income.',
+    alreadyBooked:
+      'Your book already has a refund with this store, date and amount. If this is another one, go ahead.',
+    saved: 'Refund recorded',
+    isRefund: 'This is a refund',
+    isRefundNote: 'Lowers your spending. Earns no points.',
   },
   doubts: {
     store: {
@@ -93,6 +121,7 @@ export const entry = {
       adjustment: 'Adjustment',
     },
     name: 'Name',
+    productName: 'Name',
     unitPrice: 'Unit price',
     quantity: 'Quantity',
     fewer: 'One fewer',
@@ -156,13 +185,17 @@ export const entry = {
     queued: 'Saved on this phone',
     queuedNote:
       'It will be sent as soon as the server can be reached, and counts for points on the day it arrives.',
+    queuedRefundNote:
+      'It will be sent as soon as the server can be reached. A return earns no points.',
+    refundNote:
+      'It comes off your spending. A return earns no points and does not count toward a bonus.',
     failed: 'This receipt was not registered',
     scanAnother: 'Scan another',
   },
   manual: {
     type: 'Type',
     erase: 'Erase a digit',
-    refundNote: 'A refund lowers your spending. It is not income.',
+    payer: 'Received from',
     raised: 'Raised to {{yen}} to cover the items.',
     rest: 'The remaining {{yen}} is saved as “{{name}}” in {{category}}.',
   },
@@ -171,7 +204,6 @@ export const entry = {
     editTitle: 'Edit entry',
     sources: {receipt: 'Receipt', manual: 'Manual'},
     priceHint: 'Tap an item to see what it has cost before.',
-    markRefund: 'Mark as refund',
     deleted: 'Entry deleted',
     notUndone: 'The entry could not be brought back.',
     editAndResend: 'Edit and resend',

@@ -7,4 +7,6 @@ export type EntryRoutes = {
   ManualEntry: {date?: Day} | undefined;
   EntryDetail: {entryId: string};
   EntryEdit: {entryId: string};
+  /** The id is that of the purchase. */
+  EntryRefund: {entryId: string};
 };

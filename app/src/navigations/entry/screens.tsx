@@ -1,5 +1,6 @@
 import {EntryDetailScreen} from '../../screens/entry/entry-detail.screen';
 import {EntryEditScreen} from '../../screens/entry/entry-edit.screen';
+import {EntryRefundScreen} from '../../screens/entry/entry-refund.screen';
 import {ManualEntryScreen} from '../../screens/entry/manual-entry.screen';
 import {ReceiptCameraScreen} from '../../screens/receipt/receipt-camera.screen';
 import {ReceiptReviewScreen} from '../../screens/receipt/receipt-review.screen';
@@ -21,5 +22,6 @@ export const entryScreens = (
     <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
     <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
     <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
+    <Stack.Screen name="EntryRefund" component={EntryRefundScreen} />
   </>
 );

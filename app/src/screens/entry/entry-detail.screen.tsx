@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/app-text';
 import {Button} from '../../components/button';
+import {GroupRow, RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
 import {SectionHeading} from '../../components/section-heading';
 import {useDeleteEntry} from '../../hooks/use-delete-entry';
@@ -13,7 +14,6 @@ import {EntryMissing} from './components/entry-missing';
 import {EntrySummary} from './components/entry-summary';
 import {FailedActions} from './components/failed-actions';
 import {FailureNotice} from './components/failure-notice';
-import {RefundMark} from './components/refund-mark';
 import {LineList} from './lines/line-list';
 import type {LinePlace} from './lines/line-parts';
 import {SavedLine} from './lines/saved-line';
@@ -32,6 +32,8 @@ export function EntryDetailScreen({
     return <EntryMissing title={title} found={found} />;
   }
   const {failure, kind, lines} = entry;
+  const isRefundable =
+    kind === 'expense' && !entry.refund && entry.totalYen > 0 && !failure;
   const rowOf = (line: Line, place: LinePlace) => (
     <SavedLine line={line} kind={kind} {...place} />
   );
@@ -83,7 +85,19 @@ export function EntryDetailScreen({
             )}
           </>
         }
-        below={kind === 'expense' && !failure && <RefundMark entry={entry} />}
+        below={
+          isRefundable && (
+            <RowGroup>
+              <GroupRow
+                icon="arrow-undo-outline"
+                tone="success"
+                title={t('entry.refund.title')}
+                note={t('entry.refund.note')}
+                onPress={() => navigation.navigate('EntryRefund', {entryId})}
+              />
+            </RowGroup>
+          )
+        }
       />
     </Screen>
   );

@@ -39,7 +39,11 @@ function EntryForm({opened, current}: {opened: BookEntry; current: BookEntry}) {
   ) : (
     <ManualForm
       {...shared}
-      start={{typed: typedEntryOf(opened), items: itemsOf(opened)}}
+      start={{
+        entryId: opened.id,
+        typed: typedEntryOf(opened),
+        items: itemsOf(opened),
+      }}
     />
   );
 }

@@ -56,6 +56,7 @@ describe('a manual entry', () => {
     await addItem('古本', '500');
     await press('Income', 'radio');
     await press('Other income', 'radio');
+    await fillIn('Received from', '古書店');
     await press('Save');
     const categoryId = categories.find(
       category => category.starterKey === 'otherIncome',
@@ -116,11 +117,27 @@ describe('a registered receipt', () => {
     await press(/スーパーひだまり/);
   });
 
-  test('stays editable, and a refund, when it is over 90 days old', async () => {
-    await press(/Mark as refund/, 'checkbox');
-    await expectBook(phone.book, [{refund: true}]);
+  test('stays in the book when an item of it is refunded', async () => {
+    await press(/Record a refund/);
+    await fillIn('Amount refunded', '1617');
+    await press('Save');
+    await screen.findByText(/1,616 or less/);
+    await press(/洗剤/, 'checkbox');
+    await press('Save');
+    await screen.findByText('Refund recorded');
+    await expectBook(
+      async () => (await phone.book()).sort((a, b) => a.totalYen - b.totalYen),
+      [
+        {refund: true, totalYen: 616, lines: [{name: '洗剤'}]},
+        {refund: false, totalYen: 1616, version: 1},
+      ],
+    );
+  });
+
+  test('stays editable, also into a refund, when it is over 90 days old', async () => {
     phone.services.clock.setToday('2027-09-01');
     await press('Edit');
+    await press(/This is a refund/, 'switch');
     await press('Remove: 洗剤');
     await press('Save');
     await expectBook(phone.book, [{totalYen: 1000, refund: true}]);

@@ -29,7 +29,11 @@ export function ManualEntryScreen({
   return (
     <ManualForm
       title={t('common.manualEntry')}
-      start={{typed: blankEntry(route.params?.date ?? today), items: []}}
+      start={{
+        entryId: id,
+        typed: blankEntry(route.params?.date ?? today),
+        items: [],
+      }}
       saveLabel={t('common.save')}
       saving={saving}
     />

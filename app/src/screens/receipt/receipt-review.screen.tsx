@@ -1,52 +1,31 @@
-import {correctionsOf} from '@tsumoreshi/core/receipt/corrections';
+import {receiptContent} from '@tsumoreshi/core/editing/receipt-content';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, IconButton} from '../../components/button';
 import {Dialog} from '../../components/dialog';
 import {ErrorNotice, Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
-import {useToast} from '../../context/toast.context';
 import type {Draft} from '../../features/draft.slice';
 import {useAppSelector} from '../../features/store';
-import {useEntryActions} from '../../hooks/use-entry-actions';
 import {useAppNavigation} from '../../navigations/stack';
 import {ReceiptForm} from '../entry/forms/receipt-form';
-import {useReceiptCheck} from '../entry/forms/use-receipt-check';
-import {useSaving} from '../entry/forms/use-saving';
 import {PhotoThumbnail} from '../entry/photo/photo-thumbnail';
-import {AlreadyBooked} from './components/already-booked';
+import {AlreadyBooked} from '../entry/components/already-booked';
 import {ReviewBar} from './components/review-bar';
+import {TotalQuestionModal} from './components/total-question.modal';
 import {useDraft} from './use-draft';
+import {useNameLookUps} from './use-name-look-ups';
+import {useRegistering} from './use-registering';
 
 function Review({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const actions = useEntryActions();
-  const toast = useToast();
   const {change, drop} = useDraft();
   const unstored = useAppSelector(state => state.draftUnstored);
   const [discarding, setDiscarding] = useState(false);
   const {entryId, photoName, date} = draft;
-
-  const saving = useSaving(
-    async content => {
-      await actions.add({
-        id: entryId,
-        content,
-        photoName,
-        corrections: correctionsOf(draft),
-      });
-      drop();
-    },
-    ({source}) => {
-      if (source === 'receipt') {
-        return navigation.replace('RegistrationResult', {entryId});
-      }
-      toast({message: t('entry.review.keptAsManual')});
-      navigation.replace('EntryDetail', {entryId});
-    },
-  );
-  const check = useReceiptCheck(draft, saving.save);
+  const {check, saving, registerAs, question} = useRegistering(draft);
+  useNameLookUps(draft.lines);
 
   function discard() {
     setDiscarding(false);
@@ -78,16 +57,32 @@ function Review({draft}: {draft: Draft}) {
             draft={draft}
             busy={saving.busy}
             onChange={change}
-            onRegister={() => check.saveAs('receipt')}
+            onRegister={() => registerAs('receipt')}
           />
         </>
       }>
       <ReceiptForm
-        canBecomeManual
         fields={draft}
         check={check}
         onChange={change}
-        notice={date !== null && <AlreadyBooked draft={draft} date={date} />}
+        onKeepAsManual={() => registerAs('manual')}
+        notice={
+          <>
+            {draft.mayNotBeReceipt && (
+              <Notice
+                status="warning"
+                icon="help-circle-outline"
+                message={t('entry.review.mayNotBeReceipt')}
+              />
+            )}
+            {date !== null && (
+              <AlreadyBooked
+                entryId={entryId}
+                content={receiptContent(draft, 'receipt')}
+              />
+            )}
+          </>
+        }
         photo={
           <>
             <PhotoThumbnail owner={{photoName, receiptImageKey: null}} />
@@ -101,6 +96,7 @@ function Review({draft}: {draft: Draft}) {
           </>
         }
       />
+      {question && <TotalQuestionModal draft={draft} {...question} />}
       {discarding && (
         <Dialog
           icon="trash-outline"

@@ -6,49 +6,11 @@ import {
   openReview,
   phoneThatReads,
   printed,
+  register,
   takePhoto,
 } from './test/scanning';
 
-const MISMATCH = 'The lines are ¥300 more than the printed total.';
 const BARCODE = '4599999000017';
-
-async function register() {
-  await press('Register');
-  await screen.findByTestId('points-earned');
-}
-
-describe('lines of ¥1,916 on a receipt that prints ¥1,616', () => {
-  let book;
-  beforeEach(async () => {
-    ({book} = await openReview(printed({soap: '¥916'})));
-    await screen.findByText(MISMATCH);
-  });
-
-  test('register as they are', async () => {
-    await register();
-    expect(await book()).toMatchObject([{totalYen: 1916}]);
-  });
-
-  test('register as ¥1,616 after one tap', async () => {
-    await press('Adjust');
-    expect(screen.queryByText(MISMATCH)).toBeNull();
-    await register();
-    expect(await book()).toMatchObject([
-      {
-        totalYen: 1616,
-        lines: [{}, {}, {role: 'adjustment', unitPriceYen: -300}],
-      },
-    ]);
-  });
-
-  test('need no warning once the printed total is corrected', async () => {
-    await press(/Printed ¥1,616/);
-    await fillIn('Amount', '1,916');
-    await press('Done');
-    await screen.findByText('Printed ¥1,916');
-    expect(screen.queryByText(MISMATCH)).toBeNull();
-  });
-});
 
 test('removed lines come back with Undo, the last one first', async () => {
   const {book} = await openReview();

@@ -27,6 +27,7 @@ export function RegistrationResultScreen({
   const state = useRegistration(entryId);
   const errorText = useErrorText();
   const outcome = state.status === 'registered' ? state.points : null;
+  const refund = entry?.refund ?? false;
 
   // Done lies where Register was, so a double tap would close the result unseen.
   const [justOpened, setJustOpened] = useState(true);
@@ -60,9 +61,11 @@ export function RegistrationResultScreen({
         </View>
       }>
       <Card hero aria-live="polite">
-        {state.status === 'queued' && <QueueNotice entryId={entryId} />}
+        {state.status === 'queued' && (
+          <QueueNotice entryId={entryId} refund={refund} />
+        )}
         {state.status === 'registered' && (
-          <PointOutcomeView outcome={outcome} />
+          <PointOutcomeView outcome={outcome} refund={refund} />
         )}
         {state.status === 'failed' && (
           <EmptyState

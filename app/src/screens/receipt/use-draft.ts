@@ -4,6 +4,8 @@ import {useSync} from '../../context/sync.context';
 import {draftDropped, draftSaved, type Draft} from '../../features/draft.slice';
 import {useAppDispatch, useAppSelector} from '../../features/store';
 
+export type DraftChange = (current: Draft) => Partial<Draft>;
+
 /** The signed-in member's receipt under review, if there is one. */
 export function useDraft() {
   const {files} = useServices();
@@ -12,7 +14,7 @@ export function useDraft() {
   const draft = useAppSelector(state => state.draft.byMember[memberId]);
 
   const change = useCallback(
-    (changesTo: (current: Draft) => Partial<Draft>) =>
+    (changesTo: DraftChange) =>
       dispatch((_, getState) => {
         const current = getState().draft.byMember[memberId];
         if (current) {

@@ -115,6 +115,24 @@ export const SAMPLES = {
       ],
     },
   },
+  return: {
+    title: 'Return',
+    note: '¥2,178 comes back',
+    printout: {
+      store: 'あおぞらストア',
+      branch: 'みどり野店',
+      phone: '03-1234-5673',
+      rows: [
+        ['返品レシート'],
+        [],
+        ['フライパン', '-1,580'],
+        ['シャンプー', '-598'],
+        [],
+        ['合計', '-2,178'],
+        ['ご返金', '¥2,178'],
+      ],
+    },
+  },
   blank: {title: 'No text', note: 'An empty table', printout: null},
 } satisfies Record<
   string,

@@ -87,9 +87,7 @@ export function ManualForm({title, start, saveLabel, saving, notice}: Props) {
               control={control}
               warning={raised}
               hint={
-                form.type === 'refund'
-                  ? t('entry.manual.refundNote')
-                  : undefined
+                form.type === 'refund' ? t('entry.refund.effect') : undefined
               }
               onTyped={form.noteTyped}
             />
@@ -115,7 +113,9 @@ export function ManualForm({title, start, saveLabel, saving, notice}: Props) {
             <FormField
               control={control}
               name="storeName"
-              label={t('common.store')}
+              label={t(
+                kind === 'income' ? 'entry.manual.payer' : 'common.store',
+              )}
               autoComplete="off"
             />
             <FormField

@@ -1,3 +1,4 @@
+import type {EntryContent} from '@tsumoreshi/core/api/entries';
 import {linesYen, reopenLines} from '@tsumoreshi/core/editing/lines';
 import type {ReceiptFields} from '@tsumoreshi/core/editing/receipt-content';
 import {useCallback, useState, type ReactNode} from 'react';
@@ -37,6 +38,7 @@ export function ReceiptEdit({
     storeName: storeName ?? '',
     date,
     memo,
+    refund,
     lines: reopenLines(lines),
   }));
   const [fields, setFields] = useState(opened);
@@ -47,11 +49,14 @@ export function ReceiptEdit({
   );
   const wasNeverTaken = failure !== undefined && version === null;
   const isDateOpen = wasNeverTaken || failure?.code.startsWith('receipt_');
-  const check = useReceiptCheck(
-    fields,
-    content => saving.save({...content, refund}),
-    isDateOpen ? undefined : date,
-  );
+  const check = useReceiptCheck(fields, isDateOpen ? undefined : date);
+
+  function saveAs(source: EntryContent['source']) {
+    const content = check.contentAs(source);
+    if (content) {
+      saving.save(content);
+    }
+  }
 
   return (
     <Screen
@@ -65,19 +70,19 @@ export function ReceiptEdit({
             action={{
               label: saveLabel,
               busy: saving.busy,
-              onPress: () => check.saveAs('receipt'),
+              onPress: () => saveAs('receipt'),
             }}>
-            <LinesTotal yen={linesYen(fields.lines)} />
+            <LinesTotal yen={linesYen(fields.lines)} refund={fields.refund} />
           </TotalBar>
         </>
       }>
       <ReceiptForm
         fields={fields}
         check={check}
-        canBecomeManual={wasNeverTaken}
         photo={hasPhoto(photoOwner) && <PhotoThumbnail owner={photoOwner} />}
         notice={notice}
         onChange={onChange}
+        onKeepAsManual={wasNeverTaken ? () => saveAs('manual') : undefined}
       />
       <DiscardGuard unsaved={fields !== opened && !saving.done} />
     </Screen>

@@ -2,11 +2,13 @@ import type {LinesChange} from '@tsumoreshi/core/editing/lines';
 import type {ReceiptFields} from '@tsumoreshi/core/editing/receipt-content';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import type {ReceiptDraft} from '@tsumoreshi/core/receipt/draft';
-import {useCallback, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {DateField} from '../../../components/date-field';
 import {Notice} from '../../../components/notice';
+import {RowGroup} from '../../../components/row-group';
+import {SwitchRow} from '../../../components/switch-row';
 import {TextField} from '../../../components/text-field';
 import {useToday} from '../../../hooks/use-today';
 import {LineEditor} from '../lines/line-editor';
@@ -20,24 +22,24 @@ export type FieldsChange = (current: Fields) => Partial<Fields>;
 interface Props {
   fields: Fields;
   check: ReceiptCheck;
-  /** False once the server has the entry, which then stays a receipt. */
-  canBecomeManual: boolean;
   photo: ReactNode;
   notice: ReactNode;
   onChange: (change: FieldsChange) => void;
+  /** Left out once the server has the entry, which then stays a receipt. */
+  onKeepAsManual?: () => void;
 }
 
 export function ReceiptForm({
   fields,
   check,
-  canBecomeManual,
   photo,
   notice,
   onChange,
+  onKeepAsManual,
 }: Props) {
   const {t} = useTranslation();
   const today = useToday();
-  const {storeDoubt, dateDoubt, lines} = fields;
+  const {storeDoubt, dateDoubt, lines, refund = false} = fields;
   const {errors, dateFault} = check;
   const days = LIMITS.receiptAgeDays;
   const linesError = errors.lines ?? errors.totalYen;
@@ -45,6 +47,20 @@ export function ReceiptForm({
     (change: LinesChange) =>
       onChange(current => ({lines: change(current.lines)})),
     [onChange],
+  );
+  // Rarely wanted, so it comes last unless the form opens as a refund. It never moves under the thumb.
+  const [openedAsRefund] = useState(refund);
+  const refundSwitch = (
+    <RowGroup>
+      <SwitchRow
+        icon="arrow-undo-outline"
+        tone="success"
+        title={t('entry.refund.isRefund')}
+        note={t('entry.refund.isRefundNote')}
+        on={refund}
+        onChange={on => onChange(() => ({refund: on}))}
+      />
+    </RowGroup>
   );
 
   return (
@@ -57,6 +73,7 @@ export function ReceiptForm({
       above={
         <>
           {notice}
+          {openedAsRefund && refundSwitch}
           <View className="flex-row gap-3">
             <View className="flex-1 gap-3">
               <TextField
@@ -88,12 +105,12 @@ export function ReceiptForm({
             </View>
             {!!photo && <View className="w-20 pt-[22px]">{photo}</View>}
           </View>
-          {dateFault === 'receipt_too_old' && canBecomeManual && (
+          {dateFault === 'receipt_too_old' && onKeepAsManual && (
             <Notice
               message={t('entry.review.tooOld')}
               action={{
                 label: t('entry.review.keepAsManual'),
-                onPress: () => check.saveAs('manual'),
+                onPress: onKeepAsManual,
               }}
             />
           )}
@@ -104,14 +121,17 @@ export function ReceiptForm({
         </>
       }
       below={
-        <TextField
-          label={t('common.memo')}
-          value={fields.memo}
-          error={errors.memo}
-          autoComplete="off"
-          className="pt-2"
-          onChangeText={memo => onChange(() => ({memo}))}
-        />
+        <>
+          <TextField
+            label={t('common.memo')}
+            value={fields.memo}
+            error={errors.memo}
+            autoComplete="off"
+            className="pt-2"
+            onChangeText={memo => onChange(() => ({memo}))}
+          />
+          {!openedAsRefund && refundSwitch}
+        </>
       }
     />
   );

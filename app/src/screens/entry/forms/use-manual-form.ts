@@ -11,7 +11,6 @@ import {parseWhole} from '@tsumoreshi/core/money';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {v4 as uuid} from 'uuid';
 import {useBook} from '../../../context/book.context';
 import {useLanguage} from '../../../context/language.context';
 import {useSchemaForm} from '../../../hooks/use-schema-form';
@@ -19,6 +18,7 @@ import type {LineEditorRef} from '../lines/line-editor';
 import {contentErrors} from './content-errors';
 
 export interface ManualStart {
+  entryId: string;
   typed: TypedEntry;
   items: readonly Line[];
 }
@@ -40,11 +40,8 @@ export function useManualForm(
     control,
     name: ['type', 'amount', 'categoryId'],
   });
-  const [opened] = useState(() => ({
-    lines: reopenLines(start.items),
-    restId: uuid(),
-  }));
-  const [typedLines, setLines] = useState(opened.lines);
+  const [openedLines] = useState(() => reopenLines(start.items));
+  const [typedLines, setLines] = useState(openedLines);
 
   // Categories of the other kind are set aside, not forgotten, so switching the type back loses nothing.
   const kind = kindOfType(type);
@@ -84,7 +81,7 @@ export function useManualForm(
       (typedYen.current > 0 && itemsYen > typedYen.current)
         ? itemsYen
         : null,
-    unsaved: formState.isDirty || typedLines !== opened.lines,
+    unsaved: formState.isDirty || typedLines !== openedLines,
     error: formState.errors.root?.message,
 
     noteTyped(text: string) {
@@ -103,7 +100,7 @@ export function useManualForm(
         const content = manualContent(
           {...checked, categoryId: category.id},
           lines,
-          {id: opened.restId, language},
+          {entryId: start.entryId, language},
         );
         const [message] = Object.values(contentErrors(content, t));
         return message ? setError('root', {message}) : save(content);

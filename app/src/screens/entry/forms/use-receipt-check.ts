@@ -20,11 +20,7 @@ export type ReceiptCheck = ReturnType<typeof useReceiptCheck>;
  * Checks a receipt when it is to be saved, and after a refusal as the member mends it.
  * `settledDate` is one that the book has already taken, which stays valid however old it gets.
  */
-export function useReceiptCheck(
-  fields: ReceiptFields,
-  save: (content: EntryContent) => void,
-  settledDate?: Day,
-) {
+export function useReceiptCheck(fields: ReceiptFields, settledDate?: Day) {
   const {t} = useTranslation();
   const today = useToday();
   const editor = useRef<LineEditorRef>(null);
@@ -41,12 +37,16 @@ export function useReceiptCheck(
     errors: refusedAs
       ? contentErrors(receiptContent(fields, refusedAs), t)
       : {},
-    saveAs(source: EntryContent['source']) {
+    /** Null if there is a fault, which is then brought into view. */
+    contentAs(
+      source: EntryContent['source'],
+      checked = fields,
+    ): EntryContent | null {
       const {data, error} = entryContentSchema.safeParse(
-        receiptContent(fields, source),
+        receiptContent(checked, source),
       );
       if (data && !(source === 'receipt' && dateFault)) {
-        return save(data);
+        return data;
       }
       setRefusedAs(source);
       if (error?.issues.every(issue => issue.path[0] === 'memo')) {
@@ -54,6 +54,7 @@ export function useReceiptCheck(
       } else {
         editor.current?.scrollToTop({animated: true});
       }
+      return null;
     },
   };
 }

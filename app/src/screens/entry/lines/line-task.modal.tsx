@@ -61,7 +61,7 @@ export function LineTaskModal({task, lines, kind, onChange, onTask}: Props) {
           kind={kind}
           value={line.categoryId}
           onChange={categoryId =>
-            finish(all => putLine(all, {...line, categoryId}))
+            finish(all => fileUnder(all, categoryId, ({id}) => id === line.id))
           }
         />
       </Sheet>

@@ -107,7 +107,11 @@ export function LineModal({line, lines, kind, onDone, onClose}: Props) {
       <FormField
         control={control}
         name="name"
-        label={t('entry.lines.name')}
+        label={t(
+          role === 'item' && kind === 'expense'
+            ? 'entry.lines.productName'
+            : 'entry.lines.name',
+        )}
         autoFocus={isNew}
         autoComplete="off"
         onSubmitEditing={submit}

@@ -9,17 +9,17 @@ import {SHADOWS} from '../../../utils/palette';
 
 type Props = PropsWithChildren<{
   action: Action & {busy: boolean};
-  /** A strip along the top of the bar. */
-  warning?: ReactNode;
+  /** Runs along the top of the bar. */
+  strip?: ReactNode;
 }>;
 
 /** Floats above the bottom edge. Children are the figures at its left. */
-export function TotalBar({action, warning, children}: Props) {
+export function TotalBar({action, strip, children}: Props) {
   return (
     <View
       style={SHADOWS.floating}
       className="overflow-hidden rounded-hero border border-edge bg-card">
-      {warning}
+      {strip}
       <View className="flex-row items-center gap-2 p-2 pl-4">
         <View className="flex-1">{children}</View>
         <Button {...action} className="min-w-[36%] max-w-[50%]" />
@@ -28,12 +28,12 @@ export function TotalBar({action, warning, children}: Props) {
   );
 }
 
-export function LinesTotal({yen}: {yen: number}) {
+export function LinesTotal({yen, refund}: {yen: number; refund?: boolean}) {
   const {t} = useTranslation();
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-2">
       <AppText variant="label" tone="muted">
-        {t('entry.review.total')}
+        {t(refund ? 'common.refund' : 'entry.review.total')}
       </AppText>
       <AppText testID="lines-total" variant="figure">
         {formatYen(yen)}

@@ -45,8 +45,14 @@ function Earned({awards}: Pick<PointOutcome, 'awards'>) {
   );
 }
 
-/** What the server said a receipt came to. Null if it was accepted before this launch. */
-export function PointOutcomeView({outcome}: {outcome: PointOutcome | null}) {
+/** What the server said a receipt came to. Null for a refund, or if it was accepted before this launch. */
+export function PointOutcomeView({
+  outcome,
+  refund,
+}: {
+  outcome: PointOutcome | null;
+  refund: boolean;
+}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   switch (outcome?.result) {
@@ -98,7 +104,14 @@ export function PointOutcomeView({outcome}: {outcome: PointOutcome | null}) {
         </EmptyState>
       );
     case undefined:
-      return (
+      return refund ? (
+        <EmptyState
+          icon="arrow-undo"
+          tone="success"
+          title={t('entry.refund.saved')}
+          message={t('entry.result.refundNote')}
+        />
+      ) : (
         <EmptyState
           icon="checkmark"
           tone="success"

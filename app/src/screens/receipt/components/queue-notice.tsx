@@ -5,7 +5,13 @@ import {useEntryActions} from '../../../hooks/use-entry-actions';
 import {Waiting} from '../../entry/components/waiting';
 
 /** Waits a moment for the server's answer, then says that the receipt is queued. */
-export function QueueNotice({entryId}: {entryId: string}) {
+export function QueueNotice({
+  entryId,
+  refund,
+}: {
+  entryId: string;
+  refund: boolean;
+}) {
   const {t} = useTranslation();
   const actions = useEntryActions();
   const [waited, setWaited] = useState(false);
@@ -19,7 +25,9 @@ export function QueueNotice({entryId}: {entryId: string}) {
       icon="cloud-upload-outline"
       tone="warning"
       title={t('entry.result.queued')}
-      message={t('entry.result.queuedNote')}
+      message={t(
+        refund ? 'entry.result.queuedRefundNote' : 'entry.result.queuedNote',
+      )}
     />
   ) : (
     <Waiting title={t('entry.result.sending')} />

@@ -1,81 +1,47 @@
-import {linesYen, newLine} from '@tsumoreshi/core/editing/lines';
+import {linesYen} from '@tsumoreshi/core/editing/lines';
 import {
-  matchPrintedTotal,
+  isMismatch,
   missingYen,
+  withPrintedTotal,
 } from '@tsumoreshi/core/editing/printed-total';
 import {formatYen} from '@tsumoreshi/core/money';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {v4 as uuid} from 'uuid';
 import {AppText} from '../../../components/app-text';
-import {Button} from '../../../components/button';
 import {Icon} from '../../../components/icon';
-import {useBook} from '../../../context/book.context';
 import type {Draft} from '../../../features/draft.slice';
 import {LinesTotal, TotalBar} from '../../entry/lines/total-bar';
+import type {DraftChange} from '../use-draft';
 import {PrintedTotalModal} from './printed-total.modal';
+import {TotalStrip} from './total-strip';
 
 interface Props {
   draft: Draft;
   busy: boolean;
-  onChange: (change: (current: Draft) => Partial<Draft>) => void;
+  onChange: (change: DraftChange) => void;
   onRegister: () => void;
 }
 
-/** The lines' total over the printed one, with the warning when they differ. */
-export function ReviewBar({
-  draft: {lines, printedTotalYen: printedYen},
-  busy,
-  onChange,
-  onRegister,
-}: Props) {
+/** The lines' total over the printed one. Only an exact and undoubted match gets the tick. */
+export function ReviewBar({draft, busy, onChange, onRegister}: Props) {
   const {t} = useTranslation();
-  const {categoryOf} = useBook();
   const [correcting, setCorrecting] = useState(false);
-  const missing = missingYen(lines, printedYen);
-  const agrees = printedYen !== null && missing === 0;
-  const tone = agrees ? 'success' : 'warning';
-
-  function adjustTo(yen: number) {
-    const blank = {
-      ...newLine(uuid(), categoryOf(null, 'expense').id),
-      name: t('entry.lines.roles.adjustment'),
-    };
-    onChange(current => ({
-      lines: matchPrintedTotal(current.lines, yen, blank),
-    }));
-  }
-
-  const warning = printedYen !== null && missing !== 0 && (
-    <View
-      aria-live="polite"
-      className="flex-row items-center gap-2 bg-amber/10 py-1.5 pl-3 pr-2">
-      <Icon name="warning" tone="warning" size={18} />
-      <AppText variant="note" className="flex-1">
-        {t(missing > 0 ? 'entry.review.linesShort' : 'entry.review.linesOver', {
-          yen: formatYen(Math.abs(missing)),
-        })}
-      </AppText>
-      <Button
-        small
-        variant="outline"
-        label={t('entry.review.match')}
-        onPress={() => adjustTo(printedYen)}
-      />
-    </View>
-  );
+  const {lines, refund, totalDoubted, printedTotalYen: printedYen} = draft;
+  const warns = printedYen === null || totalDoubted || isMismatch(draft);
+  const agrees = !warns && missingYen(draft) === 0;
+  const tone = (warns && 'warning') || (agrees && 'success') || 'muted';
 
   return (
     <TotalBar
-      warning={warning}
+      strip={<TotalStrip draft={draft} onChange={onChange} />}
       action={{label: t('entry.review.register'), busy, onPress: onRegister}}>
       <Pressable
         role="button"
         accessibilityHint={t('entry.review.correctPrinted')}
         onPress={() => setCorrecting(true)}
         className="min-h-11 justify-center active:opacity-60">
-        <LinesTotal yen={linesYen(lines)} />
+        <LinesTotal yen={linesYen(lines)} refund={refund} />
         <View className="flex-row items-center gap-1">
           {agrees && <Icon name="checkmark-circle" tone={tone} size={14} />}
           <AppText variant="action" tone={tone} className="shrink">
@@ -90,9 +56,9 @@ export function ReviewBar({
         <PrintedTotalModal
           yen={printedYen}
           onClose={() => setCorrecting(false)}
-          onDone={printedTotalYen => {
+          onDone={yen => {
             setCorrecting(false);
-            onChange(() => ({printedTotalYen}));
+            onChange(current => withPrintedTotal(current, yen));
           }}
         />
       )}

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
 import {press, renderApp} from '../../../test/render-app';
+import releasedDraft from './draft-format-1.json';
 
 export const printed = ({
   store = 'スーパーひだまり',
@@ -44,4 +45,36 @@ export async function openReview(text = printed()) {
   await openCamera(phone.services);
   await takePhoto();
   return phone;
+}
+
+/** A phone that holds the draft which 1.0.0 stored for `printed()`, with any changes. */
+export async function phoneWithDraft(change = _draft => ({})) {
+  const phone = await phoneThatReads();
+  const {device, files, storage} = phone.services;
+  const photoName = `${phone.memberId}-${releasedDraft.entryId}.jpg`;
+  const draft = {...releasedDraft, photoName, ...change(releasedDraft)};
+  await files.keep(device.newPicture().uri, photoName);
+  await storage.setItem(
+    'persist:draft',
+    JSON.stringify({
+      byMember: JSON.stringify({[phone.memberId]: draft}),
+      _persist: JSON.stringify({version: 1, rehydrated: true}),
+    }),
+  );
+  return phone;
+}
+
+export async function resumeDraft(phone) {
+  renderApp(phone.services);
+  await press(/A receipt is not registered yet/);
+  await screen.findByTestId('lines-total');
+  return phone;
+}
+
+export async function register(answer?) {
+  await press('Register');
+  if (answer) {
+    await press(answer);
+  }
+  await screen.findByTestId('points-earned');
 }

@@ -1,22 +1,29 @@
-import type {Day} from '@tsumoreshi/core/dates';
+import type {EntryContent} from '@tsumoreshi/core/api/entries';
 import {isAlreadyBooked} from '@tsumoreshi/core/editing/receipt-content';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/notice';
-import type {Draft} from '../../../features/draft.slice';
 import {useEntries} from '../../../hooks/use-entries';
 
+interface Props {
+  entryId: string;
+  content: EntryContent;
+}
+
 /** Warns when the book already holds this store, date and total. */
-export function AlreadyBooked({draft, date}: {draft: Draft; date: Day}) {
+export function AlreadyBooked({entryId, content}: Props) {
   const {t} = useTranslation();
+  const {date, refund} = content;
   const others = useEntries({from: date, to: date}).entries.filter(
-    ({id}) => id !== draft.entryId,
+    ({id}) => id !== entryId,
   );
   return (
-    isAlreadyBooked(draft, others) && (
+    isAlreadyBooked(content, others) && (
       <Notice
         status="warning"
         icon="copy-outline"
-        message={t('entry.review.alreadyBooked')}
+        message={t(
+          refund ? 'entry.refund.alreadyBooked' : 'entry.review.alreadyBooked',
+        )}
       />
     )
   );
