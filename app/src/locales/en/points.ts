@@ -8,8 +8,18 @@ export const points = {
   nextBonus: 'Next bonus',
   toGo_one: '{{count}} more day',
   toGo_other: '{{count}} more days',
-  allTiers: 'All done',
-  allTiersNote: 'Every bonus earned',
+  noBonus: {
+    all_earned: {
+      figure: 'All done',
+      note: 'Every bonus earned',
+      line: 'Every bonus earned',
+    },
+    out_of_reach: {
+      figure: 'Next month',
+      note: 'Too few days left',
+      line: 'Bonuses start again next month',
+    },
+  },
   unlinked:
     'Receipts are still saved, but earn no points until a card is linked.',
   stamps: {

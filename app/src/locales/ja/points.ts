@@ -10,13 +10,23 @@ export const points: Japanese<typeof english> = {
   notCountedToday: '今日はまだです',
   nextBonus: '次のボーナス',
   toGo_other: 'あと{{count}}日',
-  allTiers: 'すべて達成',
-  allTiersNote: '今月分は獲得済み',
+  noBonus: {
+    all_earned: {
+      figure: 'すべて達成',
+      note: '今月分は獲得済み',
+      line: '今月のボーナスはすべて達成',
+    },
+    out_of_reach: {
+      figure: '来月から',
+      note: '今月は日数不足',
+      line: '次のボーナスは来月から',
+    },
+  },
   unlinked: '記録はできますが、ポイントを貯めるにはカードの連携が必要です。',
   stamps: {
     title: '{{month}}のスタンプカード',
     summary: '{{total}}日中{{count}}日分のスタンプ',
-    rule: 'レシートを登録した日にスタンプが1つ付きます。\n毎月{{first}}日以降は、1日につき{{points}} ptも貯まります。',
+    rule: 'レシートを登録した日にスタンプが1つ付きます。\n毎月{{first}}日からは、登録した日ごとに{{points}} pt貯まります。',
     next_other: 'あと{{count}}日で +{{points}} pt',
   },
   history: '獲得履歴',

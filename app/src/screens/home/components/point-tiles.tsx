@@ -1,4 +1,9 @@
 import {monthOf} from '@tsumoreshi/core/dates';
+import {
+  bonusOutlook,
+  type BonusOutlook,
+} from '@tsumoreshi/core/points/bonus-outlook';
+import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {FigureTile} from '../../../components/figure-tile';
@@ -11,6 +16,17 @@ import {useToday} from '../../../hooks/use-today';
 import {useAppNavigation} from '../../../navigations/stack';
 
 const UNKNOWN = '–';
+
+const bonusFigures = (outlook: BonusOutlook, t: TFunction) =>
+  outlook.state === 'ahead'
+    ? {
+        value: `+${t('common.points', {points: outlook.points})}`,
+        footer: t('points.toGo', {count: outlook.daysToGo}),
+      }
+    : {
+        value: t(`points.noBonus.${outlook.state}.figure`),
+        footer: t(`points.noBonus.${outlook.state}.note`),
+      };
 
 export function PointTiles() {
   const {t} = useTranslation();
@@ -44,17 +60,12 @@ export function PointTiles() {
         ),
       }
     : {value: UNKNOWN, footer: asOf};
-  const lastTier = summary
-    ? {value: t('points.allTiers'), footer: t('points.allTiersNote')}
+  const bonus = summary
+    ? bonusFigures(
+        bonusOutlook(summary, today, summary.countedDays.includes(today)),
+        t,
+      )
     : days;
-  const bonus = summary?.nextBonusDays
-    ? {
-        value: `+${t('common.points', {points: summary.nextBonusPoints})}`,
-        footer: t('points.toGo', {
-          count: summary.nextBonusDays - summary.registrationDays,
-        }),
-      }
-    : lastTier;
 
   return (
     <Pressable

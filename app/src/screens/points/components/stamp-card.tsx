@@ -1,5 +1,6 @@
 import type {PointSummary} from '@tsumoreshi/core/api/points';
 import type {Day} from '@tsumoreshi/core/dates';
+import {bonusOutlook} from '@tsumoreshi/core/points/bonus-outlook';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
@@ -8,7 +9,9 @@ import {Card} from '../../../components/card';
 import {Icon} from '../../../components/icon';
 import {SectionHeading} from '../../../components/section-heading';
 import {useDateText} from '../../../hooks/use-date-text';
+import {useToday} from '../../../hooks/use-today';
 import {useAppNavigation} from '../../../navigations/stack';
+import {BonusLine} from './bonus-line';
 
 const PER_ROW = 5;
 
@@ -52,14 +55,14 @@ function Stamp({place, stampedOn, bonus}: StampProps) {
   );
 }
 
-export function StampCard({
-  summary: {monthKey, countedDays, rules, nextBonusDays, nextBonusPoints},
-}: {
-  summary: PointSummary;
-}) {
+export function StampCard({summary}: {summary: PointSummary}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const dateText = useDateText();
+  const today = useToday();
+  const {monthKey, countedDays, rules} = summary;
+  const outlook = bonusOutlook(summary, today, countedDays.includes(today));
+  const tiersInReach = rules.tiers.filter(({days}) => days <= outlook.mostDays);
   const places =
     PER_ROW *
     Math.ceil(
@@ -77,14 +80,7 @@ export function StampCard({
           <AppText variant="figure">
             {t('common.days', {count: countedDays.length})}
           </AppText>
-          <AppText variant="action" tone="warning">
-            {nextBonusDays === null
-              ? t('points.allTiersNote')
-              : t('points.stamps.next', {
-                  count: nextBonusDays - countedDays.length,
-                  points: nextBonusPoints,
-                })}
-          </AppText>
+          <BonusLine outlook={outlook} />
         </View>
         <View
           accessible
@@ -99,7 +95,7 @@ export function StampCard({
               key={at}
               place={at + 1}
               stampedOn={countedDays[at]}
-              bonus={rules.tiers.find(tier => tier.days === at + 1)?.points}
+              bonus={tiersInReach.find(tier => tier.days === at + 1)?.points}
             />
           ))}
         </View>
