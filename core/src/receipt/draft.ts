@@ -7,7 +7,6 @@ import {LIMITS} from '../limits';
 import {clipText} from '../text';
 import {filledInLines} from './fill-in';
 import {
-  BARE_ITEM,
   type DateDoubt,
   type LineDoubt,
   type Reading,
@@ -78,22 +77,31 @@ function priced({name, role, quantity, amountYen}: ReadLine) {
   };
 }
 
-/** A slip with only a total becomes one line, which the member can name. */
-const linesOf = ({lines, totalYen}: Reading): ReadLine[] =>
-  lines.length === 0 && totalYen !== null
-    ? [{...BARE_ITEM, amountYen: totalYen, doubt: 'name_missing'}]
-    : lines;
+type IdentifiedLine = ReadLine & {id: string};
+
+/** A line that another reading has too shares its id, so that a choice between them keeps the member's changes. */
+function withIds(
+  lines: readonly ReadLine[],
+  newId: () => string,
+  others: readonly IdentifiedLine[] = [],
+): IdentifiedLine[] {
+  const free = [...others];
+  return lines.map(line => {
+    const at = free.findIndex(
+      ({role, name}) => role === line.role && name === line.name,
+    );
+    const [twin] = at < 0 ? [] : free.splice(at, 1);
+    return {...line, id: twin?.id ?? newId()};
+  });
+}
 
 function draftLines(
+  identified: readonly IdentifiedLine[],
   reading: Reading,
   store: ReadStore,
   member: Member,
 ): DraftLine[] {
   const uncategorised = uncategorisedOf(member.categories, 'expense');
-  const identified = linesOf(reading).map(line => ({
-    ...line,
-    id: member.newId(),
-  }));
   const plain = identified.map(read => {
     const line: DraftLine = {
       ...priced(read),
@@ -122,6 +130,7 @@ export function draftFromReading(
   const {corrections, shops = []} = member;
   const store = recallStore(reading.store, corrections.stores, shops);
   const storeName = clipText(store.name, LIMITS.nameLength);
+  const lines = withIds(reading.lines, member.newId);
   return {
     storeName,
     storeDoubt: store.doubt,
@@ -133,9 +142,14 @@ export function draftFromReading(
     totalDoubted: reading.totalDoubted,
     otherTotal: otherTotal && {
       printedTotalYen: otherTotal.totalYen,
-      lines: draftLines({...reading, ...otherTotal}, store, member),
+      lines: draftLines(
+        withIds(otherTotal.lines, member.newId, lines),
+        {...reading, ...otherTotal},
+        store,
+        member,
+      ),
     },
-    lines: draftLines(reading, store, member),
+    lines: draftLines(lines, reading, store, member),
     refund: reading.refund,
     payment: reading.payment,
     mayNotBeReceipt: reading.mayNotBeReceipt,

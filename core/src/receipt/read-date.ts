@@ -16,7 +16,8 @@ const WEEKDAYS = '日月火水木金土';
 const MONTH = String.raw`(1[0-2]|0?[1-9])`;
 // Two digits are tried first, because the time may follow with no space.
 const DAY = String.raw`([0-3]\d|[1-9])`;
-const REST = `[年/.-] ?${MONTH} ?[月/.-] ?${DAY}`;
+// Tickets pad with a hyphen.
+const REST = `[年/.-][ -]?${MONTH} ?[月/.-][ -]?${DAY}`;
 
 const spelling = (pattern: string, firstYear: number, score: number) => ({
   pattern: new RegExp(pattern),
@@ -28,9 +29,9 @@ const SPELLINGS = [
   spelling(String.raw`(20\d\d) ?${REST}`, 0, 3),
   spelling(String.raw`(?:令和?|(?<![A-Z])R\.?) ?(\d\d?|元) ?${REST}`, 2018, 3),
   spelling(String.raw`(?:平成|(?<![A-Z])H\.?) ?(\d\d?) ?${REST}`, 1988, 3),
-  // 年 or 月 misread
+  // 年, 月 or 日 misread
   spelling(
-    String.raw`(?<!\d)(20[0-3]\d)[^\d,:]{1,3}${MONTH}[^\d,:]{1,3}${DAY}(?= ?[日(]| \d\d?:)`,
+    String.raw`(?<!\d)(20[0-3]\d)[^\d,:]{1,3}${MONTH}[^\d,:]{1,3}${DAY}(?= ?[(一-鿿BEH]| \d\d?:)`,
     0,
     2,
   ),
@@ -107,7 +108,7 @@ function mentionIn(row: string, today: Day | undefined): Mention | null {
     .replace(/\s+/g, ' ')
     .replace(/(?<!\d)\d(?: \d)+(?![\d:])/g, withoutSpaces)
     .replace(/2 ?0 ?\d ?\d(?= ?年)/, withoutSpaces)
-    .replace(/(?<=\d)[ー一](?=\d)/g, '-')
+    .replace(/(?<=\d)[ー一-](?: ?[ー一-])?(?=\d)/g, '-')
     .replace(/(?<=\d)[OoIl]|[OoIl](?=[\d月日])/g, withDigits);
   const found = dayIn(text, today);
   if (!found) {
@@ -163,7 +164,7 @@ export function readDate(
 ): Pick<Reading, 'date' | 'dateDoubt'> & {rowAt?: number} {
   const mentions = rows.flatMap((row, rowAt) => {
     const mention =
-      /\d\s?[年月日/.:-]/.test(row) &&
+      /\d\s?[年月日/.:ー一-]|20\d\d\D/.test(row) &&
       mentionIn(withNeighbours(rows, rowAt), today);
     return mention ? {...mention, rowAt} : [];
   });

@@ -33,7 +33,8 @@ describe.each(['corners', 'frames', 'none'])(
           generateReceipt(seed, {geometry, losesAnItem: true, misreadShare: 0})
             .lines,
         );
-        return sumOf(lines, line => line.amountYen) === totalYen;
+        const items = lines.filter(line => line.doubt !== 'name_missing');
+        return sumOf(items, line => line.amountYen) === totalYen;
       });
       expect(balancing.length / SEEDS.length).toBeLessThan(0.02);
     });

@@ -27,9 +27,16 @@ interface Pairing {
   before: Pairing | null;
 }
 
+/** A leading 4 may be the yen sign. */
+const hasPrice = ({amount, kind, text}: Row) =>
+  amount?.form === 'money' ||
+  amount?.form === 'cut' ||
+  (amount?.form === 'bare' &&
+    (kind === 'text' ? /\s4\d{3}\D?$/ : /\D4\d+\D?$/).test(text));
+
 /** How much a label lacks an amount. */
 function needOf(row: Row, nextLabel: Row | undefined): number {
-  if (row.amount?.form === 'money') {
+  if (hasPrice(row)) {
     return 0;
   }
   if (

@@ -10,38 +10,70 @@ type Assessment = Pick<ReadLine, 'confidence' | 'doubt'>;
 
 const DOUBTFUL_BELOW = 0.6;
 
-/** The amounts in which one wrong digit would explain the gap. Where a lookalike digit would, only those. */
+/** The print ran into the name, lost its first digits, or had to be reread. */
+const isDamaged = ({cost, row}: Purchase) =>
+  cost > 0 || row.amount.form === 'glued' || row.amount.form === 'cut';
+
+/** How likely a recogniser is to have read this amount where the other was printed. 0 if it takes more than one slip. */
+function slipOdds({yen, row}: Purchase, printedYen: number): number {
+  const [read, printed] = [String(Math.abs(yen)), String(Math.abs(printedYen))];
+  if (yen * printedYen <= 0) {
+    return 0;
+  }
+  // First digits are lost together with the yen sign, seldom from behind it.
+  if (printed.endsWith(read) || read.endsWith(printed)) {
+    return row.amount.yenSign === 'read'
+      ? Number(distance(read, printed) === 1)
+      : 3;
+  }
+  if (distance(read, printed) !== 1) {
+    return 0;
+  }
+  const isLookalike = [...read].every((digit, at) =>
+    looksLike(digit, printed.charAt(at)),
+  );
+  return read.length !== printed.length || isLookalike ? 3 : 2;
+}
+
+/** The rows whose amounts are likeliest to be behind the gap. While one is visibly damaged, no clean one is blamed. */
 export function suspectsAmong(
   purchases: readonly Purchase[],
   gapYen: number,
 ): Set<number> {
-  const near = purchases
-    .map(({yen}) => ({yen, read: String(yen), mended: String(yen + gapYen)}))
-    .filter(
-      ({yen, read, mended}) =>
-        yen * (yen + gapYen) > 0 && distance(read, mended) === 1,
-    );
-  const likely = near.filter(
-    ({read, mended}) =>
-      read.length !== mended.length ||
-      [...read].every((digit, at) => looksLike(digit, mended.charAt(at))),
+  const unproven = purchases.filter(
+    ({count, yen}) => gapYen !== 0 && !multipliesTo(count, yen),
   );
-  return new Set((likely.length > 0 ? likely : near).map(({yen}) => yen));
+  if (unproven.some(isDamaged)) {
+    return new Set();
+  }
+  const areSigned =
+    2 * purchases.filter(({row}) => row.amount.yenSign).length >
+    purchases.length;
+  const odds = unproven.map(purchase => {
+    const lacksSign =
+      areSigned && purchase.yen > 0 && purchase.row.amount.yenSign !== 'read';
+    return slipOdds(purchase, purchase.yen + gapYen) * (lacksSign ? 2 : 1);
+  });
+  const best = Math.max(1, ...odds);
+  return new Set(
+    unproven.filter((_, at) => odds[at] === best).map(({row}) => row.at),
+  );
 }
 
 function amountTrust(
-  {row, yen, cost, count}: Purchase,
+  purchase: Purchase,
   gapYen: number | null,
   suspects: ReadonlySet<number>,
 ): number {
-  const isPlain = cost === 0 && row.amount.form !== 'glued';
+  const {row, yen, count} = purchase;
+  const isPlain = !isDamaged(purchase);
   if (gapYen === 0 || multipliesTo(count, yen)) {
     return isPlain ? 1 : 0.7;
   }
   if (!isPlain) {
     return 0.3;
   }
-  return suspects.has(yen) ? 0.5 : 0.75;
+  return suspects.has(row.at) ? 0.5 : 0.75;
 }
 
 /** `gapYen` is what the lines fall short of the receipt's own sums by, or null if it prints none. */

@@ -16,7 +16,7 @@ const FULL_COLUMN = 0.75;
 
 // Where a number beside a name may be the count: in a column after it, or before it.
 const COUNT_COLUMNS = [
-  /\s(\d\d?)\s?[コ個本枚冊杯皿]?$/,
+  /\s(\d\d?)\s?[コ個本枚冊杯皿名]?$/,
   /^(\d\d?)(?:\s|(?=[^\d\s個本枚]))/,
 ];
 

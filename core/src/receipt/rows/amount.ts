@@ -8,9 +8,11 @@ export interface Amount {
   otherYen: number[];
   /**
    * `money` has a yen sign, a minus, a comma or a tax mark; `bare` is a number by itself; `glued` ends a word;
-   * `implied` is a count times a unit price.
+   * `implied` is a count times a unit price; `cut` has lost its thousands, and stands for the least that it can be.
    */
-  form: 'money' | 'bare' | 'glued' | 'implied';
+  form: 'money' | 'bare' | 'glued' | 'implied' | 'cut';
+  /** `guessed` is a leading 4 taken for one. */
+  yenSign: 'read' | 'guessed' | null;
 }
 
 /** Whole yen, whose comma may have been read as a dot. */
@@ -24,8 +26,12 @@ const MEASURE =
   /^ ?([%点個コ本枚冊通名人袋箱入缶杯皿玉束粒食円回倍号番階年月日時分秒才歳割gLlPpF]|m[lLm]?|k|cm|ML)/;
 const TAX_MARK = /[※*軽内外非込税円]/;
 const LAST_NUMBER = /^(.*?)(-?¥?-?[*※]?)(\d[\d,.]*\d|\d)(円?)(\D{0,6})$/;
-const WELL_GROUPED = new RegExp(`^(?:${NUMBER})$`);
-const SET_APART = /(^|[\s:※*軽内外非込計額税])\(?$/;
+const WELL_GROUPED = new RegExp(`^4?(?:${NUMBER})$`);
+const SET_APART = /(^|[\s:※*軽内外非込計額税金賃])\(?$/;
+
+// What is left of a yen sign and the thousands, with their comma.
+const LOST_THOUSANDS =
+  /(?:(?<=^|[\s(計額])[^\s\d(-]{1,2}|(?<!\d)[¥キギ羊半当FY]|(?<!\d ?)), ?$/;
 
 /** A yen sign is read as a digit or fuses with a leading 1, and a mark behind the price is read as a digit. */
 function otherReadings(
@@ -68,12 +74,31 @@ export function splitAmount(
     LAST_NUMBER.exec(text) ?? [];
   // A fourth digit after a comma can only be a misread mark or bracket.
   const digits = printed.replace(/([,.]\d{3})\d$/, '$1');
+  if (
+    digits.length === 3 &&
+    sign === '' &&
+    !MEASURE.test(after) &&
+    LOST_THOUSANDS.test(before)
+  ) {
+    const label = before.replace(LOST_THOUSANDS, '');
+    return {
+      before: label,
+      marks: after,
+      amount: {
+        yen: 1000 + numberOf(digits),
+        isNegative: label.endsWith('-'),
+        otherYen: [],
+        form: 'cut',
+        yenSign: null,
+      },
+    };
+  }
   const hasYenSign = sign.includes('¥');
   const form = formOf(before, sign, digits, unit + after);
   const isOtherNumber =
     !WELL_GROUPED.test(digits) ||
     MEASURE.test(after) ||
-    after.replace(/[\s()※*軽内外非込税-]/g, '').length > 1 ||
+    after.replace(/[\s()※*軽内外非込税-]|区間/g, '').length > 1 ||
     /\d[:/]$/.test(before) ||
     (/\d$/.test(before) && sign === '-') ||
     /^\d{7}/.test(digits) ||
@@ -96,6 +121,7 @@ export function splitAmount(
       isNegative: sign.includes('-') || (!hasYenSign && after.startsWith('-')),
       otherYen: unit ? [] : otherReadings(digits, hasYenSign, form === 'glued'),
       form,
+      yenSign: hasYenSign ? 'read' : null,
     },
   };
 }

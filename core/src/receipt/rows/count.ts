@@ -56,10 +56,10 @@ const SPELLINGS = [
     TIMES,
     String.raw`(?=¥?\d[\d,])${PRICE}${END}`,
   ),
-  // 150×2, (¥150) *2
+  // 150×2, (¥150) *2. A screw of 4x30 is no count.
   spelling(
     PRICE_FIRST,
-    `${START}${PRICE}\\)?`,
+    `${START}(?!\\d\\d?${TIMES}\\d\\d)${PRICE}\\)?`,
     TIMES,
     `${QUANTITY}(?: ?${COUNTER})?${END}`,
   ),

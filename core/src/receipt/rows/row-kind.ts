@@ -26,7 +26,7 @@ export type RowKind =
   | 'note';
 
 const CASHLESS =
-  /[クグ]レ[ジシ][ッツ]ト|電子マネー|マネー$|銀聯|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済額?$|^カード(.?.?$|支払|ご?利用)|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|sugoca|nimoca|manaca|quo|(楽天)?edy|id\b)/i;
+  /[クグ]レ[ジシ][ッツ]ト|電子マネ|マネー?$|銀聯|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済額?$|^カード(.?.?$|支払|ご?利用)|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|sugoca|nimoca|manaca|quo|(楽天)?edy|id\b)/i;
 
 // The first that matches decides, so narrower phrases stand before the words they contain.
 const KEYWORDS: [RowKind, RegExp][] = [
@@ -44,13 +44,15 @@ const KEYWORDS: [RowKind, RegExp][] = [
   ],
   ['note', /[ポボホ]イント|point|マイル/i],
   ['itemCount', /[点品個通]数|数量合?計|\d点買/],
+  ['total', /(返品|返金|払い?戻し?)(合計|計)/],
+  ['payment', /返金|払い?戻/],
   ['void', /取消|取り消|返品|訂正|void/i],
   ['note', /[値割]引き?(除外|[非不]?対象)|通常価格|(?<!限)定価|元値/],
   ['subtotal', /[値割]引き?[前後]/],
   ['discountRecap', /[値割]引き?額?(合計|計|総額)|合計[値割]引/],
   [
     'discount',
-    /[値割]引|値下|半額|ネビキ|ワリビキ|[クグ]ー[ポボホ]ン|[%円]引|[%円]off|[%円]オフ|割$|discount|coupon/i,
+    /[値割]引|値下|半額|ネビキ|ワリビキ|[クグ]ー[ポボホ]ン|[%円]引|[%円]off|[%円]オフ|割$|サービス券|優待(?!券)|端数|切り?捨|discount|coupon/i,
   ],
   ['charge', /^(サービス|奉仕)料(?!.*税)|^深夜(料|割増)/],
   ['change', /[おぉ]釣|釣り?[銭札]|^.?釣り?$|お?つり銭?$|^change/i],
@@ -76,7 +78,7 @@ const KEYWORDS: [RowKind, RegExp][] = [
   ['sum', /^.{0,3}(?<![時温度重圧数設])計[額/]?$|^合.?$|^.?十$|買上高/],
   [
     'note',
-    /no[.:\d]|no$|^レジ(?!.*[袋バブ])|担当|^責|責:|取引|テーブル|^卓|[人客]数|\d名|営業時間|^fax|〒|丁目|http|www|\d:\d\d/i,
+    /no[.:\d]|no$|^レジ(?![ァ-ー]|.*[袋バブ])|担当|^責|責:|取引|テーブル|^卓|[人客]数|\d名|営業時間|^fax|〒|丁目|http|www|\d:\d\d/i,
   ],
 ];
 
@@ -85,11 +87,15 @@ const DECORATION = /[\s()[\]<>【】《》「」*※★☆■◆●=!、。]|^[-
 // After an item's name, these only say how the item is taxed.
 const TAX_CLASS = /(?<=[^%]{3})([内外]税|非課税|税[込抜])$/;
 
+/** A label without spaces and ornaments, and with the O that was read as a zero. */
+export const wordsOf = (label: string): string =>
+  withKatakanaRestored(label)
+    .replace(DECORATION, '')
+    .replace(/(?<=[A-Z%])0(?=[A-Z])/g, 'O');
+
 /** What a row's words say it is. The receipt's sums may still overrule them. */
 export function kindOf(label: string): RowKind {
-  const words = withKatakanaRestored(label)
-    .replace(DECORATION, '')
-    .replace(TAX_CLASS, '');
+  const words = wordsOf(label).replace(TAX_CLASS, '');
   return (
     (words && KEYWORDS.find(([, pattern]) => pattern.test(words))?.[0]) ||
     'text'

@@ -47,9 +47,16 @@ function checkedBy(
     return amount ?? null;
   }
   if (!amount) {
-    return {yen, isNegative: false, otherYen: [], form: 'implied'};
+    return {
+      yen,
+      isNegative: false,
+      otherYen: [],
+      form: 'implied',
+      yenSign: null,
+    };
   }
-  return [amount.yen, ...amount.otherYen].includes(yen)
+  const isRestOfIt = amount.form === 'cut' && (yen - amount.yen) % 1000 === 0;
+  return isRestOfIt || [amount.yen, ...amount.otherYen].includes(yen)
     ? {...amount, yen, otherYen: [], form: 'money'}
     : {...amount, otherYen: [...amount.otherYen, yen]};
 }
@@ -60,8 +67,8 @@ const SPLIT_DIGITS = /¥\d+[,.][\d\t]+$|¥\d+(\t\d)+(\t\d)$/;
 // Stamps, pen marks and the table beneath are recognised as scraps to the right of a price.
 const SCRAPS = /(?<=¥[\d,.]+[^\d\t]{0,2})(\t[^¥\t※*軽税]{1,3})+$/;
 
-// A formal receipt closes its one amount with a dash or 也, so that no digit can be added.
-const FORMAL_SUM = /^(金額?\s?)?[¥金][\d,.]+円?\s?[-ー一也]$/;
+// A formal receipt closes its one amount with a dash or 也, so that no digit can be added. A ticket names its fare.
+const FORMAL_SUM = /^(金額?\s?)?[¥金][\d,.]+円?\s?[-ー一也]$|\d円区間$/;
 
 const GARBLED_RATE = /^\D{0,4}(8|10)%\D{0,6}$/;
 

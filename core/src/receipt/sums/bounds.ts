@@ -45,6 +45,6 @@ export function boundsOf(
     ),
     likeliestTotalYen,
     hasYenSigns:
-      2 * above.filter(row => row.text.includes('¥')).length >= above.length,
+      2 * above.filter(row => row.amount.yenSign).length >= above.length,
   };
 }

@@ -3,6 +3,7 @@ import {isDeduction} from '../rows/row-kind';
 import {
   printedSums,
   repeats,
+  roundedTotals,
   taxedYenOf,
   yenOfKind,
   type Footer,
@@ -118,7 +119,11 @@ export function evidenceAgainst(
   taxSets: readonly TaxSet[],
   paid: readonly number[],
 ): number {
-  const finals = [...paid, ...yenOfKind(footer, 'total', 'payment')];
+  const finals = [
+    ...paid,
+    ...roundedTotals(footer),
+    ...yenOfKind(footer, 'total', 'payment'),
+  ];
   const at = footer.rows.findIndex(row => yenOf(row) === yen);
   const above = footer.rows.slice(0, Math.max(at, 0));
   const below = footer.rows

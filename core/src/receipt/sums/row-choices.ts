@@ -27,18 +27,34 @@ const take = (yen: number, cost = 0): Choice => ({yen, cost, closes: false});
 const leave = (cost = 0): Choice => take(0, cost);
 const close = (cost = 0): Choice => ({yen: 0, cost, closes: true});
 
+const MOST_LOST_THOUSANDS = 30;
+
+/** Its last three digits are printed, so the sums can only choose the thousands. */
+function cutReadings({amount}: PricedRow, bounds: Bounds): number[] {
+  const length = Math.min(
+    (2 * (bounds.likeliestTotalYen ?? 0)) / 1000 + 2,
+    MOST_LOST_THOUSANDS,
+  );
+  return Array.from({length}, (_, at) => (amount.yen % 1000) + 1000 * at);
+}
+
 /** An amount is suspect if its count disagrees, or if it lacks the yen sign that other prices have. */
 function readings(row: PricedRow, bounds: Bounds, cost = 0): Choice[] {
-  const lacksSign = bounds.hasYenSigns && !row.text.includes('¥');
-  const rereading = lacksSign || row.count ? COST.slight : COST.farFetched;
+  const {form, yenSign, otherYen} = row.amount;
+  const lacksSign = yenSign === 'guessed' || (bounds.hasYenSigns && !yenSign);
+  const rereading =
+    lacksSign || row.count || form === 'cut' ? COST.slight : COST.farFetched;
   return [
     take(row.amount.yen, cost),
-    ...row.amount.otherYen.map(yen => take(yen, cost + rereading)),
+    ...(form === 'cut' ? cutReadings(row, bounds) : otherYen).map(yen =>
+      take(yen, cost + rereading),
+    ),
   ];
 }
 
 const looksLikePrice = ({amount: {form}, reachesPrices}: PricedRow) =>
   form === 'money' ||
+  form === 'cut' ||
   (form === 'bare' && reachesPrices !== false) ||
   (form === 'glued' && reachesPrices === true);
 
@@ -54,6 +70,10 @@ function deductionChoices(
     tally.isClosed || isAfterTotal || row.at < bounds.startAt
       ? []
       : [take(yen, isNegative ? COST.farFetched : COST.slight)];
+  if (tally.size === 0 && isNegative && !isAfterTotal && !isSummary(row.kind)) {
+    // An exchange starts with what was brought back.
+    return [leave(), take(-yen, COST.odd), ...asItem];
+  }
   if (
     tally.size === 0 ||
     (isAfterTotal && (row.kind === 'points' || form !== 'money'))
@@ -71,6 +91,7 @@ function deductionChoices(
   // Some tills print a discount that the price above already allows for.
   return [
     take(-yen),
+    ...row.amount.otherYen.map(other => take(-other, COST.odd)),
     leave(isNegative ? COST.unlikely : COST.minor),
     ...asItem,
   ];
@@ -125,7 +146,10 @@ function amongItemsChoices(
     const mayBeItem =
       looksLikePrice(row) && row.at >= bounds.startAt && row.at < bounds.sumsAt;
     return mayBeItem
-      ? [leave(), take(yen, form === 'money' ? COST.slight : COST.odd)]
+      ? [
+          leave(),
+          ...readings(row, bounds, form === 'money' ? COST.slight : COST.odd),
+        ]
       : [leave()];
   }
   if (row.at < bounds.startAt && !looksLikePrice(row)) {
@@ -138,7 +162,7 @@ function amongItemsChoices(
     ];
   }
   const mayBeTillNumber =
-    form !== 'money' &&
+    (form !== 'money' || row.amount.yenSign === 'guessed') &&
     (row.name === '' || (bounds.hasYenSigns && tally.size === 0));
   const dwarfsTotal = yen > 3 * (bounds.likeliestTotalYen ?? Infinity);
   const isDispensable =

@@ -4,7 +4,9 @@ import {isSummary} from '../rows/row-kind';
 import {contentsOf, possibleBaskets, type Basket, type Taken} from './baskets';
 import {boundsOf} from './bounds';
 import {footerOf, yenOfKind, type Footer} from './footer';
+import {paymentsOf} from './payments';
 import {pricedRows} from './priced-rows';
+import {checkTax, type TaxCheck} from './tax-check';
 import {
   canLeadTo,
   isLabelled,
@@ -13,7 +15,8 @@ import {
   type Tax,
   type TaxSet,
 } from './taxes';
-import {LABELLED, MENTIONED, possibleTotals, type Total} from './totals';
+import {CONFIRMED, MENTIONED, possibleTotals, type Total} from './totals';
+import {unlabelledTotals} from './unlabelled-total';
 
 /** The reading of a receipt's amounts that its own arithmetic supports best. */
 export interface Settlement {
@@ -28,6 +31,11 @@ export interface Settlement {
   isBalanced: boolean;
   /** How strongly the footer speaks for the total. */
   evidence: number;
+  taxCheck: TaxCheck;
+  /** Cash handed over less the change is the total. */
+  isPaidInFull: boolean;
+  /** What the balance is worth as evidence. The more had to be reread, the less. */
+  balanceWorth: number;
 }
 
 interface Outcome {
@@ -49,7 +57,6 @@ const WORTH_OF_BALANCE = 3.4;
 const PLAIN_COST = 0.5;
 const MOST_COST = 4;
 const COST_PER_EVIDENCE = 0.42;
-const CONFIRMED = LABELLED + 1.5;
 const CREDIBLE = MENTIONED + 1;
 
 /** Enough rereading reaches any sum, so a total earns only as much of it as its own evidence warrants. */
@@ -138,7 +145,8 @@ export function settle(
   const priced = pricedRows(rows);
   const footer = footerOf(rows, priced);
   const taxSets = possibleTaxes(footer);
-  const totals = possibleTotals(footer, taxSets);
+  const named = possibleTotals(footer, taxSets);
+  const totals = named.length > 0 ? named : unlabelledTotals(rows, priced);
   const figures = {footer, totals, taxSets};
   const bounds = boundsOf(rows, priced, totals[0]?.yen);
 
@@ -153,13 +161,17 @@ export function settle(
     );
   };
   const plain = bestWithin(PLAIN_COST);
-  const {basket, tax, total, isBalanced} =
+  const {basket, tax, total, isBalanced, score} =
     !mayReread || (plain.isBalanced && plain.total === totals[0])
       ? plain
       : bestWithin(MOST_COST);
+  const {paid, exchanged} = paymentsOf(footer);
   return {
     totalYen: total?.yen ?? null,
     evidence: total?.evidence ?? 0,
+    taxCheck: total ? checkTax(total.yen, footer, taxSets) : 'silent',
+    isPaidInFull: exchanged.length === 2 && paid[0] === total?.yen,
+    balanceWorth: score - (total?.evidence ?? 0),
     isBalanced,
     rows,
     footer,

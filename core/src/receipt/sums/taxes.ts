@@ -1,5 +1,5 @@
 import {sumOf} from '../../money';
-import {yenOfKind, type Footer} from './footer';
+import {USUAL_RATES, yenOfKind, type Footer} from './footer';
 import {isShareOf, type PricedRow} from './priced-rows';
 
 export interface Tax {
@@ -23,8 +23,6 @@ export interface TaxSet {
   cost: number;
 }
 
-// These only help to recognise a tax whose label is unreadable. No line is given a rate that isn't printed.
-const USUAL_RATES = [8, 10];
 const MOST_TAXES = 12;
 
 const COST = {
@@ -45,9 +43,8 @@ function printedTaxes(
   footer: Footer,
   amounts: readonly number[],
 ): Tax[] {
-  const rates = [
-    ...new Set([row.percent ?? [], footer.rates, USUAL_RATES].flat()),
-  ];
+  const ownRate = footer.rates.find(rate => rate === row.percent) ?? null;
+  const rates = [...new Set([ownRate ?? [], footer.rates, USUAL_RATES].flat())];
   const asPrinted = row.kind === 'tax' ? 'labelled' : 'recognised';
   return [row.amount.yen, ...row.amount.otherYen].flatMap((yen, reading) => {
     const source = reading > 0 ? 'reread' : asPrinted;
@@ -65,8 +62,7 @@ function printedTaxes(
     }
     return {
       yen,
-      rate:
-        proof && footer.rates.includes(proof.rate) ? proof.rate : row.percent,
+      rate: proof && footer.rates.includes(proof.rate) ? proof.rate : ownRate,
       netYen: proof?.netYen ?? null,
       // A small tax fits its base both ways, and then only its label can say that it is inside.
       grossYen:

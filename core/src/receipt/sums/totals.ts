@@ -4,6 +4,7 @@ import {isSummary} from '../rows/row-kind';
 import {
   printedSums,
   repeats,
+  roundedTotals,
   taxedYenOf,
   yenOfKind,
   type Footer,
@@ -23,12 +24,17 @@ export interface Total {
 
 /** The evidence that the word 合計 gives by itself. */
 export const LABELLED = 5;
+/** The evidence of that word and a second witness. */
+export const CONFIRMED = LABELLED + 1.5;
 /** The evidence of one payment or one bare 計. Less makes no total. */
 export const MENTIONED = 2;
 
 type Witness = [weight: number, amounts: readonly number[]];
 
 const MOST_TOTALS = 6;
+
+const endsAsTotal = (yen: number, {totalEndings}: Footer) =>
+  yen > 999 && totalEndings.includes(yen % 1000);
 
 /** Tax bases with their tax. A sum that isn't printed counts only if its tax is labelled and leaves nothing out. */
 function sumsWithTax(
@@ -42,7 +48,7 @@ function sumsWithTax(
   const grossYen = sumOf(taxes, tax => tax.grossYen ?? NaN);
   const taxedYen = taxedYenOf(footer);
   const ifPrinted = (...sums: number[]) =>
-    sums.filter(yen => printed.includes(yen));
+    sums.filter(yen => printed.includes(yen) || endsAsTotal(yen, footer));
   if (!isLabelled(set)) {
     return isAsPrinted(set)
       ? ifPrinted(netYen + set.yen, grossYen === taxedYen ? grossYen : NaN)
@@ -86,6 +92,7 @@ function witnessesIn(
         row.kind === 'sum' || row.kind === 'payment' ? row.amount.otherYen : [],
       ),
     ],
+    [LABELLED, roundedTotals(footer)],
     [3, paid],
     [2, yenOfKind(footer, 'payment')],
     [2, yenOfKind(footer, 'sum')],
@@ -118,6 +125,10 @@ export function possibleTotals(
     }
   }
   return [...support]
+    .map(
+      ([yen, weight]) =>
+        [yen, endsAsTotal(yen, footer) ? weight + MENTIONED : weight] as const,
+    )
     .filter(
       ([yen, weight]) =>
         yen > 0 && yen <= LIMITS.entryYen && weight >= MENTIONED,

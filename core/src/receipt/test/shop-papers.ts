@@ -235,7 +235,7 @@ export const SHOP_PAPERS: PaperCase[] = [
     領収金額  ¥12,000-
     但し お品代として
     (内消費税  ¥1,090)`,
-    ' = 12000',
+    'お品代 12000 = 12000',
   ],
   [
     'a slip with one amount and no word for it',
@@ -243,7 +243,7 @@ export const SHOP_PAPERS: PaperCase[] = [
     上様
     ¥3,300-
     上記正に領収いたしました`,
-    ' = 3300',
+    ' 3300 = 3300',
   ],
   [
     'a late-night charge of a tenth',

@@ -1,4 +1,4 @@
-import {withDigits, withoutSpaces} from './digits';
+import {mendFigures} from './mend-figures';
 
 // Far wider than any till roll, and short enough to keep every pattern fast.
 const LONGEST_LINE = 120;
@@ -12,26 +12,32 @@ const JAPANESE_OF = new Map(
 );
 const CHINESE_FORM = new RegExp(`[${[...JAPANESE_OF.keys()].join('')}]`, 'g');
 
-/** One spelling for widths, yen and minus signs, and figures that were spaced out or read as letters. */
-export const cleanText = (text: string): string =>
+/** Restores the words that a lookalike character has spoilt. */
+const mendWords = (text: string) =>
   text
+    .replace(CHINESE_FORM, form => JAPANESE_OF.get(form) ?? form)
+    .replace(/Æ/g, 'AE')
+    .replace(/言 ?十/g, '計')
+    .replace(/令?頁(?= ?収)/g, '領')
+    .replace(
+      /(?<![ァ-ー])[カ力][口ロ]?(?=[盟算工湿])|(?<=[追参添])[カ力][口ロ]?(?![ァ-ー])/g,
+      '加',
+    )
+    .replace(
+      /(?<=[A-Z])[口ロ](?=[A-Z])|(?<=[A-Z]{2})口(?![一-鿿])|(?<![ァ-鿿])口(?=[A-Z]{2})/g,
+      'O',
+    )
+    .replace(/(?<=[ァ-ヲ])(?<!ント|ビキ|オフ)-(?= ?[¥\\]?\d[\d,.]*\D?$)/, 'ー')
+    .replace(/[✕✖╳]/g, '×');
+
+/** One spelling for widths, words, yen and minus signs, and figures that were spaced out or read as letters. */
+export function cleanText(text: string): string {
+  const plain = text
     .slice(0, LONGEST_LINE)
     .normalize('NFKC')
     .slice(0, LONGEST_LINE)
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-    .replace(CHINESE_FORM, form => JAPANESE_OF.get(form) ?? form)
-    .replace(/Æ/g, 'AE')
-    .replace(/言 ?十/g, '計')
-    .replace(/[✕✖╳]/g, '×')
-    .replace(/[\\¥]+ ?|(?<![^ -])[Y羊半](?=\d[\d,. ]*[)※*軽内外]?$)/g, '¥')
-    .replace(
-      /[−‐‑–—―]|[▲△] ?(?=¥?\d)|(?:^|(?<=[ ¥]))[ー一-] ?(?=¥?\d[\d,.]*\D?$)/g,
-      '-',
-    )
-    .replace(/¥(?:[\d,.] ?|[OoDIlSB])*[\dOo](?![A-Za-z])/g, withDigits)
-    .replace(/\d ?[,.] ?(?=\d ?\d ?\d(?!\d)|\d+%)|\d %/g, withoutSpaces)
-    .replace(
-      /(?:¥(?:\d )*[\d,.]+(?: [\d,.]{1,2})*|^\d(?: [\d,]){2,})(?= ?[^\d\s点個コ]?$)/,
-      withoutSpaces,
-    )
     .trim();
+  const worded = mendWords(plain);
+  return /[\d\\¥$]|[Oo]\)?$/.test(worded) ? mendFigures(worded) : worded;
+}

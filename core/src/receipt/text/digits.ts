@@ -8,15 +8,17 @@ const DIGIT_OF: Record<string, string> = {
   O: '0',
   o: '0',
   D: '0',
+  口: '0',
   I: '1',
   l: '1',
+  '|': '1',
   S: '5',
   B: '8',
 };
 
 /** Restores the digits of a figure that were read as letters. */
 export const withDigits = (figure: string): string =>
-  figure.replace(/[A-Za-z]/g, letter => DIGIT_OF[letter] ?? letter);
+  figure.replace(/[A-Za-z|口]/g, letter => DIGIT_OF[letter] ?? letter);
 
 export const withoutSpaces = (figure: string): string =>
   figure.replace(/ /g, '');

@@ -1,0 +1,34 @@
+import type {Settlement} from './sums/settle';
+import {CONFIRMED, LABELLED, MENTIONED} from './sums/totals';
+
+/** Whether the receipt gives too little reason to trust its total as it was read. */
+export function isTotalWeak({
+  rows,
+  totalYen,
+  evidence,
+  isBalanced,
+  taken,
+  taxCheck,
+}: Settlement): boolean {
+  if (totalYen === null || evidence >= CONFIRMED) {
+    return false;
+  }
+  if (evidence < MENTIONED || taxCheck === 'exceeds') {
+    return true;
+  }
+  const isDwarfed = rows.some(
+    ({kind, amount}) =>
+      kind === 'text' && amount?.yenSign && amount.yen > totalYen,
+  );
+  if (!isBalanced && (taken.length > 0 || isDwarfed)) {
+    return true;
+  }
+  // Items also come to a subtotal, so a balance doesn't make up for a 合計 that says otherwise or is unreadable.
+  const labelled = rows.filter(row => row.kind === 'total');
+  return (
+    evidence < LABELLED &&
+    taxCheck !== 'fits' &&
+    labelled.length > 0 &&
+    labelled.every(row => row.amount?.yen !== totalYen)
+  );
+}
