@@ -168,6 +168,19 @@ test('a corrected store is filled in on its next receipt, even before the first 
   expect(screen.queryByText('This name is a guess. Check it.')).toBeNull();
 });
 
+test('a misread store takes the name of one that the book holds', async () => {
+  const {services} = await phoneThatReads(printed({store: 'スーパーひたまリ'}));
+  renderApp(services);
+  await press('Manual entry');
+  await press('5');
+  await fillIn('Store', 'スーパーひだまり');
+  await press('Save');
+  await press('Scan receipt');
+  await takePhoto();
+
+  expect(screen.getByLabelText('Store')).toHaveDisplayValue('スーパーひだまり');
+});
+
 test('without a card the receipt is saved and the result offers to link one', async () => {
   const {api, book} = await openReview();
   await api.unlinkCard();

@@ -15,6 +15,7 @@ import type {Shutter} from '../../services/device/camera';
 import type {Picture} from '../../services/device/files';
 import {LocalFault} from '../../utils/local-fault';
 import {useDraft} from './use-draft';
+import {useKnownShops} from './use-known-shops';
 
 type Step =
   | {name: 'aiming'; error?: string}
@@ -39,11 +40,12 @@ export function useReceiptReading(onDraft: () => void) {
   const running = useRef<object | null>(null);
 
   // They may arrive while the photo is being read.
-  const known = useCorrections();
-  const corrections = useRef(known);
+  const corrections = useCorrections();
+  const shops = useKnownShops();
+  const known = useRef({corrections, shops});
   useEffect(() => {
-    corrections.current = known;
-  }, [known]);
+    known.current = {corrections, shops};
+  }, [corrections, shops]);
 
   useEffect(
     () => () => {
@@ -70,8 +72,8 @@ export function useReceiptReading(onDraft: () => void) {
     const entryId = uuid();
     const photoName = `${memberId}-${entryId}.jpg`;
     const read = draftFromReading(reading, {
+      ...known.current,
       categories,
-      corrections: corrections.current,
       newId: uuid,
     });
     await files.keep(uri, photoName);
