@@ -82,7 +82,7 @@ export const entry = {
       'Your book already has a refund with this store, date and amount. If this is another one, go ahead.',
     saved: 'Refund recorded',
     isRefund: 'This is a refund',
-    isRefundNote: 'Lowers your spending. Earns no points.',
+    isRefundNote: 'Lowers spending, earns no points',
   },
   doubts: {
     store: {

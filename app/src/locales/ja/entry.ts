@@ -52,8 +52,7 @@ export const entry: Japanese<typeof english> = {
     correctPrinted: 'レシートの合計を修正します',
     alreadyBooked:
       '同じお店・日付・合計の記録がすでにあります。別のお買い物であれば、そのまま登録できます。',
-    mayNotBeReceipt:
-      'レシートではないかもしれません。登録する前に写真をご確認ください。',
+    mayNotBeReceipt: 'レシートではないかもしれません。\n写真をご確認ください。',
     tooOld:
       '日付が正しければ、明細と写真ごと手入力の記録として残せます（ポイント対象外）。',
     keepAsManual: '手入力の記録として残す',
@@ -64,13 +63,12 @@ export const entry: Japanese<typeof english> = {
   },
   total: {
     which: 'レシートの合計はどちらですか？',
-    doubted: '合計が違うかもしれません。レシートをご確認ください。',
+    doubted: '合計はレシートと\n合っていますか？',
     confirm: '合っている',
     question: '合計をご確認ください',
     mismatchNote:
       'レシートは{{printed}}、明細の合計は{{lines}}です。レシートの金額を選ぶと、差額を明細に追加します。',
-    doubtedNote:
-      '合計をはっきり読み取れませんでした。レシートと見比べてください。',
+    doubtedNote: '合計がはっきり読み取れません。\nレシートと見比べてください。',
     registerAt: '{{yen}}で登録する',
     checkAgain: '戻って確認する',
   },

@@ -26,7 +26,7 @@ export const points: Japanese<typeof english> = {
   stamps: {
     title: '{{month}}のスタンプカード',
     summary: '{{total}}日中{{count}}日分のスタンプ',
-    rule: 'レシートを登録した日にスタンプが1つ付きます。\n毎月{{first}}日からは、登録した日ごとに{{points}} pt貯まります。',
+    rule: 'レシートを登録した日に、スタンプが1つ付きます。毎月{{first}}日からは、登録した日ごとに{{points}} pt貯まります。',
     next_other: 'あと{{count}}日で +{{points}} pt',
   },
   history: '獲得履歴',

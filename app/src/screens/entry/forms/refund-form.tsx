@@ -5,7 +5,7 @@ import {
   refundOf,
   returnableItems,
 } from '@tsumoreshi/core/editing/refund';
-import {parseWhole} from '@tsumoreshi/core/money';
+import {groupDigits, parseWhole} from '@tsumoreshi/core/money';
 import {useMemo, useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -46,7 +46,7 @@ export function RefundForm({purchase}: {purchase: BookEntry}) {
   const [returnedIds, setReturnedIds] = useState<string[]>([]);
   const {control, formState, handleSubmit, setValue} = useSchemaForm(
     refundFormSchema(purchase.totalYen),
-    {amount: String(purchase.totalYen), date: useToday(), memo: ''},
+    {amount: groupDigits(purchase.totalYen), date: useToday(), memo: ''},
   );
   const date = useController({control, name: 'date'});
   const totalYen = parseWhole(useWatch({control, name: 'amount'})) ?? 0;
@@ -69,10 +69,14 @@ export function RefundForm({purchase}: {purchase: BookEntry}) {
       ? returnedIds.filter(other => other !== lineId)
       : [...returnedIds, lineId];
     setReturnedIds(ids);
-    setValue('amount', String(linesYen(itemsWith(ids)) || purchase.totalYen), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
+    setValue(
+      'amount',
+      groupDigits(linesYen(itemsWith(ids)) || purchase.totalYen),
+      {
+        shouldDirty: true,
+        shouldValidate: true,
+      },
+    );
   }
 
   const rowOf = (line: Line, place: LinePlace) => (

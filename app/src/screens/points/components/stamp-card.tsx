@@ -63,12 +63,13 @@ export function StampCard({summary}: {summary: PointSummary}) {
   const {monthKey, countedDays, rules} = summary;
   const outlook = bonusOutlook(summary, today, countedDays.includes(today));
   const tiersInReach = rules.tiers.filter(({days}) => days <= outlook.mostDays);
+  const lastStamp = Math.max(
+    countedDays.length,
+    ...rules.tiers.map(tier => tier.days),
+  );
   const places =
     PER_ROW *
-    Math.ceil(
-      Math.max(1, countedDays.length, ...rules.tiers.map(tier => tier.days)) /
-        PER_ROW,
-    );
+    Math.max(1, Math.ceil(Math.min(lastStamp, outlook.mostDays) / PER_ROW));
 
   return (
     <View className="gap-3">
