@@ -115,22 +115,26 @@ function ratesIn(
       .filter(({kind}) => kind === 'subtotal' || kind === 'total')
       .map(yenOf),
   ];
-  const isProven = (rate: number) =>
-    figures.some(
-      row =>
-        row.kind === 'tax' &&
+  const isBelieved = (rate: number) => {
+    const taxes = figures.filter(
+      ({kind, percent}) => kind === 'tax' && (percent ?? rate) === rate,
+    );
+    const isChargedAt = (charged: number) =>
+      taxes.some(tax =>
         taxed.some(yen =>
-          [100, 100 + rate].some(whole =>
-            isShareOf(yen, rate / whole, yenOf(row)),
+          [100, 100 + charged].some(whole =>
+            isShareOf(yen, charged / whole, yenOf(tax)),
           ),
         ),
+      );
+    return (
+      USUAL_RATES.includes(rate) ||
+      isChargedAt(rate) ||
+      (rate <= HIGHEST_CREDIBLE_RATE && !USUAL_RATES.some(isChargedAt))
     );
-  const isCredible = (rate: number) =>
-    rate <= HIGHEST_CREDIBLE_RATE && !USUAL_RATES.some(isProven);
+  };
   return [...new Set(printed)]
-    .filter(
-      rate => USUAL_RATES.includes(rate) || isProven(rate) || isCredible(rate),
-    )
+    .filter(isBelieved)
     .slice(0, 4)
     .sort((a, b) => a - b);
 }
