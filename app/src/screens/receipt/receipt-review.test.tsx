@@ -30,7 +30,7 @@ test('removed lines come back with Undo, the last one first', async () => {
 test('Undo is no longer offered once the receipt is registered', async () => {
   await openReview();
   await press('Remove: 牛乳');
-  await register();
+  await register('Register ¥616');
   expect(screen.queryByText('Undo')).toBeNull();
 });
 
