@@ -28,24 +28,35 @@ const APP_LAYERS = [
   ['utils'],
 ];
 
-const appLayerRules = APP_LAYERS.slice(1).map((folders, at) => {
-  const above = APP_LAYERS.slice(0, at + 1).flat();
-  const [level, {patterns}] = noImportsFrom('server', 'dev', 'e2e', 'bench')[
-    'no-restricted-imports'
-  ];
-  const upwards = {
-    regex: `^(\\.\\./)+(${above.join('|')})/`,
-    message:
-      'Imports run one way: screens, hooks, sync, services, then middleware.',
-  };
-  return {
-    files: folders.map(folder => `app/src/${folder}/**`),
-    ignores: TESTS,
-    rules: {
-      'no-restricted-imports': [level, {patterns: [...patterns, upwards]}],
-    },
-  };
-});
+/** A folder of server/src likewise. */
+const SERVER_LAYERS = [
+  ['operator'],
+  ['account'],
+  ['book'],
+  ['points'],
+  ['members'],
+  ['platform'],
+];
+
+/** Refuses imports from a layer above, and from the workspaces named. */
+const layerRules = (root, layers, ...workspaces) =>
+  layers.slice(1).map((folders, at) => {
+    const above = layers.slice(0, at + 1).flat();
+    const [level, {patterns}] = noImportsFrom(...workspaces)[
+      'no-restricted-imports'
+    ];
+    const upwards = {
+      regex: `^(\\.\\./)+(${above.join('|')})/`,
+      message: `Imports run one way: ${layers.map(row => row.join(', ')).join(' > ')}.`,
+    };
+    return {
+      files: folders.map(folder => `${root}/${folder}/**`),
+      ignores: TESTS,
+      rules: {
+        'no-restricted-imports': [level, {patterns: [...patterns, upwards]}],
+      },
+    };
+  });
 
 const rulesOf = configs =>
   Object.assign({}, ...configs.map(config => config.rules));
@@ -93,12 +104,13 @@ module.exports = [
     ignores: TESTS,
     rules: noImportsFrom('server', 'dev', 'e2e', 'bench'),
   },
-  ...appLayerRules,
+  ...layerRules('app/src', APP_LAYERS, 'server', 'dev', 'e2e', 'bench'),
   {
     files: ['server/src/**'],
     ignores: TESTS,
     rules: noImportsFrom('app', 'dev', 'e2e', 'bench'),
   },
+  ...layerRules('server/src', SERVER_LAYERS, 'app', 'dev', 'e2e', 'bench'),
   {
     files: ['core/src/**'],
     ignores: TESTS,

@@ -9,6 +9,7 @@ export const LIMITS = {
   categories: 200,
   recurringEntries: 200,
   searchLength: 100,
+  searchExclusions: 200,
   receiptAgeDays: 90,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,

@@ -1,5 +1,4 @@
 import {decodeJwt, SignJWT, UnsecuredJWT} from 'jose';
-import {stackForTests} from './book/test/harness';
 import {call} from './test/call';
 import {
   everyRow,
@@ -10,6 +9,7 @@ import {
   send,
   withField,
 } from './test/every-route';
+import {stackForTests} from './test/harness';
 
 const PUBLIC = [
   'GET /health',

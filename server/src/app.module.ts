@@ -1,18 +1,18 @@
 import {Module} from '@nestjs/common';
 import {APP_FILTER, APP_PIPE} from '@nestjs/core';
 import {ZodValidationPipe} from 'nestjs-zod';
-import {AuthModule} from './auth/auth.module';
-import {BookModule} from './book.module';
-import {DatabaseModule} from './database/database.module';
-import {FaqModule} from './faq/faq.module';
-import {HealthModule} from './health/health.module';
-import {ErrorFilter} from './http/error.filter';
-import {ListItemsPipe} from './http/list-items.pipe';
-import {JobsModule} from './jobs/jobs.module';
-import {MailModule} from './mail/mail.module';
-import {ProductsModule} from './products/products.module';
-import {ProfileModule} from './profile/profile.module';
-import {RateLimitsModule} from './rate-limits/rate-limits.module';
+import {AccountModule} from './account/account.module';
+import {BookModule} from './book/book.module';
+import {MembersModule} from './members/members.module';
+import {DatabaseModule} from './platform/database/database.module';
+import {HealthModule} from './platform/health/health.module';
+import {ErrorFilter} from './platform/http/error.filter';
+import {ListItemsPipe} from './platform/http/list-items.pipe';
+import {JobsModule} from './platform/jobs/jobs.module';
+import {MailModule} from './platform/mail/mail.module';
+import {RateLimitsModule} from './platform/rate-limits/rate-limits.module';
+import {FaqModule} from './points/faq/faq.module';
+import {PointsModule} from './points/points.module';
 
 @Module({
   imports: [
@@ -21,10 +21,10 @@ import {RateLimitsModule} from './rate-limits/rate-limits.module';
     RateLimitsModule,
     MailModule,
     HealthModule,
-    AuthModule,
-    ProfileModule,
+    MembersModule,
+    AccountModule,
     FaqModule,
-    ProductsModule,
+    PointsModule,
     BookModule,
   ],
   providers: [

@@ -1,7 +1,6 @@
 import {errorSchema} from '@tsumoreshi/core/api/errors';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import fc from 'fast-check';
-import {stackForTests, TODAY} from './book/test/harness';
 import {
   everyRow,
   fieldsOf,
@@ -12,6 +11,7 @@ import {
   send,
   withField,
 } from './test/every-route';
+import {stackForTests, TODAY} from './test/harness';
 
 const NEVER_VALID = ['a\0b', 'あ'.repeat(2001)];
 const NEVER_VALID_IN_JSON = ['\ud83d', 2 ** 31, -(2 ** 31) - 1, 1e308, [[[]]]];

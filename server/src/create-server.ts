@@ -6,12 +6,12 @@ import type {Clock} from '@tsumoreshi/core/dates';
 import type {DestinationStream} from 'pino';
 import {DataSource} from 'typeorm';
 import {AppModule} from './app.module';
-import {SurroundingsModule} from './common/surroundings.module';
-import {isBehind} from './database/migrate';
-import {createAdapter} from './http/create-adapter';
-import {serveOpenApi} from './http/open-api';
-import {createLog, nestLogger} from './logging/log';
-import type {Settings} from './settings/settings';
+import {ConfigModule} from './platform/config.module';
+import {isBehind} from './platform/database/migrate';
+import {createAdapter} from './platform/http/create-adapter';
+import {serveOpenApi} from './platform/http/open-api';
+import {createLog, nestLogger} from './platform/logging/log';
+import type {Settings} from './platform/settings/settings';
 
 interface ServerOptions {
   settings: Settings;
@@ -36,9 +36,9 @@ export async function createServer({
   const app = await NestFactory.create<NestFastifyApplication>(
     {
       module: AppModule,
-      imports: [SurroundingsModule.of({settings, clock, log})],
+      imports: [ConfigModule.forRoot({settings, clock, log})],
     },
-    createAdapter(settings, log),
+    await createAdapter(settings, log),
     {logger: false, abortOnError: false, bodyParser: false},
   );
   app.useLogger(nestLogger(log));

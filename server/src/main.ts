@@ -1,6 +1,6 @@
-import {systemClock} from './common/clock';
 import {createServer} from './create-server';
-import {LOG, type Log} from './logging/log';
+import {systemClock} from './platform/clock';
+import {LOG, type Log} from './platform/logging/log';
 import {runProgram} from './run-program';
 
 void runProgram(async settings => {

@@ -1,18 +1,18 @@
 import {CommandFactory} from 'nest-commander';
-import {systemClock} from './common/clock';
-import {SurroundingsModule} from './common/surroundings.module';
-import {createLog} from './logging/log';
 import {OperatorModule} from './operator/operator.module';
+import {systemClock} from './platform/clock';
+import {ConfigModule} from './platform/config.module';
+import {createLog} from './platform/logging/log';
 import {exitWith, runProgram} from './run-program';
 
 void runProgram(settings => {
-  const surroundings = SurroundingsModule.of({
+  const config = ConfigModule.forRoot({
     settings,
     clock: systemClock,
     log: createLog(settings.logLevel),
   });
   return CommandFactory.run(
-    {module: OperatorModule, imports: [surroundings]},
+    {module: OperatorModule, imports: [config]},
     {abortOnError: false, serviceErrorHandler: exitWith},
   );
 });

@@ -5,9 +5,9 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
-import {jobsDone, sql, stackForTests} from './book/test/harness';
 import {call} from './test/call';
 import {eventually} from './test/eventually';
+import {jobsDone, sql, stackForTests} from './test/harness';
 
 const ROOT = join(__dirname, '../..');
 

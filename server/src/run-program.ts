@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
-import {readSettings, type Settings} from './settings/settings';
+import {readSettings, type Settings} from './platform/settings/settings';
 
 const ENV_FILE = join(__dirname, '../.env');
 

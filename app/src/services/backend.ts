@@ -4,13 +4,19 @@ import type {
   SignIn,
   Tokens,
 } from '@tsumoreshi/core/api/auth';
-import type {Budget, BudgetChange} from '@tsumoreshi/core/api/budgets';
+import type {Book, BookChange} from '@tsumoreshi/core/api/books';
+import type {
+  Budget,
+  BudgetChange,
+  BudgetKey,
+} from '@tsumoreshi/core/api/budgets';
 import type {
   Category,
   CategoryChange,
   CategoryOrder,
   NewCategory,
 } from '@tsumoreshi/core/api/categories';
+import type {Changes, RecordKind} from '@tsumoreshi/core/api/changes';
 import type {Corrections} from '@tsumoreshi/core/api/corrections';
 import type {
   Entry,
@@ -21,6 +27,7 @@ import type {
   Registration,
 } from '@tsumoreshi/core/api/entries';
 import type {FaqItem} from '@tsumoreshi/core/api/faq';
+import type {Repeatable} from '@tsumoreshi/core/api/fields';
 import type {
   Import,
   ImportedEntry,
@@ -42,12 +49,22 @@ import type {Language} from '@tsumoreshi/core/book/starter-categories';
 import type {TokenSource} from '../middleware/bearer.middleware';
 import type {FilePart} from './device/files';
 
-/** The calls that need a signed-in member. */
+/** What can be made out of a record that this app cannot read, as when a newer one wrote it. */
+export interface UnreadableRecord {
+  kind: RecordKind;
+  id?: string;
+  date?: string;
+}
+
+/** A reply without the records that could not be read, which are listed instead. */
+type Readable<Reply> = Reply & {unreadable: UnreadableRecord[]};
+
+/** The calls that need a signed-in member. Those about a book all go to the same one. */
 export interface MemberApi {
   /** GET /profile */
   readProfile(): Promise<Profile>;
   /** PUT /profile */
-  changeProfile(change: ProfileChange): Promise<Profile>;
+  changeProfile(change: Repeatable<ProfileChange>): Promise<Profile>;
   /** DELETE /account */
   deleteAccount(): Promise<void>;
   /** POST /card/link. Replaces a card that is already linked. A rejection's reason comes in that language. */
@@ -55,26 +72,36 @@ export interface MemberApi {
   /** DELETE /card/link */
   unlinkCard(): Promise<Profile>;
 
+  /** GET /changes */
+  readChanges(since?: string): Promise<Readable<Changes>>;
+  /** PUT /book */
+  changeBook(change: Repeatable<BookChange>): Promise<Book>;
+
   /** GET /categories, by kind and then in the member's order. */
   listCategories(): Promise<Category[]>;
   /** POST /categories */
   addCategory(category: NewCategory): Promise<Category>;
   /** PUT /categories/:id */
-  changeCategory(id: string, change: CategoryChange): Promise<Category>;
+  changeCategory(
+    id: string,
+    change: Repeatable<CategoryChange>,
+  ): Promise<Category>;
   /** PUT /categories/order. Answers with every category. */
-  orderCategories(order: CategoryOrder): Promise<Category[]>;
+  orderCategories(order: Repeatable<CategoryOrder>): Promise<Category[]>;
   /** DELETE /categories/:id */
   deleteCategory(id: string): Promise<void>;
 
   /** GET /budgets */
   listBudgets(): Promise<Budget[]>;
   /** PUT /budgets */
-  setBudget(change: BudgetChange): Promise<Budget>;
+  setBudget(change: Repeatable<BudgetChange>): Promise<Budget>;
+  /** POST /budgets/clear. Succeeds also when there is no such budget. */
+  clearBudget(key: Repeatable<BudgetKey>): Promise<void>;
   /** DELETE /budgets/:id */
   deleteBudget(id: string): Promise<void>;
 
   /** GET /entries */
-  listEntries(query: EntryQuery): Promise<EntryPage>;
+  listEntries(query: EntryQuery): Promise<Readable<EntryPage>>;
   /** GET /entries/:id */
   readEntry(id: string): Promise<Entry>;
   /** POST /entries */
@@ -82,10 +109,12 @@ export interface MemberApi {
   /** PUT /entries/:id */
   changeEntry(id: string, change: EntryChange): Promise<Entry>;
   /** DELETE /entries/:id. Succeeds again for an entry that is already deleted. */
-  deleteEntry(id: string): Promise<void>;
+  deleteEntry(id: string, baseVersion?: number): Promise<void>;
 
   /** POST /media, as the multipart field `file`. */
-  uploadPhoto(photo: FilePart): Promise<Upload>;
+  uploadPhoto(photo: FilePart, uploadId?: string): Promise<Upload>;
+  /** GET /media/uploads/:id. Null unless the server has the photo that was sent under that id. */
+  findUpload(uploadId: string): Promise<Upload | null>;
   /** GET /media/:key */
   downloadPhoto(key: string): Promise<Blob>;
   /** DELETE /media/:key */
@@ -123,8 +152,11 @@ export interface MemberApi {
 
   /** GET /recurring */
   listRecurring(): Promise<Recurring[]>;
-  /** PUT /recurring/:id. Adds or changes. */
-  saveRecurring(id: string, change: RecurringChange): Promise<Recurring>;
+  /** PUT /recurring/:id. Adds one, given every field, or changes the fields given. */
+  saveRecurring(
+    id: string,
+    change: Repeatable<Partial<RecurringChange>>,
+  ): Promise<Recurring>;
   /** DELETE /recurring/:id. Entries it has made stay. */
   deleteRecurring(id: string): Promise<void>;
 }
@@ -139,5 +171,6 @@ export interface Backend {
   refreshSession(refreshToken: string): Promise<Tokens>;
   /** POST /auth/sign-out */
   closeSession(refreshToken: string): Promise<void>;
-  forMember(tokens: TokenSource): MemberApi;
+  /** Without `bookId`, the calls go to the member's own book. */
+  forMember(tokens: TokenSource, bookId?: string): MemberApi;
 }

@@ -3,6 +3,7 @@ import {
   sessionSchema,
   tokensSchema,
 } from '@tsumoreshi/core/api/auth';
+import {BOOK_HEADER} from '@tsumoreshi/core/api/books';
 import {withBearer} from '../middleware/bearer.middleware';
 import {
   asJson,
@@ -33,12 +34,16 @@ export function createHttpBackend(options: HttpOptions): Backend {
       }),
     closeSession: refreshToken =>
       send('POST', '/auth/sign-out', asNothing, {json: {refreshToken}}),
-    forMember: tokens =>
+    forMember: (tokens, bookId) =>
       createMemberApi((method, path, read, request) =>
         withBearer(tokens, token =>
           send(method, path, read, {
             ...request,
-            headers: {...request?.headers, Authorization: `Bearer ${token}`},
+            headers: {
+              ...request?.headers,
+              ...(bookId && {[BOOK_HEADER]: bookId}),
+              Authorization: `Bearer ${token}`,
+            },
           }),
         ),
       ),

@@ -1,11 +1,9 @@
+import {bookSchema} from '@tsumoreshi/core/api/books';
 import {budgetSchema} from '@tsumoreshi/core/api/budgets';
 import {categorySchema} from '@tsumoreshi/core/api/categories';
 import {correctionsSchema} from '@tsumoreshi/core/api/corrections';
-import {
-  entryPageSchema,
-  entrySchema,
-  registrationSchema,
-} from '@tsumoreshi/core/api/entries';
+import {entrySchema, registrationSchema} from '@tsumoreshi/core/api/entries';
+import type {ErrorCode} from '@tsumoreshi/core/api/errors';
 import {faqItemSchema} from '@tsumoreshi/core/api/faq';
 import {
   importProgressSchema,
@@ -28,9 +26,13 @@ import {
   type Send,
 } from '../middleware/request.middleware';
 import type {MemberApi} from './backend';
+import {readableChanges, readableEntryPage} from './readable-replies';
 
 /** For calls that carry a photo or touch the whole book. */
 const SLOW = {timeoutMs: 90_000};
+
+const nullIf = (code: ErrorCode) => (error: unknown) =>
+  isRefusal(error, code) ? null : Promise.reject(error);
 
 export function createMemberApi(send: Send): MemberApi {
   const get = <Reply>(
@@ -59,6 +61,9 @@ export function createMemberApi(send: Send): MemberApi {
       }),
     unlinkCard: () => send('DELETE', '/card/link', asJson(profileSchema)),
 
+    readChanges: since => get('/changes', readableChanges, {since}),
+    changeBook: change => put('/book', bookSchema, change),
+
     listCategories: () => get('/categories', categorySchema.array()),
     addCategory: json => post('/categories', categorySchema, {json}),
     changeCategory: (id, change) =>
@@ -69,41 +74,43 @@ export function createMemberApi(send: Send): MemberApi {
 
     listBudgets: () => get('/budgets', budgetSchema.array()),
     setBudget: change => put('/budgets', budgetSchema, change),
+    clearBudget: json => send('POST', '/budgets/clear', asNothing, {json}),
     deleteBudget: id => remove(`/budgets/${id}`),
 
-    listEntries: query => get('/entries', entryPageSchema, query),
+    listEntries: query => get('/entries', readableEntryPage, query),
     readEntry: id => get(`/entries/${id}`, entrySchema),
     addEntry: json => post('/entries', registrationSchema, {json}),
     changeEntry: (id, change) => put(`/entries/${id}`, entrySchema, change),
-    deleteEntry: id => remove(`/entries/${id}`),
+    deleteEntry: (id, baseVersion) =>
+      remove(`/entries/${id}`, {query: {baseVersion: baseVersion?.toString()}}),
 
-    uploadPhoto(photo) {
+    uploadPhoto(photo, uploadId) {
       const form = new FormData();
       form.append('file', photo as Blob);
-      return post('/media', uploadSchema, {form, ...SLOW});
+      return post('/media', uploadSchema, {form, query: {uploadId}, ...SLOW});
     },
+    findUpload: uploadId =>
+      get(`/media/uploads/${uploadId}`, uploadSchema).catch(
+        nullIf('not_found'),
+      ),
     downloadPhoto: key => send('GET', `/media/${key}`, asImage, SLOW),
     deletePhoto: key => remove(`/media/${key}`),
 
     readPointSummary: () => get('/points/summary', pointSummarySchema),
     listAwards: cursor => get('/points/awards', awardPageSchema, {cursor}),
     listFaq: language => get('/faq', faqItemSchema.array(), {language}),
-    async lookUpProduct(barcode) {
-      try {
-        return await get(
-          `/products/barcode/${encodeURIComponent(barcode)}`,
-          productSchema,
-        );
-      } catch (error) {
-        if (isRefusal(error, 'product_unknown')) {
-          return null;
-        }
-        throw error;
-      }
-    },
+    lookUpProduct: barcode =>
+      get(
+        `/products/barcode/${encodeURIComponent(barcode)}`,
+        productSchema,
+      ).catch(nullIf('product_unknown')),
     listCorrections: () => get('/corrections', correctionsSchema),
 
-    search: query => get('/search', searchPageSchema, query),
+    search: ({exclude, ...query}) =>
+      get('/search', searchPageSchema, {
+        ...query,
+        exclude: exclude?.join() || undefined,
+      }),
     listPurchases: query =>
       get('/search/prices', purchaseSchema.array(), query),
 

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {STARTER_KEYS} from '../book/starter-categories';
 import {LIMITS} from '../limits';
-import {id, kind, text} from './fields';
+import {id, kind, revision, text} from './fields';
 
 export const CATEGORY_COLOURS = 17;
 
@@ -24,6 +24,7 @@ export const categorySchema = newCategorySchema.extend({
   /** Stays after a rename, so that receipts still find the category. */
   starterKey: z.enum(STARTER_KEYS).nullable(),
   renamed: z.boolean(),
+  revision,
 });
 
 export const categoryChangeSchema = categorySchema

@@ -2,13 +2,24 @@ import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {sumOf} from '../money';
 import {correctionsSchema} from './corrections';
-import {cursor, day, id, instant, kind, memo, name} from './fields';
+import {
+  counting,
+  cursor,
+  day,
+  id,
+  instant,
+  kind,
+  memo,
+  name,
+  payment,
+  revision,
+} from './fields';
 import {linesSchema, lineYen} from './lines';
 import {imageHash} from './media';
 import {pointOutcomeSchema} from './points';
 import {problem} from './problems';
 
-const content = z.object({
+const contentFields = z.object({
   kind,
   source: z.enum(['receipt', 'manual']),
   date: day,
@@ -16,10 +27,19 @@ const content = z.object({
   totalYen: z.int().min(0).max(LIMITS.entryYen),
   /** Decides the figures only while the entry has no lines. */
   categoryId: id.nullable(),
-  memo: memo.default(''),
+  memo,
   /** Money back: the total stays positive and lowers spending. */
-  refund: z.boolean().default(false),
+  refund: z.boolean(),
+  payment: payment.nullable(),
+  counting,
   lines: linesSchema,
+});
+
+const content = contentFields.extend({
+  memo: memo.default(''),
+  refund: z.boolean().default(false),
+  payment: payment.nullable().default(null),
+  counting: counting.default('ordinary'),
 });
 
 /** What a member can write and change. The same rules hold in the forms and on the server. */
@@ -45,6 +65,20 @@ export const entryContentSchema = content.superRefine((entry, context) => {
   }
 });
 
+/** Counts the edits that members have made. A change that is nobody's edit raises only the revision. */
+const version = z.int().min(1).max(1_000_000_000);
+
+/** Of an entry that a phone sends back, after the server lost it or another phone deleted it. */
+const restorationSchema = z.object({
+  operationId: id,
+  baseVersion: version,
+  registeredAt: instant.refine(
+    value => day.safeParse(value.slice(0, 10)).success,
+    problem('date_out_of_range'),
+  ),
+  recurringId: id.nullable(),
+});
+
 /** The entry's id also names its creation: sending it again returns the first answer. */
 export const newEntrySchema = entryContentSchema
   .safeExtend({
@@ -53,26 +87,39 @@ export const newEntrySchema = entryContentSchema
     imageHash: imageHash.nullable().default(null),
     /** What the member fixed on this receipt, to be remembered for the next. */
     corrections: correctionsSchema.optional(),
+    /** It then needs no photo, has no age limit, never earns and is never shared. */
+    restored: restorationSchema.optional(),
   })
   .refine(
     entry =>
-      entry.receiptImageKey === null
+      entry.restored !== undefined ||
+      (entry.receiptImageKey === null
         ? entry.source === 'manual'
-        : entry.imageHash !== null,
+        : entry.imageHash !== null),
     problem('photo_required', 'receiptImageKey'),
   );
 
-const version = z.int32().min(1);
-
-/** An edit keeps the entry's source and photo. Sending an operation again returns its first answer. */
-export const entryChangeSchema = entryContentSchema.safeExtend({
+/**
+ * An edit keeps the entry's source, its photo and every field that is left out.
+ * Sending an operation again returns its first answer.
+ */
+export const entryChangeSchema = contentFields.partial().extend({
   operationId: id,
   baseVersion: version,
+  corrections: correctionsSchema.optional(),
+  /** It sends back what the server lost, so a receipt's date has no age limit. */
+  restored: z.boolean().optional(),
+});
+
+/** With a base, a delete is refused if the entry has been edited since. */
+export const entryDeletionSchema = z.object({
+  baseVersion: z.coerce.number().pipe(version).optional(),
 });
 
 export const entrySchema = content.extend({
   id,
   version,
+  revision,
   status: z.literal('registered'),
   receiptImageKey: id.nullable(),
   /** The recurring entry that made this one. */
@@ -95,6 +142,10 @@ export const entryQuerySchema = z
 export const entryPageSchema = z.object({
   entries: z.array(entrySchema),
   nextCursor: cursor.nullable(),
+  /** The page holds every change up to this one. */
+  revision,
+  /** As `since`, it gives the changes after that revision. */
+  changesCursor: cursor,
 });
 
 export type EntryContent = z.infer<typeof entryContentSchema>;
@@ -104,3 +155,4 @@ export type Entry = z.infer<typeof entrySchema>;
 export type Registration = z.infer<typeof registrationSchema>;
 export type EntryQuery = z.infer<typeof entryQuerySchema>;
 export type EntryPage = z.infer<typeof entryPageSchema>;
+export type Restoration = z.infer<typeof restorationSchema>;

@@ -41,6 +41,12 @@ export const barcode = z
 /** Marks where the next page starts. Only the server reads it. */
 export const cursor = z.string().regex(/^[\w:.-]{1,120}$/);
 
+/** The write to its book that last touched a record. Of two copies, the higher is the newer. */
+export const revision = z.int().min(0);
+
+/** Names a write, so that it is applied once however often it arrives. */
+export const repeatable = {operationId: id.optional()};
+
 /** For a form field: reads typed text as a whole number, then applies the API's own rule. */
 export const typedNumber = (rule: z.ZodNumber) =>
   z
@@ -60,3 +66,4 @@ export const typedNumber = (rule: z.ZodNumber) =>
 export type Kind = z.infer<typeof kind>;
 export type Payment = z.infer<typeof payment>;
 export type Counting = z.infer<typeof counting>;
+export type Repeatable<Write> = Write & {operationId?: string};

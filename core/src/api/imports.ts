@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {newCategorySchema} from './categories';
 import {entryContentSchema} from './entries';
-import {id, instant, name} from './fields';
+import {id, instant, name, revision} from './fields';
 
 export const ROW_KEYS_PER_CALL = 15_000;
 
@@ -28,6 +28,7 @@ export const importSchema = z.object({
   fileName: name,
   entryCount: z.int(),
   createdAt: instant,
+  revision,
 });
 
 /** Earns no points, is never shared, and is not held to a receipt's age limit. */

@@ -1,11 +1,12 @@
 import {z} from 'zod';
-import {LIMITS} from '../limits';
 import {withoutSeparators} from '../text';
+import {bookSchema} from './books';
 import {id, instant} from './fields';
 import {problem} from './problems';
 
 const choices = z.object({
-  monthStartDay: z.int().min(1).max(LIMITS.lastMonthStartDay),
+  /** Of the member's own book. */
+  monthStartDay: bookSchema.shape.monthStartDay,
   /** A preset's name, or `photo:<id>` for a picture that is kept on the phone. */
   wallpaperKey: z
     .string()

@@ -1,5 +1,14 @@
 import {z} from 'zod';
-import {day, id, kind, memo, monthKey, name, positiveYen} from './fields';
+import {
+  day,
+  id,
+  kind,
+  memo,
+  monthKey,
+  name,
+  positiveYen,
+  revision,
+} from './fields';
 import {problem} from './problems';
 
 /** A day that a month lacks falls on its last day, so the 31st is always the month's end. */
@@ -25,6 +34,9 @@ export const recurringChangeSchema = recurringFields.refine(
 export const recurringSchema = recurringFields.extend({
   id,
   nextDate: day.nullable(),
+  /** The months whose entries it has made, including any that were deleted since. */
+  madeMonths: z.array(monthKey).default([]),
+  revision,
 });
 
 export type RecurringChange = z.infer<typeof recurringChangeSchema>;

@@ -6,6 +6,13 @@ import {barcode, cursor, day, id, name, text} from './fields';
 export const searchQuerySchema = z.object({
   q: text(LIMITS.searchLength).min(1),
   cursor: cursor.optional(),
+  /** Entries to leave out of the matches and the sums, as the phone has unsent changes to them. */
+  exclude: z
+    .preprocess(
+      ids => (typeof ids === 'string' ? ids.split(',') : ids),
+      z.array(id).max(LIMITS.searchExclusions),
+    )
+    .optional(),
 });
 
 const matchSchema = z.object({

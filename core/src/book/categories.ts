@@ -5,6 +5,7 @@ import {
 } from '../api/categories';
 import type {Kind} from '../api/fields';
 import {foldText} from '../text';
+import {FIRST_REVISION} from './feed';
 import {
   STARTER_CATEGORIES,
   STARTER_KEYS,
@@ -85,5 +86,6 @@ export const newBookCategories = (newId: () => string): Category[] =>
       hidden: false,
       starterKey,
       renamed: false,
+      revision: FIRST_REVISION,
     })),
   );

@@ -60,6 +60,8 @@ function draftOf(all: [OwnRow, ...OwnRow[]]): Draft | RowFaultCode {
     category: first.entryCategory,
     memo: first.memo,
     refund: first.refund,
+    payment: null,
+    counting: 'ordinary',
     lines,
     rowKeys: [first.key],
   };

@@ -42,6 +42,8 @@ test('an amount and a category make an entry with no lines', () => {
     categoryId: food,
     memo: '',
     refund: false,
+    payment: null,
+    counting: 'ordinary',
     lines: [],
   });
 });

@@ -78,6 +78,8 @@ export function manualContent(
     ...typed,
     kind: kindOfType(type),
     refund: type === 'refund',
+    payment: null,
+    counting: 'ordinary',
     source: 'manual',
     storeName: storeName || null,
     totalYen: Math.max(amount, linesYen(items)),

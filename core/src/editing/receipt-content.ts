@@ -22,6 +22,8 @@ export const receiptContent = (
   categoryId: null,
   memo,
   refund,
+  payment: null,
+  counting: 'ordinary',
   lines,
 });
 

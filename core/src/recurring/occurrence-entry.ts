@@ -14,5 +14,7 @@ export const occurrenceEntry = (
   categoryId: rule.categoryId,
   memo: rule.memo,
   refund: false,
+  payment: null,
+  counting: 'ordinary',
   lines: [],
 });

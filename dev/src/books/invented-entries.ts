@@ -31,6 +31,8 @@ function payment(
     categoryId,
     memo,
     refund: false,
+    payment: null,
+    counting: 'ordinary',
     lines: spreadYen(totalYen, Array<number>(lineCount).fill(1)).map(
       (unitPriceYen, at) =>
         inventLine(inventor, {
@@ -58,6 +60,8 @@ function shopping(
     categoryId: null,
     memo: '',
     refund: false,
+    payment: null,
+    counting: 'ordinary',
     lines,
   };
 }

@@ -1,5 +1,6 @@
 import {accountContract} from './test/accounts';
 import {categoryContract} from './test/categories';
+import {changeContract} from './test/changes';
 import {entryContract} from './test/entries';
 import {importContract} from './test/imports';
 import {lookUpContract} from './test/look-ups';
@@ -7,6 +8,8 @@ import {startMemoryServer} from './test/memory-server';
 import {pointContract} from './test/points';
 import {startRealServer} from './test/real-server';
 import {recurringContract} from './test/recurring';
+import {repeatContract} from './test/repeats';
+import {restoreContract} from './test/restores';
 import {TODAY} from './test/samples';
 
 describe.each([
@@ -25,4 +28,7 @@ describe.each([
   describe('look-ups', () => lookUpContract(server));
   describe('imports', () => importContract(server));
   describe('recurring entries', () => recurringContract(server));
+  describe('the change feed', () => changeContract(server));
+  describe('repeated writes', () => repeatContract(server));
+  describe('restores', () => restoreContract(server));
 });

@@ -1,19 +1,41 @@
+import type {Corrections} from '@tsumoreshi/core/api/corrections';
 import {
   entryChangeSchema,
   entryQuerySchema,
   newEntrySchema,
-  type EntryContent,
+  type Entry,
+  type EntryChange,
+  type NewEntry,
+  type Registration,
+  type Restoration,
 } from '@tsumoreshi/core/api/entries';
-import {receiptDateFault} from '@tsumoreshi/core/book/receipt-date';
+import {feedCursor} from '@tsumoreshi/core/book/feed';
+import {
+  checkBaseVersion,
+  checkNewEntry,
+  editedContent,
+  restoredVersion,
+} from '@tsumoreshi/core/book/writes/entries';
+import {correctionsWithKnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
 import {dayInJapan} from '@tsumoreshi/core/dates';
 import {isInPeriod} from '@tsumoreshi/core/periods';
 import {isPurchaseReceipt} from '@tsumoreshi/core/points/earning';
-import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
-import {entriesOf, insertEntry, putEntry} from './book';
+import {
+  allOf,
+  changeBook,
+  correctionsOf,
+  deleteRecord,
+  entriesOf,
+  insertEntry,
+  putEntry,
+  tombstoneOf,
+} from './book';
 import {pageOf} from './pages';
-import {settlePoints} from './point-calls';
+import {recordReceipt, settlePoints} from './point-calls';
 import type {Calls} from './records';
 import {checked, refuse} from './refusals';
+
+type Addition = Omit<NewEntry, 'corrections' | 'imageHash' | 'restored'>;
 
 export const entryCalls: Calls<
   | 'listEntries'
@@ -23,108 +45,152 @@ export const entryCalls: Calls<
   | 'deleteEntry'
   | 'listCorrections'
 > = (account, shared) => {
-  const {edits, entries, photos, registrations, tombstones} = account;
-  const entryOf = (id: string) =>
-    entries.get(id) ??
-    refuse(tombstones.has(id) ? 'entry_deleted' : 'not_found');
+  const {book} = account;
+  const {edits, photos, records, registrations} = book;
+  const today = dayInJapan(shared.clock.now());
+  const findEntry = (id: string) =>
+    records.entry.get(id) ??
+    refuse(tombstoneOf(book, 'entry', id) ? 'entry_deleted' : 'not_found');
+  const photoOf = ({receiptImageKey}: Addition) =>
+    photos.get(receiptImageKey ?? '');
 
-  function checkDate({source, date}: EntryContent) {
-    const fault =
-      source === 'receipt' &&
-      receiptDateFault(date, dayInJapan(shared.clock.now()));
-    if (fault) {
-      refuse(fault);
+  /** A write that is sent again gets its first answer, unless nobody has edited the entry since. */
+  function asAnswered(first: Entry): Entry {
+    const current = findEntry(first.id);
+    return current.version === first.version ? current : first;
+  }
+
+  function checkIdIsFree(id: string) {
+    if (
+      [...shared.accounts.values()].some(other =>
+        other.book.records.entry.has(id),
+      )
+    ) {
+      refuse('id_taken');
     }
+  }
+
+  function remember(corrections?: Corrections) {
+    if (corrections) {
+      book.corrections.push({
+        ...correctionsWithKnownCategories(allOf(book, 'category'), corrections),
+        revision: book.head.revision,
+      });
+    }
+  }
+
+  function restore(copy: Addition, restored: Restoration): Entry {
+    const {id} = copy;
+    const {operationId, registeredAt, recurringId} = restored;
+    const first = edits.get(operationId);
+    if (first) {
+      return asAnswered(first);
+    }
+    if (records.entry.has(id)) {
+      refuse('entry_overtaken');
+    }
+    checkIdIsFree(id);
+    const entry = insertEntry(book, shared.clock, {
+      ...copy,
+      version: restoredVersion(
+        restored,
+        tombstoneOf(book, 'entry', id)?.version,
+      ),
+      registeredAt,
+      receiptImageKey: photoOf(copy)?.key ?? null,
+      recurringId: records.recurring.get(recurringId ?? '')?.id ?? null,
+    });
+    edits.set(operationId, entry);
+    return entry;
+  }
+
+  function add({
+    corrections,
+    imageHash,
+    restored,
+    ...addition
+  }: NewEntry): Registration {
+    const {id} = addition;
+    if (restored) {
+      return {entry: restore(addition, restored), points: null};
+    }
+    if (records.entry.has(id) || tombstoneOf(book, 'entry', id)) {
+      const first = registrations.get(id) ?? {
+        entry: {...findEntry(id), ...addition, version: 1, revision: 0},
+        points: null,
+      };
+      return {...first, entry: asAnswered(first.entry)};
+    }
+    checkNewEntry(
+      {...addition, imageHash},
+      photoOf(addition)?.imageHash,
+      today,
+    );
+    checkIdIsFree(id);
+    remember(corrections);
+    const entry = insertEntry(book, shared.clock, addition);
+    const points = isPurchaseReceipt(entry)
+      ? settlePoints(account, shared, {...entry, imageHash})
+      : null;
+    registrations.set(id, {entry, points});
+    return {entry, points};
+  }
+
+  function edit(id: string, change: EntryChange): Entry {
+    const before = findEntry(id);
+    const first = edits.get(change.operationId);
+    if (first) {
+      return asAnswered(first);
+    }
+    const entry = putEntry(book, {
+      ...before,
+      ...editedContent(before, change, today),
+      version: before.version + 1,
+      updatedAt: shared.clock.now().toISOString(),
+    });
+    const photo = photoOf(entry);
+    if (photo && isPurchaseReceipt(entry)) {
+      recordReceipt(account, shared, {...entry, imageHash: photo.imageHash});
+    }
+    remember(change.corrections);
+    edits.set(change.operationId, entry);
+    return entry;
+  }
+
+  function remove(id: string, baseVersion?: number) {
+    if (tombstoneOf(book, 'entry', id)) {
+      return;
+    }
+    const entry = baseVersion ? records.entry.get(id) : findEntry(id);
+    if (entry) {
+      checkBaseVersion(entry, baseVersion);
+      photos.delete(entry.receiptImageKey ?? '');
+    }
+    deleteRecord(book, 'entry', id);
   }
 
   return {
     async listEntries(input) {
       const {cursor, ...range} = checked(entryQuerySchema, input);
       const {items, nextCursor} = pageOf(
-        entriesOf(account).filter(({date}) => isInPeriod(date, range)),
+        entriesOf(book).filter(({date}) => isInPeriod(date, range)),
         cursor,
       );
-      return {entries: items, nextCursor};
-    },
-
-    readEntry: async id => entryOf(id),
-
-    async addEntry(input) {
-      const {corrections, imageHash, ...addition} = checked(
-        newEntrySchema,
-        input,
-      );
-      const {id, receiptImageKey} = addition;
-      if (tombstones.has(id)) {
-        refuse('entry_deleted');
-      }
-      const first = registrations.get(id);
-      if (first) {
-        return first;
-      }
-      if ([...shared.accounts.values()].some(other => other.entries.has(id))) {
-        refuse('id_taken');
-      }
-      checkDate(addition);
-      if (
-        receiptImageKey &&
-        photos.get(receiptImageKey)?.imageHash !== imageHash
-      ) {
-        refuse(
-          photos.has(receiptImageKey) ? 'photo_hash_mismatch' : 'photo_missing',
-        );
-      }
-      if (corrections) {
-        account.corrections = mergeCorrections(
-          account.corrections,
-          corrections,
-        );
-      }
-      const entry = insertEntry(account, shared.clock, addition);
-      const points = isPurchaseReceipt(entry)
-        ? settlePoints(account, shared, {...entry, imageHash})
-        : null;
-      registrations.set(id, {entry, points});
-      return {entry, points};
-    },
-
-    async changeEntry(id, input) {
-      const {operationId, baseVersion, ...content} = checked(
-        entryChangeSchema,
-        input,
-      );
-      const entry = entryOf(id);
-      const first = edits.get(operationId);
-      if (first) {
-        return first;
-      }
-      if (baseVersion !== entry.version) {
-        refuse('entry_overtaken');
-      }
-      const updatedAt = shared.clock.now().toISOString();
-      const next = {
-        ...entry,
-        ...content,
-        source: entry.source,
-        version: entry.version + 1,
-        updatedAt,
+      return {
+        entries: items,
+        nextCursor,
+        revision: book.head.revision,
+        changesCursor: feedCursor(book.head),
+        unreadable: [],
       };
-      if (next.date !== entry.date) {
-        checkDate(next);
-      }
-      const changed = putEntry(account, next);
-      edits.set(operationId, changed);
-      return changed;
     },
-
-    async deleteEntry(id) {
-      if (!tombstones.has(id)) {
-        photos.delete(entryOf(id).receiptImageKey ?? '');
-        entries.delete(id);
-        tombstones.add(id);
-      }
-    },
-
-    listCorrections: async () => account.corrections,
+    readEntry: async id => findEntry(id),
+    addEntry: async input =>
+      changeBook(book, () => add(checked(newEntrySchema, input))),
+    changeEntry: async (id, input) =>
+      changeBook(book, () => edit(id, checked(entryChangeSchema, input))),
+    deleteEntry: async (id, baseVersion) =>
+      changeBook(book, () => remove(id, baseVersion)),
+    listCorrections: async () => correctionsOf(book),
   };
 };

@@ -1,34 +1,37 @@
-import {without} from '@tsumoreshi/app/src/sync/record-lists';
 import {
   importBatchSchema,
   newImportSchema,
   OWN_ROW_PREFIX,
   rowKeysSchema,
+  type Import,
 } from '@tsumoreshi/core/api/imports';
-import {entriesOf, insertEntry} from './book';
-import {addCategory} from './category-calls';
-import type {Account, Calls, ImportRecord} from './records';
+import {acceptedFromBatch} from '@tsumoreshi/core/book/writes/imports';
+import {
+  allOf,
+  changeBook,
+  deleteRecord,
+  insertEntry,
+  putRecord,
+  tombstoneOf,
+  type ImportRecord,
+  type MemoryBook,
+} from './book';
+import {addCategories, referencesTo} from './category-calls';
+import type {Calls} from './records';
 import {checked, refuse} from './refusals';
 
-const knownRows = ({entries, imports}: Account) =>
+const knownRows = (book: MemoryBook) =>
   new Set([
-    ...[...entries.keys()].map(id => OWN_ROW_PREFIX + id),
-    ...imports.flatMap(({rows}) => [...rows.values()].flat()),
+    ...allOf(book, 'entry').map(({id}) => OWN_ROW_PREFIX + id),
+    ...allOf(book, 'import').flatMap(({rowKeys}) => rowKeys),
   ]);
 
-const categoriesInUse = (account: Account) =>
-  [
-    ...entriesOf(account).flatMap(entry => [entry, ...entry.lines]),
-    ...account.budgets,
-    ...[...account.recurring.values()].map(({rule}) => rule),
-  ].map(({categoryId}) => categoryId);
-
-const summaryOf = ({id, fileName, createdAt, rows}: ImportRecord) => ({
-  id,
-  fileName,
-  createdAt,
-  entryCount: rows.size,
-});
+export const importOf = ({
+  categoryIds,
+  entryIds,
+  rowKeys,
+  ...shown
+}: ImportRecord): Import => shown;
 
 export const importCalls: Calls<
   | 'listImports'
@@ -36,14 +39,16 @@ export const importCalls: Calls<
   | 'startImport'
   | 'addImportedEntries'
   | 'undoImport'
-> = (account, {clock}) => {
-  const find = (id: string) => account.imports.find(record => record.id === id);
+> = ({book}, {clock}) => {
+  const {records} = book;
+  const findImport = (id: string) =>
+    records.import.get(id) ?? refuse('not_found');
 
   return {
-    listImports: async () => account.imports.map(summaryOf),
+    listImports: async () => allOf(book, 'import').reverse().map(importOf),
 
     async findKnownRows(rowKeys) {
-      const known = knownRows(account);
+      const known = knownRows(book);
       return checked(rowKeysSchema, {rowKeys}).rowKeys.filter(key =>
         known.has(key),
       );
@@ -51,45 +56,64 @@ export const importCalls: Calls<
 
     async startImport(input) {
       const {id, fileName, categories} = checked(newImportSchema, input);
-      const record = find(id) ?? {
-        id,
-        fileName,
-        createdAt: clock.now().toISOString(),
-        categoryIds: categories.map(
-          category => addCategory(account, category).id,
-        ),
-        rows: new Map<string, string[]>(),
-      };
-      account.imports = [record, ...without(account.imports, id)];
-      return summaryOf(record);
-    },
-
-    async addImportedEntries(id, entries) {
-      const batch = checked(importBatchSchema, {entries}).entries;
-      const {rows} = find(id) ?? refuse('not_found');
-      const known = knownRows(account);
-      let added = 0;
-      for (const {rowKeys, ...entry} of batch) {
-        const isUsed =
-          account.entries.has(entry.id) || account.tombstones.has(entry.id);
-        if (!isUsed && !rowKeys.some(key => known.has(key))) {
-          rowKeys.forEach(key => known.add(key));
-          rows.set(insertEntry(account, clock, entry).id, rowKeys);
-          added += 1;
-        }
+      if (tombstoneOf(book, 'import', id)) {
+        refuse('entry_deleted');
       }
-      return {added, skipped: batch.length - added};
+      return importOf(
+        records.import.get(id) ??
+          changeBook(book, () =>
+            putRecord(book, 'import', {
+              id,
+              revision: 0,
+              fileName,
+              createdAt: clock.now().toISOString(),
+              entryCount: 0,
+              categoryIds: addCategories(book, categories).map(made => made.id),
+              entryIds: [],
+              rowKeys: [],
+            }),
+          ),
+      );
     },
 
-    async undoImport(id) {
-      const {rows, categoryIds} = find(id) ?? refuse('not_found');
-      [...rows.keys()].forEach(entryId => account.entries.delete(entryId));
-      const used = categoriesInUse(account);
-      account.categories = account.categories.filter(
-        category =>
-          !categoryIds.includes(category.id) || used.includes(category.id),
-      );
-      account.imports = without(account.imports, id);
+    async addImportedEntries(importId, input) {
+      const batch = checked(importBatchSchema, {entries: input}).entries;
+      const before = findImport(importId);
+      const {entries, rowKeys} = acceptedFromBatch(batch, {
+        rowKeys: knownRows(book),
+        entryIds: batch
+          .map(({id}) => id)
+          .filter(
+            id => records.entry.has(id) || tombstoneOf(book, 'entry', id),
+          ),
+        rowCount: before.rowKeys.length,
+      });
+      changeBook(book, () => {
+        const ids = entries.map(
+          ({rowKeys: _keys, ...entry}) => insertEntry(book, clock, entry).id,
+        );
+        putRecord(book, 'import', {
+          ...before,
+          entryCount: before.entryCount + ids.length,
+          entryIds: [...before.entryIds, ...ids],
+          rowKeys: [...before.rowKeys, ...rowKeys],
+        });
+      });
+      return {added: entries.length, skipped: batch.length - entries.length};
     },
+
+    undoImport: async importId =>
+      changeBook(book, () => {
+        const {entryIds, categoryIds} = findImport(importId);
+        const isUnused = (id: string) =>
+          Object.values(referencesTo(book, id)).flat().length === 0;
+        entryIds
+          .filter(id => records.entry.has(id))
+          .forEach(id => deleteRecord(book, 'entry', id));
+        categoryIds
+          .filter(id => records.category.has(id) && isUnused(id))
+          .forEach(id => deleteRecord(book, 'category', id));
+        deleteRecord(book, 'import', importId);
+      }),
   };
 };

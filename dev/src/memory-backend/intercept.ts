@@ -28,6 +28,7 @@ export function interceptBackend(backend: Backend, around: Around): Backend {
       {readPartners, openSession, refreshSession, closeSession},
       around,
     ),
-    forMember: tokens => intercept(backend.forMember(tokens), around),
+    forMember: (tokens, bookId) =>
+      intercept(backend.forMember(tokens, bookId), around),
   };
 }

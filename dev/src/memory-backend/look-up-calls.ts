@@ -1,3 +1,4 @@
+import {validated} from '@tsumoreshi/core/api/api-error';
 import {barcode as barcodeSchema} from '@tsumoreshi/core/api/fields';
 import {priceQuerySchema, searchQuerySchema} from '@tsumoreshi/core/api/search';
 import {purchasesOf} from '@tsumoreshi/core/search/purchases';
@@ -35,23 +36,26 @@ const FAQ = [
 
 export const lookUpCalls: Calls<
   'listFaq' | 'lookUpProduct' | 'search' | 'listPurchases'
-> = (account, {products}) => ({
+> = ({book}, {products}) => ({
   listFaq: async language =>
     FAQ.map((item, at) => ({id: item.id, order: at + 1, ...item[language]})),
 
   async lookUpProduct(scanned) {
-    const barcode = checked(barcodeSchema, scanned);
+    const barcode = validated(barcodeSchema, scanned);
     const name = products.get(barcode);
     return name ? {barcode, name} : null;
   },
 
   async search(query) {
-    const {q, cursor} = checked(searchQuerySchema, query);
-    const found = searchEntries(entriesOf(account), q);
+    const {q, cursor, exclude = []} = checked(searchQuerySchema, query);
+    const found = searchEntries(
+      entriesOf(book).filter(({id}) => !exclude.includes(id)),
+      q,
+    );
     const {items, nextCursor} = pageOf(found.matches, cursor);
     return {...found, matches: items, nextCursor};
   },
 
   listPurchases: async query =>
-    purchasesOf(entriesOf(account), checked(priceQuerySchema, query)),
+    purchasesOf(entriesOf(book), checked(priceQuerySchema, query)),
 });

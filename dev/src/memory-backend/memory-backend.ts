@@ -3,7 +3,9 @@ import type {Backend, MemberApi} from '@tsumoreshi/app/src/services/backend';
 import type {Partners} from '@tsumoreshi/core/api/auth';
 import {productSchema, type Product} from '@tsumoreshi/core/api/products';
 import type {Clock} from '@tsumoreshi/core/dates';
-import {budgetCalls, categoryCalls} from './category-calls';
+import {budgetCalls} from './budget-calls';
+import {categoryCalls} from './category-calls';
+import {changeCalls} from './change-calls';
 import {entryCalls} from './entry-calls';
 import {importCalls} from './import-calls';
 import {intercept, interceptBackend} from './intercept';
@@ -14,6 +16,7 @@ import {pointCalls} from './point-calls';
 import {profileCalls} from './profile-calls';
 import {newAccount, newShared, type Account, type Shared} from './records';
 import {makeDueOccurrences, recurringCalls} from './recurring-calls';
+import {asRefusal, refuse} from './refusals';
 import {createSessions} from './sessions';
 
 const PARTNERS: Partners = {
@@ -30,6 +33,7 @@ const PARTNERS: Partners = {
 
 const callsOf = (...parts: [Account, Shared]): MemberApi => ({
   ...profileCalls(...parts),
+  ...changeCalls(...parts),
   ...categoryCalls(...parts),
   ...budgetCalls(...parts),
   ...entryCalls(...parts),
@@ -48,20 +52,25 @@ export function createMemoryBackend(clock: Clock) {
   const everyCall = callsOf(newAccount('', clock), shared);
 
   const backend: Backend = {
-    ...sessions.calls,
+    ...intercept(sessions.calls, (_name, proceed) =>
+      proceed().catch(asRefusal),
+    ),
     readPartners: async () => PARTNERS,
     // Each call goes to the account that its own token opens, as on the server.
-    forMember: tokens =>
+    forMember: (tokens, bookId) =>
       intercept(everyCall, (name, _proceed, args) =>
         withBearer(tokens, async token => {
           const account = sessions.accountOf(token);
-          makeDueOccurrences(account, clock);
+          if (bookId && bookId !== account.profile.id) {
+            refuse('book_not_found');
+          }
+          makeDueOccurrences(account.book, clock);
           return Reflect.apply(
             callsOf(account, shared)[name as keyof MemberApi],
             null,
             args,
           );
-        }),
+        }).catch(asRefusal),
       ),
   };
 
@@ -69,6 +78,16 @@ export function createMemoryBackend(clock: Clock) {
     ...interceptBackend(backend, around),
     ...sessions.controls,
     setMode,
+    /** Returns the function that restores the backend to how it is now. */
+    backUp() {
+      const {clock: _clock, ...stored} = shared;
+      const saved = structuredClone(stored);
+      const restoreSessions = sessions.backUp();
+      return () => {
+        Object.assign(shared, structuredClone(saved));
+        restoreSessions();
+      };
+    },
     addProduct(product: Product) {
       const {barcode, name} = productSchema.parse(product);
       shared.products.set(barcode, name);

@@ -11,9 +11,9 @@ const digestOf = (bytes: Uint8Array) =>
   (uuidOf(bytes, uuidOf.URL) + uuidOf(bytes, uuidOf.DNS)).replace(/-/g, '');
 
 export const photoCalls: Calls<
-  'uploadPhoto' | 'downloadPhoto' | 'deletePhoto'
-> = ({entries, photos}) => ({
-  async uploadPhoto(file) {
+  'uploadPhoto' | 'findUpload' | 'downloadPhoto' | 'deletePhoto'
+> = ({book: {photos, records}}) => ({
+  async uploadPhoto(file, uploadId) {
     if ('uri' in file) {
       return refuse('photo_unreadable');
     }
@@ -27,14 +27,23 @@ export const photoCalls: Calls<
       refuse('photo_unreadable');
     }
     const upload = {key: uuid(), imageHash: digestOf(bytes)};
-    photos.set(upload.key, {file, imageHash: upload.imageHash});
+    photos.set(upload.key, {...upload, file, uploadId});
     return upload;
+  },
+
+  async findUpload(uploadId) {
+    const found = [...photos.values()]
+      .reverse()
+      .find(photo => photo.uploadId === uploadId);
+    return found ? {key: found.key, imageHash: found.imageHash} : null;
   },
 
   downloadPhoto: async key => photos.get(key)?.file ?? refuse('not_found'),
 
   async deletePhoto(key) {
-    if (![...entries.values()].some(entry => entry.receiptImageKey === key)) {
+    if (
+      ![...records.entry.values()].some(entry => entry.receiptImageKey === key)
+    ) {
       photos.delete(key);
     }
   },

@@ -39,6 +39,21 @@ function standingOf({card, profile}: Account, shared: Shared) {
   };
 }
 
+export function pointsMarkOf(account: Account, shared: Shared): string {
+  const {today, countedDays} = standingOf(account, shared);
+  return `${monthOf(today)}/${countedDays.length}`;
+}
+
+export function recordReceipt(
+  {card}: Account,
+  {fingerprints}: Shared,
+  receipt: NewEntry,
+): void {
+  if (card) {
+    fingerprints.add(fingerprintOf(receipt));
+  }
+}
+
 export function settlePoints(
   account: Account,
   shared: Shared,
@@ -46,8 +61,7 @@ export function settlePoints(
 ): PointOutcome {
   const {card, profile} = account;
   const {today, ...standing} = standingOf(account, shared);
-  const fingerprint = fingerprintOf(receipt);
-  const duplicate = shared.fingerprints.has(fingerprint);
+  const duplicate = shared.fingerprints.has(fingerprintOf(receipt));
   const {countsDay, ...outcome} = settleReceipt(POINT_RULES, today, {
     ...standing,
     duplicate,
@@ -57,9 +71,7 @@ export function settlePoints(
     id: uuid(),
     entryId: receipt.id,
   }));
-  if (card) {
-    shared.fingerprints.add(fingerprint);
-  }
+  recordReceipt(account, shared, receipt);
   if (card && countsDay) {
     const paidTiers = awards.flatMap(({tierDays}) => tierDays ?? []);
     shared.countedDays.push({

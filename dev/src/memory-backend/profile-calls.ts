@@ -3,16 +3,26 @@ import {
   profileChangeSchema,
 } from '@tsumoreshi/core/api/profile';
 import {rejectionOf} from '../partners/test-cards';
-import type {Calls} from './records';
+import {changeBookOnce} from './book';
+import {saveSettings} from './change-calls';
+import {profileOf, type Calls} from './records';
 import {checked, refuse} from './refusals';
 
 export const profileCalls: Calls<
   'readProfile' | 'changeProfile' | 'deleteAccount' | 'linkCard' | 'unlinkCard'
 > = (account, {accounts, clock}) => ({
-  readProfile: async () => account.profile,
+  readProfile: async () => profileOf(account),
 
-  changeProfile: async change =>
-    Object.assign(account.profile, checked(profileChangeSchema, change)),
+  async changeProfile({operationId, ...input}) {
+    const {monthStartDay, ...choices} = checked(profileChangeSchema, input);
+    changeBookOnce(account.book, operationId, () => {
+      Object.assign(account.profile, choices);
+      if (monthStartDay) {
+        saveSettings(account.book, {monthStartDay});
+      }
+    });
+    return profileOf(account);
+  },
 
   deleteAccount: async () => void accounts.delete(account.profile.id),
 
@@ -30,14 +40,16 @@ export const profileCalls: Calls<
       refuse('card_in_use');
     }
     account.card = cardNumber;
-    return Object.assign(account.profile, {
+    Object.assign(account.profile, {
       cardNumberMasked: `**** **** **** ${cardNumber.slice(-4)}`,
       cardLinkedAt: clock.now().toISOString(),
     });
+    return profileOf(account);
   },
 
   async unlinkCard() {
     account.card = null;
-    return Object.assign(account.profile, {cardLinkedAt: null});
+    Object.assign(account.profile, {cardLinkedAt: null});
+    return profileOf(account);
   },
 });

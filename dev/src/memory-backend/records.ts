@@ -1,41 +1,17 @@
 import type {MemberApi} from '@tsumoreshi/app/src/services/backend';
-import type {Budget} from '@tsumoreshi/core/api/budgets';
-import type {Category} from '@tsumoreshi/core/api/categories';
-import type {Corrections} from '@tsumoreshi/core/api/corrections';
-import type {Entry, Registration} from '@tsumoreshi/core/api/entries';
 import type {PointAward} from '@tsumoreshi/core/api/points';
 import type {Profile} from '@tsumoreshi/core/api/profile';
-import type {Recurring} from '@tsumoreshi/core/api/recurring';
-import {newBookCategories} from '@tsumoreshi/core/book/categories';
-import type {Clock, Day, MonthKey} from '@tsumoreshi/core/dates';
+import type {Clock, Day} from '@tsumoreshi/core/dates';
 import {v4 as uuid} from 'uuid';
-
-export interface ImportRecord {
-  id: string;
-  fileName: string;
-  createdAt: string;
-  categoryIds: string[];
-  /** The row keys of each entry that it added. */
-  rows: Map<string, string[]>;
-}
+import {newBook, type MemoryBook} from './book';
 
 /** Everything of one member. */
 export interface Account {
-  profile: Profile;
+  profile: Omit<Profile, 'monthStartDay'>;
   card: string | null;
-  categories: Category[];
-  budgets: Budget[];
-  entries: Map<string, Entry>;
-  tombstones: Set<string>;
-  /** First answers, by entry id and by operation id. */
-  registrations: Map<string, Registration>;
-  edits: Map<string, Entry>;
-  photos: Map<string, {file: Blob; imageHash: string}>;
   /** Newest first. */
   awards: PointAward[];
-  corrections: Corrections;
-  imports: ImportRecord[];
-  recurring: Map<string, {rule: Recurring; madeMonths: Set<MonthKey>}>;
+  book: MemoryBook;
 }
 
 /** What members share, and what outlives an account. */
@@ -66,27 +42,25 @@ export const newShared = (clock: Clock): Shared => ({
   countedDays: [],
 });
 
-export const newAccount = (authUserId: string, clock: Clock): Account => ({
-  profile: {
-    id: uuid(),
-    authUserId,
-    cardNumberMasked: '',
-    cardLinkedAt: null,
-    monthStartDay: 1,
-    wallpaperKey: null,
-    reviewSharing: false,
-    createdAt: clock.now().toISOString(),
-  },
-  card: null,
-  categories: newBookCategories(uuid),
-  budgets: [],
-  entries: new Map(),
-  tombstones: new Set(),
-  registrations: new Map(),
-  edits: new Map(),
-  photos: new Map(),
-  awards: [],
-  corrections: {stores: [], items: []},
-  imports: [],
-  recurring: new Map(),
+export function newAccount(authUserId: string, clock: Clock): Account {
+  const id = uuid();
+  return {
+    profile: {
+      id,
+      authUserId,
+      cardNumberMasked: '',
+      cardLinkedAt: null,
+      wallpaperKey: null,
+      reviewSharing: false,
+      createdAt: clock.now().toISOString(),
+    },
+    card: null,
+    awards: [],
+    book: newBook(id),
+  };
+}
+
+export const profileOf = ({profile, book}: Account): Profile => ({
+  ...profile,
+  monthStartDay: book.settings.monthStartDay,
 });

@@ -1,64 +1,77 @@
-import {recurringChangeSchema} from '@tsumoreshi/core/api/recurring';
-import {dayInJapan, monthOf, type Clock} from '@tsumoreshi/core/dates';
-import {occurrenceEntry} from '@tsumoreshi/core/recurring/occurrence-entry';
-import {planOccurrences} from '@tsumoreshi/core/recurring/occurrences';
-import {fileUnder} from '@tsumoreshi/server/src/categories/filing';
-import {v4 as uuid} from 'uuid';
-import {insertEntry} from './book';
-import type {Account, Calls} from './records';
+import {recurringFields, type Recurring} from '@tsumoreshi/core/api/recurring';
+import {
+  checkRoomForRule,
+  dueOccurrences,
+  savedRule,
+} from '@tsumoreshi/core/book/writes/recurring';
+import {dayInJapan, type Clock} from '@tsumoreshi/core/dates';
+import {
+  allOf,
+  changeBook,
+  changeBookOnce,
+  deleteRecord,
+  insertEntry,
+  putEntry,
+  putRecord,
+  tombstoneOf,
+  type MemoryBook,
+} from './book';
+import type {Calls} from './records';
 import {checked, refuse} from './refusals';
 
-export function makeDueOccurrences(account: Account, clock: Clock): void {
-  for (const {rule, madeMonths} of account.recurring.values()) {
-    const {due, nextDate} = planOccurrences(
-      rule,
-      dayInJapan(clock.now()),
-      madeMonths,
-    );
-    rule.nextDate = nextDate;
-    for (const date of due) {
-      madeMonths.add(monthOf(date));
-      insertEntry(account, clock, {
-        ...occurrenceEntry(rule, date),
-        id: uuid(),
-        recurringId: rule.id,
-      });
+function makeOccurrences(book: MemoryBook, clock: Clock, owing: Recurring) {
+  const {rule, entries} = dueOccurrences(owing, dayInJapan(clock.now()));
+  entries
+    .filter(
+      ({id}) => !book.records.entry.has(id) && !tombstoneOf(book, 'entry', id),
+    )
+    .forEach(entry => insertEntry(book, clock, entry));
+  putRecord(book, 'recurring', rule);
+}
+
+export function makeDueOccurrences(book: MemoryBook, clock: Clock): void {
+  for (const rule of allOf(book, 'recurring')) {
+    if (rule.nextDate && rule.nextDate <= dayInJapan(clock.now())) {
+      changeBook(book, () => makeOccurrences(book, clock, rule));
     }
   }
 }
 
 export const recurringCalls: Calls<
   'listRecurring' | 'saveRecurring' | 'deleteRecurring'
-> = (account, {clock}) => ({
-  listRecurring: async () =>
-    [...account.recurring.values()]
-      .map(({rule}) => rule)
-      .sort((a, b) => a.dayOfMonth - b.dayOfMonth),
+> = ({book}, {clock}) => {
+  const rules = book.records.recurring;
+  const findRule = (id: string) => rules.get(id) ?? refuse('not_found');
 
-  async saveRecurring(id, input) {
-    const change = checked(recurringChangeSchema, input);
-    if (account.tombstones.has(id)) {
-      refuse('entry_deleted');
-    }
-    const categoryId = fileUnder(
-      account.categories,
-      change.kind,
-      change.categoryId,
-    );
-    const rule = {...change, id, categoryId, nextDate: null};
-    account.recurring.set(id, {
-      madeMonths: new Set(),
-      ...account.recurring.get(id),
-      rule,
-    });
-    makeDueOccurrences(account, clock);
-    return rule;
-  },
+  return {
+    listRecurring: async () =>
+      allOf(book, 'recurring').sort((a, b) => a.dayOfMonth - b.dayOfMonth),
 
-  async deleteRecurring(id) {
-    if (!account.recurring.delete(id)) {
-      refuse('not_found');
-    }
-    account.tombstones.add(id);
-  },
-});
+    async saveRecurring(id, {operationId, ...input}) {
+      const change = checked(recurringFields.partial(), input);
+      if (tombstoneOf(book, 'recurring', id)) {
+        refuse('entry_deleted');
+      }
+      changeBookOnce(book, operationId, () => {
+        const rule = savedRule(
+          allOf(book, 'category'),
+          rules.get(id) ?? {id},
+          change,
+        );
+        if (!rules.has(id)) {
+          checkRoomForRule(rules.size);
+        }
+        makeOccurrences(book, clock, rule);
+      });
+      return findRule(id);
+    },
+
+    deleteRecurring: async id =>
+      changeBook(book, () => {
+        deleteRecord(book, 'recurring', findRule(id).id);
+        allOf(book, 'entry')
+          .filter(({recurringId}) => recurringId === id)
+          .forEach(entry => putEntry(book, {...entry, recurringId: null}));
+      }),
+  };
+};

@@ -1,4 +1,5 @@
 import {Refusal} from '@tsumoreshi/app/src/middleware/backend-errors';
+import {ApiError, validated} from '@tsumoreshi/core/api/api-error';
 import {
   ERROR_STATUS,
   type ErrorBody,
@@ -20,21 +21,16 @@ export function refuse(
   });
 }
 
-export function checked<Value>(
-  schema: z.ZodType<Value>,
-  input: unknown,
-): Value {
-  const result = schema.safeParse(input);
-  if (result.success) {
-    return result.data;
+/** For `catch`: what a write rule refuses reaches the caller as it would over HTTP. */
+export function asRefusal(error: unknown): never {
+  if (error instanceof ApiError) {
+    refuse(error.code, error.reason, error.fields);
   }
-  const fields = result.error.issues.map(({path, message}) => ({
-    path: path.join('.'),
-    message,
-  }));
-  return refuse(
-    'invalid_input',
-    fields.map(({path, message}) => `${path}: ${message}`).join('; '),
-    fields,
-  );
+  throw error;
 }
+
+/** Reads a request as it would arrive in JSON, which has no `undefined`. */
+export const checked = <Value>(
+  schema: z.ZodType<Value>,
+  input: object,
+): Value => validated(schema, JSON.parse(JSON.stringify(input)));

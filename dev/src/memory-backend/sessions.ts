@@ -5,7 +5,7 @@ import {
   type Tokens,
 } from '@tsumoreshi/core/api/auth';
 import {v4 as uuid} from 'uuid';
-import {newAccount, type Account, type Shared} from './records';
+import {newAccount, profileOf, type Account, type Shared} from './records';
 import {checked, refuse} from './refusals';
 
 const CODE_LIFETIME_MS = 60_000;
@@ -19,12 +19,12 @@ interface Session {
 const jwtPart = (value: object) =>
   btoa(JSON.stringify(value)).replace(/[=]+$/, '');
 
-export function createSessions({accounts, clock}: Shared) {
+export function createSessions(shared: Shared) {
   const codes = new Map<
     string,
     {signIn: SignIn; email: string; expiresAt: number}
   >();
-  const open = new Set<Session>();
+  let open = new Set<Session>();
   const accessTokens = new Map<string, {session: Session; exp: number}>();
   const refreshTokens = new Map<
     string,
@@ -32,7 +32,7 @@ export function createSessions({accounts, clock}: Shared) {
   >();
 
   const accountIn = (session: Session) =>
-    open.has(session) ? accounts.get(session.memberId) : undefined;
+    open.has(session) ? shared.accounts.get(session.memberId) : undefined;
 
   function issue(session: Session): Tokens {
     const iat = Math.floor(Date.now() / 1000);
@@ -71,13 +71,13 @@ export function createSessions({accounts, clock}: Shared) {
         return refuse('sign_in_refused');
       }
       const account =
-        [...accounts.values()].find(
+        [...shared.accounts.values()].find(
           ({profile}) => profile.authUserId === issued.email,
-        ) ?? newAccount(issued.email, clock);
+        ) ?? newAccount(issued.email, shared.clock);
       const session = {memberId: account.profile.id, generation: 1};
-      accounts.set(session.memberId, account);
+      shared.accounts.set(session.memberId, account);
       open.add(session);
-      return {...issue(session), profile: account.profile};
+      return {...issue(session), profile: profileOf(account)};
     },
 
     async refreshSession(refreshToken) {
@@ -108,6 +108,14 @@ export function createSessions({accounts, clock}: Shared) {
       const account =
         grant && grant.exp * 1000 > Date.now() && accountIn(grant.session);
       return account || refuse('unauthorised');
+    },
+
+    /** Returns the function that goes back to the sessions that are open now. */
+    backUp() {
+      const saved = [...open];
+      return () => {
+        open = new Set(saved);
+      };
     },
 
     controls: {

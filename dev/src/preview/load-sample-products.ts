@@ -1,5 +1,5 @@
-import {readProductFile} from '@tsumoreshi/server/src/products/product-file';
-import {ProductsService} from '@tsumoreshi/server/src/products/products.service';
+import {readProductFile} from '@tsumoreshi/server/src/book/products/product-file';
+import {ProductsService} from '@tsumoreshi/server/src/book/products/products.service';
 import type {Stack} from '../stack/start-stack';
 import {SAMPLE_PRODUCTS} from './sample-products';
 

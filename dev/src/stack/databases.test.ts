@@ -1,7 +1,7 @@
 import {mkdtempSync, rmdirSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {migrate} from '@tsumoreshi/server/src/database/migrate';
+import {migrate} from '@tsumoreshi/server/src/platform/database/migrate';
 import {cloneDatabase} from './databases';
 import {urlOfDatabase} from './postgres-server';
 

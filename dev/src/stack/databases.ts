@@ -1,7 +1,7 @@
 import {createHash, randomBytes} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {migrate} from '@tsumoreshi/server/src/database/migrate';
+import {migrate} from '@tsumoreshi/server/src/platform/database/migrate';
 import type {Client} from 'pg';
 import {
   createDatabase,
@@ -14,7 +14,7 @@ const DEV_DATABASE = 'tsumoreshi_dev';
 const ABANDONED_AFTER_MS = 86_400_000;
 
 const SERVER = join(__dirname, '../../../server');
-const MIGRATIONS = join(SERVER, 'src/database/migrations');
+const MIGRATIONS = join(SERVER, 'src/platform/database/migrations');
 // Read as the migrations are loaded. package.json pins the job queue, which has migrations of its own.
 const SCHEMA_SOURCE = [
   join(SERVER, 'package.json'),

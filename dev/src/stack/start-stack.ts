@@ -1,19 +1,21 @@
 import {randomUUID} from 'node:crypto';
 import type {AddressInfo} from 'node:net';
 import type {Product} from '@tsumoreshi/core/api/products';
+import {ProductsService} from '@tsumoreshi/server/src/book/products/products.service';
 import {createServer} from '@tsumoreshi/server/src/create-server';
-import {createSmtpMailer} from '@tsumoreshi/server/src/mail/mailer';
-import {ProductsService} from '@tsumoreshi/server/src/products/products.service';
+import {createSmtpMailer} from '@tsumoreshi/server/src/platform/mail/mailer';
 import {
   PHONE_REDIRECT_URI,
   readSettings,
   type Environment,
-} from '@tsumoreshi/server/src/settings/settings';
+} from '@tsumoreshi/server/src/platform/settings/settings';
+import {DataSource} from 'typeorm';
 import {startLoyalty} from '../partners/loyalty';
 import {startMailbox} from '../partners/mailbox';
 import {PROGRAMME_NAME} from '../partners/page';
 import {startReview} from '../partners/review';
 import {startSignIn} from '../partners/sign-in/sign-in-service';
+import {backUp} from './back-up';
 import {createMovableClock, type MovableClock} from './movable-clock';
 import {keptStores, throwawayStores} from './stores';
 import {openSession, walkSignIn} from './walk-sign-in';
@@ -119,6 +121,7 @@ async function startParts(
     review,
     loadProducts: (products: readonly Product[]) =>
       server.get(ProductsService).load(products),
+    backUp: () => backUp(server.get(DataSource)),
     authorise,
     /** A new member, unless the address has signed in before. */
     signIn: async (email?: string) => openSession(url, await authorise(email)),

@@ -5,7 +5,7 @@ import {
   type Session,
   type SignIn,
 } from '@tsumoreshi/core/api/auth';
-import {PHONE_REDIRECT_URI} from '@tsumoreshi/server/src/settings/settings';
+import {PHONE_REDIRECT_URI} from '@tsumoreshi/server/src/platform/settings/settings';
 import type {Mailbox} from '../partners/mailbox';
 
 async function jsonFrom(url: string, init?: RequestInit): Promise<unknown> {

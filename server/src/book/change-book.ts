@@ -1,30 +1,84 @@
+import {randomBytes} from 'node:crypto';
 import type {DataSource, EntityManager} from 'typeorm';
-import {notSignedIn} from '../auth/caller';
-import type {Member} from '../profile/member.entity';
+import {changeMember} from '../members/change-member';
+import type {Member} from '../members/member.entity';
+import {notSignedIn} from '../platform/http/caller';
+import {checkAccess, type BookAccess} from './book-access';
+import {BookRevision} from './changes/book-revision.entity';
 
-export type BookOwner = Pick<
-  Member,
-  'id' | 'cardHash' | 'cardReference' | 'reviewSharing'
->;
+export interface BookRead {
+  manager: EntityManager;
+  bookId: string;
+}
 
-export const LOCK_MEMBER = `
-  SELECT id, card_hash AS "cardHash", card_reference AS "cardReference", review_sharing AS "reviewSharing"
-  FROM members WHERE id = $1 FOR NO KEY UPDATE`;
+/** A transaction that holds a book's lock. It stamps every row that it touches with its revision. */
+export interface BookWrite extends BookRead {
+  revision: number;
+}
+
+/** $1 book, $2 token */
+const TAKE_REVISION = `
+  WITH book AS (
+    UPDATE books SET last_revision = last_revision + 1 WHERE id = $1 RETURNING id, last_revision
+  )
+  INSERT INTO book_revisions (book_id, revision, token) SELECT id, last_revision, $2 FROM book
+  RETURNING revision`;
 
 /**
- * Every change to a book is one transaction that first locks its member's row. Changes to one book
- * thus take turns across all processes, and what `work` reads stays true until it commits.
+ * Locks the book's row until the transaction ends, and takes its next revision. Writes to one book thus
+ * take turns across all processes and commit in the order of their revisions, which the feed relies on.
  */
-export function changeBook<Result>(
+export async function lockBook(
+  manager: EntityManager,
+  bookId: string,
+): Promise<BookWrite> {
+  const [taken] = await manager.query<{revision: number}[]>(TAKE_REVISION, [
+    bookId,
+    randomBytes(8).toString('hex'),
+  ]);
+  // A book goes only with its owner's account.
+  if (!taken) {
+    throw notSignedIn();
+  }
+  return {manager, bookId, revision: taken.revision};
+}
+
+async function lockWithAccess(manager: EntityManager, access: BookAccess) {
+  const write = await lockBook(manager, access.bookId);
+  checkAccess(access);
+  return write;
+}
+
+/** A member's write to a book, as one transaction. What `work` reads stays true until it commits. */
+export const changeBook = <Result>(
   database: DataSource,
-  memberId: string,
-  work: (manager: EntityManager, owner: BookOwner) => Promise<Result>,
-): Promise<Result> {
-  return database.transaction(async manager => {
-    const [owner] = await manager.query<BookOwner[]>(LOCK_MEMBER, [memberId]);
-    if (!owner) {
-      throw notSignedIn();
+  access: BookAccess,
+  work: (write: BookWrite) => Promise<Result>,
+): Promise<Result> =>
+  database.transaction(async manager =>
+    work(await lockWithAccess(manager, access)),
+  );
+
+/** For a write that can also earn points. */
+export const changeMemberAndBook = <Result>(
+  database: DataSource,
+  access: BookAccess,
+  work: (write: BookWrite, member: Member) => Promise<Result>,
+): Promise<Result> =>
+  changeMember(database, access.memberId, async (manager, member) =>
+    work(await lockWithAccess(manager, access), member),
+  );
+
+/** False if the book has had that operation before. Otherwise this write is remembered as it. */
+export async function isNewOperation(
+  {manager, bookId, revision}: BookWrite,
+  operationId?: string,
+): Promise<boolean> {
+  if (operationId) {
+    if (await manager.existsBy(BookRevision, {bookId, operationId})) {
+      return false;
     }
-    return work(manager, owner);
-  });
+    await manager.update(BookRevision, {bookId, revision}, {operationId});
+  }
+  return true;
 }

@@ -3,8 +3,8 @@ import {resolve} from 'node:path';
 import {FileFault} from '@tsumoreshi/core/csv/faults';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {Command, CommandRunner} from 'nest-commander';
-import {readProductFile} from '../products/product-file';
-import {ProductsService} from '../products/products.service';
+import {readProductFile} from '../book/products/product-file';
+import {ProductsService} from '../book/products/products.service';
 
 const ROWS_NAMED = 50;
 

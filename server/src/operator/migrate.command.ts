@@ -1,7 +1,7 @@
 import {Inject} from '@nestjs/common';
 import {Command, CommandRunner} from 'nest-commander';
-import {migrate} from '../database/migrate';
-import {SETTINGS, type Settings} from '../settings/settings';
+import {migrate} from '../platform/database/migrate';
+import {SETTINGS, type Settings} from '../platform/settings/settings';
 
 @Command({
   name: 'migrate',

@@ -1,5 +1,5 @@
 import {Command, CommandRunner} from 'nest-commander';
-import {StuckJobsService} from '../jobs/stuck-jobs.service';
+import {StuckJobsService} from '../platform/jobs/stuck-jobs.service';
 
 @Command({
   name: 'retry-jobs',

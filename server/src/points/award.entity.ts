@@ -1,6 +1,6 @@
 import type {PointAward} from '@tsumoreshi/core/api/points';
 import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
-import {Member} from '../profile/member.entity';
+import {Member} from '../members/member.entity';
 
 @Entity('point_awards')
 @Index(
@@ -21,18 +21,15 @@ export class Award implements PointAward {
   id!: string;
 
   /** Null once the account is deleted. */
-  @Column('uuid', {name: 'member_id', nullable: true, select: false})
-  @ForeignKey(() => Member, {
-    name: 'point_awards_member_id_fkey',
-    onDelete: 'SET NULL',
-  })
+  @Column('uuid', {nullable: true, select: false})
+  @ForeignKey(() => Member, {onDelete: 'SET NULL'})
   memberId!: string | null;
 
-  @Column('text', {name: 'card_hash', select: false})
+  @Column('text', {select: false})
   cardHash!: string;
 
   /** Of the card that earned it, which is paid even if it has been unlinked since. */
-  @Column('text', {name: 'card_reference', select: false})
+  @Column('text', {select: false})
   cardReference!: string;
 
   @Column('text')
@@ -41,19 +38,19 @@ export class Award implements PointAward {
   @Column('integer')
   points!: number;
 
-  @Column('date', {name: 'award_date'})
+  @Column('date')
   awardDate!: string;
 
-  @Column('text', {name: 'month_key'})
+  @Column('text')
   monthKey!: string;
 
-  @Column('integer', {name: 'tier_days', nullable: true})
+  @Column('integer', {nullable: true})
   tierDays!: number | null;
 
   /** No foreign key: the award stays when its entry is deleted. */
-  @Column('uuid', {name: 'entry_id', nullable: true})
+  @Column('uuid', {nullable: true})
   entryId!: string | null;
 
-  @Column('timestamptz', {name: 'credited_at', nullable: true, select: false})
+  @Column('timestamptz', {nullable: true, select: false})
   creditedAt!: Date | null;
 }

@@ -7,9 +7,9 @@ import {
   type Clock,
 } from '@tsumoreshi/core/dates';
 import {EntityManager, IsNull, LessThan, Not} from 'typeorm';
-import {CLOCK} from '../common/clock';
-import {CronJob, JobHandler} from '../jobs/job.decorators';
-import {LoyaltyClient} from '../partners/loyalty.client';
+import {CLOCK} from '../platform/clock';
+import {CronJob, JobHandler} from '../platform/jobs/job.decorators';
+import {LoyaltyClient} from '../platform/partners/loyalty.client';
 import {Award} from './award.entity';
 import {CountedDay} from './counted-day.entity';
 

@@ -1,8 +1,8 @@
 import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
-import {creditedTo, jobsDone, sql, stackForTests} from '../book/test/harness';
-import {newMember} from '../book/test/members';
-import {StuckJobsService} from '../jobs/stuck-jobs.service';
+import {StuckJobsService} from '../platform/jobs/stuck-jobs.service';
 import {eventually} from '../test/eventually';
+import {creditedTo, jobsDone, sql, stackForTests} from '../test/harness';
+import {newMember} from '../test/members';
 
 const stack = stackForTests({PARTNER_TIMEOUT_MS: '3000'});
 let me;

@@ -8,7 +8,7 @@ import {
   type PointSummary,
 } from '@tsumoreshi/core/api/points';
 import {createZodDto} from 'nestjs-zod';
-import {MemberId} from '../auth/member-id.decorator';
+import {MemberId} from '../members/member-id.decorator';
 import {PointsService} from './points.service';
 
 class PointSummaryDto extends createZodDto(pointSummarySchema) {}

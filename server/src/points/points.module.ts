@@ -1,6 +1,6 @@
 import {Module} from '@nestjs/common';
 import {TypeOrmModule} from '@nestjs/typeorm';
-import {PartnersModule} from '../partners/partners.module';
+import {PartnersModule} from '../platform/partners/partners.module';
 import {Award} from './award.entity';
 import {CountedDay} from './counted-day.entity';
 import {CreditJobs} from './credit.jobs';

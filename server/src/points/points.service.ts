@@ -13,43 +13,26 @@ import {
   type Clock,
   type Day,
 } from '@tsumoreshi/core/dates';
-import {
-  fingerprintOf,
-  settleReceipt,
-  type Standing,
-} from '@tsumoreshi/core/points/earning';
+import {settleReceipt} from '@tsumoreshi/core/points/earning';
 import {progressOf} from '@tsumoreshi/core/points/progress';
 import {DataSource, type EntityManager, type FindOptionsWhere} from 'typeorm';
 import {z} from 'zod';
-import type {BookOwner} from '../book/change-book';
-import {cutPage, readCursor} from '../book/pages';
-import {CLOCK} from '../common/clock';
-import {Member} from '../profile/member.entity';
-import {SETTINGS, type Settings} from '../settings/settings';
+import {findMember} from '../members/find-member';
+import type {Member} from '../members/member.entity';
+import {CLOCK} from '../platform/clock';
+import {cutPage, readCursor} from '../platform/database/pages';
+import {queueJob} from '../platform/jobs/queue-job';
+import {SETTINGS, type Settings} from '../platform/settings/settings';
 import {Award} from './award.entity';
+import {CountedDay} from './counted-day.entity';
 import {CREDIT_AWARD} from './credit.jobs';
-import {READ_STANDING, RECORD_DAY} from './earning.sql';
+import {readStanding, recordReceipt} from './standing';
 
 const AWARDS_PER_PAGE = 50;
 
 // A day has one registration award, and at most one bonus for each tier.
 const TIER = 'coalesce(award.tier_days, 0)';
 const awardKeySchema = z.tuple([day, z.string().regex(/^\d\d?$/)]);
-
-async function standingOf(
-  manager: EntityManager,
-  {id, cardHash}: BookOwner,
-  today: Day,
-  receipt?: NewEntry,
-): Promise<Standing> {
-  const hasCard = cardHash !== null;
-  const fingerprint = hasCard && receipt ? fingerprintOf(receipt) : null;
-  const [onRecord] = await manager.query<[Omit<Standing, 'hasCard'>]>(
-    READ_STANDING,
-    [id, cardHash, today, monthOf(today), fingerprint],
-  );
-  return {...onRecord, hasCard};
-}
 
 @Injectable()
 export class PointsService {
@@ -59,14 +42,18 @@ export class PointsService {
     private readonly database: DataSource,
   ) {}
 
-  /** Belongs in the `changeBook` that stores the receipt. */
+  /** Belongs in the `changeMember` that stores the receipt. */
   async earn(
     manager: EntityManager,
-    owner: BookOwner,
+    member: Member,
     receipt: NewEntry,
     today: Day,
   ): Promise<PointOutcome> {
-    const standing = await standingOf(manager, owner, today, receipt);
+    const {id: memberId, cardHash, cardReference} = member;
+    const standing = {
+      ...(await recordReceipt(manager, member, receipt)),
+      ...(await readStanding(manager, member, today)),
+    };
     const {countsDay, ...outcome} = settleReceipt(
       this.settings.pointRules,
       today,
@@ -77,15 +64,17 @@ export class PointsService {
       id: randomUUID(),
       entryId: receipt.id,
     }));
-    if (countsDay) {
-      await manager.query(RECORD_DAY, [
-        owner.id,
-        owner.cardHash,
-        today,
-        owner.cardReference,
-        JSON.stringify(awards),
+    if (countsDay && cardHash !== null && cardReference !== null) {
+      await manager.insert(CountedDay, {memberId, cardHash, day: today});
+      await manager.insert(
+        Award,
+        awards.map(award => ({...award, memberId, cardHash, cardReference})),
+      );
+      await queueJob(
+        manager,
         CREDIT_AWARD,
-      ]);
+        ...awards.map(({id}) => ({awardId: id})),
+      );
     }
     return {...outcome, awards};
   }
@@ -93,12 +82,16 @@ export class PointsService {
   /** Read from one snapshot, so that the days and the sums agree. */
   summary(memberId: string): Promise<PointSummary> {
     return this.database.transaction('REPEATABLE READ', async manager => {
-      const owner = await manager.findOneByOrFail(Member, {id: memberId});
+      const member = await findMember(manager, memberId);
       const now = this.clock.now();
       const today = dayInJapan(now);
       const monthKey = monthOf(today);
       const rules = this.settings.pointRules;
-      const {countedDays, paidTiers} = await standingOf(manager, owner, today);
+      const {countedDays, paidTiers} = await readStanding(
+        manager,
+        member,
+        today,
+      );
       const sum = async (where: FindOptionsWhere<Award>) =>
         (await manager.sum(Award, 'points', {...where, memberId})) ?? 0;
       return {
@@ -113,6 +106,15 @@ export class PointsService {
         asOf: now.toISOString(),
       };
     });
+  }
+
+  /** Changes when the summary does: with the month, and with each day that is counted. */
+  async mark(manager: EntityManager, memberId: string): Promise<string> {
+    const latest = await manager.findOne(CountedDay, {
+      where: {memberId},
+      order: {day: 'DESC'},
+    });
+    return `${monthOf(dayInJapan(this.clock.now()))}/${latest?.day ?? ''}`;
   }
 
   async listAwards(memberId: string, cursor?: string): Promise<AwardPage> {

@@ -9,8 +9,8 @@ import {
   sql,
   stackForTests,
   TODAY,
-} from '../book/test/harness';
-import {everyPage, newMember, newPicture} from '../book/test/members';
+} from '../test/harness';
+import {everyPage, newMember, newPicture} from '../test/members';
 
 const stack = stackForTests({POINTS_TIERS: '2:5,4:10'});
 let me;

@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {addDays, dayInJapan} from '@tsumoreshi/core/dates';
-import {creditedTo, holdingUp, sql, stackForTests} from '../book/test/harness';
-import {newMember, newPicture} from '../book/test/members';
-import {startServerProcess} from '../book/test/server-process';
-import {StuckJobsService} from '../jobs/stuck-jobs.service';
+import {StuckJobsService} from '../platform/jobs/stuck-jobs.service';
 import {eventually} from '../test/eventually';
+import {creditedTo, holdingUp, sql, stackForTests} from '../test/harness';
+import {newMember, newPicture} from '../test/members';
+import {startServerProcess} from '../test/server-process';
 
 const AT_ONCE = 50;
 const POOL_SIZE = 5;

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {dayInJapan, monthOf} from '@tsumoreshi/core/dates';
 import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
-import {sql} from '../book/test/harness';
-import {newPicture} from '../book/test/members';
 import {call} from './call';
+import {sql} from './harness';
+import {newPicture} from './members';
 
 export const BARCODE = '4901234567894';
 
@@ -32,6 +32,8 @@ export function samplesFor(own) {
     categoryId,
     memo: word,
     refund: false,
+    payment: 'qr',
+    counting: 'special',
     lines: [line],
   };
   const corrections = {
@@ -71,6 +73,8 @@ export function samplesFor(own) {
     'POST /card/link': {body: {cardNumber: own.cardNumber}},
     'GET /faq': {query: {language: 'en'}},
     'GET /products/barcode/{code}': {path: {code: BARCODE}},
+    'GET /changes': {query: {since: own.firstCursor}},
+    'PUT /book': {body: {monthStartDay: 25, operationId: randomUUID()}},
     'GET /categories': {},
     'POST /categories': {body: newCategory()},
     'PUT /categories/{id}': {
@@ -80,7 +84,8 @@ export function samplesFor(own) {
     'PUT /categories/order': {body: {kind: 'expense', ids: [categoryId]}},
     'GET /budgets': {},
     'PUT /budgets': {body: {categoryId, amountYen: 50_000}},
-    'POST /media': {body: form},
+    'POST /media': {query: {uploadId: randomUUID()}, body: form},
+    'GET /media/uploads/{id}': {path: {id: own.uploadId}},
     'GET /media/{key}': {path: {key: own.photoKey}},
     'POST /entries': {
       body: {id: randomUUID(), ...content, ...photo, corrections},
@@ -94,7 +99,7 @@ export function samplesFor(own) {
     'GET /points/summary': {},
     'GET /points/awards': {query: {cursor: undefined}},
     'GET /corrections': {},
-    'GET /search': {query: {q: word, cursor: undefined}},
+    'GET /search': {query: {q: word, cursor: undefined, exclude: undefined}},
     'GET /search/prices': {query: {name: word, barcode: BARCODE}},
     'GET /imports': {},
     'POST /imports': {
@@ -113,9 +118,13 @@ export function samplesFor(own) {
     'PUT /recurring/{id}': {path: {id: own.recurringId}, body: rule},
     'DELETE /recurring/{id}': {path: {id: own.recurringId}},
     'DELETE /imports/{id}': {path: {id: own.importId}},
-    'DELETE /entries/{id}': {path: {id: own.entryId}},
+    'DELETE /entries/{id}': {
+      path: {id: own.entryId},
+      query: {baseVersion: undefined},
+    },
     'DELETE /media/{key}': {path: {key: own.photoKey}},
     'DELETE /budgets/{id}': {path: {id: own.budgetId}},
+    'POST /budgets/clear': {body: {categoryId}},
     'DELETE /categories/{id}': {path: {id: categoryId}},
     'DELETE /card/link': {},
     'DELETE /account': {},
@@ -159,14 +168,13 @@ export async function furnishedMember(stack) {
     cardNumber: newTestCard(),
     lineId: randomUUID(),
     recurringId: randomUUID(),
+    uploadId: randomUUID(),
     version: 1,
-    async make(route) {
-      const {status, body} = await send(
-        stack,
-        own.accessToken,
-        route,
-        samplesFor(own)[route],
-      );
+    async make(route, more) {
+      const {status, body} = await send(stack, own.accessToken, route, {
+        ...samplesFor(own)[route],
+        ...more,
+      });
       expect({route, refusal: status < 300 ? null : body}).toEqual({
         route,
         refusal: null,
@@ -180,10 +188,13 @@ export async function furnishedMember(stack) {
       }
     },
     async upload() {
-      ({key: own.photoKey, imageHash: own.imageHash} =
-        await own.make('POST /media'));
+      ({key: own.photoKey, imageHash: own.imageHash} = await own.make(
+        'POST /media',
+        {query: {uploadId: own.uploadId}},
+      ));
     },
   };
+  own.firstCursor = (await own.make('GET /changes')).cursor;
   await own.make('POST /card/link');
   await own.make('PUT /profile');
   own.categoryId = (await own.make('POST /categories')).id;

@@ -15,6 +15,8 @@ export const errors = {
       'You have been signed out. Sign in again to carry on; nothing has been lost.',
     account_deleted: 'This account has been deleted.',
     not_found: 'This is no longer in your book.',
+    book_not_found: 'This book can’t be opened.',
+    book_restored: 'The server was restored from a backup. Please try again.',
     product_unknown: "This product can't be looked up — edit the name by hand.",
     id_taken: 'This could not be saved as it is. Open it and save it again.',
     card_in_use:

@@ -19,6 +19,9 @@ export const errors: Japanese<typeof english> = {
       'ログアウトされました。記録は残っていますので、もう一度ログインしてください。',
     account_deleted: 'このアカウントは削除されています。',
     not_found: '見つかりませんでした。すでに削除された可能性があります。',
+    book_not_found: 'この家計簿は開けません。',
+    book_restored:
+      'サーバーがバックアップから復元されました。もう一度お試しください。',
     product_unknown:
       'この商品は検索できません。\n商品名を直接入力してください。',
     id_taken: 'このままでは保存できませんでした。開いて保存し直してください。',

@@ -80,6 +80,8 @@ function entryOf(book: Category[], kind: Category['kind']) {
       categoryId,
       memo: fc.oneof(fc.constant(''), text(200)),
       refund: fc.boolean(),
+      payment: fc.constant(null),
+      counting: fc.constant('ordinary'),
       lines: linesIn(categoryId),
     })
     .map(entry => ({

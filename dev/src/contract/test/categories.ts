@@ -89,9 +89,12 @@ export function categoryContract(server) {
       categoryId: starter('food'),
       amountYen: 20_000,
     });
-    await api.setBudget({categoryId: null, amountYen: 60_000});
+    const {revision} = await api.setBudget({
+      categoryId: null,
+      amountYen: 60_000,
+    });
     expect(await api.listBudgets()).toEqual([
-      {...overall, amountYen: 60_000},
+      {...overall, amountYen: 60_000, revision},
       food,
     ]);
     await api.deleteBudget(overall.id);

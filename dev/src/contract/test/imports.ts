@@ -1,5 +1,5 @@
 import {OWN_ROW_PREFIX} from '@tsumoreshi/core/api/imports';
-import {everyPage} from '@tsumoreshi/server/src/book/test/members';
+import {everyPage} from '@tsumoreshi/server/src/test/members';
 import {v4 as uuid} from 'uuid';
 import {expectRefusal, newMember} from './members';
 import {addManual, manual, MARCH} from './samples';

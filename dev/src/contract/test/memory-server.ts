@@ -11,6 +11,7 @@ export function startMemoryServer() {
     ...backend,
     backend,
     clock,
+    backUp: async () => backend.backUp(),
     idle: () => setImmediate(),
     stop: async () => {},
   };

@@ -22,6 +22,8 @@ export function recurringContract(server) {
       ...rent,
       id,
       nextDate: '2027-03-31',
+      madeMonths: ['2027-01', '2027-02'],
+      revision: 2,
     });
     const [february] = await made();
     expect(february).toMatchObject({date: '2027-02-28', recurringId: id});

@@ -28,6 +28,8 @@ export const manual = (rest = {}) => ({
   categoryId: null,
   memo: '',
   refund: false,
+  payment: null,
+  counting: 'ordinary',
   lines: [],
   ...rest,
 });
@@ -40,6 +42,26 @@ export const receipt = (rest = {}) =>
     lines: [item('牛乳', 198), item('洗剤', 328)],
     ...rest,
   });
+
+export const newCategory = (name = 'ねこ') => ({
+  id: uuid(),
+  kind: 'expense',
+  name,
+  icon: 'paw',
+});
+
+/** Its first entry falls on the 27th of this month. */
+export const rentRule = (categoryId, rest = {}) => ({
+  kind: 'expense',
+  amountYen: 80_000,
+  categoryId,
+  storeName: null,
+  memo: '家賃',
+  dayOfMonth: 27,
+  startMonth: '2027-03',
+  endMonth: null,
+  ...rest,
+});
 
 /** Adds a manual entry straight to the server. */
 export const addManual = async (api, rest = {}) =>

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import {text} from 'node:stream/consumers';
 import type {Language} from '@tsumoreshi/core/book/starter-categories';
-import type {Mailer} from '@tsumoreshi/server/src/mail/mailer';
+import type {Mailer} from '@tsumoreshi/server/src/platform/mail/mailer';
 import type {InteractionResults, Provider} from 'oidc-provider';
 import {z} from 'zod';
 import {languageOf, sendPage, type Page} from '../page';

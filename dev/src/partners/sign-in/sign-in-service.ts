@@ -1,7 +1,7 @@
 import {createHash, generateKeyPairSync, randomUUID} from 'node:crypto';
 import {createServer} from 'node:http';
-import type {Mailer} from '@tsumoreshi/server/src/mail/mailer';
-import {PHONE_REDIRECT_URI} from '@tsumoreshi/server/src/settings/settings';
+import type {Mailer} from '@tsumoreshi/server/src/platform/mail/mailer';
+import {PHONE_REDIRECT_URI} from '@tsumoreshi/server/src/platform/settings/settings';
 import {Provider, type Configuration} from 'oidc-provider';
 import {listen, type Address} from '../listen';
 import {languageOf, renderPage} from '../page';

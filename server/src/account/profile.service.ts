@@ -1,0 +1,49 @@
+import {Injectable} from '@nestjs/common';
+import type {Repeatable} from '@tsumoreshi/core/api/fields';
+import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
+import {DataSource} from 'typeorm';
+import {isNewOperation, lockBook} from '../book/change-book';
+import {deleteBook} from '../book/delete-book';
+import {readProfile} from '../book/read-profile';
+import {saveBookSettings} from '../book/settings/book-settings.service';
+import {changeMember} from '../members/change-member';
+import {Member} from '../members/member.entity';
+import {queueNotice} from '../platform/mail/notice.jobs';
+
+@Injectable()
+export class ProfileService {
+  constructor(private readonly database: DataSource) {}
+
+  read(id: string): Promise<Profile> {
+    return readProfile(this.database.manager, id);
+  }
+
+  change(
+    id: string,
+    {operationId, monthStartDay, ...choices}: Repeatable<ProfileChange>,
+  ): Promise<Profile> {
+    return changeMember(this.database, id, async (manager, member) => {
+      const ownBook = await lockBook(manager, id);
+      if (await isNewOperation(ownBook, operationId)) {
+        manager.merge(Member, member, choices);
+        member.reviewConsentAt = member.reviewSharing
+          ? (member.reviewConsentAt ?? new Date())
+          : null;
+        await manager.save(member);
+        if (monthStartDay) {
+          await saveBookSettings(ownBook, {monthStartDay});
+        }
+      }
+      return readProfile(manager, id);
+    });
+  }
+
+  /** Their own book goes too, and the sessions end. What stops a card earning twice stays. */
+  deleteAccount(id: string): Promise<void> {
+    return changeMember(this.database, id, async (manager, member) => {
+      await deleteBook(manager, id);
+      await queueNotice(manager, member.email, {kind: 'account_deleted'});
+      await manager.delete(Member, {id});
+    });
+  }
+}

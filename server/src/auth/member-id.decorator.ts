@@ -1,8 +1,0 @@
-import {createParamDecorator} from '@nestjs/common';
-import {callerOf} from './caller';
-
-/** The id of the signed-in member. */
-export const MemberId = createParamDecorator(
-  (_data: unknown, context): string =>
-    callerOf(context.switchToHttp().getRequest()).memberId,
-);

@@ -1,0 +1,85 @@
+import {alreadyDeleted, notFound} from '@tsumoreshi/core/api/api-error';
+import type {EntryPage} from '@tsumoreshi/core/api/entries';
+import {day, id as uuid} from '@tsumoreshi/core/api/fields';
+import type {
+  Brackets,
+  EntityManager,
+  FindOptionsWhere,
+  SelectQueryBuilder,
+} from 'typeorm';
+import {z} from 'zod';
+import {cutPage, readCursor} from '../../platform/database/pages';
+import type {BookRead} from '../change-book';
+import {wasDeleted} from '../changes/tombstones';
+import {entryOf} from './entry-of';
+import {EntryEntity} from './entry.entity';
+
+const milliseconds = z
+  .string()
+  .regex(/^\d{1,13}$/)
+  .transform(ms => new Date(Number(ms)));
+
+/** Entries sort by date, then by when they were registered, then by id. */
+const entryKeySchema = z.tuple([day, milliseconds, uuid]);
+
+export const entriesWithLines = (
+  manager: EntityManager,
+): SelectQueryBuilder<EntryEntity> =>
+  manager
+    .createQueryBuilder(EntryEntity, 'entry')
+    .leftJoinAndSelect('entry.lines', 'line')
+    .orderBy('line.position');
+
+/** The rows that a query on `entry` picks, in its order. It is nested so that its limit counts entries, not lines. */
+export const withLines = (
+  manager: EntityManager,
+  picked: SelectQueryBuilder<EntryEntity>,
+): Promise<EntryEntity[]> =>
+  entriesWithLines(manager)
+    .where(`entry.id = ANY(ARRAY(${picked.select('entry.id').getQuery()}))`)
+    .setParameters(picked.getParameters())
+    .orderBy({...picked.expressionMap.orderBys, 'line.position': 'ASC'})
+    .getMany();
+
+export async function findEntry(
+  book: BookRead,
+  id: string,
+): Promise<EntryEntity> {
+  const {manager, bookId} = book;
+  const row = await entriesWithLines(manager).where({id, bookId}).getOne();
+  if (row) {
+    return row;
+  }
+  throw (await wasDeleted(book, 'entry', id))
+    ? alreadyDeleted('entry')
+    : notFound('entry');
+}
+
+/** Newest first. */
+export async function pageOfEntries(
+  manager: EntityManager,
+  where: FindOptionsWhere<EntryEntity> | Brackets,
+  size: number,
+  cursor?: string,
+): Promise<Pick<EntryPage, 'entries' | 'nextCursor'>> {
+  const picked = manager
+    .createQueryBuilder(EntryEntity, 'entry')
+    .where(where)
+    .orderBy({
+      'entry.date': 'DESC',
+      'entry.registeredAt': 'DESC',
+      'entry.id': 'DESC',
+    })
+    .limit(size + 1);
+  if (cursor) {
+    picked.andWhere('(entry.date, entry.registeredAt, entry.id) < (:...key)', {
+      key: readCursor(cursor, entryKeySchema),
+    });
+  }
+  const {rows, nextCursor} = cutPage(
+    await withLines(manager, picked),
+    size,
+    row => [row.date, row.registeredAt.getTime(), row.id],
+  );
+  return {entries: rows.map(entryOf), nextCursor};
+}

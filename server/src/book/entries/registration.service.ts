@@ -1,0 +1,107 @@
+import {Inject, Injectable} from '@nestjs/common';
+import {alreadyDeleted} from '@tsumoreshi/core/api/api-error';
+import type {
+  EntryContent,
+  NewEntry,
+  Registration,
+} from '@tsumoreshi/core/api/entries';
+import {checkNewEntry} from '@tsumoreshi/core/book/writes/entries';
+import {withKnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
+import {dayInJapan, type Clock} from '@tsumoreshi/core/dates';
+import {isPurchaseReceipt} from '@tsumoreshi/core/points/earning';
+import {DataSource} from 'typeorm';
+import {CLOCK} from '../../platform/clock';
+import {PointsService} from '../../points/points.service';
+import type {BookAccess} from '../book-access';
+import {knownCategories} from '../categories/read-categories';
+import {changeMemberAndBook, type BookRead} from '../change-book';
+import {wasDeleted} from '../changes/tombstones';
+import {rememberCorrections} from '../corrections/corrections';
+import {attachPhoto} from '../media/attach-photo';
+import {ReviewSharesService} from '../review-shares/review-shares.service';
+import {entryAsAnswered, entryOf} from './entry-of';
+import {EntryEntity} from './entry.entity';
+import {entriesWithLines} from './read-entries';
+import {restoreEntry} from './restore-entry';
+import {insertEntries, newEntryRow} from './write-entries';
+
+async function firstAnswer(
+  {manager}: BookRead,
+  id: string,
+  resent: EntryContent,
+): Promise<Registration> {
+  const row = await entriesWithLines(manager)
+    .addSelect(['entry.pointOutcome', 'entry.registeredRevision'])
+    .where({id})
+    .getOneOrFail();
+  return {
+    entry: entryAsAnswered(entryOf(row), resent, {
+      version: 1,
+      revision: row.registeredRevision,
+      updatedAt: row.registeredAt,
+    }),
+    points: row.pointOutcome,
+  };
+}
+
+@Injectable()
+export class RegistrationService {
+  constructor(
+    @Inject(CLOCK) private readonly clock: Clock,
+    private readonly database: DataSource,
+    private readonly points: PointsService,
+    private readonly shares: ReviewSharesService,
+  ) {}
+
+  /** Stores the entry, its points and their jobs together or not at all. */
+  register(
+    access: BookAccess,
+    {corrections, restored, ...sent}: NewEntry,
+  ): Promise<Registration> {
+    return changeMemberAndBook(this.database, access, async (write, member) => {
+      const {manager, bookId} = write;
+      const now = this.clock.now();
+      const categories = await knownCategories(write);
+      const entry = withKnownCategories(categories, sent);
+      const {id, receiptImageKey, imageHash, ...content} = entry;
+      if (restored) {
+        return {
+          entry: await restoreEntry(
+            write,
+            now,
+            {id, receiptImageKey, ...restored},
+            content,
+          ),
+          points: null,
+        };
+      }
+      if (await wasDeleted(write, 'entry', id)) {
+        throw alreadyDeleted('entry');
+      }
+      if (await manager.existsBy(EntryEntity, {id, bookId})) {
+        return firstAnswer(write, id, content);
+      }
+
+      const today = dayInJapan(now);
+      checkNewEntry(entry, await attachPhoto(write, receiptImageKey), today);
+      const isPurchase = isPurchaseReceipt(entry);
+      const pointOutcome = isPurchase
+        ? await this.points.earn(manager, member, entry, today)
+        : null;
+      const row = newEntryRow(write, now, {
+        ...content,
+        id,
+        receiptImageKey,
+        pointOutcome,
+      });
+      await insertEntries(write, [row]);
+      if (isPurchase) {
+        await this.shares.offer(manager, member, entry);
+      }
+      if (corrections) {
+        await rememberCorrections(write, categories, corrections);
+      }
+      return {entry: entryOf(row), points: pointOutcome};
+    });
+  }
+}

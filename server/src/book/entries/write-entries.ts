@@ -1,0 +1,103 @@
+import type {EntryContent} from '@tsumoreshi/core/api/entries';
+import {insertRows} from '../../platform/database/insert-rows';
+import {refuseTakenId} from '../../platform/database/taken-id';
+import type {BookWrite} from '../change-book';
+import {searchColumns} from '../search/search-columns';
+import {EntryEdit} from './entry-edit.entity';
+import {EntryEntity} from './entry.entity';
+import {LineItem} from './line-item.entity';
+
+type Origin = Pick<
+  EntryEntity,
+  | 'version'
+  | 'registeredAt'
+  | 'registeredRevision'
+  | 'receiptImageKey'
+  | 'pointOutcome'
+  | 'recurringId'
+  | 'importId'
+>;
+
+/** The columns and lines that follow from an entry's content. */
+const contentColumns = (
+  {bookId, revision}: BookWrite,
+  entryId: string,
+  content: EntryContent,
+) => ({
+  ...content,
+  ...searchColumns(content),
+  revision,
+  lines: content.lines.map((line, at): LineItem => ({
+    ...line,
+    bookId,
+    entryId,
+    position: at + 1,
+  })),
+});
+
+/** The row of a new entry, which must name only the book's own categories. */
+export const newEntryRow = (
+  write: BookWrite,
+  now: Date,
+  entry: EntryContent & {id: string} & Partial<Origin>,
+): EntryEntity => ({
+  bookId: write.bookId,
+  version: 1,
+  registeredAt: now,
+  registeredRevision: write.revision,
+  updatedAt: now,
+  receiptImageKey: null,
+  pointOutcome: null,
+  recurringId: null,
+  importId: null,
+  ...entry,
+  ...contentColumns(write, entry.id, entry),
+});
+
+/** The one way into a book. */
+export async function insertEntries(
+  {manager}: BookWrite,
+  rows: EntryEntity[],
+): Promise<void> {
+  await insertRows(manager, EntryEntity, rows).catch(refuseTakenId);
+  await insertRows(
+    manager,
+    LineItem,
+    rows.flatMap(row => row.lines),
+  );
+}
+
+/** Makes the entry's next version. */
+export async function updateEntry(
+  write: BookWrite,
+  now: Date,
+  before: EntryEntity,
+  content: EntryContent,
+): Promise<EntryEntity> {
+  const {manager} = write;
+  const {id} = before;
+  const {lines, ...columns} = {
+    ...contentColumns(write, id, content),
+    version: before.version + 1,
+    updatedAt: now,
+  };
+  await manager.update(EntryEntity, {id}, columns);
+  await manager.delete(LineItem, {entryId: id});
+  await insertRows(manager, LineItem, lines);
+  return {...before, ...columns, lines};
+}
+
+/** Remembers which operation made the row's present version. */
+export async function recordEdit(
+  {manager}: BookWrite,
+  operationId: string,
+  {id: entryId, version, revision, updatedAt}: EntryEntity,
+): Promise<void> {
+  await manager.insert(EntryEdit, {
+    entryId,
+    operationId,
+    version,
+    revision,
+    updatedAt,
+  });
+}

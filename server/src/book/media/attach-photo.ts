@@ -1,0 +1,21 @@
+import type {BookWrite} from '../change-book';
+import {Photo} from './photo.entity';
+
+/** Keeps the book's photo of that key from the sweep, and gives its hash. Undefined if there is none. */
+export async function attachPhoto(
+  {manager, bookId}: BookWrite,
+  key: string | null,
+): Promise<string | undefined> {
+  if (key === null) {
+    return undefined;
+  }
+  const {raw} = await manager
+    .createQueryBuilder()
+    .update(Photo)
+    .set({attached: true})
+    .where({key, bookId})
+    .returning('image_hash')
+    .updateEntity(false)
+    .execute();
+  return raw[0]?.image_hash;
+}

@@ -1,0 +1,88 @@
+import {createHash, randomUUID} from 'node:crypto';
+import type {Readable} from 'node:stream';
+import {Injectable} from '@nestjs/common';
+import {InjectRepository} from '@nestjs/typeorm';
+import {notFound} from '@tsumoreshi/core/api/api-error';
+import type {Upload} from '@tsumoreshi/core/api/media';
+import {LessThan, Not, Repository, type FindOptionsWhere} from 'typeorm';
+import {CronJob} from '../../platform/jobs/job.decorators';
+import {cleanPhoto} from '../../platform/photos/clean-photo';
+import {PhotoFilesService} from '../../platform/photos/photo-files.service';
+import type {BookAccess} from '../book-access';
+import {removePhotos} from './photo-removals';
+import {Photo} from './photo.entity';
+
+/** A phone whose entry comes later than this is told `photo_missing`, and uploads again. */
+const UNATTACHED_LIFE_MS = 24 * 3_600_000;
+
+@Injectable()
+export class MediaService {
+  constructor(
+    @InjectRepository(Photo) private readonly photos: Repository<Photo>,
+    private readonly files: PhotoFilesService,
+  ) {}
+
+  async upload(
+    {bookId}: BookAccess,
+    bytes: Buffer,
+    uploadId: string | null = null,
+  ): Promise<Upload> {
+    const jpeg = await cleanPhoto(bytes);
+    const key = randomUUID();
+    const imageHash = createHash('sha256').update(bytes).digest('hex');
+    // The row comes first, so that the sweep finds whatever a crash leaves on the disk.
+    await this.photos.insert({
+      key,
+      imageHash,
+      bookId,
+      attached: false,
+      uploadedAt: new Date(),
+    });
+    await this.files.write(key, jpeg);
+    const {affected} = await this.photos.update({key}, {uploadId});
+    // If the account was deleted meanwhile, its job may have looked for this file too early.
+    if (!affected) {
+      await this.files.remove({keys: [key]});
+    }
+    return {key, imageHash};
+  }
+
+  async findUpload({bookId}: BookAccess, uploadId: string): Promise<Upload> {
+    const photo = await this.photos.findOne({
+      where: {bookId, uploadId},
+      order: {uploadedAt: 'DESC'},
+    });
+    if (!photo) {
+      throw notFound('upload');
+    }
+    return {key: photo.key, imageHash: photo.imageHash};
+  }
+
+  async download({bookId}: BookAccess, key: string): Promise<Readable> {
+    if (!(await this.photos.existsBy({key, bookId}))) {
+      throw notFound('photo');
+    }
+    return this.files.read(key);
+  }
+
+  /** A photo that an entry still shows stays, and goes when that entry does. */
+  async remove({bookId}: BookAccess, key: string): Promise<void> {
+    if (await this.photos.existsBy({key, bookId: Not(bookId)})) {
+      throw notFound('photo');
+    }
+    await this.removeUnattached({key, bookId});
+  }
+
+  @CronJob('sweep_photos', '40 * * * *')
+  sweep(): Promise<void> {
+    return this.removeUnattached({
+      uploadedAt: LessThan(new Date(Date.now() - UNATTACHED_LIFE_MS)),
+    });
+  }
+
+  private removeUnattached(where: FindOptionsWhere<Photo>): Promise<void> {
+    return this.photos.manager.transaction(manager =>
+      removePhotos(manager, {...where, attached: false}),
+    );
+  }
+}

@@ -1,0 +1,150 @@
+import {randomUUID} from 'node:crypto';
+import {addDays} from '@tsumoreshi/core/dates';
+import {purchasesOf} from '@tsumoreshi/core/search/purchases';
+import {searchEntries} from '@tsumoreshi/core/search/search-entries';
+import fc from 'fast-check';
+import {stackForTests, TODAY} from '../../test/harness';
+import {editOf, everyPage, newMember} from '../../test/members';
+
+const barcode = '4901234567894';
+const NAMES = [
+  '牛乳',
+  '低脂肪 牛乳',
+  'ﾖｰｸﾞﾙﾄ',
+  'ヨーグルト',
+  '果汁100%',
+  '果汁1000',
+  'a_b',
+  'axb',
+  'C:\\',
+  '"NULL"',
+  'ライフのパン',
+];
+const outline = fc.record({
+  daysAgo: fc.nat(2000),
+  storeName: fc.constantFrom('ライフ', 'ＡＥＯＮ 中野', '牛乳屋', null),
+  memo: fc.constantFrom('', '', '朝ごはん'),
+  sort: fc.constantFrom({}, {}, {refund: true}, {kind: 'income'}),
+  items: fc.array(
+    fc.record({
+      name: fc.constantFrom(...NAMES),
+      yen: fc.integer({min: 100, max: 900}),
+      quantity: fc.integer({min: 1, max: 3}),
+      barcode: fc.constantFrom(null, null, null, barcode),
+    }),
+    {maxLength: 5},
+  ),
+});
+
+const stack = stackForTests();
+
+async function memberWithBook(seed) {
+  const member = await newMember(stack);
+  const entries = fc
+    .sample(outline, {seed, numRuns: 300})
+    .map(({daysAgo, sort, items, ...heading}, at) => {
+      const lines = items.map(({name, yen, ...more}) =>
+        member.line(name, yen, more),
+      );
+      if (lines.length > 1) {
+        lines.splice(
+          1,
+          0,
+          member.line('牛乳', -31, {
+            role: 'discount',
+            parentLineId: lines[0].id,
+            barcode,
+          }),
+        );
+        lines.push(member.line('外税', 77, {role: 'tax'}));
+      }
+      return member.manual({
+        ...heading,
+        ...sort,
+        lines,
+        date: addDays(TODAY, -daysAgo),
+        rowKeys: [`row${at}`],
+      });
+    });
+  const {id} = await member.api.startImport({
+    id: randomUUID(),
+    fileName: 'a.csv',
+    categories: [],
+  });
+  await member.api.addImportedEntries(id, entries);
+  return member;
+}
+
+describe('beside another member, the server finds what the phone would find in the same book', () => {
+  let me;
+  let book;
+  beforeAll(async () => {
+    await memberWithBook(1);
+    me = await memberWithBook(2);
+    book = await me.entries();
+  });
+
+  test.each([
+    '牛乳',
+    '乳',
+    'よーぐると',
+    'aeon',
+    'らいふ',
+    'ライフ　牛乳',
+    '牛乳 低脂肪',
+    '朝ゴハン 中野 パン',
+    '100%',
+    'a_b',
+    '\\',
+    '"null"',
+  ])('for %s', async q => {
+    const {matches, ...totals} = searchEntries(book, q);
+    const pages = await everyPage(cursor => me.api.search({q, cursor}));
+
+    expect(totals.count).toBeGreaterThan(0);
+    expect(pages.flatMap(page => page.matches)).toEqual(matches);
+    expect(pages).toMatchObject(
+      Array(Math.ceil(totals.count / 50)).fill(totals),
+    );
+  });
+
+  test.each(['外税', 'axb ヨーグルト', 'ライフ牛乳', "' OR true --"])(
+    'which is nothing for %s',
+    async q => {
+      expect(await me.api.search({q})).toEqual({
+        matches: [],
+        count: 0,
+        expenseYen: 0,
+        incomeYen: 0,
+        nextCursor: null,
+      });
+    },
+  );
+
+  test.each([
+    {name: '牛乳'},
+    {name: 'よーぐると'},
+    {name: '牛乳', barcode},
+    {name: '別の名前', barcode},
+  ])('for the prices of %j', async query => {
+    const purchases = await me.api.listPurchases(query);
+
+    expect(purchases.length).toBeGreaterThan(0);
+    expect(purchases).toEqual(purchasesOf(book, query));
+  });
+});
+
+test('a search follows edits and deletes', async () => {
+  const me = await newMember(stack);
+  const spentOn = async q => (await me.api.search({q})).expenseYen;
+  const entry = await me.enter({lines: [me.line('牛乳', 200)]});
+
+  await me.api.changeEntry(
+    entry.id,
+    editOf(entry, {lines: [me.line('豆乳', 300)], totalYen: 300}),
+  );
+  expect([await spentOn('牛乳'), await spentOn('豆乳')]).toEqual([0, 300]);
+
+  await me.api.deleteEntry(entry.id);
+  expect(await spentOn('豆乳')).toBe(0);
+});

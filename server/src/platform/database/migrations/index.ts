@@ -1,0 +1,12 @@
+import {Accounts1799280000001} from './1799280000001-accounts';
+import {Book1799280000002} from './1799280000002-book';
+import {Points1799280000003} from './1799280000003-points';
+import {Revisions1799280000004} from './1799280000004-revisions';
+
+/** In the order they run. Only ever append. */
+export const migrations = [
+  Accounts1799280000001,
+  Book1799280000002,
+  Points1799280000003,
+  Revisions1799280000004,
+];
