@@ -85,6 +85,11 @@ export class Phone {
     return this.change({receipt: {name, ...print}});
   }
 
+  /** Any photo is read as these rows, without the seconds of recognition. */
+  recogniseAs(rows: string[]) {
+    return this.change({recognised: rows});
+  }
+
   /** Holds a picture of this code in front of the scanner. */
   showBarcode(barcode: string) {
     return this.change({barcode});

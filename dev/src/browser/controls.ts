@@ -5,6 +5,7 @@ const DEFAULTS: Controls = {
   network: 'online',
   camera: 'undecided',
   receipt: null,
+  recognised: null,
   barcode: null,
   clockShiftMs: 0,
 };

@@ -18,6 +18,8 @@ export interface Controls {
   network: 'online' | 'offline' | 'slow' | 'refusing' | 'reply-lost';
   camera: 'undecided' | 'granted' | 'refused' | 'broken';
   receipt: HeldReceipt | null;
+  /** The rows that any photo is read as, at once. Null for real recognition. */
+  recognised: string[] | null;
   barcode: string | null;
   /** How far the server's "now" is from the real time. */
   clockShiftMs: number;

@@ -11,6 +11,7 @@ export function PeriodTotals({entries}: {entries: readonly BookEntry[]}) {
   return (
     entries.length > 0 && (
       <FigureStrip
+        testID="period-totals"
         figures={[
           {label: t('common.spending'), value: formatYen(expenseYen)},
           {

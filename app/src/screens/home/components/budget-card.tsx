@@ -76,7 +76,7 @@ export function BudgetCard({period, today, totals, budgets}: Props) {
   } as const;
 
   return (
-    <Card hero className="gap-2 p-4">
+    <Card hero testID="period-totals" className="gap-2 p-4">
       <AppText variant="action" tone="muted" className="text-center">
         {budgetYen === undefined
           ? t('home.budget.spentIn', {period: dateText.period(period)})
