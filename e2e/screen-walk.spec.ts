@@ -71,8 +71,6 @@ for (let seed = firstSeed; seed < firstSeed + walks; seed++) {
           ].join('\n'),
         );
         throw error;
-      } finally {
-        require('fs').appendFileSync('/tmp/team/walk-steps.log', walker.steps.join('\n') + '\n'); // TEMP
       }
     });
   });

@@ -1,6 +1,7 @@
 import {addDays, type Day} from '@tsumoreshi/core/dates';
 import type {Random} from '@tsumoreshi/dev/src/random';
 import type {Control} from './screen';
+import {inEachLanguage} from './words';
 
 const NUMBERS = ['1', '3', '480', '1,200', '５０００', '80000'] as const;
 const ODD_NUMBERS = ['', '0', '-5', '1.5', '99999999', '1e99'] as const;
@@ -17,25 +18,37 @@ export function chooseText(random: Random, {keyboard}: Control, today: Day) {
     : random.pick<string>(isOdd ? ODD_WORDS : WORDS);
 }
 
-/** A calendar's days, a keypad's keys and a list's amounts each count as one thing to try. */
-const kindOf = ({place, role, group, name}: Control) =>
-  [place, role, group ?? (name.includes('¥') ? '¥' : name)]
-    .join()
-    .replace(/\d+/g, '');
+// Entries and what is done to them are what the totals depend on.
+const FAVOURED = inEachLanguage(({common}) => [
+  common.tabs.History,
+  common.save,
+  common.delete,
+]).flat();
 
-/** Chooses a control's index, leaning towards the kinds that it has tried least. */
+const appealOf = ({name, role}: Control) =>
+  FAVOURED.includes(name) || (role === 'button' && name.includes('¥')) ? 4 : 1;
+
+/**
+ * Chooses a control's index. It draws a family first, so that a long list does not crowd out
+ * the button beside it, and each draw leans towards what has been tried least.
+ */
 export function createChooser(random: Random) {
   const tries = new Map<string, number>();
-  return (controls: readonly Control[]): number => {
-    const kinds = controls.map(kindOf);
-    const [{kind}] = [...new Set(kinds)]
-      .map(one => ({
-        kind: one,
-        turn: -Math.log(random.between(0, 1)) * (2 + (tries.get(one) ?? 0)),
-      }))
-      .sort((a, b) => a.turn - b.turn);
-    tries.set(kind, (tries.get(kind) ?? 0) + 1);
-    const indexes = kinds.flatMap((one, at) => (one === kind ? at : []));
-    return indexes[random.whole(0, indexes.length - 1)];
-  };
+
+  function draw(controls: Control[], by: 'family' | 'name') {
+    const keyOf = (control: Control) => `${control.place}/${control[by]}`;
+    const [drawn] = [...new Set(controls.map(keyOf))]
+      .map(key => {
+        const alike = controls.filter(control => keyOf(control) === key);
+        const weight =
+          Math.max(...alike.map(appealOf)) / (3 + (tries.get(key) ?? 0));
+        return {key, alike, rank: random.between(0, 1) ** (1 / weight)};
+      })
+      .sort((a, b) => b.rank - a.rank);
+    tries.set(drawn.key, (tries.get(drawn.key) ?? 0) + 1);
+    return drawn.alike;
+  }
+
+  return (controls: Control[]) =>
+    controls.indexOf(draw(draw(controls, 'family'), 'name')[0]);
 }

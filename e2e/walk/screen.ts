@@ -5,8 +5,8 @@ export interface Control {
   name: string;
   /** The title of its screen, sheet or dialog. */
   place: string;
-  /** The name of the group that it is one choice of. */
-  group?: string;
+  /** The same for controls that look alike, such as a list's rows or a keypad's keys. */
+  family: string;
   /** What a field asks to be typed: its `type` or `inputmode`. */
   keyboard?: string;
 }
@@ -29,8 +29,9 @@ export const listControls = (page: Page): Promise<Control[]> =>
       document.body;
     const place =
       top.ariaLabel ?? inReach(top, '[role=heading]')[0]?.textContent ?? '';
-    const roles =
-      'button link tab radio checkbox switch menuitem option'.split(' ');
+    const roles = 'button link tab radio checkbox switch menuitem option'.split(
+      ' ',
+    );
     const elements = inReach(
       top,
       `button, input, textarea, ${roles.map(role => `[role=${role}]`)}`,
@@ -44,7 +45,8 @@ export const listControls = (page: Page): Promise<Control[]> =>
         role: isField ? 'textbox' : (element.role ?? type ?? 'button'),
         name: element.ariaLabel ?? element.textContent,
         place,
-        group: element.closest('[role=radiogroup]')?.ariaLabel ?? undefined,
+        family:
+          element.closest('[role=radiogroup]')?.ariaLabel ?? element.className,
         keyboard: element.inputMode || type || undefined,
       };
     });

@@ -10,7 +10,13 @@ import type {Member} from '../support/member';
 import type {Phone} from '../support/phone';
 import {chooseText, createChooser} from './choices';
 import {changeElsewhere} from './other-phone';
-import {listControls, pressControl, typeInto, type Control} from './screen';
+import {
+  listControls,
+  pressControl,
+  pressFirstOf,
+  typeInto,
+  type Control,
+} from './screen';
 import {inEachLanguage} from './words';
 
 interface Start {
@@ -23,6 +29,7 @@ interface Start {
   newMember: () => Promise<Member>;
 }
 
+const BACK = inEachLanguage(({common}) => common.back);
 const SIGN_IN = inEachLanguage(({account}) => account.welcome.signIn);
 
 const receiptOn = (day: Day) => [
@@ -105,7 +112,15 @@ export async function startWalker(start: Start) {
   /** What else can happen, by its share of the steps. Each says what it did. */
   const events: [number, () => Promise<string>][] = [
     [0.01, () => launch().then(() => 'restart')],
-    [0.02, () => page.keyboard.press('Escape').then(() => 'dismiss')],
+    [
+      0.03,
+      async () => {
+        if (!(await pressFirstOf(page, BACK))) {
+          await page.keyboard.press('Escape');
+        }
+        return 'go back';
+      },
+    ],
     [
       0.02,
       async () => {
