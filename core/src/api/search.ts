@@ -17,7 +17,7 @@ export const searchQuerySchema = z.object({
 
 const matchSchema = z.object({
   entry: entrySchema,
-  /** The items that matched. Empty when the store and memo hold every word, so the whole entry did. */
+  /** The items that matched. Empty when the whole entry did, by its store or its memo. */
   lineIds: z.array(id),
   /** The entry's total, or what those items cost after their discounts and tax. */
   matchedYen: z.int(),

@@ -1,6 +1,6 @@
 import type {Purchase} from '../api/search';
 import {sumOf} from '../money';
-import {foldText} from '../text';
+import {foldForSearch} from './fold';
 import {newestFirst} from './newest-first';
 
 /** `eachYen` is what one piece cost after discounts and tax, to the nearest yen. */
@@ -36,7 +36,7 @@ export function priceSummary(
 
   const stores = new Map<string, Price>();
   for (const price of byPrice) {
-    const store = foldText(price.storeName ?? '');
+    const store = foldForSearch(price.storeName ?? '');
     if (store && !stores.has(store)) {
       stores.set(store, price);
     }

@@ -1,6 +1,6 @@
 import {priceSummary} from './price-summary';
 import {purchasesOf} from './purchases';
-import {BARCODE, smallBook} from './test/small-book';
+import {BARCODE, entry, line, smallBook} from './test/small-book';
 
 test('an item is known by its folded name, and a refund is no purchase', () => {
   expect(purchasesOf(smallBook, {name: 'よーぐると'})).toMatchObject([
@@ -29,4 +29,19 @@ test('stores compare by what one piece really cost, whatever the item was called
 
 test('an item that was never bought has no summary', () => {
   expect(priceSummary([])).toBeNull();
+});
+
+test('lines whose names were not read are the same item only by barcode', () => {
+  const book = [
+    entry('unread', '2027-03-01', 'ライフ', 1_100, [
+      line('one', '商品', 100),
+      line('bundle', '商品 ×3', 700),
+      line('coded', '商品', 300, {barcode: BARCODE}),
+    ]),
+  ];
+  expect(purchasesOf(book, {name: '商品'})).toEqual([]);
+  expect(purchasesOf(book, {name: '商品 ×3'})).toEqual([]);
+  expect(purchasesOf(book, {name: '商品', barcode: BARCODE})).toMatchObject([
+    {lineId: 'coded'},
+  ]);
 });

@@ -1,19 +1,27 @@
 import type {Line} from '../api/lines';
 import type {PriceQuery, Purchase} from '../api/search';
 import {bookedAmounts} from '../book/booked-amounts';
-import {foldText} from '../text';
+import {isUnnamedItem} from '../book/unnamed-item';
+import {foldForSearch} from './fold';
 import {newestFirst} from './newest-first';
 import type {Searchable} from './search-entries';
+
+/** The folded name that an item is known by. Null if it was not read, since such items have nothing in common. */
+export const itemKey = (name: string): string | null =>
+  isUnnamedItem(name) ? null : foldForSearch(name);
+
+export const hasPriceHistory = ({role, name, barcode}: Line): boolean =>
+  role === 'item' && (barcode !== null || !isUnnamedItem(name));
 
 /** Each time that an item was bought, newest first. */
 export function purchasesOf(
   entries: readonly Searchable[],
   query: PriceQuery,
 ): Purchase[] {
-  const name = foldText(query.name);
+  const name = itemKey(query.name);
   const isSameItem = (line: Line) =>
     line.role === 'item' &&
-    (line.barcode === query.barcode || foldText(line.name) === name);
+    (line.barcode === query.barcode || foldForSearch(line.name) === name);
 
   return entries
     .filter(

@@ -1,5 +1,5 @@
 import {searchEntries} from './search-entries';
-import {smallBook} from './test/small-book';
+import {entry, line, smallBook} from './test/small-book';
 
 const found = q =>
   searchEntries(smallBook, q).matches.map(match => [
@@ -39,3 +39,34 @@ test.each(['洗剤 ヨーグルト', '外税', 'ライフヨーグルト', ' '])
     expect(found(q)).toEqual([]);
   },
 );
+
+describe('a purchase whose memo and store name some of its items', () => {
+  const purchase = entry(
+    'shop',
+    '2027-03-01',
+    'ライフ',
+    4_750,
+    [
+      line('milk', '低脂肪乳', 150),
+      line('rice', '米', 4_000),
+      line('coffee', 'ライフコーヒー', 400),
+      line('cheese', 'ﾁ-ｽﾞ', 200),
+    ],
+    {memo: '低脂肪乳が安かった'},
+  );
+
+  test.each([
+    ['低脂肪乳', ['milk'], 150],
+    ['ライフ 低脂肪乳', ['milk'], 150],
+    ['安かった 米', ['rice'], 4_000],
+    ['安かった', [], 4_750],
+    ['ライフ', [], 4_750],
+    ['ｺ-ﾋ-', ['coffee'], 400],
+    ['こ－ひ―', ['coffee'], 400],
+    ['チーズ', ['cheese'], 200],
+  ])('%s finds %j at ¥%i', (q, lineIds, matchedYen) => {
+    expect(searchEntries([purchase], q).matches).toMatchObject([
+      {lineIds, matchedYen},
+    ]);
+  });
+});

@@ -2,7 +2,7 @@ import type {EntryContent} from '../api/entries';
 import {bookedAmounts} from '../book/booked-amounts';
 import {totalsOf, type Totals} from '../book/totals';
 import {sumOf} from '../money';
-import {foldText} from '../text';
+import {foldForSearch} from './fold';
 import {newestFirst} from './newest-first';
 
 export type Searchable = EntryContent & {id: string};
@@ -17,31 +17,38 @@ interface Match<E> {
 export const FIELD_BREAK = '\n';
 
 export const searchWords = (q: string): string[] =>
-  q.split(/\s+/).map(foldText).filter(Boolean);
+  q.split(/\s+/).map(foldForSearch).filter(Boolean);
 
 export const foldedHeading = (
   entry: Pick<EntryContent, 'storeName' | 'memo'>,
 ): string =>
-  foldText(entry.storeName ?? '') + FIELD_BREAK + foldText(entry.memo);
+  foldForSearch(entry.storeName ?? '') +
+  FIELD_BREAK +
+  foldForSearch(entry.memo);
 
-/** The whole entry if its store and memo hold every word, else the items that hold the rest. */
+/**
+ * A store's name finds the whole entry. Other words find the items that hold them, where the store or
+ * the memo may supply all but one. A memo finds the whole entry only if no item is found.
+ */
 export function matchEntry<E extends Searchable>(
   entry: E,
   words: readonly string[],
 ): Match<E> | null {
-  const heading = foldedHeading(entry);
-  const missing = words.filter(word => !heading.includes(word));
-  if (missing.length === 0) {
-    return {entry, lineIds: [], matchedYen: entry.totalYen};
-  }
+  const store = foldForSearch(entry.storeName ?? '');
+  const memo = foldForSearch(entry.memo);
+  const wanted = words.filter(word => !store.includes(word));
+  const missing = wanted.filter(word => !memo.includes(word));
   const found = entry.lines.flatMap(({id, role, name}, at) => {
-    const folded = foldText(name);
-    return role === 'item' && missing.every(word => folded.includes(word))
+    const folded = foldForSearch(name);
+    const holds = (word: string) => folded.includes(word);
+    return role === 'item' && wanted.some(holds) && missing.every(holds)
       ? {id, at}
       : [];
   });
   if (found.length === 0) {
-    return null;
+    return missing.length === 0
+      ? {entry, lineIds: [], matchedYen: entry.totalYen}
+      : null;
   }
   const booked = bookedAmounts(entry.lines);
   return {

@@ -1,4 +1,4 @@
-const line = (id, name, unitPriceYen, more = {}) => ({
+export const line = (id, name, unitPriceYen, more = {}) => ({
   id,
   role: 'item',
   name,
@@ -10,7 +10,7 @@ const line = (id, name, unitPriceYen, more = {}) => ({
   ...more,
 });
 
-const entry = (id, date, storeName, totalYen, lines, more = {}) => ({
+export const entry = (id, date, storeName, totalYen, lines, more = {}) => ({
   id,
   kind: 'expense',
   date,

@@ -1,5 +1,6 @@
 import type {Kind} from '@tsumoreshi/core/api/fields';
 import type {Line} from '@tsumoreshi/core/api/lines';
+import {hasPriceHistory} from '@tsumoreshi/core/search/purchases';
 import {Pressable, View} from 'react-native';
 import {Icon} from '../../../components/icon';
 import {useBook} from '../../../context/book.context';
@@ -14,7 +15,7 @@ export function SavedLine({
 }: LinePlace & {line: Line; kind: Kind}) {
   const navigation = useAppNavigation();
   const category = useBook().categoryOf(line.categoryId, kind);
-  const wasBought = line.role === 'item' && kind === 'expense';
+  const opensPrices = kind === 'expense' && hasPriceHistory(line);
   const row = (
     <View className="min-h-12 flex-row items-center">
       <LineMark line={line} category={category} />
@@ -22,13 +23,13 @@ export function SavedLine({
         <LineText line={line} category={category} />
       </View>
       <View className="w-8 items-center">
-        {wasBought && <Icon name="chevron-forward" tone="muted" size={16} />}
+        {opensPrices && <Icon name="chevron-forward" tone="muted" size={16} />}
       </View>
     </View>
   );
   return (
     <CardSlice {...place}>
-      {wasBought ? (
+      {opensPrices ? (
         <Pressable
           role="button"
           onPress={() =>

@@ -1,5 +1,6 @@
 import {bookedAmounts} from '@tsumoreshi/core/book/booked-amounts';
 import {formatYen} from '@tsumoreshi/core/money';
+import {hasPriceHistory} from '@tsumoreshi/core/search/purchases';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {AppText} from '../../../components/app-text';
@@ -44,14 +45,20 @@ export function MatchCard({entry, lineIds}: Match) {
           {entry.memo}
         </AppText>
       )}
-      {items.map(({name, barcode, quantity, paid}, at) => {
+      {items.map((item, at) => {
+        const {name, barcode, quantity, paid} = item;
+        const opensPrices = isPurchase && hasPriceHistory(item);
         const title = quantity > 1 ? `${name} ×${quantity}` : name;
         return (
           <Pressable
             key={at}
             role="button"
-            aria-label={`${title}, ${paid}. ${t('history.prices.title')}`}
-            disabled={!isPurchase}
+            aria-label={
+              opensPrices
+                ? `${title}, ${paid}. ${t('history.prices.title')}`
+                : undefined
+            }
+            disabled={!opensPrices}
             onPress={() =>
               navigation.navigate('PriceHistory', {
                 name,
@@ -61,12 +68,12 @@ export function MatchCard({entry, lineIds}: Match) {
             className="mx-3 min-h-11 flex-row items-center gap-2 border-t border-rule py-1.5 active:opacity-60">
             <AppText
               variant="action"
-              tone={isPurchase ? 'link' : 'ink'}
+              tone={opensPrices ? 'link' : 'ink'}
               className="flex-1">
               {title}
             </AppText>
             <AppText variant="action">{paid}</AppText>
-            {isPurchase && <Icon name="trending-up" size={18} />}
+            {opensPrices && <Icon name="trending-up" size={18} />}
           </Pressable>
         );
       })}
