@@ -1,4 +1,6 @@
-import {Text, type TextProps} from 'react-native';
+import {Platform, Text, type TextProps} from 'react-native';
+import {useLanguage} from '../context/language.context';
+import {joinPhrases} from '../utils/join-phrases';
 
 const VARIANTS = {
   hero: 'font-heavy text-[36px] leading-[46px]',
@@ -31,18 +33,28 @@ export const LARGEST_TEXT_SCALE = 2;
 
 type Props = TextProps & {variant?: keyof typeof VARIANTS; tone?: Tone};
 
+/** iOS and Android wrap Japanese after any letter. A screen reader still gets the plain text. */
+const wrappedByPhrase = ({children, 'aria-label': label}: TextProps) =>
+  Platform.OS !== 'web' &&
+  typeof children === 'string' && {
+    children: joinPhrases(children),
+    'aria-label': label ?? children,
+  };
+
 export function AppText({
   variant = 'body',
   tone = 'ink',
   className = '',
   ...text
 }: Props) {
+  const language = useLanguage();
   return (
     <Text
       lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-      className={`web:[line-break:strict] ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       {...text}
+      {...(language === 'ja' && wrappedByPhrase(text))}
     />
   );
 }

@@ -1,15 +1,19 @@
 import type {Language} from '@tsumoreshi/core/book/starter-categories';
 import {
+  createContext,
+  useContext,
   useEffect,
   useState,
   useSyncExternalStore,
   type PropsWithChildren,
 } from 'react';
-import {I18nextProvider, useTranslation} from 'react-i18next';
+import {I18nextProvider} from 'react-i18next';
 import {AppState} from 'react-native';
 import {useAppSelector} from '../features/store';
 import {createTranslator} from '../locales/translator';
 import {useServices} from './services.context';
+
+const LanguageContext = createContext<Language>('en');
 
 // The phone's language can only have changed while the app was in the background.
 function onAppStateChange(listener: () => void) {
@@ -32,8 +36,11 @@ export function LanguageProvider({children}: PropsWithChildren) {
     }
   }, [translator, language]);
 
-  return <I18nextProvider i18n={translator}>{children}</I18nextProvider>;
+  return (
+    <LanguageContext value={language}>
+      <I18nextProvider i18n={translator}>{children}</I18nextProvider>
+    </LanguageContext>
+  );
 }
 
-export const useLanguage = (): Language =>
-  useTranslation().i18n.language === 'en' ? 'en' : 'ja';
+export const useLanguage = () => useContext(LanguageContext);

@@ -1,10 +1,17 @@
-import {Offline, Unreachable} from '@tsumoreshi/app/src/middleware/backend-errors';
+import {
+  Offline,
+  Unreachable,
+} from '@tsumoreshi/app/src/middleware/backend-errors';
 import type {ErrorCode} from '@tsumoreshi/core/api/errors';
 import type {Around} from './intercept';
 import {refuse} from './refusals';
 
-/** `refusing` turns down whatever would change something. `reply-lost` carries a call out and then fails it. */
-type Mode = 'online' | 'offline' | 'slow' | 'refusing' | 'reply-lost';
+/**
+ * `refusing` turns down whatever would change something, and `broken` answers 500 to everything.
+ * `reply-lost` carries a call out and then fails it.
+ */
+type Mode =
+  'online' | 'offline' | 'slow' | 'refusing' | 'broken' | 'reply-lost';
 
 interface ModeOptions {
   delayMs?: number;
@@ -35,6 +42,9 @@ export function createModes() {
     }
     if (mode === 'refusing' && !NEVER_REFUSED.test(name)) {
       refuse(code, reason);
+    }
+    if (mode === 'broken') {
+      refuse('server_fault', reason);
     }
     if (mode === 'reply-lost') {
       await Promise.allSettled([proceed()]);

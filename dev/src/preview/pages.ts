@@ -14,6 +14,18 @@ const FONT_FACES = Object.entries(FONT_FOLDERS)
   )
   .join('\n');
 
+// A phone keeps a covered screen's size and does not paint it. In a browser the stack takes its size away, so that
+// a list measures its rows as empty and draws them all, and the tabs beneath the open one go on being painted.
+const COVERED_SCREENS = `
+[aria-hidden=true][style*="display: none"], [style*="z-index: -1"] > [aria-hidden=true] {
+  display: flex !important;
+  content-visibility: hidden;
+}`;
+
+// On a phone the app joins each Japanese phrase. Chromium finds them itself, which leaves the page's text searchable.
+const JAPANESE_WRAPPING = `
+body {-webkit-locale: "ja"; word-break: auto-phrase; line-break: strict; text-wrap-style: pretty}`;
+
 const page = (title: string, body: string) => `<!doctype html>
 <html lang="en" class="h-full">
 <meta charset="utf-8">
@@ -23,6 +35,8 @@ const page = (title: string, body: string) => `<!doctype html>
 <link rel="stylesheet" href="/bundles/styles.css">
 <style>
 ${FONT_FACES}
+${COVERED_SCREENS}
+${JAPANESE_WRAPPING}
 .dark {color-scheme: dark}
 </style>
 <body class="h-full overflow-hidden bg-page">

@@ -23,7 +23,7 @@ it('says why sign-in failed, and goes on after a retry', async () => {
 
 it("follows the phone's language", async () => {
   renderApp(createMemoryServices({language: 'ja'}));
-  expect(await screen.findByText('つもレシ')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('つもレシ')).toBeOnTheScreen();
 });
 
 it('links a card typed in full-width digits with spaces and hyphens', async () => {
