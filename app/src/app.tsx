@@ -47,12 +47,11 @@ function PhoneColumn({services}: {services: Services}) {
       <StatusBar barStyle="light-content" />
       <View className="w-full max-w-phone flex-1 overflow-hidden bg-page">
         <CrashBoundary reporter={services.crashReporter}>
-          <ToastProvider>
-            <SessionProvider
-              onAccountDeleted={id => dispatch(draftDropped(id))}>
+          <SessionProvider onAccountDeleted={id => dispatch(draftDropped(id))}>
+            <ToastProvider>
               <Root />
-            </SessionProvider>
-          </ToastProvider>
+            </ToastProvider>
+          </SessionProvider>
         </CrashBoundary>
       </View>
     </View>

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Header, type HeaderProps} from './header';
+import {ScreenFooter} from './screen-footer';
 
 interface Props extends PropsWithChildren<HeaderProps> {
   /** Stays in view below the content and above the keyboard. */
@@ -43,7 +44,7 @@ export function Screen({
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,3 +1,4 @@
+import {formatYen} from '@tsumoreshi/core/money';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../context/toast.context';
@@ -19,6 +20,8 @@ export function useDeleteEntry(): (entry: BookEntry) => Promise<boolean> {
         const {undo} = await actions.remove(entry);
         toast({
           message: t('entry.detail.deleted'),
+          subject:
+            `${entry.storeName ?? ''} ${formatYen(entry.totalYen)}`.trim(),
           shownMs: UNDO_WINDOW_MS,
           action: {
             label: t('common.undo'),
