@@ -9,6 +9,7 @@ import {
 } from './support/controls';
 import {entryOf} from './support/entries';
 import {expect, test} from './support/fixtures';
+import {SMALL_PHONE} from './support/looks';
 
 test('delete from History', async ({page, phone, member}) => {
   await seedBook(member.api, [
@@ -50,4 +51,24 @@ test('delete from History', async ({page, phone, member}) => {
     await openTab(page, 'History');
     await expect(shown(page, /^No entries/)).toBeVisible();
   });
+});
+
+test("a toast stays clear of a screen's error", async ({
+  page,
+  phone,
+  member,
+}) => {
+  await seedBook(member.api, [entryOf('2027-03-09', '花屋すみれ', {花: 900})]);
+  await page.setViewportSize(SMALL_PHONE);
+  await phone.open(member);
+  await button(page, /花屋すみれ/).click();
+  await phone.setNetwork('offline');
+  await button(page, 'Delete').click();
+  await openFromSettings(page, 'Export');
+  await button(page, 'Export as CSV').click();
+  await expect(async () => {
+    const toast = await page.getByRole('status').boundingBox();
+    const error = await page.getByRole('alert').boundingBox();
+    expect(toast.y + toast.height).toBeLessThan(error.y);
+  }).toPass({timeout: 5_000});
 });

@@ -108,8 +108,13 @@ test('acceptance 12: a gallery photo becomes the wallpaper of Home', async ({
   await chooseFile(page, 'Choose a photo', buffer, 'garden.png', 'image/png');
   await expect(choice(page, 'Your photo')).toBeChecked();
 
+  await member.api.setBudget({categoryId: null, amountYen: 50_000});
+  await page.setViewportSize({width: 320, height: 568});
   await page.reload();
-  await expect(button(page, 'Scan receipt')).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', {name: 'Budget used'}),
+  ).toBeVisible();
+  await expect(button(page, 'Scan receipt')).toBeInViewport({ratio: 1});
   const gutter = async () => [
     ...(await sharp(
       await page.screenshot({clip: {x: 4, y: 400, width: 1, height: 1}}),

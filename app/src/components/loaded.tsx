@@ -34,7 +34,7 @@ export function Loaded<Data>({
   }
   return (
     <Unavailable
-      message={query.error ? errorText(query.error) : t('errors.unreachable')}
+      message={query.error ? errorText(query.error) : t('errors.offline')}
       retrying={query.isFetching}
       onRetry={query.refetch}
     />

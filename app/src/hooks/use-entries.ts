@@ -12,6 +12,8 @@ export interface PeriodEntries {
   entries: BookEntry[];
   /** `unavailable`: not cached, and the server cannot be reached. */
   state: 'loading' | 'ready' | 'unavailable';
+  /** Why it is unavailable. */
+  error?: unknown;
   refetch: () => Promise<void>;
 }
 
@@ -43,8 +45,10 @@ export function useEntriesByPeriod(wanted: readonly Period[]): PeriodEntries[] {
     [periods],
   );
   const queries = useMemo(() => keys.map(monthCache.query), [keys, monthCache]);
+  const results = useQueries({queries});
+  const error = results.find(({isError}) => isError)?.error;
   const months = useSameArray(
-    useQueries({queries}).map(
+    results.map(
       ({data, isError}): Month => data ?? (isError ? 'unavailable' : 'loading'),
     ),
   );
@@ -72,10 +76,11 @@ export function useEntriesByPeriod(wanted: readonly Period[]): PeriodEntries[] {
             (['unavailable', 'loading'] as const).find(state =>
               states.includes(state),
             ) ?? 'ready',
+          error,
           refetch,
         };
       }),
-    [periods, keys, months, unsent, refetch],
+    [periods, keys, months, unsent, error, refetch],
   );
 }
 

@@ -10,6 +10,7 @@ interface OneEntry {
   entry: BookEntry | undefined;
   /** `gone`: deleted. `unavailable`: not on this phone, and the server cannot be reached. */
   state: 'loading' | 'ready' | 'gone' | 'unavailable';
+  error: unknown;
   refetch: () => Promise<unknown>;
 }
 
@@ -23,7 +24,7 @@ export function useEntry(id: string): OneEntry {
     [queryClient],
   );
   const cached = useSyncExternalStore(subscribe, () => months.find(id));
-  const {data, isError, refetch} = useQuery({
+  const {data, error, refetch} = useQuery({
     queryKey: ['entry', id],
     queryFn: () => api.readEntry(id).catch(nullIfGone),
     enabled: !pending && !cached,
@@ -32,7 +33,7 @@ export function useEntry(id: string): OneEntry {
 
   const entry = pending ? unsentEntry(pending) : (cached ?? data ?? undefined);
   if (entry || pending || data === null) {
-    return {entry, state: entry ? 'ready' : 'gone', refetch};
+    return {entry, state: entry ? 'ready' : 'gone', error, refetch};
   }
-  return {entry, state: isError ? 'unavailable' : 'loading', refetch};
+  return {entry, state: error ? 'unavailable' : 'loading', error, refetch};
 }

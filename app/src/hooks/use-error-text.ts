@@ -6,7 +6,7 @@ import {
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LIMIT_FIGURES} from '../locales/limit-figures';
-import {Refusal, Unreachable} from '../middleware/backend-errors';
+import {Offline, Refusal, Unreachable} from '../middleware/backend-errors';
 import {LocalFault} from '../utils/local-fault';
 
 const isKnown = (code: string): code is ErrorCode => code in ERROR_STATUS;
@@ -18,6 +18,9 @@ export function useErrorText(): (error: unknown) => string {
     error => {
       if (error instanceof LocalFault) {
         return t(`errors.codes.${error.code}`, LIMIT_FIGURES);
+      }
+      if (error instanceof Offline) {
+        return t('errors.offline');
       }
       const body =
         error instanceof Refusal

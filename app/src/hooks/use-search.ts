@@ -35,7 +35,7 @@ export function useSearchResults(typed: string) {
   });
 }
 
-/** `data` is `{purchases, offline}`, newest first. */
+/** `data` is `{purchases, failure}`, newest first. */
 export function usePurchases(query: PriceQuery) {
   const member = useSync();
   return useQuery({

@@ -2,9 +2,6 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {useIsFocused} from '@react-navigation/native';
-import type {PropsWithChildren} from 'react';
-import {View} from 'react-native';
 import {useLanguage} from '../context/language.context';
 import {useFaq} from '../hooks/use-faq';
 import type {TabRoutes} from '../models/routes';
@@ -18,29 +15,12 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-/** A browser keeps the other tabs beneath the open one, and would go on painting them. */
-function Scene({children}: PropsWithChildren) {
-  const isFocused = useIsFocused();
-  return (
-    <View className={`flex-1 ${isFocused ? '' : 'web:opacity-0'}`}>
-      {children}
-    </View>
-  );
-}
-
-const renderScene = ({children}: PropsWithChildren) => (
-  <Scene>{children}</Scene>
-);
-
 export function MainTabs() {
   // Fetched ahead, since a queued receipt points to it when there is no connection.
   useFaq(useLanguage());
 
   return (
-    <Tab.Navigator
-      tabBar={renderTabBar}
-      screenLayout={renderScene}
-      screenOptions={{headerShown: false}}>
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Points" component={PointsScreen} />

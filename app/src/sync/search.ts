@@ -13,11 +13,11 @@ export interface SearchResults {
   count: number;
   expenseYen: number;
   incomeYen: number;
-  /** Only the months cached on this phone were searched. */
-  offline: boolean;
+  /** Why only the months cached on this phone were searched, if so. */
+  failure?: unknown;
 }
 
-export type Page = SearchPage & {offline: boolean};
+export type Page = SearchPage & {failure?: unknown};
 
 async function cachedInstead({months}: SyncClient, error: unknown) {
   if (isFinalRefusal(error)) {
@@ -31,17 +31,14 @@ export const fetchSearchPage = (
   q: string,
   cursor?: string,
 ): Promise<Page> =>
-  member.api.search({q, cursor}).then(
-    page => ({...page, offline: false}),
-    async (error: unknown) => {
-      // The cached months cannot continue a list that the server began.
-      if (cursor) {
-        throw error;
-      }
-      const entries = await cachedInstead(member, error);
-      return {...searchEntries(entries, q), nextCursor: null, offline: true};
-    },
-  );
+  member.api.search({q, cursor}).catch(async (error: unknown) => {
+    // The cached months cannot continue a list that the server began.
+    if (cursor) {
+      throw error;
+    }
+    const entries = await cachedInstead(member, error);
+    return {...searchEntries(entries, q), nextCursor: null, failure: error};
+  });
 
 /** Joins the pages and lays the outbox over them, sums included. */
 export function searchResults(
@@ -65,18 +62,18 @@ export function searchResults(
     count: total('count'),
     expenseYen: total('expenseYen'),
     incomeYen: total('incomeYen'),
-    offline: pages.some(page => page.offline),
+    failure: pages[0]?.failure,
   };
 }
 
 export const fetchPurchases = (member: SyncClient, query: PriceQuery) =>
   member.api.listPurchases(query).then(
-    purchases => ({purchases, offline: false}),
+    purchases => ({purchases}),
     async (error: unknown) => {
       const entries = overlay(
         await cachedInstead(member, error),
         member.outbox.get().pending,
       );
-      return {purchases: purchasesOf(entries, query), offline: true};
+      return {purchases: purchasesOf(entries, query), failure: error};
     },
   );

@@ -1,6 +1,6 @@
 import {QueryClient} from '@tanstack/query-core';
 import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
-import {Unreachable} from '../middleware/backend-errors';
+import {Offline} from '../middleware/backend-errors';
 import type {TokenSource} from '../middleware/bearer.middleware';
 import type {Services} from '../services/services';
 import {createCacheStore} from './cache-store';
@@ -46,9 +46,7 @@ export function openSyncClient(
   const {backend, clock, files, network, storage} = services;
   const api = backend.forMember({
     current: () =>
-      network.isOnline()
-        ? tokens.current()
-        : Promise.reject(new Unreachable('Offline')),
+      network.isOnline() ? tokens.current() : Promise.reject(new Offline()),
     renew: refused => tokens.renew(refused),
   });
 

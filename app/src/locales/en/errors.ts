@@ -1,5 +1,7 @@
 export const errors = {
-  unreachable: 'This needs a connection. Check yours and try again.',
+  unreachable:
+    'The server could not be reached. Check your connection, or try again in a moment.',
+  offline: 'This needs a connection. Check yours and try again.',
   unexpected:
     'That did not work. Check that the phone has free space, then try again.',
   crash: {

@@ -10,6 +10,7 @@ export const history = {
   unavailable:
     'This month is not saved on this phone. Connect to the internet to see it.',
   add: 'Add an entry',
+  continued: '{{day}}, continued',
   calendar: {
     today: 'Today',
     monthStart: '1 {{name}}',
@@ -48,12 +49,14 @@ export const history = {
     noneTitle: 'Nothing found',
     none: 'Try a shorter word, or the name as the receipt prints it.',
     offline: 'Offline: only the months saved on this phone were searched.',
+    partial: 'Only the months saved on this phone were searched. {{cause}}',
     more: 'Show more',
   },
   prices: {
     title: 'Price history',
     lowest: 'Lowest price',
     cheapestAt: 'Cheapest at {{store}}',
+    tie: 'The same at {{stores}} stores',
     latest: 'Latest',
     average: 'Average',
     basis: 'Per piece, after discounts and with tax.',

@@ -30,7 +30,7 @@ export const common: Japanese<typeof english> = {
   refund: '返金',
   recurring: '毎月',
   items_other: '{{count}}点',
-  days_other: '{{count}}日',
+  days_other: '{{count}}日分',
   points: '{{points}} pt',
   scanReceipt: 'レシートを撮る',
   manualEntry: '手入力',

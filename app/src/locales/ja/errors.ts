@@ -3,6 +3,8 @@ import type {Japanese} from '../japanese';
 
 export const errors: Japanese<typeof english> = {
   unreachable:
+    'サーバーに接続できませんでした。通信状況を確認するか、しばらくしてからお試しください。',
+  offline:
     'この操作には通信が必要です。接続を確認して、もう一度お試しください。',
   unexpected:
     '処理できませんでした。端末の空き容量を確認して、もう一度お試しください。',

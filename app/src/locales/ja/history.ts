@@ -13,6 +13,7 @@ export const history: Japanese<typeof english> = {
   unavailable:
     'この月は端末に保存されていません。\n通信できる場所でお試しください。',
   add: '記録を追加',
+  continued: '{{day}}の続き',
   calendar: {
     today: '今日',
     monthStart: '{{number}}/1',
@@ -48,12 +49,14 @@ export const history: Japanese<typeof english> = {
     noneTitle: '見つかりませんでした',
     none: '短い言葉や、レシートに印字された商品名でお試しください。',
     offline: 'オフラインのため、端末に保存されている月だけを検索しました。',
+    partial: '端末に保存されている月だけを検索しました。{{cause}}',
     more: 'もっと見る',
   },
   prices: {
     title: '価格の履歴',
     lowest: '最安値',
     cheapestAt: '{{store}}が最安',
+    tie: '{{stores}}店が同じ最安値',
     latest: '前回',
     average: '平均',
     basis: '価格は1点あたりの、値引き後の税込金額です。',

@@ -1,5 +1,6 @@
-import type {MonthKey} from '@tsumoreshi/core/dates';
-import {shiftPeriod, type Period} from '@tsumoreshi/core/periods';
+import type {Kind} from '@tsumoreshi/core/api/fields';
+import type {Day, MonthKey} from '@tsumoreshi/core/dates';
+import {isInPeriod, shiftPeriod, type Period} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,9 +8,9 @@ import {IconButton} from '../../components/button';
 import {Screen} from '../../components/screen';
 import {Segments} from '../../components/segments';
 import {useEntries} from '../../hooks/use-entries';
+import {useToday} from '../../hooks/use-today';
 import {useAppNavigation} from '../../navigations/stack';
 import {AddMenu} from './components/add-menu';
-import {KeptView} from './components/kept-view';
 import {UnknownPeriod} from './components/period-states';
 import {PeriodStepper} from './components/period-stepper';
 import {useShownPeriod} from './use-shown-period';
@@ -30,28 +31,35 @@ function ReadAhead({period}: {period: Period}) {
 interface ViewsProps {
   view: ViewName;
   period: Period;
+  /** The calendar's chosen day. */
+  date: Day;
+  onChooseDate: (day: Day) => void;
   onShowMonth: (month: MonthKey) => void;
 }
 
 /** Apart from the screen, so that news of the period's fetch does not draw the header again. */
-function PeriodViews({view, period, onShowMonth}: ViewsProps) {
+function PeriodViews({view, period, onShowMonth, ...calendar}: ViewsProps) {
   const loaded = useEntries(period);
-  const ready = loaded.state === 'ready';
+  // Kept here, so that it outlasts the loading of another period.
+  const [kind, setKind] = useState<Kind>('expense');
+  if (loaded.state !== 'ready') {
+    return <UnknownPeriod {...loaded} />;
+  }
   const content = {period, entries: loaded.entries};
-  const views = {
-    list: <ListView {...content} />,
-    calendar: <CalendarView {...content} />,
-    graph: <GraphView {...content} onShowMonth={onShowMonth} />,
-  };
   return (
-    <View className="flex-1">
-      {VIEWS.map(name => (
-        <KeptView key={name} shown={ready && name === view}>
-          {views[name]}
-        </KeptView>
-      ))}
-      {ready ? <ReadAhead period={period} /> : <UnknownPeriod {...loaded} />}
-    </View>
+    <>
+      {view === 'list' && <ListView {...content} />}
+      {view === 'calendar' && <CalendarView {...content} {...calendar} />}
+      {view === 'graph' && (
+        <GraphView
+          {...content}
+          kind={kind}
+          onChooseKind={setKind}
+          onShowMonth={onShowMonth}
+        />
+      )}
+      <ReadAhead period={period} />
+    </>
   );
 }
 
@@ -59,7 +67,12 @@ export function HistoryScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [view, setView] = useState<ViewName>('list');
+  const [tapped, setTapped] = useState<Day>();
+  const today = useToday();
   const shown = useShownPeriod();
+  const {period} = shown;
+  const date =
+    [tapped, today].find(day => day && isInPeriod(day, period)) ?? period.from;
 
   return (
     <Screen
@@ -75,18 +88,28 @@ export function HistoryScreen() {
       }>
       <View className="gap-2 border-b border-rule bg-card px-4 pb-2.5 pt-2">
         <PeriodStepper {...shown} />
-        <Segments
-          label={t('history.view')}
-          options={VIEWS.map(value => ({
-            value,
-            label: t(`history.views.${value}`),
-          }))}
-          value={view}
-          onChange={setView}
-        />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Segments
+              label={t('history.view')}
+              options={VIEWS.map(value => ({
+                value,
+                label: t(`history.views.${value}`),
+              }))}
+              value={view}
+              onChange={setView}
+            />
+          </View>
+          <AddMenu date={view === 'calendar' ? date : undefined} />
+        </View>
       </View>
-      <PeriodViews view={view} period={shown.period} onShowMonth={shown.show} />
-      <AddMenu />
+      <PeriodViews
+        view={view}
+        period={period}
+        date={date}
+        onChooseDate={setTapped}
+        onShowMonth={shown.show}
+      />
     </Screen>
   );
 }

@@ -1,15 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import {screen, waitFor, within} from '@testing-library/react-native';
 import {item, manual, receipt} from '@tsumoreshi/dev/src/contract/test/samples';
 import {pictureFile} from '@tsumoreshi/dev/src/memory-device/memory-files';
 import {PieChart} from 'react-native-gifted-charts';
 import {press} from '../../test/render-app';
-import {openBook, openHistory} from './test/open-history';
+import {actOnRow, openBook, openHistory} from './test/open-history';
 
 const expectLabel = async label =>
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
@@ -17,13 +12,6 @@ const expectText = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 const expectRing = async name =>
   expect(await screen.findByRole('img', {name})).toBeOnTheScreen();
-
-const act = async (row, actionName) =>
-  fireEvent(
-    await screen.findByRole('button', {name: row}),
-    'accessibilityAction',
-    {nativeEvent: {actionName}},
-  );
 
 async function save500ForFood() {
   await press('5');
@@ -110,7 +98,7 @@ it("lowers both of a deleted receipt's categories, and keeps its points", async 
   await press('Back');
 
   await press('List', 'radio');
-  await act(/みどり商店/, 'delete');
+  await actOnRow(/みどり商店/, 'delete');
   await press('Graph', 'radio');
   await expectLabel('Food, ¥300, 75.0%');
   await expectLabel('Household, ¥100, 25.0%');
@@ -149,8 +137,27 @@ it("shows a tapped day's entries, and adds one on that day", async () => {
   await save500ForFood();
   await expectLabel('Wed 3 Mar, Spending ¥780');
 
-  await act(/ひなあられ/, 'edit');
+  await actOnRow(/ひなあられ/, 'edit');
   expect(await screen.findByDisplayValue('ひなあられ')).toBeOnTheScreen();
+});
+
+it("dates an entry from the add button with the calendar's day", async () => {
+  await openHistory(() => [manual()]);
+  await press('Calendar', 'radio');
+  await press('Wed 3 Mar', 'radio');
+  await press('Add an entry');
+  await press('Manual entry');
+  await save500ForFood();
+  await expectLabel('Wed 3 Mar, Spending ¥500');
+});
+
+it("keeps today's entry among Home's recent ones, ahead of those to come", async () => {
+  await openBook(() => [
+    manual({storeName: '花屋'}),
+    ...Array(5).fill(manual({date: '2027-03-25', storeName: '予約'})),
+  ]);
+  const [first] = await screen.findAllByText(/花屋|予約/);
+  expect(first).toHaveTextContent('花屋');
 });
 
 it('says that a month is not on the phone, and never shows it as ¥0', async () => {

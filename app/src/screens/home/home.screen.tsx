@@ -2,16 +2,16 @@ import {totalsOf} from '@tsumoreshi/core/book/totals';
 import {periodContaining} from '@tsumoreshi/core/periods';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Card} from '../../components/card';
 import {Screen} from '../../components/screen';
 import {Skeleton} from '../../components/skeleton';
-import {Unavailable} from '../../components/unavailable';
-import {isPhotoKey, Wallpaper} from '../../components/wallpaper';
+import {Wallpaper} from '../../components/wallpaper';
 import {useBook} from '../../context/book.context';
 import {useBudgets} from '../../hooks/use-budgets';
 import {useEntries} from '../../hooks/use-entries';
 import {useToday} from '../../hooks/use-today';
+import {UnavailablePeriod} from '../history/components/period-states';
 import {DraftNotice} from '../receipt/components/draft-notice';
 import {AddButtons} from './components/add-buttons';
 import {BudgetCard} from './components/budget-card';
@@ -19,6 +19,7 @@ import {BudgetsToWatch} from './components/budgets-to-watch';
 import {FailedNotice} from './components/failed-notice';
 import {PointTiles} from './components/point-tiles';
 import {RecentEntries} from './components/recent-entries';
+import {useWallpaperRoom} from './use-wallpaper-room';
 
 export function HomeScreen() {
   const {t} = useTranslation();
@@ -28,32 +29,39 @@ export function HomeScreen() {
     () => periodContaining(today, monthStartDay),
     [today, monthStartDay],
   );
-  const {entries, state, refetch} = useEntries(period);
+  const loaded = useEntries(period);
+  const {entries, state} = loaded;
+  const room = useWallpaperRoom(wallpaperKey);
   const budgets = useBudgets().data;
 
   return (
     <Screen title={t('common.appName')} scrolls={false}>
       <Wallpaper wallpaperKey={wallpaperKey} />
-      {/* A member's own photo gets more room to be seen. */}
       <ScrollView
-        contentContainerClassName={`gap-3 p-4 ${isPhotoKey(wallpaperKey) ? 'pt-44' : 'pt-14'}`}>
-        <FailedNotice />
-        <DraftNotice />
-        {state === 'loading' && <Skeleton hero rows={0} />}
-        {state === 'unavailable' && (
-          <Card hero>
-            <Unavailable message={t('history.unavailable')} onRetry={refetch} />
-          </Card>
-        )}
-        {state === 'ready' && (
-          <BudgetCard
-            period={period}
-            today={today}
-            totals={totalsOf(entries)}
-            budgets={budgets}
-          />
-        )}
-        <AddButtons />
+        onLayout={room.onViewLayout}
+        contentContainerClassName="gap-3 px-4 pb-4">
+        <View
+          onLayout={room.onCardsLayout}
+          style={{marginTop: room.height}}
+          className="gap-3">
+          <FailedNotice />
+          <DraftNotice />
+          {state === 'loading' && <Skeleton hero rows={0} />}
+          {state === 'unavailable' && (
+            <Card hero>
+              <UnavailablePeriod {...loaded} />
+            </Card>
+          )}
+          {state === 'ready' && (
+            <BudgetCard
+              period={period}
+              today={today}
+              totals={totalsOf(entries)}
+              budgets={budgets}
+            />
+          )}
+          <AddButtons />
+        </View>
         <PointTiles />
         {state === 'ready' && budgets && (
           <BudgetsToWatch period={period} entries={entries} budgets={budgets} />

@@ -12,7 +12,7 @@ import {SectionHeading} from '../../components/section-heading';
 import {Skeleton} from '../../components/skeleton';
 import {usePurchases} from '../../hooks/use-search';
 import type {ScreenProps} from '../../models/routes';
-import {OfflineNotice} from './components/offline-notice';
+import {PartialNotice} from './components/partial-notice';
 import {PriceChart} from './components/price-chart';
 import {LowestPrice, StorePrices} from './components/price-overview';
 import {PurchaseCard, type PricedPurchase} from './components/purchase-card';
@@ -24,11 +24,11 @@ const renderPurchase = ({item}: {item: PricedPurchase}) => (
 interface Props {
   name: string;
   purchases: Purchase[];
-  offline: boolean;
+  failure?: unknown;
   onRetry: () => void;
 }
 
-function Prices({name, purchases, offline, onRetry}: Props) {
+function Prices({name, purchases, failure, onRetry}: Props) {
   const {t} = useTranslation();
   const summary = useMemo(() => priceSummary(purchases), [purchases]);
   const newestFirst = useMemo(
@@ -52,7 +52,7 @@ function Prices({name, purchases, offline, onRetry}: Props) {
       }
       ListHeaderComponent={
         <View className="gap-5 p-4 pb-3">
-          {offline && <OfflineNotice onRetry={onRetry} />}
+          <PartialNotice failure={failure} onRetry={onRetry} />
           {summary && (
             <>
               <LowestPrice name={name} summary={summary} />

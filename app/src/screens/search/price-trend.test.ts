@@ -35,12 +35,13 @@ it('draws ten years of weekly purchases as one point a month', () => {
   expect(points).toHaveLength(120);
 });
 
-it('encloses any prices in whole-yen guides', () => {
+it('encloses any prices in round guides', () => {
   const yen = fc.oneof(fc.integer({min: -5, max: 400}), fc.nat(99_999_999));
   fc.assert(
     fc.property(fc.array(yen, {minLength: 2, maxLength: 4}), prices => {
       const {lowestYen, stepYen} = priceAxis(prices);
-      expect([lowestYen, stepYen].every(Number.isInteger)).toBe(true);
+      expect(String(stepYen)).toMatch(/^[125]0*$/);
+      expect(Number.isInteger(lowestYen / stepYen)).toBe(true);
       expect(lowestYen).toBeLessThanOrEqual(Math.min(...prices));
       expect(lowestYen + stepYen * AXIS_SECTIONS).toBeGreaterThanOrEqual(
         Math.max(...prices),

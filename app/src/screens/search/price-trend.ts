@@ -31,11 +31,17 @@ export function priceAxis(prices: readonly number[]): {
 } {
   const least = Math.min(...prices);
   const most = Math.max(...prices);
-  // One section fewer spans the prices, which leaves room to round the lowest guide down.
-  const rough = Math.max((most - least) / (AXIS_SECTIONS - 1), 1);
-  const unit = 10 ** Math.floor(Math.log10(rough));
-  const stepYen = Math.ceil(rough / unit) * unit;
-  const spare = stepYen * AXIS_SECTIONS - (most - least);
-  const centred = Math.round((least - spare / 2) / unit) * unit;
-  return {lowestYen: Math.max(centred, Math.min(least, 0)), stepYen};
+  for (let unit = 1; ; unit *= 10) {
+    for (const stepYen of [unit, 2 * unit, 5 * unit]) {
+      const first = Math.floor(least / stepYen);
+      const spare = AXIS_SECTIONS - (Math.ceil(most / stepYen) - first);
+      if (spare >= 0) {
+        const centred = first - Math.floor(spare / 2);
+        return {
+          lowestYen: Math.max(centred, Math.min(first, 0)) * stepYen,
+          stepYen,
+        };
+      }
+    }
+  }
 }

@@ -59,6 +59,18 @@ it('searches the saved months when offline, and says so there and in the prices'
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
+it.each([
+  ['broken', /went wrong on our side/],
+  ['reply-lost', /server could not be reached/],
+])('names the true cause when the server is %s', async (mode, cause) => {
+  const {services} = await openSearch([receipt()]);
+  services.backend.setMode(mode);
+  await fillIn(FIELD, '牛乳');
+  expect(await screen.findByLabelText('Found 1 entry')).toBeOnTheScreen();
+  expect(screen.queryByText(/Offline/)).toBeNull();
+  expect(screen.getByText(cause)).toHaveTextContent(/Only the months saved/);
+});
+
 it('keeps the results when the next page fails, and says why', async () => {
   const {services} = await openSearch(Array(120).fill(manual({memo: 'バス'})));
   await fillIn(FIELD, 'ばす');
@@ -68,4 +80,12 @@ it('keeps the results when the next page fails, and says why', async () => {
   await press('Show more');
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Found 120 entries')).toBeOnTheScreen();
+});
+
+it('calls no one store the cheapest in a tie', async () => {
+  await openSearch(['甲', '乙', '丙'].map(storeName => receipt({storeName})));
+  await fillIn(FIELD, '甲 牛乳');
+  await press('牛乳, ¥198. Price history');
+  await screen.findByText('3 purchases');
+  expect(screen.getByText('The same at 3 stores')).toBeOnTheScreen();
 });

@@ -4,16 +4,18 @@ import {Screen} from '../../../components/screen';
 import {Skeleton} from '../../../components/skeleton';
 import {Unavailable} from '../../../components/unavailable';
 import type {useEntry} from '../../../hooks/use-entry';
+import {useErrorText} from '../../../hooks/use-error-text';
 
 /** The screen of an entry that is loading, gone, or not on this phone. */
 export function EntryMissing({
   title,
-  found: {state, refetch},
+  found: {state, error, refetch},
 }: {
   title: string;
   found: ReturnType<typeof useEntry>;
 }) {
   const {t} = useTranslation();
+  const errorText = useErrorText();
   return (
     <Screen back title={title}>
       {state === 'loading' && <Skeleton hero />}
@@ -25,7 +27,7 @@ export function EntryMissing({
         />
       )}
       {state === 'unavailable' && (
-        <Unavailable message={t('errors.unreachable')} onRetry={refetch} />
+        <Unavailable message={errorText(error)} onRetry={refetch} />
       )}
     </Screen>
   );

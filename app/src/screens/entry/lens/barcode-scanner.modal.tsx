@@ -9,7 +9,7 @@ import {EmptyState} from '../../../components/empty-state';
 import {useServices} from '../../../context/services.context';
 import {useErrorText} from '../../../hooks/use-error-text';
 import {useProductLookup} from '../../../hooks/use-product-lookup';
-import {Unreachable} from '../../../middleware/backend-errors';
+import {Offline} from '../../../middleware/backend-errors';
 import {Waiting} from '../components/waiting';
 import {BarcodeDigitsModal} from './barcode-digits.modal';
 import {BlackModal} from './black-page';
@@ -56,7 +56,7 @@ export function BarcodeScannerModal({
     lookUp.reset();
   }
 
-  const offline = lookUp.error instanceof Unreachable;
+  const offline = lookUp.error instanceof Offline;
   const failure = offline
     ? t('entry.barcode.offline')
     : errorText(lookUp.error);

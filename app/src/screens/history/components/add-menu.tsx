@@ -1,102 +1,90 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useState} from 'react';
+import type {Day} from '@tsumoreshi/core/dates';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform, Pressable, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
-import {Icon, IconTile} from '../../../components/icon';
+import {IconButton} from '../../../components/button';
+import {IconTile} from '../../../components/icon';
+import {Overlay} from '../../../components/overlay';
 import {useAppNavigation} from '../../../navigations/stack';
 import {SHADOWS} from '../../../utils/palette';
 
-/** Ends whatever scrolls under the button, so that its last row can be reached. */
-export const CLEAR_OF_ADD_MENU = 'pb-24';
-
-const WAYS = [
-  {route: 'ManualEntry', icon: 'create-outline', label: 'common.manualEntry'},
-  {route: 'ReceiptCamera', icon: 'camera', label: 'common.scanReceipt'},
-] as const;
-
-/** The floating button that fans out into the two ways to add an entry. */
-export function AddMenu() {
+/**
+ * The disc that fans out into the two ways to add an entry. It stands above the list, since
+ * wherever it floated it would cover an amount. A manual entry starts on `date`, if given.
+ */
+export function AddMenu({date}: {date?: Day}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [open, setOpen] = useState(false);
-  const close = useCallback(() => setOpen(false), []);
-  const spread = useSharedValue(0);
-  const turn = useAnimatedStyle(() => ({
-    transform: [{rotate: `${spread.get() * 45}deg`}],
-  }));
-  const rise = useAnimatedStyle(() => ({
-    opacity: spread.get(),
-    transform: [{translateY: (1 - spread.get()) * 32}],
-  }));
+  const disc = useRef<View>(null);
+  const [top, setTop] = useState(0);
+  const close = () => setOpen(false);
+  const ways = [
+    {
+      icon: 'camera',
+      label: t('common.scanReceipt'),
+      start: () => navigation.navigate('ReceiptCamera'),
+    },
+    {
+      icon: 'create-outline',
+      label: t('common.manualEntry'),
+      start: () => navigation.navigate('ManualEntry', {date}),
+    },
+  ] as const;
 
-  useEffect(
-    () => spread.set(withTiming(open ? 1 : 0, {duration: 160})),
-    [open, spread],
-  );
-  useFocusEffect(useCallback(() => close, [close]));
-  useEffect(() => {
-    if (!open || Platform.OS !== 'android') {
-      return;
-    }
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => back.remove();
-  }, [open, close]);
+  function fanOut() {
+    disc.current?.measure((_x, _y, _width, _height, _left, pageY) =>
+      setTop(pageY),
+    );
+    setOpen(true);
+  }
 
   return (
-    <View
-      pointerEvents="box-none"
-      accessibilityViewIsModal={open}
-      onAccessibilityEscape={close}
-      className="absolute inset-0 items-end justify-end gap-3 p-4">
+    <>
+      <View ref={disc} collapsable={false}>
+        <IconButton
+          icon="add"
+          tone="white"
+          label={t('history.add')}
+          className="bg-accent"
+          onPress={fanOut}
+        />
+      </View>
       {open && (
-        <>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={close}
-            className="absolute inset-0 bg-black/60"
-          />
-          <Animated.View style={rise}>
-            <View className="items-end gap-3">
-              {WAYS.map(({route, icon, label}) => (
-                <Pressable
-                  key={route}
-                  role="button"
-                  aria-label={t(label)}
-                  style={SHADOWS.floating}
-                  onPress={() => {
-                    close();
-                    navigation.navigate(route);
-                  }}
-                  className="min-h-14 flex-row items-center gap-3 rounded-full border border-edge bg-card pl-5 pr-[9px] active:opacity-80">
-                  <AppText variant="strong">{t(label)}</AppText>
-                  <IconTile round name={icon} />
-                </Pressable>
-              ))}
-            </View>
-          </Animated.View>
-        </>
+        <Overlay
+          label={t('history.add')}
+          onDismiss={close}
+          className="justify-start">
+          <View
+            pointerEvents="box-none"
+            style={{top}}
+            className="absolute w-full max-w-phone items-end gap-3 px-4">
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              tone="white"
+              className="bg-accent"
+              onPress={close}
+            />
+            {ways.map(({icon, label, start}) => (
+              <Pressable
+                key={label}
+                role="button"
+                aria-label={label}
+                style={SHADOWS.floating}
+                onPress={() => {
+                  close();
+                  start();
+                }}
+                className="min-h-14 flex-row items-center gap-3 rounded-full border border-edge bg-card pl-5 pr-[9px] active:opacity-80">
+                <AppText variant="strong">{label}</AppText>
+                <IconTile round name={icon} />
+              </Pressable>
+            ))}
+          </View>
+        </Overlay>
       )}
-      <Pressable
-        role="button"
-        aria-label={t('history.add')}
-        aria-expanded={open}
-        style={SHADOWS.floating}
-        onPress={() => setOpen(!open)}
-        className="h-[60px] w-[60px] items-center justify-center rounded-full bg-accent active:opacity-80">
-        <Animated.View style={turn}>
-          <Icon name="add" tone="white" size={30} />
-        </Animated.View>
-      </Pressable>
-    </View>
+    </>
   );
 }

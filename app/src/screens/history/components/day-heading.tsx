@@ -3,21 +3,25 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {useDateText} from '../../../hooks/use-date-text';
-import {dayTotals, type BookDay} from '../figures/days';
+import {dayTotals, type DaySection} from '../figures/days';
 import {KIND_LOOKS} from './kind-looks';
 
-export function DayHeading({bookDay}: {bookDay: BookDay}) {
+export function DayHeading({bookDay, continues}: DaySection) {
   const {t} = useTranslation();
   const dateText = useDateText();
+  const day = dateText.day(bookDay.day);
+  const totals = continues ? [] : dayTotals(bookDay);
   return (
     <View
       accessible
       role="heading"
       aria-level={2}
       className="flex-row items-start gap-3 px-5 pb-2 pt-2.5">
-      <AppText variant="action">{dateText.day(bookDay.day)}</AppText>
+      <AppText variant="action">
+        {continues ? t('history.continued', {day}) : day}
+      </AppText>
       <View className="flex-1 flex-row-reverse flex-wrap gap-x-2.5">
-        {dayTotals(bookDay).map(({kind, yen}) => (
+        {totals.map(({kind, yen}) => (
           <AppText
             key={kind}
             variant="note"

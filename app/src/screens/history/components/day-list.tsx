@@ -4,22 +4,18 @@ import type {Period} from '@tsumoreshi/core/periods';
 import {
   useCallback,
   useEffect,
+  useMemo,
   useState,
   type ReactNode,
   type RefObject,
 } from 'react';
 import {View} from 'react-native';
-import {isDay, type DayListRow} from '../figures/days';
-import {CLEAR_OF_ADD_MENU} from './add-menu';
+import {sectionsOf, type BookDay, type DaySection} from '../figures/days';
 import {DayHeading} from './day-heading';
 import {SwipeRow} from './swipe-row';
 import {useRowActions} from './use-row-actions';
-import {WhileLaidOut} from './while-laid-out';
 
-export type DayListHandle = FlashListRef<DayListRow>;
-
-const keyOf = (row: DayListRow) => (isDay(row) ? row.day : row.id);
-const typeOf = (row: DayListRow) => (isDay(row) ? 'day' : 'entry');
+export type DayListHandle = FlashListRef<DaySection>;
 
 // Each row drawn past the edge adds to the wait for another period.
 const DRAWN_AHEAD = 150;
@@ -31,13 +27,17 @@ interface Props {
   listRef: RefObject<DayListHandle | null>;
   /** Another period starts from the top. */
   period: Period;
-  rows: readonly DayListRow[];
+  days: readonly BookDay[];
   header: ReactNode;
   footer: ReactNode;
 }
 
-/** Entries under their days' headings, for the list and for the calendar's chosen day. */
-export function DayList({listRef, period, rows, header, footer}: Props) {
+/**
+ * Entries under their days' headings, for the list and for the calendar's chosen day. A heading shares a
+ * cell with its entries: cells are reused out of order, and a screen reader can meet them in that order.
+ */
+export function DayList({listRef, period, days, header, footer}: Props) {
+  const sections = useMemo(() => days.flatMap(sectionsOf), [days]);
   const actions = useRowActions();
   const [openId, setOpenId] = useState<string | null>(null);
   const onSwipe = useCallback(
@@ -45,18 +45,22 @@ export function DayList({listRef, period, rows, header, footer}: Props) {
       setOpenId(open ? id : before => (before === id ? null : before)),
     [],
   );
-  const renderRow = useCallback(
-    ({item}: {item: DayListRow}) =>
-      isDay(item) ? (
-        <DayHeading bookDay={item} />
-      ) : (
-        <SwipeRow
-          entry={item}
-          actions={actions}
-          open={item.id === openId}
-          onSwipe={onSwipe}
-        />
-      ),
+  const renderSection = useCallback(
+    ({item}: {item: DaySection}) => (
+      <>
+        <DayHeading {...item} />
+        {item.entries.map((entry, at) => (
+          // By place, so that a reused cell reuses its rows.
+          <SwipeRow
+            key={at}
+            entry={entry}
+            actions={actions}
+            open={entry.id === openId}
+            onSwipe={onSwipe}
+          />
+        ))}
+      </>
+    ),
     [actions, onSwipe, openId],
   );
 
@@ -67,23 +71,17 @@ export function DayList({listRef, period, rows, header, footer}: Props) {
   );
 
   return (
-    <WhileLaidOut>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        maintainVisibleContentPosition={LET_ROWS_MOVE}
-        drawDistance={DRAWN_AHEAD}
-        onScrollBeginDrag={() => setOpenId(null)}
-        ListHeaderComponent={
-          <View className="gap-3 px-4 pb-1 pt-3">{header}</View>
-        }
-        ListFooterComponent={
-          <View className={`px-4 ${CLEAR_OF_ADD_MENU}`}>{footer}</View>
-        }
-      />
-    </WhileLaidOut>
+    <FlashList
+      ref={listRef}
+      data={sections}
+      renderItem={renderSection}
+      maintainVisibleContentPosition={LET_ROWS_MOVE}
+      drawDistance={DRAWN_AHEAD}
+      onScrollBeginDrag={() => setOpenId(null)}
+      ListHeaderComponent={
+        <View className="gap-3 px-4 pb-1 pt-3">{header}</View>
+      }
+      ListFooterComponent={<View className="px-4 pb-4">{footer}</View>}
+    />
   );
 }

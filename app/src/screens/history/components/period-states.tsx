@@ -8,19 +8,34 @@ import {Notice} from '../../../components/notice';
 import {Skeleton} from '../../../components/skeleton';
 import {Unavailable} from '../../../components/unavailable';
 import type {PeriodEntries} from '../../../hooks/use-entries';
+import {useErrorText} from '../../../hooks/use-error-text';
 import {useToday} from '../../../hooks/use-today';
+import {Offline} from '../../../middleware/backend-errors';
 import {useAppNavigation} from '../../../navigations/stack';
 import {useEarlierEntries} from '../use-earlier-entries';
 
-/** Stands in for a period that is not wholly known, so that a part of it is never shown as its total. */
-export function UnknownPeriod({state, refetch}: PeriodEntries) {
+/** Says why a period that is not on this phone could not be fetched. */
+export function UnavailablePeriod({error, refetch}: PeriodEntries) {
   const {t} = useTranslation();
+  const errorText = useErrorText();
+  return (
+    <Unavailable
+      message={
+        error instanceof Offline ? t('history.unavailable') : errorText(error)
+      }
+      onRetry={refetch}
+    />
+  );
+}
+
+/** Stands in for a period that is not wholly known, so that a part of it is never shown as its total. */
+export function UnknownPeriod(loaded: PeriodEntries) {
   return (
     <ScrollView contentContainerClassName="p-4">
-      {state === 'loading' ? (
+      {loaded.state === 'loading' ? (
         <Skeleton />
       ) : (
-        <Unavailable message={t('history.unavailable')} onRetry={refetch} />
+        <UnavailablePeriod {...loaded} />
       )}
     </ScrollView>
   );

@@ -13,7 +13,7 @@ import {item, manual} from '@tsumoreshi/dev/src/contract/test/samples';
 import fc from 'fast-check';
 import {overlay} from '../../../sync/overlay';
 import {categoryRing, partsInCategory} from './categories';
-import {calendarWeeks, dayTotals, isDay, listRows} from './days';
+import {bookDays, calendarWeeks, dayTotals} from './days';
 import {trendBars, trendPeriods} from './trend';
 
 const categories = newBookCategories(randomUUID).reverse();
@@ -138,7 +138,7 @@ it('shows the same yen on Home, in the list, the calendar, the ring and the last
       );
     const home = homeOn(today);
     expect({
-      list: sumOfDays(listRows(entries).filter(isDay)),
+      list: sumOfDays(bookDays(entries)),
       calendar: sumOfDays(
         calendarWeeks(period, entries).flat().filter(Boolean),
       ),
@@ -192,6 +192,6 @@ it("puts every day of the period under its weekday, with the list's entries for 
       days.map(day => places.indexOf(day) % 7),
     );
     expect(days.filter(day => day.entries.length > 0).reverse()).toEqual(
-      listRows(entries).filter(isDay),
+      bookDays(entries),
     );
   }));

@@ -13,9 +13,16 @@ export interface BookDay extends Totals {
   entries: BookEntry[];
 }
 
-export type DayListRow = BookDay | BookEntry;
+/** One cell of a list: a heading and the entries under it. */
+export interface DaySection {
+  bookDay: BookDay;
+  entries: BookEntry[];
+  /** Whether the section before holds this day's first entries. */
+  continues: boolean;
+}
 
-export const isDay = (row: DayListRow): row is BookDay => 'day' in row;
+// A cell is drawn whole, so a long day takes several.
+const ENTRIES_PER_SECTION = 20;
 
 function entriesByDay(entries: readonly BookEntry[]) {
   const byDay = new Map<Day, BookEntry[]>();
@@ -27,18 +34,28 @@ function entriesByDay(entries: readonly BookEntry[]) {
   return byDay;
 }
 
-const bookDay = (day: Day, entries: BookEntry[] = []): BookDay => ({
+const toBookDay = (day: Day, entries: BookEntry[] = []): BookDay => ({
   day,
   entries,
   ...totalsOf(entries),
 });
 
-/** Each day's heading and then its entries, in the entries' order. */
-export const listRows = (entries: readonly BookEntry[]): DayListRow[] =>
-  [...entriesByDay(entries)].flatMap(([day, own]) => [
-    bookDay(day, own),
-    ...own,
-  ]);
+/** The days that have entries, in the entries' order. */
+export const bookDays = (entries: readonly BookEntry[]): BookDay[] =>
+  [...entriesByDay(entries)].map(([day, own]) => toBookDay(day, own));
+
+/** A day without entries still has its heading. */
+export function sectionsOf(bookDay: BookDay): DaySection[] {
+  const length = Math.ceil(bookDay.entries.length / ENTRIES_PER_SECTION) || 1;
+  return Array.from({length}, (_, at) => ({
+    bookDay,
+    entries: bookDay.entries.slice(
+      at * ENTRIES_PER_SECTION,
+      (at + 1) * ENTRIES_PER_SECTION,
+    ),
+    continues: at > 0,
+  }));
+}
 
 /** The period in weeks from Sunday. Null fills the places before its first day and after its last. */
 export function calendarWeeks(
@@ -51,7 +68,7 @@ export function calendarWeeks(
   return Array.from({length: weeks}, (_week, week) =>
     Array.from({length: 7}, (_day, weekday) => {
       const day = addDays(firstSunday, week * 7 + weekday);
-      return isInPeriod(day, period) ? bookDay(day, byDay.get(day)) : null;
+      return isInPeriod(day, period) ? toBookDay(day, byDay.get(day)) : null;
     }),
   );
 }

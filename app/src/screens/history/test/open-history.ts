@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {seedBook} from '@tsumoreshi/dev/src/books/invented-book';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
 import {press, renderApp} from '../../../test/render-app';
@@ -25,3 +26,9 @@ export async function openHistory(...book) {
   await press('History', 'tab');
   return opened;
 }
+
+/** Runs a row's swipe action, as a screen reader does. */
+export const actOnRow = async (name, actionName) =>
+  fireEvent(await screen.findByRole('button', {name}), 'accessibilityAction', {
+    nativeEvent: {actionName},
+  });

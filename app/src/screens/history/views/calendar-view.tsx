@@ -1,6 +1,5 @@
 import type {Day} from '@tsumoreshi/core/dates';
-import {isInPeriod} from '@tsumoreshi/core/periods';
-import {memo, useMemo, useRef, useState} from 'react';
+import {memo, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
@@ -25,30 +24,34 @@ function bringDayIntoView(list: DayListHandle) {
   }
 }
 
+interface Props extends HistoryViewProps {
+  date: Day;
+  onChooseDate: (day: Day) => void;
+}
+
 export const CalendarView = memo(function Calendar({
   period,
   entries,
-}: HistoryViewProps) {
+  date,
+  onChooseDate,
+}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const dateText = useDateText();
   const today = useToday();
   const list = useRef<DayListHandle>(null);
-  const [tapped, setTapped] = useState<Day>();
-  const date =
-    [tapped, today].find(day => day && isInPeriod(day, period)) ?? period.from;
   const weeks = useMemo(
     () => calendarWeeks(period, entries),
     [period, entries],
   );
   const chosen = weeks.flat().find(bookDay => bookDay?.day === date);
-  const rows = useMemo(
-    () => (chosen && entries.length > 0 ? [chosen, ...chosen.entries] : []),
+  const days = useMemo(
+    () => (chosen && entries.length > 0 ? [chosen] : []),
     [chosen, entries],
   );
 
   function choose(day: Day) {
-    setTapped(day);
+    onChooseDate(day);
     if (list.current) {
       bringDayIntoView(list.current);
     }
@@ -58,7 +61,7 @@ export const CalendarView = memo(function Calendar({
     <DayList
       listRef={list}
       period={period}
-      rows={rows}
+      days={days}
       header={
         <>
           <PeriodTotals entries={entries} />

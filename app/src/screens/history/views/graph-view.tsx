@@ -1,12 +1,11 @@
 import {kind as kindSchema, type Kind} from '@tsumoreshi/core/api/fields';
 import type {MonthKey} from '@tsumoreshi/core/dates';
-import {memo, useDeferredValue, useMemo, useState} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Card} from '../../../components/card';
 import {Segments} from '../../../components/segments';
 import {useEntriesByPeriod} from '../../../hooks/use-entries';
-import {CLEAR_OF_ADD_MENU} from '../components/add-menu';
 import {CategoryBreakdown} from '../components/category-breakdown';
 import {KIND_LOOKS} from '../components/kind-looks';
 import {EmptyPeriod} from '../components/period-states';
@@ -16,16 +15,19 @@ import {trendBars, trendPeriods} from '../figures/trend';
 import type {HistoryViewProps} from './view-props';
 
 interface Props extends HistoryViewProps {
+  kind: Kind;
+  onChooseKind: (kind: Kind) => void;
   onShowMonth: (month: MonthKey) => void;
 }
 
 export const GraphView = memo(function Graph({
   period,
   entries,
+  kind,
+  onChooseKind,
   onShowMonth,
 }: Props) {
   const {t} = useTranslation();
-  const [kind, setKind] = useState<Kind>('expense');
   const periods = useMemo(() => trendPeriods(period), [period]);
   const loaded = useEntriesByPeriod(periods);
   // The bars lie below the legend, so the ring is drawn without waiting for them.
@@ -38,8 +40,7 @@ export const GraphView = memo(function Graph({
   const hasAnyEntry = loaded.some(one => one.entries.length > 0);
 
   return (
-    <ScrollView
-      contentContainerClassName={`gap-3 px-4 pt-3 ${CLEAR_OF_ADD_MENU}`}>
+    <ScrollView contentContainerClassName="gap-3 px-4 pb-4 pt-3">
       <PeriodTotals entries={entries} />
       {hasAnyEntry ? (
         <>
@@ -51,7 +52,7 @@ export const GraphView = memo(function Graph({
                 label: t(KIND_LOOKS[value].name),
               }))}
               value={kind}
-              onChange={setKind}
+              onChange={onChooseKind}
             />
             <CategoryBreakdown period={period} entries={entries} kind={kind} />
           </Card>

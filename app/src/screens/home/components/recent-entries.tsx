@@ -6,6 +6,7 @@ import {Card} from '../../../components/card';
 import {EmptyState} from '../../../components/empty-state';
 import {SectionHeading} from '../../../components/section-heading';
 import {useEntries} from '../../../hooks/use-entries';
+import {useToday} from '../../../hooks/use-today';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
 import {useEarlierEntries} from '../../history/use-earlier-entries';
@@ -67,7 +68,13 @@ export function RecentEntries({
 }) {
   // So that the book does not look empty on a period's first day, even offline.
   const before = useEntries(shiftPeriod(period, -1));
-  const recent = [...entries, ...before.entries];
+  const today = useToday();
+  // Entries dated ahead come last, the nearest first, or they would crowd out today's.
+  const recent = [
+    ...entries.filter(({date}) => date <= today),
+    ...before.entries,
+    ...entries.filter(({date}) => date > today).reverse(),
+  ];
   return recent.length > 0 ? (
     <EntryCard entries={recent} />
   ) : (

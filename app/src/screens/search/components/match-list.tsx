@@ -13,7 +13,7 @@ import {useDateText} from '../../../hooks/use-date-text';
 import type {useSearchResults} from '../../../hooks/use-search';
 import type {SearchResults} from '../../../sync/search';
 import {MatchCard, type Match} from './match-card';
-import {OfflineNotice} from './offline-notice';
+import {PartialNotice} from './partial-notice';
 
 function MatchTotals({count, expenseYen, incomeYen}: SearchResults) {
   const {t} = useTranslation();
@@ -90,7 +90,7 @@ export function MatchList({q, search, results}: Props) {
       }}
       ListHeaderComponent={
         <View aria-live="polite" className="gap-3 px-4 pb-1">
-          {results.offline && <OfflineNotice onRetry={search.refetch} />}
+          <PartialNotice failure={results.failure} onRetry={search.refetch} />
           {results.count > 0 && <MatchTotals {...results} />}
         </View>
       }

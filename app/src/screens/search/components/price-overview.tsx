@@ -16,12 +16,15 @@ const STORES_SHOWN = 10;
 
 export function LowestPrice({
   name,
-  summary: {cheapest, latest, averageYen},
+  summary: {cheapest, latest, averageYen, stores},
 }: {
   name: string;
   summary: PriceSummary;
 }) {
   const {t} = useTranslation();
+  const [best, ...tied] = stores.filter(
+    ({eachYen}) => eachYen === cheapest.eachYen,
+  );
   return (
     <View className="gap-2">
       <Card hero className="items-center gap-3 p-4">
@@ -37,9 +40,11 @@ export function LowestPrice({
             {t('history.prices.lowest')}
           </AppText>
           <AppText variant="hero">{formatYen(cheapest.eachYen)}</AppText>
-          {cheapest.storeName !== null && (
+          {best && (
             <AppText variant="action" tone="success" className="text-center">
-              {t('history.prices.cheapestAt', {store: cheapest.storeName})}
+              {tied.length > 0
+                ? t('history.prices.tie', {stores: tied.length + 1})
+                : t('history.prices.cheapestAt', {store: best.storeName})}
             </AppText>
           )}
         </View>
