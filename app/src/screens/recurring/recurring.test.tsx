@@ -2,11 +2,12 @@ import {screen} from '@testing-library/react-native';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
 import {fillIn, press, renderApp, sees} from '../../test/render-app';
 
-async function openEditor(saved?) {
+async function openEditor(...savings) {
   const services = createMemoryServices({today: '2027-03-10'});
   const {api, categories} = await services.signIn();
-  if (saved) {
-    await api.saveRecurring(crypto.randomUUID(), {
+  const id = crypto.randomUUID();
+  for (const saved of savings) {
+    await api.saveRecurring(id, {
       kind: 'expense',
       amountYen: 990,
       categoryId: categories[0].id,
@@ -18,7 +19,7 @@ async function openEditor(saved?) {
   renderApp(services);
   await press('Settings', 'tab');
   await press(/^Recurring/);
-  await press(saved ? /^Music/ : 'Add recurring entry');
+  await press(savings.length > 0 ? /^Music/ : 'Add recurring entry');
   return {services, api};
 }
 
@@ -47,6 +48,14 @@ it('counts only the months that an ended rule has not had when it is extended', 
     to: '2027-12-31',
   });
   expect(entries).toHaveLength(5);
+});
+
+it('promises no entries for months that were made before the start was moved forward', async () => {
+  const rule = {dayOfMonth: 1, startMonth: '2027-01', endMonth: null};
+  await openEditor(rule, {...rule, startMonth: '2027-05'});
+  await press(/^Starts/);
+  await press('Jan 2027', 'radio');
+  await sees('The next entry is added on Thu 1 Apr 2027.');
 });
 
 it('shows what is wrong beside its field, and saves nothing', async () => {

@@ -1,11 +1,13 @@
 import type {Recurring} from '@tsumoreshi/core/api/recurring';
-import type {Schedule} from '@tsumoreshi/core/recurring/occurrences';
+import {
+  planOccurrences,
+  type Schedule,
+} from '@tsumoreshi/core/recurring/occurrences';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Notice} from '../../../components/notice';
 import {useDateText} from '../../../hooks/use-date-text';
 import {useToday} from '../../../hooks/use-today';
-import {effectOfSaving} from '../schedule';
 
 interface Props {
   schedule: Schedule;
@@ -16,7 +18,11 @@ interface Props {
 export function SavingNotice({schedule, saved}: Props) {
   const {t} = useTranslation();
   const {full, month} = useDateText();
-  const {due, nextDate} = effectOfSaving(schedule, saved, useToday());
+  const {due, nextDate} = planOccurrences(
+    schedule,
+    useToday(),
+    new Set(saved?.madeMonths),
+  );
   const [first] = due;
   const last = due[due.length - 1];
 
