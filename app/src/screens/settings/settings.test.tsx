@@ -42,6 +42,14 @@ it('names the category that has a name already, though under another in this lan
   ).toBeOnTheScreen();
 });
 
+it('renames Food to 食費 in English', async () => {
+  await openSettings(/^Categories/);
+  await press('Food');
+  await fillIn('Name', '食費');
+  await press('Save');
+  expect(await screen.findByRole('button', {name: '食費'})).toBeOnTheScreen();
+});
+
 it('keeps a starter category following the language when only its icon changes', async () => {
   const {api} = await openSettings(/^Categories/);
   await press('Food');
