@@ -91,6 +91,11 @@ test('a line that the member named その他 keeps its amount when another is ad
   });
 });
 
+test('an edit keeps how the entry was paid and how it counts', () => {
+  const saved = {...save({amount: '500'}), payment: 'qr', counting: 'special'};
+  expect(save(typedEntryOf(saved))).toEqual(saved);
+});
+
 test.each([
   [{amount: '1000', storeName: '八百屋', memo: '現金'}, [soap]],
   [{amount: '300', type: 'refund'}, [soap]],

@@ -1,9 +1,11 @@
 import {z} from 'zod';
 import type {EntryContent} from '../api/entries';
 import {
+  counting,
   day,
   id,
   memo,
+  payment,
   positiveYen,
   text,
   typedNumber,
@@ -25,6 +27,8 @@ export const manualFormSchema = z.object({
   date: day,
   storeName: text(LIMITS.nameLength),
   memo,
+  payment: payment.nullable(),
+  counting,
 });
 
 export type TypedEntry = z.input<typeof manualFormSchema>;
@@ -40,6 +44,8 @@ export const blankEntry = (date: Day): TypedEntry => ({
   date,
   storeName: '',
   memo: '',
+  payment: null,
+  counting: 'ordinary',
 });
 
 export const typedEntryOf = (entry: EntryContent): TypedEntry => ({
@@ -49,6 +55,8 @@ export const typedEntryOf = (entry: EntryContent): TypedEntry => ({
   date: entry.date,
   storeName: entry.storeName ?? '',
   memo: entry.memo,
+  payment: entry.payment,
+  counting: entry.counting,
 });
 
 /** A saved entry's lines without the one for the rest, which is worked out again at each save. */
@@ -78,8 +86,6 @@ export function manualContent(
     ...typed,
     kind: kindOfType(type),
     refund: type === 'refund',
-    payment: null,
-    counting: 'ordinary',
     source: 'manual',
     storeName: storeName || null,
     totalYen: Math.max(amount, linesYen(items)),

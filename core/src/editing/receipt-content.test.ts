@@ -1,7 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {entryContentSchema} from '../api/entries';
 import {newBookCategories} from '../book/categories';
-import {isAlreadyBooked, receiptContent} from './receipt-content';
+import {
+  isAlreadyBooked,
+  receiptContent,
+  receiptFieldsOf,
+} from './receipt-content';
 import {supermarketDraft} from './test/supermarket';
 
 const draft = supermarketDraft(newBookCategories(randomUUID), '2027-03-10');
@@ -22,6 +26,16 @@ test('a receipt needs a store, a date and a line, and a manual entry needs no st
   expect(faultsOf({date: null}, 'receipt')).toContain('date');
   expect(faultsOf({lines: []}, 'receipt')).toEqual(['lines']);
   expect(faultsOf({storeName: ' '}, 'manual')).toEqual([]);
+});
+
+test('a receipt is paid as it was read, and an edit keeps that and how it counts', () => {
+  const read = receiptContent(
+    {...draft, payment: 'card', refund: true},
+    'receipt',
+  );
+  const saved = {...read, counting: 'special'};
+  expect(read.payment).toBe('card');
+  expect(receiptContent(receiptFieldsOf(saved), 'receipt')).toEqual(saved);
 });
 
 test.each([

@@ -1,17 +1,33 @@
 import type {EntryContent} from '../api/entries';
+import type {Counting} from '../api/fields';
 import type {ReceiptDraft} from '../receipt/draft';
 import {foldText} from '../text';
-import {linesYen} from './lines';
+import {linesYen, reopenLines} from './lines';
 
 /** What a member can change of a receipt, before or after it is registered. */
 export type ReceiptFields = Pick<
   ReceiptDraft,
-  'storeName' | 'date' | 'lines' | 'refund'
-> & {memo: string};
+  'storeName' | 'date' | 'lines' | 'refund' | 'payment'
+> & {memo: string; counting?: Counting};
+
+/** A saved receipt, ready for its form. */
+export const receiptFieldsOf = (entry: EntryContent): ReceiptFields => ({
+  ...entry,
+  storeName: entry.storeName ?? '',
+  lines: reopenLines(entry.lines),
+});
 
 /** Yet to be checked: a missing date or store is left empty for `entryContentSchema` to find. */
 export const receiptContent = (
-  {storeName, date, memo, lines, refund = false}: ReceiptFields,
+  {
+    storeName,
+    date,
+    memo,
+    lines,
+    refund = false,
+    payment = null,
+    counting = 'ordinary',
+  }: ReceiptFields,
   source: EntryContent['source'],
 ): EntryContent => ({
   kind: 'expense',
@@ -22,8 +38,8 @@ export const receiptContent = (
   categoryId: null,
   memo,
   refund,
-  payment: null,
-  counting: 'ordinary',
+  payment,
+  counting,
   lines,
 });
 

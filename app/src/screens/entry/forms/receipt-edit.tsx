@@ -1,6 +1,6 @@
 import type {EntryContent} from '@tsumoreshi/core/api/entries';
-import {linesYen, reopenLines} from '@tsumoreshi/core/editing/lines';
-import type {ReceiptFields} from '@tsumoreshi/core/editing/receipt-content';
+import {linesYen} from '@tsumoreshi/core/editing/lines';
+import {receiptFieldsOf} from '@tsumoreshi/core/editing/receipt-content';
 import {useCallback, useState, type ReactNode} from 'react';
 import {DiscardGuard} from '../../../components/discard-guard';
 import {ErrorNotice} from '../../../components/notice';
@@ -33,14 +33,8 @@ export function ReceiptEdit({
   saving,
   notice,
 }: Props) {
-  const {storeName, date, memo, lines, refund, failure, version} = entry;
-  const [opened] = useState<ReceiptFields>(() => ({
-    storeName: storeName ?? '',
-    date,
-    memo,
-    refund,
-    lines: reopenLines(lines),
-  }));
+  const {date, failure, version} = entry;
+  const [opened] = useState(() => receiptFieldsOf(entry));
   const [fields, setFields] = useState(opened);
   const onChange = useCallback(
     (change: FieldsChange) =>
