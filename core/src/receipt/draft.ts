@@ -2,6 +2,7 @@ import type {Category} from '../api/categories';
 import type {Corrections} from '../api/corrections';
 import type {Line} from '../api/lines';
 import {uncategorisedOf} from '../book/categories';
+import {UNNAMED_ITEM} from '../book/unnamed-item';
 import type {Day} from '../dates';
 import {LIMITS} from '../limits';
 import {clipText} from '../text';
@@ -63,7 +64,7 @@ interface Member {
 }
 
 // A line must have a name, and these are what a receipt itself would print.
-const UNNAMED = {item: '商品', discount: '値引', tax: '消費税'};
+const UNNAMED = {item: UNNAMED_ITEM, discount: '値引', tax: '消費税'};
 
 /** An amount that does not divide by its count is one bundle, with the count kept in its name. */
 function priced({name, role, quantity, amountYen}: ReadLine) {

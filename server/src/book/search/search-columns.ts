@@ -1,10 +1,10 @@
 import type {EntryContent} from '@tsumoreshi/core/api/entries';
 import {bookedAmounts} from '@tsumoreshi/core/book/booked-amounts';
+import {foldForSearch} from '@tsumoreshi/core/search/fold';
 import {
   FIELD_BREAK,
   foldedHeading,
 } from '@tsumoreshi/core/search/search-entries';
-import {foldText} from '@tsumoreshi/core/text';
 
 /**
  * All that a search needs, kept on the entry's own row so that it never reads the lines. Each line
@@ -14,7 +14,7 @@ import {foldText} from '@tsumoreshi/core/text';
 export function searchColumns(entry: EntryContent) {
   const heading = foldedHeading(entry);
   const items = entry.lines.map(line =>
-    line.role === 'item' ? foldText(line.name) : '',
+    line.role === 'item' ? foldForSearch(line.name) : '',
   );
   return {
     foldedText: [heading, ...items].join(FIELD_BREAK),

@@ -5,8 +5,8 @@ import type {
   SearchPage,
   SearchQuery,
 } from '@tsumoreshi/core/api/search';
+import {itemKey} from '@tsumoreshi/core/search/purchases';
 import {matchEntry, searchWords} from '@tsumoreshi/core/search/search-entries';
-import {foldText} from '@tsumoreshi/core/text';
 import {Brackets, DataSource} from 'typeorm';
 import type {BookAccess} from '../book-access';
 import {pageOfEntries} from '../entries/read-entries';
@@ -59,7 +59,7 @@ export class SearchService {
   ): Promise<Purchase[]> {
     return this.database.query(FIND_PURCHASES, [
       bookId,
-      foldText(name),
+      itemKey(name),
       barcode ?? null,
     ]);
   }

@@ -1,3 +1,7 @@
+import {FIELD_BREAK} from '@tsumoreshi/core/search/search-entries';
+
+const STORE = `split_part(folded_heading, '${FIELD_BREAK}', 1)`;
+
 /**
  * The rule of core's `matchEntry`, over a whole book. Its queries scan that book's own entries, since
  * no text index helps with two-character Japanese words.
@@ -16,13 +20,19 @@ export function matchRule(
       .map(([name]) => columns.map(column => `${column} LIKE :${name}`))
       .map(tests => `(${tests.join(' OR ')})`)
       .join(' AND ');
+  const nameAddsWord = patterns
+    .map(([word]) => `name LIKE :${word} AND ${STORE} NOT LIKE :${word}`)
+    .join(' OR ');
 
   const mayMatch = `book_id = :bookId AND id <> ALL(:exclude) AND ${everyWordIn('folded_text')}`;
   // Null when no single item holds the words.
   const matchedYen = `
-    CASE WHEN ${everyWordIn('folded_heading')} THEN total_yen ELSE (
-      SELECT sum(yen::float8) FROM (SELECT unnest(folded_items) AS name, unnest(booked_yen) AS yen) item
-      WHERE ${everyWordIn('name', 'folded_heading')}
+    CASE WHEN ${everyWordIn(STORE)} THEN total_yen ELSE coalesce(
+      (
+        SELECT sum(yen::float8) FROM (SELECT unnest(folded_items) AS name, unnest(booked_yen) AS yen) item
+        WHERE (${nameAddsWord}) AND ${everyWordIn('name', 'folded_heading')}
+      ),
+      CASE WHEN ${everyWordIn('folded_heading')} THEN total_yen END
     ) END`;
 
   return {

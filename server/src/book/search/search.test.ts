@@ -2,7 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {addDays} from '@tsumoreshi/core/dates';
 import {purchasesOf} from '@tsumoreshi/core/search/purchases';
 import {searchEntries} from '@tsumoreshi/core/search/search-entries';
+import {foldText} from '@tsumoreshi/core/text';
 import fc from 'fast-check';
+import {DataSource} from 'typeorm';
+import {SearchDashes1799280000005} from '../../platform/database/migrations/1799280000005-search-dashes';
 import {stackForTests, TODAY} from '../../test/harness';
 import {editOf, everyPage, newMember} from '../../test/members';
 
@@ -11,7 +14,9 @@ const NAMES = [
   '牛乳',
   '低脂肪 牛乳',
   'ﾖｰｸﾞﾙﾄ',
+  'ﾖ-ｸﾞﾙﾄ',
   'ヨーグルト',
+  '商品',
   '果汁100%',
   '果汁1000',
   'a_b',
@@ -23,7 +28,7 @@ const NAMES = [
 const outline = fc.record({
   daysAgo: fc.nat(2000),
   storeName: fc.constantFrom('ライフ', 'ＡＥＯＮ 中野', '牛乳屋', null),
-  memo: fc.constantFrom('', '', '朝ごはん'),
+  memo: fc.constantFrom('', '', '朝ごはん', '牛乳が安かった'),
   sort: fc.constantFrom({}, {}, {refund: true}, {kind: 'income'}),
   items: fc.array(
     fc.record({
@@ -88,6 +93,8 @@ describe('beside another member, the server finds what the phone would find in t
     '牛乳',
     '乳',
     'よーぐると',
+    'ヨ－グルト',
+    '安かった 牛乳',
     'aeon',
     'らいふ',
     'ライフ　牛乳',
@@ -125,6 +132,7 @@ describe('beside another member, the server finds what the phone would find in t
     {name: '牛乳'},
     {name: 'よーぐると'},
     {name: '牛乳', barcode},
+    {name: '商品', barcode},
     {name: '別の名前', barcode},
   ])('for the prices of %j', async query => {
     const purchases = await me.api.listPurchases(query);
@@ -147,4 +155,35 @@ test('a search follows edits and deletes', async () => {
 
   await me.api.deleteEntry(entry.id);
   expect(await spentOn('豆乳')).toBe(0);
+});
+
+test('the migration refolds what 1.0.0 stored into what is stored now', async () => {
+  const me = await newMember(stack);
+  const [storeName, memo] = ['ｽ-ﾊﾟ-', '－‐‑‒–—―−─'];
+  const names = ['ｺ-ﾋ-', '{"a",b-\\}', 'NULL'];
+  const {id} = await me.enter({
+    storeName,
+    memo,
+    lines: names.map(name => me.line(name, 200)),
+  });
+  const runner = stack.server.get(DataSource).createQueryRunner();
+  const columns = 'folded_text, folded_heading, folded_items';
+  const stored = () =>
+    runner.query(`SELECT ${columns} FROM entries WHERE id = $1`, [id]);
+  const current = await stored();
+
+  const heading = [storeName, memo].map(foldText).join('\n');
+  const items = names.map(foldText);
+  await runner.query(
+    `UPDATE entries SET (${columns}) = ($2, $3, $4) WHERE id = $1`,
+    [id, [heading, ...items].join('\n'), heading, items],
+  );
+  const before = await me.api.search({q: 'コーヒー'});
+  await new SearchDashes1799280000005().up(runner);
+  const migrated = await stored();
+  await runner.release();
+
+  expect(before.count).toBe(0);
+  expect(migrated).toEqual(current);
+  expect(await me.api.search({q: 'コーヒー'})).toMatchObject({expenseYen: 200});
 });

@@ -2,6 +2,7 @@ import {Accounts1799280000001} from './1799280000001-accounts';
 import {Book1799280000002} from './1799280000002-book';
 import {Points1799280000003} from './1799280000003-points';
 import {Revisions1799280000004} from './1799280000004-revisions';
+import {SearchDashes1799280000005} from './1799280000005-search-dashes';
 
 /** In the order they run. Only ever append. */
 export const migrations = [
@@ -9,4 +10,5 @@ export const migrations = [
   Book1799280000002,
   Points1799280000003,
   Revisions1799280000004,
+  SearchDashes1799280000005,
 ];
