@@ -40,8 +40,8 @@ function byTenders(
 
 /** A slip's title, a field such as 支払方法, the balance left, or the way's name alone on a row. */
 function bySlip(rows: readonly Row[]): Payment | undefined {
-  const named = rows.flatMap(({kind, text}) =>
-    kind === 'payment' || SLIP.test(text) ? (paymentNamedIn(text) ?? []) : [],
+  const named = rows.flatMap(({kind, text, amount}) =>
+    amount?.yen !== 0 && (kind === 'payment' || SLIP.test(text)) ? (paymentNamedIn(text) ?? []) : [],
   );
   // The slips of other ways are printed by the card terminal, in its words.
   return named.find(payment => payment !== 'card') ?? named[0];

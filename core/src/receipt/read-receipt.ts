@@ -39,6 +39,7 @@ export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
     .filter(line => line.text !== '');
   const {best: settlement, rival} = weighReadings(cleaned);
   const {rows, totalYen} = settlement;
+  const read = linesOf(settlement);
   const store = storeOf(settlement);
   const {date, dateDoubt, rowAt} = readDate(
     rows.map(row => row.text),
@@ -49,11 +50,11 @@ export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
     date,
     dateDoubt,
     totalYen,
-    totalDoubted: rival !== undefined || isTotalWeak(settlement),
+    totalDoubted: rival !== undefined || isTotalWeak(settlement, read),
     otherTotal: rival?.totalYen
       ? {totalYen: rival.totalYen, lines: linesOf(rival)}
       : null,
-    lines: linesOf(settlement),
+    lines: read,
     refund: settlement.refund,
     payment: readPayment(settlement),
     mayNotBeReceipt: !showsSale(settlement),

@@ -1,3 +1,5 @@
+import {sumOf} from '../money';
+import type {ReadLine} from './reading';
 import type {Settlement} from './sums/settle';
 import {CONFIRMED, LABELLED, MENTIONED} from './sums/totals';
 
@@ -7,9 +9,8 @@ export function isTotalWeak({
   totalYen,
   evidence,
   isBalanced,
-  taken,
   taxCheck,
-}: Settlement): boolean {
+}: Settlement, lines: readonly ReadLine[]): boolean {
   if (totalYen === null || evidence >= CONFIRMED) {
     return false;
   }
@@ -20,7 +21,7 @@ export function isTotalWeak({
     ({kind, amount}) =>
       kind === 'text' && amount?.yenSign && amount.yen > totalYen,
   );
-  if (!isBalanced && (taken.length > 0 || isDwarfed)) {
+  if (!isBalanced && (isDwarfed || sumOf(lines, line => line.amountYen) !== totalYen)) {
     return true;
   }
   // Items also come to a subtotal, so a balance doesn't make up for a 合計 that says otherwise or is unreadable.

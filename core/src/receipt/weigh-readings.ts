@@ -6,6 +6,7 @@ import {isMedicalBill, withPatientShareOnly} from './papers/medical-bill';
 import {asPurchase, isReturn} from './papers/returns';
 import {bestOf} from './ranking';
 import {parseRow} from './rows/row';
+import {splitRows} from './rows/split-rows';
 import {signReadingsOf, type SignReading} from './rows/yen-as-four';
 import {settle, type Settlement} from './sums/settle';
 import {LABELLED} from './sums/totals';
@@ -71,7 +72,7 @@ function candidateOf(
 }
 
 function verdictOn(layout: Layout, mayReread: boolean): Verdict {
-  const candidates = signReadingsOf(layout().map(parseRow)).map(reading =>
+  const candidates = signReadingsOf(splitRows(layout()).map(parseRow)).map(reading =>
     candidateOf(reading, mayReread),
   );
   const best = candidates.reduce((leader, next) =>

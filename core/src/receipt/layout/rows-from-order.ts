@@ -1,5 +1,5 @@
 import {parseRow, type Row} from '../rows/row';
-import {isDeduction, isSummary} from '../rows/row-kind';
+import {isDeduction, isSummary, wordsOf} from '../rows/row-kind';
 import {isLoneAmount, withCountsJoined} from './figures';
 import type {PrintedRow} from './printed-row';
 
@@ -132,6 +132,20 @@ function withHeadingMarked(rows: readonly Row[]): Row[] {
   );
 }
 
+/** On a return nearly every amount has a minus, which then says nothing about its label. */
+function withReturnUnsigned(rows: readonly Row[]): readonly Row[] {
+  const amounts = rows.filter(isLoneAmount);
+  const minuses = amounts.filter(row => row.amount?.isNegative);
+  if (minuses.length <= Math.max(amounts.length / 2, rows.filter(row => row.kind === 'discount').length)) {
+    return rows;
+  }
+  return rows.map(row => ({
+    ...row,
+    kind: row.kind === 'void' && wordsOf(row.text).length <= 4 ? 'heading' : row.kind,
+    amount: row.amount && {...row.amount, isNegative: false},
+  }));
+}
+
 /** An amount that comes with a count or a code was printed under the item's name, not beside it. */
 const together = (label: Row, amount: Row): string[] =>
   label.kind === 'text' && (amount.count || amount.label.length > 3)
@@ -150,7 +164,7 @@ export function rowsFromOrder(
     joinsCounts ? withCountsJoined(pieces) : pieces,
   );
   const placed = rows.map(({text}) => [text]);
-  for (let pair = pairUp(rows); pair; pair = pair.before) {
+  for (let pair = pairUp(withReturnUnsigned(rows)); pair; pair = pair.before) {
     placed[pair.label.at] = together(pair.label.row, pair.amount.row);
     placed[pair.amount.at] = [];
   }

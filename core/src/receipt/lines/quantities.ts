@@ -45,7 +45,7 @@ export const countFor = (
   ) ??
   countsIn(row, ...underName)[0] ??
   countsIn(...below).find(
-    ({unitYen}) => unitYen === null || yen % unitYen === 0,
+    ({quantity, unitYen}) => yen % (unitYen ?? quantity ?? 1) === 0,
   ) ??
   underName.flatMap(other => asFactor(other, yen))[0] ??
   null;

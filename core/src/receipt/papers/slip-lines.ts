@@ -5,6 +5,8 @@ import {wordsOf, type RowKind} from '../rows/row-kind';
 import type {Taken} from '../sums/baskets';
 import type {Settlement} from '../sums/settle';
 
+// The numbers of a bay or a machine, which look like prices.
+const MOST_STRAY_NUMBERS = 2;
 const FIELD_LABEL = /金額$|支払い?額?$|領収|^料?金$|^現[金計]$/;
 
 // The 但し書き, where a 領収書 says what it is for.
@@ -47,24 +49,20 @@ const tradeIn = (rows: readonly Row[]) => {
 };
 
 /** The one line of a paper that prints a total and no item. Null for any other. */
-export function slipLines({
-  rows,
-  taken,
-  totalYen,
-}: Settlement): ReadLine[] | null {
-  const isTotalItself = ({row, yen}: Taken) =>
-    yen === totalYen &&
-    (row.name === '' || FIELD_LABEL.test(wordsOf(row.label)));
-  if (totalYen === null || !taken.every(isTotalItself)) {
+export function slipLines({rows, taken, totalYen, isBalanced}: Settlement): ReadLine[] | null {
+  const has = (kind: RowKind) => rows.some(row => row.kind === kind && row.amount);
+  // A till also prints an only item's price on the row under its name.
+  const mayBeItem = taken.some(({row, yen}) => yen === totalYen && row.name === '');
+  const isItemised = has('subtotal') || (mayBeItem && has('total'));
+  if (totalYen === null || taken.length > MOST_STRAY_NUMBERS || (mayBeItem && has('subtotal') && has('total'))) {
     return null;
   }
-  const has = (kind: RowKind) =>
-    rows.some(row => row.kind === kind && row.amount);
-  // A till also prints an only item's price on the row under its name.
-  const mayBeItem = taken.some(({row}) => row.name === '');
-  const isItemised = has('subtotal') || (mayBeItem && has('total'));
   const name = purposeIn(rows) ?? (isItemised ? undefined : tradeIn(rows));
-  if (mayBeItem && (!name || (has('subtotal') && has('total')))) {
+  const isNoItem = ({row, yen}: Taken) =>
+    yen === totalYen
+      ? FIELD_LABEL.test(wordsOf(row.label)) || (!!name && row.name === '')
+      : !!name && !isBalanced && row.amount.form !== 'money';
+  if (!taken.every(isNoItem)) {
     return null;
   }
   return [

@@ -67,8 +67,12 @@ const SPLIT_DIGITS = /¥\d+[,.][\d\t]+$|¥\d+(\t\d)+(\t\d)$/;
 // Stamps, pen marks and the table beneath are recognised as scraps to the right of a price.
 const SCRAPS = /(?<=¥[\d,.]+[^\d\t]{0,2})(\t[^¥\t※*軽税]{1,3})+$/;
 
+// What an amount includes, or how it was paid.
+const REMARK =
+  /(?<=¥[\d,.]+[円-]?|\d円|,\d{3}-?)\s?(?:\((?:[^\d)]|\d+%){2,}\)|也)$|(?<=\d円?)\s?を?含む(?=\)?$)|(?<=\s\d{2,})\s?\((?:税込|税抜|[内外]税|軽減?|8%|10%)\)$/;
+
 // A formal receipt closes its one amount with a dash or 也, so that no digit can be added. A ticket names its fare.
-const FORMAL_SUM = /^(金額?\s?)?[¥金][\d,.]+円?\s?[-ー一也]$|\d円区間$/;
+const FORMAL_SUM = /^(金額?\s?)?[¥金]\s?[\d,.]+円?\s?[-ー一也]$|\d円区間$/;
 
 const GARBLED_RATE = /^\D{0,4}(8|10)%\D{0,6}$/;
 
@@ -97,6 +101,7 @@ export function parseRow({text, reachesPrices, scale, frame}: PrintedRow): Row {
   const rest = counted?.rest ?? text;
   const priced = splitAmount(
     rest
+      .replace(REMARK, '')
       .replace(SPLIT_DIGITS, digits => digits.replace(/\t/g, ''))
       .replace(SCRAPS, ''),
   );
@@ -117,7 +122,7 @@ export function parseRow({text, reachesPrices, scale, frame}: PrintedRow): Row {
     name: nameOf(label),
     amount: checkedBy((counted ?? factored)?.count, priced?.amount),
     count: (counted ?? factored)?.count ?? null,
-    percent: percentIn(label),
+    percent: percentIn(label + (REMARK.exec(rest)?.[0] ?? '')),
     barcode: kind === 'text' ? barcodeIn(text) : null,
     isMarked:
       /[※*軽Xx]/.test(priced?.marks ?? '') ||

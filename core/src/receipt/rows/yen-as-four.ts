@@ -71,8 +71,9 @@ function oddsByShape({figure, row, at}: Four, plain: readonly Row[]): number {
   if (/^\d{4}\D/.test(figure)) {
     return ODDS.decisive;
   }
-  if (after === '円') {
-    return isGrouped(figure) ? -ODDS.slight : -ODDS.strong;
+  // Taxis and ticket machines print both, as in ¥980円, and often no comma.
+  if (after === '円' && figure.length <= 4) {
+    return figure.length === 4 ? -ODDS.fair : -ODDS.clear;
   }
   if (figure.length < 4) {
     return row.amount?.form === 'glued' ? -ODDS.strong : -ODDS.clear;

@@ -129,7 +129,8 @@ function amongItemsChoices(
   if (form === 'implied') {
     return yen === tally.last?.yen ? [leave()] : [leave(), take(yen, COST.odd)];
   }
-  if (row.isPricedBelow) {
+  const isComplete = tally.yen === bounds.likeliestTotalYen;
+  if (row.isPricedBelow || (isComplete && bounds.hasYenSigns && form !== 'money' && !isTotal)) {
     return [leave(), take(yen, COST.slight)];
   }
   if (tally.size > 0 && (isTotal || yen === tally.yen)) {

@@ -94,7 +94,8 @@ function witnessesIn(
     ],
     [LABELLED, roundedTotals(footer)],
     [3, paid],
-    [2, yenOfKind(footer, 'payment')],
+    // A few bare digits after a card's name count its instalments.
+    [2, footer.rows.filter(({kind, amount}) => kind === 'payment' && (amount.form === 'money' || amount.yen > 99)).map(yenOf)],
     [2, yenOfKind(footer, 'sum')],
     [2, taxSets.flatMap(set => sumsWithTax(set, footer, subtotals, printed))],
     [0.5, yenOfKind(footer, 'subtotal', 'tender', 'text')],

@@ -70,13 +70,8 @@ export function unlabelledTotals(
   const yen = isSole
     ? [...amounts][0]
     : sumAmong(money.filter(row => !row.isAside && row.kind !== 'taxBase'));
-  return yen && yen > 0
-    ? [
-        {
-          yen,
-          evidence: isSole && isWhole ? MENTIONED : GUESSED,
-          isContradicted: false,
-        },
-      ]
-    : [];
+  const last = money.at(-1);
+  const isFare = last?.amount.yen === yen && /料金|運賃/.test(last?.label ?? '');
+  const evidence = (isSole && isWhole) || isFare ? MENTIONED : GUESSED;
+  return yen && yen > 0 ? [{yen, evidence, isContradicted: false}] : [];
 }

@@ -46,7 +46,7 @@ export const mendFigures = (text: string): string =>
     )
     .replace(LETTERS_IN_FIGURE, withDigits)
     .replace(
-      /\d ?\. ?(?=\d ?\d ?\d(?!\d))|\d ?[,.] ?(?=\d+%)|\d %/g,
+      /\d ?\. ?(?=\d ?\d ?\d(?!\d))|\d ?[,.] ?(?=\d+%)|\d [%円]/g,
       withoutSpaces,
     )
     .replace(SPACED_OUT, withoutSpaces)
