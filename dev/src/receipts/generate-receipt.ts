@@ -1,6 +1,7 @@
 import type {TextLine} from '@tsumoreshi/core/receipt/text-line';
 import {seededRandom} from '../random';
 import {misread} from './misread';
+import {withMlKitHabits} from './ml-kit-habits';
 import {printSale} from './print-sale';
 import {randomSale, type Sale} from './sale';
 import {scanAsText, scanWithCorners, scanWithFrames} from './scan';
@@ -11,6 +12,8 @@ interface Options {
   geometry?: 'corners' | 'frames' | 'none';
   /** The share of the text that is misread. */
   misreadShare?: number;
+  /** Misreads it as ML Kit does instead. */
+  hasMlKitHabits?: boolean;
   /** Leaves the first item off the paper, so that the receipt cannot balance. */
   losesAnItem?: boolean;
 }
@@ -30,7 +33,7 @@ export function generateReceipt(
     options.losesAnItem ? {...sale, items: sale.items.slice(1)} : sale,
     random,
   );
-  const rows = misread(printed, misreadShare, random);
+  const rows = options.hasMlKitHabits ? withMlKitHabits(printed, random) : misread(printed, misreadShare, random);
   if (geometry === 'none') {
     return {sale, lines: scanAsText(rows, random.whole(1, 6))};
   }

@@ -14,6 +14,8 @@ const BEFORE_SECOND_LABEL = /(?<=\d) (?=\D*(?:消費税|税額)\D*$|税$)/;
 
 const AWAITS_FIGURE = /(残高|額|価格|定価|番号|No|数|ポイント)\D{0,5}$/i;
 
+const COLUMN_HEADS = /(品 ?[名目]|摘 ?要|数 ?量|単 ?価) 金 ?額$/;
+
 interface Piece {
   at: number;
   row: Row;
@@ -118,7 +120,7 @@ function pairUp(rows: readonly Row[]): Pairing | null {
   return labels.at(-1)?.best ?? null;
 }
 
-/** Text above the date or title is the shop's own heading, which has no prices. */
+/** Text above the date or title is the shop's own heading. Neither it nor the head of a column has a price. */
 function withHeadingMarked(rows: readonly Row[]): Row[] {
   const firstMoney = rows.findIndex(
     row => row.amount?.form === 'money' || isSummary(row.kind),
@@ -128,7 +130,7 @@ function withHeadingMarked(rows: readonly Row[]): Row[] {
     .map(row => row.kind)
     .lastIndexOf('heading');
   return rows.map((row, at) =>
-    at < headingEnd && row.name !== '' ? {...row, kind: 'heading'} : row,
+    (at < headingEnd && row.name !== '') || COLUMN_HEADS.test(`${rows[at - 1]?.text} ${row.text}`) ? {...row, kind: 'heading'} : row,
   );
 }
 

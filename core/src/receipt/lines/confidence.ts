@@ -52,7 +52,8 @@ export function suspectsAmong(
   const odds = unproven.map(purchase => {
     const lacksSign =
       areSigned && purchase.yen > 0 && purchase.row.amount.yenSign !== 'read';
-    return slipOdds(purchase, purchase.yen + gapYen) * (lacksSign ? 2 : 1);
+    const slip = slipOdds(purchase, purchase.yen + gapYen);
+    return lacksSign ? 2 * slip + 2.5 : slip;
   });
   const best = Math.max(1, ...odds);
   return new Set(
@@ -83,8 +84,9 @@ export function assess(
   suspects: ReadonlySet<number>,
 ): Assessment {
   const {name, yen, count, row} = purchase;
+  const ofAmount = amountTrust(purchase, gapYen, suspects);
   const trusts: [LineDoubt, number][] = [
-    ['amount_unclear', amountTrust(purchase, gapYen, suspects)],
+    ['amount_unclear', ofAmount],
   ];
   if (yen > 0) {
     trusts.push(
@@ -101,7 +103,9 @@ export function assess(
   ) {
     trusts.push(['maybe_extra', 0.15]);
   }
-  const [doubt, trust] = trusts.reduce((weakest, next) =>
+  // A wrong amount matters more than a wrong name.
+  const weighed = trusts.filter(([reason]) => ofAmount >= DOUBTFUL_BELOW || !reason.startsWith('name_'));
+  const [doubt, trust] = weighed.reduce((weakest, next) =>
     next[1] < weakest[1] ? next : weakest,
   );
   return {

@@ -58,10 +58,11 @@ export function slipLines({rows, taken, totalYen, isBalanced}: Settlement): Read
     return null;
   }
   const name = purposeIn(rows) ?? (isItemised ? undefined : tradeIn(rows));
+  const totalAt = rows.findIndex(({amount}) => amount?.yen === totalYen);
   const isNoItem = ({row, yen}: Taken) =>
     yen === totalYen
       ? FIELD_LABEL.test(wordsOf(row.label)) || (!!name && row.name === '')
-      : !!name && !isBalanced && row.amount.form !== 'money';
+      : !!name && !isBalanced && (row.amount.form !== 'money' || (yen > totalYen && row.at > totalAt));
   if (!taken.every(isNoItem)) {
     return null;
   }

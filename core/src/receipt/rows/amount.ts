@@ -25,6 +25,7 @@ export const numberOf = (digits: string): number =>
 const MEASURE =
   /^ ?([%点個コ本枚冊通名人袋箱入缶杯皿玉束粒食円回倍号番階年月日時分秒才歳割gLlPpF]|m[lLm]?|k|cm|ML)/;
 const TAX_MARK = /[※*軽内外非込税円]/;
+const RATE_MARK = /^\(?[内外軽](8|10)\)?$/;
 const LAST_NUMBER = /^(.*?)(-?¥?-?[*※]?)(\d[\d,.]*\d|\d)(円?)(\D{0,6})$/;
 const WELL_GROUPED = new RegExp(`^4?(?:${NUMBER})$`);
 const SET_APART = /(^|[\s:※*軽内外非込計額税金賃])\(?$/;
@@ -102,6 +103,7 @@ export function splitAmount(
     /\d[:/]$/.test(before) ||
     (/\d$/.test(before) && sign === '-') ||
     /^\d{7}/.test(digits) ||
+    RATE_MARK.test(text) ||
     (form === 'glued' &&
       (digits.length < 2 || /[A-Za-z#][.-]?$/.test(before))) ||
     (/^0\d/.test(digits) && !/[,.]$/.test(before));

@@ -75,7 +75,7 @@ const SPELLINGS = [
   // ×2, 数量 2, 2点. Beside a name, 2個 is as likely to be the size of the pack.
   spelling(
     ['quantity'],
-    String.raw`(?:(?:^|\s)[xXメ]|(?<!\d)×|数量:?)`,
+    String.raw`(?:(?:^|\s)[xXメ]|^\*(?=\d$)|(?<!\d)×|数量:?)`,
     `(\\d\\d?)${COUNTER}?${END}`,
   ),
   spelling(['quantity'], START + QUANTITY, `点${END}`),

@@ -13,10 +13,10 @@ const WAYS: [Payment, RegExp][] = [
   ['emoney', /電子マネ|マネ[ー-](?![ァ-ー])/],
   [
     'card',
-    /[クグ]レ[ジシ]|クレカ|デ[ビピ]ット|銀聯|信[用販]計?$|(?<!ギフト|図書|[ポボ]イント)カ[ー-]ド(?![ァ-ー])|visa|master|jcb|amex|diners|credit|\bcard\b|\betc\b/i,
+    /[クグ]レ[ジシ]|レ[ジシ][ッツ]ト|クレカ|デ[ビピ]ット|銀聯|信[用販]計?$|(?<!ギフト|図書|[ポボ]イント)カ[ー-]ド(?![ァ-ー])|visa|master|jcb|amex|diners|credit|\bcard\b|\betc\b/i,
   ],
   ['bank', /振込|口座振替|引き?落/],
-  ['cash', /現 ?[金計]|\bcash\b/i],
+  ['cash', /現 ?[金計]|ゲンキン|\bcash\b/i],
 ];
 
 /** The way of paying that these words name. */

@@ -26,7 +26,7 @@ export type RowKind =
   | 'note';
 
 const CASHLESS =
-  /[クグ]レ[ジシ][ッツ]ト|電子マネ|マネー?$|銀聯|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済額?$|^カード(.?.?$|支払|ご?利用)|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|sugoca|nimoca|manaca|quo|(楽天)?edy|id\b)/i;
+  /レ[ジシ][ッツ]ト|電子マネ|マネー?$|銀聯|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済額?$|^カード(.?.?$|支払|ご?利用)|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|sugoca|nimoca|manaca|quo|(楽天)?edy|id\b)/i;
 
 // The first that matches decides, so narrower phrases stand before the words they contain.
 const KEYWORDS: [RowKind, RegExp][] = [
@@ -55,24 +55,24 @@ const KEYWORDS: [RowKind, RegExp][] = [
     /[値割]引|値下|半額|ネビキ|ワリビキ|[クグ]ー[ポボホ]ン|[%円]引|[%円]off|[%円]オフ|割$|サービス券|優待(?!券)|端数|切り?捨|discount|coupon/i,
   ],
   ['charge', /^(サービス|奉仕)料(?!.*税)|^深夜(料|割増)/],
-  ['change', /[おぉ]釣|釣り?[銭札]|^.?釣り?$|お?つり銭?$|^change/i],
-  ['tender', /預|あずかり|^お..?り合計|現金受|受取|投入|^cash/i],
+  ['change', /[おぉ]釣|釣り?[銭札]|^.?釣り?$|お?つり銭?$|^オ?ツリ$|^change/i],
+  ['tender', /預|あずかり|アズカリ|^お..?り合計|現金受|受取|投入|^cash/i],
   [
     'subtotal',
-    /小計(?!\+)|税抜き?(合計|計|金?額)|計税抜|本体(合計|計|価格|金額)|商品(合計|計|代)|sub-?total/i,
+    /小計(?!\+)|^シ[ョヨ]ウケイ|税抜き?(合計|計|金?額)|計税抜|本体(合計|計|価格|金額)|商品(合計|計|代)|sub-?total/i,
   ],
   ['taxBase', /対象(?!.*税[額等]?$)|課税|%税[込抜]|タイショウ/],
   ['total', /税込み?合?計|合計税込/],
   ['sum', /税込み?金?額/],
   [
     'tax',
-    /消費税|消.税|費税|[内外]税|税[額等率金]|税合?計|^[a-z]?[内外][\d.]+%|%[内外]?税|%[内外]$|対象.*税|^税$|\btax/i,
+    /消費税|(ショウヒ|ソト|ウチ)ゼイ|消.税|費税|[内外]税|税[額等率金]|税合?計|^[a-z]?[内外][\d.]+%|%[内外]?税|%[内外]$|対象.*税|^税$|\btax/i,
   ],
-  ['payment', /現金|現計/],
+  ['payment', /現金|現計|^ゲンキン/],
   ['payment', CASHLESS],
   [
     'total',
-    /合計|総計|総額|[買売]い?上げ?(計|金?額)|会計(金?額)?$|請求|領収[金額]|小計\+|^total/i,
+    /合計|総計|総額|^ゴウケイ|[買売]い?上げ?(計|金?額)|会計(金?額)?$|請求|領収[金額]|小計\+|^total/i,
   ],
   ['payment', /支払|^(ご?利用|取引)?金額$/],
   ['sum', /^.{0,3}(?<![時温度重圧数設])計[額/]?$|^合.?$|^.?十$|買上高/],
@@ -82,7 +82,7 @@ const KEYWORDS: [RowKind, RegExp][] = [
   ],
 ];
 
-const DECORATION = /[\s()[\]<>【】《》「」*※★☆■◆●=!、。]|^[-:.]+|[-:.\s]+$/g;
+const DECORATION = /[\s()[\]<>【】《》「」*※★☆■◆●=!、。]|^[-:.]+|[-:.・…\s]+$/g;
 
 // After an item's name, these only say how the item is taxed.
 const TAX_CLASS = /(?<=[^%]{3})([内外]税|非課税|税[込抜])$/;

@@ -6,6 +6,8 @@ import type {PricedRow} from './priced-rows';
 export interface Bounds {
   /** The first row under the heading. */
   startAt: number;
+  /** The first sum of all, which some receipts print above their items. */
+  firstSumAt: number;
   /** The first labelled sum under the items. */
   sumsAt: number;
   /** The total under the items, or the cash rows if its label was lost. */
@@ -39,6 +41,7 @@ export function boundsOf(
         .slice(0, itemAt)
         .map(row => row.kind)
         .lastIndexOf('heading') + 1,
+    firstSumAt: firstSum?.at ?? rows.length,
     sumsAt: firstBelow(row => isSummary(row.kind)),
     totalAt: firstBelow(row =>
       ['total', 'tender', 'change'].includes(row.kind),

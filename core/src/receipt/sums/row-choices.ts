@@ -145,7 +145,7 @@ function amongItemsChoices(
   if (row.kind !== 'text') {
     // An item's name can hold a keyword by chance.
     const mayBeItem =
-      looksLikePrice(row) && row.at >= bounds.startAt && row.at < bounds.sumsAt;
+      looksLikePrice(row) && row.at >= bounds.startAt && row.at < (row.kind === 'payment' ? bounds.firstSumAt : bounds.sumsAt);
     return mayBeItem
       ? [
           leave(),

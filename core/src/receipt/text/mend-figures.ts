@@ -38,7 +38,8 @@ const MARK_AS_PERCENT =
 /** Undoes what recognisers do to amounts: a yen sign or a digit read as a letter, and spaces anywhere. */
 export const mendFigures = (text: string): string =>
   text
-    .replace(/[\\¥]+ ?/g, '¥')
+    .replace(/[\\¥]+ ?|JPY ?(?=\d)/g, '¥')
+    .replace(/(?<=\d) ?(?:JPY|yen)$/i, '円')
     .replace(/[−‐‑–—―]|[▲△] ?(?=[¥$FY]?\d)/g, '-')
     .replace(LETTER_AS_SIGN, '¥')
     .replace(SPLIT_THOUSANDS, figure =>
