@@ -60,6 +60,15 @@ test('a slip with only a total becomes one line in the category of the shop', ()
   );
 });
 
+test('the lines of both totals on offer share their ids', () => {
+  const {lines, otherTotal} = draftOf(textLines('定食 41,430\n合計 41,430'));
+  expect(lines).toMatchObject([{unitPriceYen: 1430}]);
+  expect(otherTotal).toMatchObject({
+    printedTotalYen: 41_430,
+    lines: [{id: lines[0].id, unitPriceYen: 41_430}],
+  });
+});
+
 test('an unknown item at the reduced rate is food, even at a drugstore', () => {
   const {lines} = draftOf(
     textLines('ウエルシア\nふわりん ¥200※\nさらりん ¥300\n合計 ¥500'),

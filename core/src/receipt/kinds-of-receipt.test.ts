@@ -2,16 +2,10 @@ import {scanAsText, scanWithCorners} from '@tsumoreshi/dev/src/receipts/scan';
 import {readReceipt} from './read-receipt';
 import {paperRows, textLines} from './test/paper';
 import {SHOP_PAPERS} from './test/shop-papers';
+import {SLIP_PAPERS} from './test/slip-papers';
+import {spell} from './test/spell';
 
 const HEADING = 'こもれび商店\n2026年11月3日(火) 12:30';
-
-function spell({lines, totalYen}) {
-  const spelt = lines.map(
-    line =>
-      `${line.name}${line.quantity > 1 ? `×${line.quantity}` : ''} ${line.amountYen}`,
-  );
-  return `${spelt.join(', ')} = ${totalYen}`;
-}
 
 describe.each([
   ['in whole rows', textLines],
@@ -28,9 +22,12 @@ describe.each([
     paper => scanWithCorners(paperRows(paper), {turn: 7, curl: 0.03}),
   ],
 ])('recognised %s', (_, recognise) => {
-  test.each(SHOP_PAPERS)('reads %s', (_kind, paper, reading) => {
-    expect(spell(readReceipt(recognise(HEADING + paper)))).toBe(reading);
-  });
+  test.each([...SHOP_PAPERS, ...SLIP_PAPERS])(
+    'reads %s',
+    (_kind, paper, reading) => {
+      expect(spell(readReceipt(recognise(HEADING + paper)))).toBe(reading);
+    },
+  );
 });
 
 test('takes a digit for a price where taking it for a count does not balance', () => {

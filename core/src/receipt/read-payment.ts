@@ -28,38 +28,61 @@ function tendersIn(rows: readonly Row[]): Tender[] {
   return rows.flatMap((row, at) => {
     const next = rows[at + 1];
     const amount = row.amount ?? (next?.name === '' ? next.amount : null);
-    if (!amount || !TENDER_KINDS.includes(row.kind) || row.label.length > LONGEST_LABEL) {
+    if (
+      !amount ||
+      !TENDER_KINDS.includes(row.kind) ||
+      row.label.length > LONGEST_LABEL
+    ) {
       return [];
     }
     const payment = paymentNamedIn(row.label);
-    return payment ? {payment, yen: amount.yen - (payment === 'cash' ? changeYen : 0)} : [];
+    return payment
+      ? {payment, yen: amount.yen - (payment === 'cash' ? changeYen : 0)}
+      : [];
   });
 }
 
-function byTenders(rows: readonly Row[], totalYen: number): Payment | undefined {
+function byTenders(
+  rows: readonly Row[],
+  totalYen: number,
+): Payment | undefined {
   const tenders = tendersIn(rows).filter(
-    ({payment, yen}) => yen > LEAST_SHARE * totalYen && (payment === 'cash' || yen <= totalYen),
+    ({payment, yen}) =>
+      yen > LEAST_SHARE * totalYen && (payment === 'cash' || yen <= totalYen),
   );
   // Tills file a code payment under credit or e-money, and name it as well.
-  return bestOf(tenders, ({payment, yen}) => yen + Number(payment === 'qr'))?.payment;
+  return bestOf(tenders, ({payment, yen}) => yen + Number(payment === 'qr'))
+    ?.payment;
 }
 
 /** A slip's title, a field such as 支払方法, the balance left, or the way's name on or under a row about paying. */
 function bySlip(rows: readonly Row[]): Payment | undefined {
   const named = rows.flatMap(({kind, text, amount}, at) => {
     const isAboutPaying =
-      kind === 'payment' || SLIP.test(text) || (!amount && /支払/.test(rows[at - 1]?.label ?? ''));
-    return isAboutPaying && amount?.yen !== 0 ? (paymentNamedIn(text) ?? []) : [];
+      kind === 'payment' ||
+      SLIP.test(text) ||
+      (!amount && /支払/.test(rows[at - 1]?.label ?? ''));
+    return isAboutPaying && amount?.yen !== 0
+      ? (paymentNamedIn(text) ?? [])
+      : [];
   });
   // The slips of other ways are printed by the card terminal, in its words.
   return named.find(payment => payment !== 'card') ?? named[0];
 }
 
 /** How the receipt says that most of it was paid. */
-export function readPayment({rows, taken, totalYen, isPaidInFull}: Settlement): Payment | null {
+export function readPayment({
+  rows,
+  taken,
+  totalYen,
+  isPaidInFull,
+}: Settlement): Payment | null {
   const bought = new Set(taken.map(({row}) => row.at));
-  const told = rows.filter((row, at) => !bought.has(at) && !ADVERT.test(row.text));
-  const hasChange = isPaidInFull || ![0, totalYen].includes(yenOf(told, 'change'));
+  const told = rows.filter(
+    (row, at) => !bought.has(at) && !ADVERT.test(row.text),
+  );
+  const hasChange =
+    isPaidInFull || ![0, totalYen].includes(yenOf(told, 'change'));
   return (
     byTenders(told, totalYen ?? 0) ??
     (hasChange ? 'cash' : bySlip(told)) ??

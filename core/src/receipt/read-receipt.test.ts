@@ -41,6 +41,30 @@ describe.each(['corners', 'frames', 'none'])(
   },
 );
 
+test('with ML Kit’s habits, nearly all are read to the yen, and no wrong total goes undoubted', () => {
+  const outcomes = SEEDS.map(seed => {
+    const {sale, lines} = generateReceipt(seed, {
+      geometry: 'corners',
+      hasMlKitHabits: true,
+    });
+    const {totalYen, totalDoubted, date, lines: read} = readReceipt(lines);
+    const isTotalRight = totalYen === sale.totalYen;
+    return {
+      seed,
+      isRight:
+        isTotalRight &&
+        !totalDoubted &&
+        date === sale.date &&
+        sumOf(read, line => line.amountYen) === totalYen,
+      isSilentlyWrong: !isTotalRight && totalYen !== null && !totalDoubted,
+    };
+  });
+  expect(outcomes.filter(({isSilentlyWrong}) => isSilentlyWrong)).toEqual([]);
+  expect(
+    outcomes.filter(({isRight}) => isRight).length / SEEDS.length,
+  ).toBeGreaterThan(0.95);
+});
+
 test('with corners, as ML Kit gives them, names and counts are right too', () => {
   for (const seed of SEEDS) {
     const {sale, lines} = generateReceipt(seed, {geometry: 'corners'});

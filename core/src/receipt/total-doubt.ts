@@ -4,13 +4,10 @@ import type {Settlement} from './sums/settle';
 import {CONFIRMED, LABELLED, MENTIONED} from './sums/totals';
 
 /** Whether the receipt gives too little reason to trust its total as it was read. */
-export function isTotalWeak({
-  rows,
-  totalYen,
-  evidence,
-  isBalanced,
-  taxCheck,
-}: Settlement, lines: readonly ReadLine[]): boolean {
+export function isTotalWeak(
+  {rows, totalYen, evidence, isBalanced, taxCheck}: Settlement,
+  lines: readonly ReadLine[],
+): boolean {
   if (totalYen === null || evidence >= CONFIRMED) {
     return false;
   }
@@ -21,7 +18,10 @@ export function isTotalWeak({
     ({kind, amount}) =>
       kind === 'text' && amount?.yenSign && amount.yen > totalYen,
   );
-  if (!isBalanced && (isDwarfed || sumOf(lines, line => line.amountYen) !== totalYen)) {
+  if (
+    !isBalanced &&
+    (isDwarfed || sumOf(lines, line => line.amountYen) !== totalYen)
+  ) {
     return true;
   }
   // Items also come to a subtotal, so a balance doesn't make up for a 合計 that says otherwise or is unreadable.

@@ -72,8 +72,8 @@ function candidateOf(
 }
 
 function verdictOn(layout: Layout, mayReread: boolean): Verdict {
-  const candidates = signReadingsOf(splitRows(layout()).map(parseRow)).map(reading =>
-    candidateOf(reading, mayReread),
+  const candidates = signReadingsOf(splitRows(layout()).map(parseRow)).map(
+    reading => candidateOf(reading, mayReread),
   );
   const best = candidates.reduce((leader, next) =>
     next.score > leader.score ? next : leader,

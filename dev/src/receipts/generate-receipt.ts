@@ -33,7 +33,9 @@ export function generateReceipt(
     options.losesAnItem ? {...sale, items: sale.items.slice(1)} : sale,
     random,
   );
-  const rows = options.hasMlKitHabits ? withMlKitHabits(printed, random) : misread(printed, misreadShare, random);
+  const rows = options.hasMlKitHabits
+    ? withMlKitHabits(printed, random)
+    : misread(printed, misreadShare, random);
   if (geometry === 'none') {
     return {sale, lines: scanAsText(rows, random.whole(1, 6))};
   }

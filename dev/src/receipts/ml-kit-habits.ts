@@ -1,7 +1,11 @@
 import type {Random} from '../random';
 import type {PaperRow} from './print-sale';
 
-type Habit = [printed: RegExp, readAs: readonly [string, ...string[]], share: number];
+type Habit = [
+  printed: RegExp,
+  readAs: readonly [string, ...string[]],
+  share: number,
+];
 
 const OF_WORDS: Habit[] = [
   [/(?<=^20\d\d-\d\d)-/g, ['--'], 0.3],
@@ -30,11 +34,16 @@ const habitsOfAmounts = (random: Random): Habit[] => [
 ];
 
 /** Misreads a paper as ML Kit's Japanese model is reported to on a phone. docs/receipt-reader.md lists the habits. */
-export function withMlKitHabits(rows: readonly PaperRow[], random: Random): PaperRow[] {
+export function withMlKitHabits(
+  rows: readonly PaperRow[],
+  random: Random,
+): PaperRow[] {
   const spoil = (text: string, habits: readonly Habit[]) =>
     habits.reduce(
       (spoilt, [printed, readAs, share]) =>
-        spoilt.replace(printed, found => (random.chance(share) ? random.pick(readAs) : found)),
+        spoilt.replace(printed, found =>
+          random.chance(share) ? random.pick(readAs) : found,
+        ),
       text,
     );
   const ofAmounts = habitsOfAmounts(random);

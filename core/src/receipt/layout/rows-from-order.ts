@@ -130,7 +130,10 @@ function withHeadingMarked(rows: readonly Row[]): Row[] {
     .map(row => row.kind)
     .lastIndexOf('heading');
   return rows.map((row, at) =>
-    (at < headingEnd && row.name !== '') || COLUMN_HEADS.test(`${rows[at - 1]?.text} ${row.text}`) ? {...row, kind: 'heading'} : row,
+    (at < headingEnd && row.name !== '') ||
+    COLUMN_HEADS.test(`${rows[at - 1]?.text} ${row.text}`)
+      ? {...row, kind: 'heading'}
+      : row,
   );
 }
 
@@ -138,12 +141,21 @@ function withHeadingMarked(rows: readonly Row[]): Row[] {
 function withReturnUnsigned(rows: readonly Row[]): readonly Row[] {
   const amounts = rows.filter(isLoneAmount);
   const minuses = amounts.filter(row => row.amount?.isNegative);
-  if (minuses.length <= Math.max(amounts.length / 2, rows.filter(row => row.kind === 'discount').length)) {
+  if (
+    minuses.length <=
+    Math.max(
+      amounts.length / 2,
+      rows.filter(row => row.kind === 'discount').length,
+    )
+  ) {
     return rows;
   }
   return rows.map(row => ({
     ...row,
-    kind: row.kind === 'void' && wordsOf(row.text).length <= 4 ? 'heading' : row.kind,
+    kind:
+      row.kind === 'void' && wordsOf(row.text).length <= 4
+        ? 'heading'
+        : row.kind,
     amount: row.amount && {...row.amount, isNegative: false},
   }));
 }

@@ -85,9 +85,7 @@ export function assess(
 ): Assessment {
   const {name, yen, count, row} = purchase;
   const ofAmount = amountTrust(purchase, gapYen, suspects);
-  const trusts: [LineDoubt, number][] = [
-    ['amount_unclear', ofAmount],
-  ];
+  const trusts: [LineDoubt, number][] = [['amount_unclear', ofAmount]];
   if (yen > 0) {
     trusts.push(
       name ? ['name_unclear', namePlausibility(name)] : ['name_missing', 0.2],
@@ -104,7 +102,9 @@ export function assess(
     trusts.push(['maybe_extra', 0.15]);
   }
   // A wrong amount matters more than a wrong name.
-  const weighed = trusts.filter(([reason]) => ofAmount >= DOUBTFUL_BELOW || !reason.startsWith('name_'));
+  const weighed = trusts.filter(
+    ([reason]) => ofAmount >= DOUBTFUL_BELOW || !reason.startsWith('name_'),
+  );
   const [doubt, trust] = weighed.reduce((weakest, next) =>
     next[1] < weakest[1] ? next : weakest,
   );

@@ -26,6 +26,16 @@ test.each([
     [null, 'amount_unclear'],
   ],
   [
+    'the amount that lost its thousands with its yen sign, not all that could have',
+    'りんご  ¥120\nみかん  ¥330\nメロン  800\n合計  ¥2,250',
+    [null, null, 'amount_unclear'],
+  ],
+  [
+    'only the amounts that ran into their names, however the gap might be explained',
+    'りんご  ¥130\nみかん詰18\nぶどう詰19\n合計  ¥467',
+    [null, 'amount_unclear', 'amount_unclear'],
+  ],
+  [
     'a count that does not multiply',
     'りんご  ¥120\nみかん 3コ×単130  ¥380\n合計  ¥500',
     [null, 'quantity_unclear'],

@@ -26,26 +26,27 @@ const isMinus = ({amount}: Row) => amount?.isNegative === true;
 /** One minus may be a speck or a leader line, and one behind a sum may only close it. */
 function showsByMinus(rows: readonly Row[]): boolean {
   const sums = rows.filter(isSum);
-  const [goods] = rows.filter(isGoods);
   const total = sums.find(row => row.kind === 'total') ?? sums.at(-1);
+  const goods = rows
+    .slice(0, total && rows.indexOf(total))
+    .filter(row => isGoods(row) && !row.isAside);
   if (!total) {
+    return goods.length > 1 && goods.every(isMinus);
+  }
+  if (!isMinus(total)) {
+    return false;
+  }
+  if (goods.some(isMinus)) {
+    // An exchange has both signs, and says so.
     return (
-      rows.filter(isGoods).length > 1 && rows.filter(isGoods).every(isMinus)
+      goods.every(isMinus) ||
+      rows.some(({text}) => text.search(RETURN_WORDS) >= 0)
     );
   }
   const leading = rows.filter(
-    row =>
-      !isGoods(row) &&
-      !isDeduction(row.kind) &&
-      isMinus(row) &&
-      /-¥?\d/.test(row.text),
+    row => !isDeduction(row.kind) && isMinus(row) && /-¥?\d/.test(row.text),
   );
-  return (
-    isMinus(total) &&
-    (goods
-      ? isMinus(goods) || (leading.length > 1 && sums.every(isMinus))
-      : leading.length > 0)
-  );
+  return sums.every(isMinus) && leading.length > Math.min(goods.length, 1);
 }
 
 /** Under the first item, the word alone marks a voided item or heads the returns policy. */

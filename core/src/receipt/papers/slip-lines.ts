@@ -49,12 +49,24 @@ const tradeIn = (rows: readonly Row[]) => {
 };
 
 /** The one line of a paper that prints a total and no item. Null for any other. */
-export function slipLines({rows, taken, totalYen, isBalanced}: Settlement): ReadLine[] | null {
-  const has = (kind: RowKind) => rows.some(row => row.kind === kind && row.amount);
+export function slipLines({
+  rows,
+  taken,
+  totalYen,
+  isBalanced,
+}: Settlement): ReadLine[] | null {
+  const has = (kind: RowKind) =>
+    rows.some(row => row.kind === kind && row.amount);
   // A till also prints an only item's price on the row under its name.
-  const mayBeItem = taken.some(({row, yen}) => yen === totalYen && row.name === '');
+  const mayBeItem = taken.some(
+    ({row, yen}) => yen === totalYen && row.name === '',
+  );
   const isItemised = has('subtotal') || (mayBeItem && has('total'));
-  if (totalYen === null || taken.length > MOST_STRAY_NUMBERS || (mayBeItem && has('subtotal') && has('total'))) {
+  if (
+    totalYen === null ||
+    taken.length > MOST_STRAY_NUMBERS ||
+    (mayBeItem && has('subtotal') && has('total'))
+  ) {
     return null;
   }
   const name = purposeIn(rows) ?? (isItemised ? undefined : tradeIn(rows));
@@ -62,7 +74,9 @@ export function slipLines({rows, taken, totalYen, isBalanced}: Settlement): Read
   const isNoItem = ({row, yen}: Taken) =>
     yen === totalYen
       ? FIELD_LABEL.test(wordsOf(row.label)) || (!!name && row.name === '')
-      : !!name && !isBalanced && (row.amount.form !== 'money' || (yen > totalYen && row.at > totalAt));
+      : !!name &&
+        !isBalanced &&
+        (row.amount.form !== 'money' || (yen > totalYen && row.at > totalAt));
   if (!taken.every(isNoItem)) {
     return null;
   }

@@ -159,12 +159,17 @@ function foursIn(rows: readonly Row[]): Four[] {
       .filter(({figure}) => standsAsAmount(figure, row)),
   );
   const plain = plainAmong(rows, fours);
-  const byNumbers = oddsByNumbers(fours, plain);
+  // Before a comma the sign is misread far more often, which says little about the other amounts.
+  const ofAll = oddsByNumbers(fours, plain);
+  const ofSmall = oddsByNumbers(
+    fours.filter(({figure}) => !isGrouped(figure)),
+    plain,
+  );
   return fours.map(four => ({
     ...four,
     odds:
       oddsByShape(four, plain) +
-      (byNumbers || oddsByPeers(four, plain)) +
+      ((isGrouped(four.figure) ? ofAll : ofSmall) || oddsByPeers(four, plain)) +
       oddsByRepeats(four, plain, fours),
   }));
 }

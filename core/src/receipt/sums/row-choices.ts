@@ -130,7 +130,10 @@ function amongItemsChoices(
     return yen === tally.last?.yen ? [leave()] : [leave(), take(yen, COST.odd)];
   }
   const isComplete = tally.yen === bounds.likeliestTotalYen;
-  if (row.isPricedBelow || (isComplete && bounds.hasYenSigns && form !== 'money' && !isTotal)) {
+  if (
+    row.isPricedBelow ||
+    (isComplete && bounds.hasYenSigns && form !== 'money' && !isTotal)
+  ) {
     return [leave(), take(yen, COST.slight)];
   }
   if (tally.size > 0 && (isTotal || yen === tally.yen)) {
@@ -145,7 +148,9 @@ function amongItemsChoices(
   if (row.kind !== 'text') {
     // An item's name can hold a keyword by chance.
     const mayBeItem =
-      looksLikePrice(row) && row.at >= bounds.startAt && row.at < (row.kind === 'payment' ? bounds.firstSumAt : bounds.sumsAt);
+      looksLikePrice(row) &&
+      row.at >= bounds.startAt &&
+      row.at < (row.kind === 'payment' ? bounds.firstSumAt : bounds.sumsAt);
     return mayBeItem
       ? [
           leave(),

@@ -95,7 +95,15 @@ function witnessesIn(
     [LABELLED, roundedTotals(footer)],
     [3, paid],
     // A few bare digits after a card's name count its instalments.
-    [2, footer.rows.filter(({kind, amount}) => kind === 'payment' && (amount.form === 'money' || amount.yen > 99)).map(yenOf)],
+    [
+      2,
+      footer.rows
+        .filter(
+          ({kind, amount}) =>
+            kind === 'payment' && (amount.form === 'money' || amount.yen > 99),
+        )
+        .map(yenOf),
+    ],
     [2, yenOfKind(footer, 'sum')],
     [2, taxSets.flatMap(set => sumsWithTax(set, footer, subtotals, printed))],
     [0.5, yenOfKind(footer, 'subtotal', 'tender', 'text')],
@@ -128,7 +136,7 @@ export function possibleTotals(
   return [...support]
     .map(
       ([yen, weight]) =>
-        [yen, endsAsTotal(yen, footer) ? weight + MENTIONED : weight] as const,
+        [yen, endsAsTotal(yen, footer) ? weight + LABELLED : weight] as const,
     )
     .filter(
       ([yen, weight]) =>

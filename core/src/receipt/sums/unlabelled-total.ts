@@ -71,7 +71,8 @@ export function unlabelledTotals(
     ? [...amounts][0]
     : sumAmong(money.filter(row => !row.isAside && row.kind !== 'taxBase'));
   const last = money.at(-1);
-  const isFare = last?.amount.yen === yen && /料金|運賃/.test(last?.label ?? '');
+  const isFare =
+    last?.amount.yen === yen && /料金|運賃/.test(last?.label ?? '');
   const evidence = (isSole && isWhole) || isFare ? MENTIONED : GUESSED;
   return yen && yen > 0 ? [{yen, evidence, isContradicted: false}] : [];
 }

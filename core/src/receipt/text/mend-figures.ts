@@ -20,12 +20,13 @@ const LETTER_AS_SIGN = pattern(
 );
 
 const SPLIT_THOUSANDS = pattern(
-  `(?:(?<![A-Za-z一-鿿])${D}+|\\d) ?[,、] ?${D} ?${D} ?${D}(?![\\dA-WYZa-wyz])`,
+  `(?:(?<![A-Za-z一-鿿])${D}+|\\d|(?<=¥|${SIGN}|^\\D?)) ?[,、] ?${D} ?${D} ?${D}(?![\\dA-WYZa-wyz])`,
 );
 
 const LETTERS_IN_FIGURE = pattern(
   String.raw`¥-?(?:[\d,.] ?|[OoDIlSB|口])*[\dOoIl口](?![A-WYZa-wyz])`,
   `|(?<=^|[ (*※-])(?=${D}*\\d)[1-9Il](?:${D}{2,4}|[Oo])${ROW_END}`,
+  `|(?:(?<=(?:^| )-)[1-9Il]${D}+|^[Il]\\d|^\\dI)${ROW_END}`,
 );
 
 const SPACED_OUT =
@@ -40,7 +41,7 @@ export const mendFigures = (text: string): string =>
   text
     .replace(/[\\¥]+ ?|JPY ?(?=\d)/g, '¥')
     .replace(/(?<=\d) ?(?:JPY|yen)$/i, '円')
-    .replace(/[−‐‑–—―]|[▲△] ?(?=[¥$FY]?\d)/g, '-')
+    .replace(/[−‐‑–—―]|[▲△] ?(?=[¥$FY]?[\dIl])/g, '-')
     .replace(LETTER_AS_SIGN, '¥')
     .replace(SPLIT_THOUSANDS, figure =>
       withDigits(withoutSpaces(figure)).replace('、', ','),
