@@ -153,7 +153,7 @@ function withReturnUnsigned(rows: readonly Row[]): readonly Row[] {
   return rows.map(row => ({
     ...row,
     kind:
-      row.kind === 'void' && wordsOf(row.text).length <= 4
+      row.kind === 'void' && /^.{2}(伝票|処理)?$/.test(wordsOf(row.text))
         ? 'heading'
         : row.kind,
     amount: row.amount && {...row.amount, isNegative: false},

@@ -31,8 +31,8 @@ test.each([
     [null, null, 'amount_unclear'],
   ],
   [
-    'only the amounts that ran into their names, however the gap might be explained',
-    'りんご  ¥130\nみかん詰18\nぶどう詰19\n合計  ¥467',
+    'only the damaged amounts, however the gap might be explained',
+    'りんご  ¥1,130\nみかん  キ,200\nぶどう  キ,500\n合計  ¥6,830',
     [null, 'amount_unclear', 'amount_unclear'],
   ],
   [

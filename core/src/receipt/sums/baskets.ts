@@ -74,3 +74,22 @@ export function contentsOf(basket: Basket | undefined): Taken[] {
   }
   return taken.reverse();
 }
+
+const COST_OF_THOUSANDS = 0.4;
+
+/** The basket brought to that sum by the thousands that one amount has lost. With two, their shares are unknown. */
+export function withThousandsRestored(
+  basket: Basket,
+  sumYen: number,
+): Basket | undefined {
+  const lostYen = sumYen - basket.yen;
+  const contents = lostYen % 1000 === 0 ? contentsOf(basket) : [];
+  const [cut, second] = contents.filter(({row}) => row.amount.form === 'cut');
+  if (!cut || second || cut.yen * (cut.yen + lostYen) <= 0) {
+    return undefined;
+  }
+  const last = contents
+    .map(taken => (taken === cut ? {...cut, yen: cut.yen + lostYen} : taken))
+    .reduce<Trail | null>((before, taken) => ({...taken, before}), null);
+  return {...basket, yen: sumYen, cost: basket.cost + COST_OF_THOUSANDS, last};
+}

@@ -119,9 +119,13 @@ export function evidenceAgainst(
   taxSets: readonly TaxSet[],
   paid: readonly number[],
 ): number {
+  const rounded = roundedTotals(footer);
+  if (rounded.includes(yen)) {
+    return 0;
+  }
   const finals = [
     ...paid,
-    ...roundedTotals(footer),
+    ...rounded,
     ...yenOfKind(footer, 'total', 'payment'),
   ];
   const at = footer.rows.findIndex(row => yenOf(row) === yen);

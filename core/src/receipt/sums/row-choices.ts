@@ -27,28 +27,14 @@ const take = (yen: number, cost = 0): Choice => ({yen, cost, closes: false});
 const leave = (cost = 0): Choice => take(0, cost);
 const close = (cost = 0): Choice => ({yen: 0, cost, closes: true});
 
-const MOST_LOST_THOUSANDS = 30;
-
-/** Its last three digits are printed, so the sums can only choose the thousands. */
-function cutReadings({amount}: PricedRow, bounds: Bounds): number[] {
-  const length = Math.min(
-    (2 * (bounds.likeliestTotalYen ?? 0)) / 1000 + 2,
-    MOST_LOST_THOUSANDS,
-  );
-  return Array.from({length}, (_, at) => (amount.yen % 1000) + 1000 * at);
-}
-
 /** An amount is suspect if its count disagrees, or if it lacks the yen sign that other prices have. */
 function readings(row: PricedRow, bounds: Bounds, cost = 0): Choice[] {
-  const {form, yenSign, otherYen} = row.amount;
+  const {yen, yenSign, otherYen} = row.amount;
   const lacksSign = yenSign === 'guessed' || (bounds.hasYenSigns && !yenSign);
-  const rereading =
-    lacksSign || row.count || form === 'cut' ? COST.slight : COST.farFetched;
+  const rereading = lacksSign || row.count ? COST.slight : COST.farFetched;
   return [
-    take(row.amount.yen, cost),
-    ...(form === 'cut' ? cutReadings(row, bounds) : otherYen).map(yen =>
-      take(yen, cost + rereading),
-    ),
+    take(yen, cost),
+    ...otherYen.map(other => take(other, cost + rereading)),
   ];
 }
 

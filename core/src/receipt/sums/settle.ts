@@ -1,7 +1,13 @@
 import {bestOf} from '../ranking';
 import type {Row} from '../rows/row';
 import {isSummary} from '../rows/row-kind';
-import {contentsOf, possibleBaskets, type Basket, type Taken} from './baskets';
+import {
+  contentsOf,
+  possibleBaskets,
+  withThousandsRestored,
+  type Basket,
+  type Taken,
+} from './baskets';
 import {boundsOf} from './bounds';
 import {footerOf, yenOfKind, type Footer} from './footer';
 import {paymentsOf} from './payments';
@@ -86,9 +92,12 @@ function balancedOutcomes(
   const bySum = new Map(
     [...baskets].reverse().map(basket => [basket.yen, basket]),
   );
+  const [plainest] = baskets;
+  const basketOf = (yen: number) =>
+    bySum.get(yen) ?? (plainest && withThousandsRestored(plainest, yen));
   return contendersAmong(figures.totals).flatMap(total =>
     [NO_TAX, ...taxesWithin(total.yen, figures)].flatMap(tax => {
-      const basket = bySum.get(total.yen - tax.yen);
+      const basket = basketOf(total.yen - tax.yen);
       const cost = (basket?.cost ?? Infinity) + tax.cost;
       if (cost > costAllowedFor(total)) {
         return [];
