@@ -1,4 +1,7 @@
-import {categorise} from './categorise';
+import {categoriseItems} from './categorise';
+
+const categorise = (name, shopKind, taxClass = null) =>
+  categoriseItems([{name, taxClass}], shopKind)[0];
 
 test.each([
   ['国産豚こま切れ', 'unknown', 'food'],

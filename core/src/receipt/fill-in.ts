@@ -1,6 +1,7 @@
 import type {Category} from '../api/categories';
 import type {Corrections} from '../api/corrections';
-import {categoriseItems, type TaxClass} from '../categoriser/categorise';
+import {categoriseItems} from '../categoriser/categorise';
+import type {TaxClass} from '../categoriser/goods';
 import type {DraftLine} from './draft';
 import type {Reading, ReadLine, ReadStore} from './reading';
 import {itemRecaller, type RecalledItem} from './recall/recall-item';

@@ -1,4 +1,4 @@
-import {categorise} from '../../categoriser/categorise';
+import {mayBeFood} from '../../categoriser/categorise';
 import {sumOf} from '../../money';
 import type {Settlement} from '../sums/settle';
 
@@ -53,7 +53,7 @@ export function taxRatesOf(
       items,
       items.map(
         item =>
-          item.isMarked || categorise(item.name, 'supermarket') === 'food',
+          item.isMarked || mayBeFood(item.name),
       ),
       baseYens,
     ) ??
