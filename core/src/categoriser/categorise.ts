@@ -101,7 +101,7 @@ export function categoriseItems(
   const guides = goods.map(own =>
     own && own !== 'bag' ? categoryOf(own) : undefined,
   );
-  const inedibleGuides = guides.map(key => (key === 'food' ? undefined : key));
+  const standardGuides = guides.map((key, at) => (goods[at] === 'food' ? undefined : key));
   return rated.map(({taxClass}, at) => {
     const own = goods[at];
     if (own || also) {
@@ -109,7 +109,7 @@ export function categoriseItems(
     }
     if (taxClass === 'standard') {
       return (
-        byNeighbours(inedibleGuides, at, shopKind) ??
+        byNeighbours(standardGuides, at, shopKind) ??
         (usual === 'food' ? 'household' : usual)
       );
     }

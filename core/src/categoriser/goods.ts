@@ -47,7 +47,7 @@ export function goodsOf(
   const outweighs = ({weight, at}: KnownWord) =>
     rivals.every(rival =>
       rival.goods === 'food'
-        ? weight >= CLEAR + Number(at < rival.at) || weight > rival.weight
+        ? weight >= CLEAR + Number(at < rival.at) || weight >= rival.weight
         : weight + Number(at > rival.at) > rival.weight,
     );
   if (inedible.some(outweighs)) {

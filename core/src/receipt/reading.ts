@@ -67,6 +67,8 @@ export interface ReadStore {
   doubt: StoreDoubt | null;
   /** The shop's phone and invoice registration numbers, which outlast a misread logo. */
   keys: string[];
+  /** What else the receipt may call it. */
+  otherNames: string[];
 }
 
 /** What a receipt says, before any member's categories or corrections. */

@@ -16,6 +16,8 @@ import {
 /** An item or a discount, put together from all the rows that it was printed on. */
 export interface Purchase extends Taken {
   name: string;
+  /** With its codes and marks. */
+  printedName: string;
   count: Count | null;
   barcode: string | null;
   isMarked: boolean;
@@ -54,6 +56,7 @@ function itemOf(
       row.amount.form === 'glued'
         ? name.replace(/-?[\d,.]+\D?$/, '').trim()
         : name,
+    printedName: around.naming.map(part => part.label).join(''),
     count: isPumped ? null : countFor(taken, around),
     barcode: coded.find(other => other.barcode)?.barcode ?? null,
     isMarked: own.some(other => other.isMarked),
@@ -77,6 +80,7 @@ function discountOf(
     yen,
     cost,
     name: row.name || (since.at(-1)?.name ?? ''),
+    printedName: row.label,
     count: null,
     barcode: null,
     isMarked: false,

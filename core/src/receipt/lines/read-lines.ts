@@ -1,5 +1,6 @@
 import {LIMITS} from '../../limits';
 import {sumOf} from '../../money';
+import {withoutColumnMarks} from '../names/column-marks';
 import {BARE_ITEM, type ReadLine} from '../reading';
 import {yenOfKind} from '../sums/footer';
 import type {Settlement} from '../sums/settle';
@@ -49,10 +50,10 @@ function itemsByRow(purchases: readonly Purchase[], settlement: Settlement) {
       offYen.set(parent.row.at, (offYen.get(parent.row.at) ?? 0) + yen);
     }
   }
-  const items = withColumnCounts(
+  const items = withoutColumnMarks(withColumnCounts(
     purchases.filter(({yen}) => yen > 0),
     settlement.footer.itemCount,
-  );
+  ), settlement.rows.map(({text}) => text));
   const rates = taxRatesOf(
     items.map(({name, isMarked, yen, row}) => ({
       name,

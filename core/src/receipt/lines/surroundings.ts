@@ -16,6 +16,10 @@ export interface Surroundings {
 export const REACH = 4;
 const WRAPPING_LENGTH = 14;
 
+// A model number, colour or size, printed under the name that it belongs to.
+const PARTICULARS =
+  /^(?=.*\d\d)[A-Z\d/-]{5,}$|^(?:カラー|色|サイズ|color|size)\s?[:/]/i;
+
 const isDetail = (row: Row) => row.kind === 'text';
 
 export const isNaming = (row: Row): boolean => row.name !== '' && !row.isAside;
@@ -30,7 +34,9 @@ function wrapsInto(previous: Row, last: Row): boolean {
   );
 }
 
-function namingRows(named: readonly Row[]): Row[] {
+function namingRows(rows: readonly Row[]): Row[] {
+  const worded = rows.filter(({name}) => !PARTICULARS.test(name));
+  const named = worded.length > 0 ? worded : rows;
   const [previous, last] = named.slice(-2);
   return previous && last && wrapsInto(previous, last)
     ? [previous, last]

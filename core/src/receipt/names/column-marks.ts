@@ -1,6 +1,6 @@
 import {knownWordsIn} from '../../categoriser/known-words';
 import {bestOf} from '../ranking';
-import {nameOf} from '../rows/item-name';
+import {nameOf, withoutTrailingMarks} from '../rows/item-name';
 
 interface Named {
   name: string;
@@ -64,19 +64,18 @@ export function withoutColumnMarks<T extends Named>(
 ): T[] {
   const uncoded = withoutLeadingCodes(items);
   const letterMark = letterMarkIn(rowTexts);
-  const misread = items.filter(hasMisreadMark);
-  const marked = items.filter(({printedName}) => MARK.test(printedName));
-  const marksAreMisread =
-    misread.length + marked.length >= Math.max(2, items.length / 3);
+  const marked = items.filter(({name, printedName}) => MARK.test(printedName) || LIKE_A_MARK.test(name));
+  const hasMarks = marked.length >= Math.max(2, items.length / 4) && items.some(({printedName}) => MARK.test(printedName) || /^X|X$/.test(printedName.trim()));
   const codesTrail = isColumn(
     items.filter(({printedName}) => TRAILING_CODE.test(printedName.trim())).length,
     items,
   );
   return items.map((item, at) => {
-    const name = uncoded[at] ?? item.name;
+    // A count that was taken off the end may have hidden marks.
+ const name = withoutTrailingMarks(uncoded[at] ?? item.name);
     const bare = [
       letterMark,
-      marksAreMisread && misread.includes(item) && LIKE_A_MARK,
+      hasMarks && hasMisreadMark(item) && LIKE_A_MARK,
       codesTrail && TRAILING_CODE,
     ].reduce<string>((text, mark) => (mark ? text.replace(mark, '') : text), name);
     return bare === item.name

@@ -39,7 +39,8 @@ function namingOf(
   if (byName) {
     return {name: byName, doubt: 'guessed'};
   }
-  const known = knownShopAmong(isChain ? [] : [read.name], shops);
+  const others = read.doubt ? read.otherNames : [];
+ const known = knownShopAmong(isChain ? others : [read.name, ...others], shops);
   const branch = read.name.slice(withoutBranch(read.name).length);
   if (known?.isExact) {
     return {name: known.name + branch, doubt: null};

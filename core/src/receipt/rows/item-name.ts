@@ -33,7 +33,7 @@ const TRAILING_MARKS = new RegExp(
   `(?:${anyOf(
     /[\s*※#★☆◆●■.,:;|_=、。¥@([【「<-]/,
     new RegExp(`(?:${TRAILING_TAX_MARK.source})(?: ?(?:0?8|10)%?)?`),
-    /\s(?:8|10)%|(?<=[\sぁ-鿿)])[x×]|\sー|\t[ぁ-ん]/,
+    /(?<![料金引割増])\s(?:8|10)%|(?<=[\sぁ-鿿)])[x×]|\sー|\t[ぁ-ん]/,
     // A stock number, or the weight that the scales showed.
     /\s#?\d{5,}|\s#\d+|\s\d+\. ?\dg/,
   )})$`,
@@ -47,7 +47,7 @@ const FIGURES =
   /\d ?[円引点個コ本枚名Llg](?![ァ-ー])|数量|単価|\(\w*\)|^\S?[軽内外]$/g;
 const WORD = /[ぁ-んァ-ヶ一-鿿]|[A-Za-z].*[A-Za-z]/;
 
-function withoutTrailingMarks(name: string): string {
+export function withoutTrailingMarks(name: string): string {
   const shorter = name.replace(TRAILING_MARKS, '');
   return shorter === name ? name : withoutTrailingMarks(shorter);
 }

@@ -1,4 +1,4 @@
-import {withKatakanaRestored} from './item-name';
+import {withKatakanaRestored} from '../names/restore-letters';
 
 export type RowKind =
   /** No keyword: an item, or a label too garbled to know. */

@@ -60,7 +60,9 @@ function indexByPair(): Map<string, Spelling[]> {
       spellingOf(chain, text),
     )) {
       for (const pair of pairsIn(spelling.outline)) {
-        index.set(pair, [...(index.get(pair) ?? []), spelling]);
+        const sharing = index.get(pair) ?? [];
+ sharing.push(spelling);
+ index.set(pair, sharing);
       }
     }
   }

@@ -1,3 +1,4 @@
+import {withLettersRestored} from '../names/restore-letters';
 import {bestOf} from '../ranking';
 import {outlineOf} from '../text/outline';
 import {chainMentions, type Mention} from './chain-mentions';
@@ -61,7 +62,7 @@ export function findChain(
     .filter(text => text.length <= 16);
   const scores = new Map<Chain, number>();
   [...stacked, ...heading, ...foot].forEach((row, at) => {
-    const text = row.replace(BORROWED_NAMES, ' ').replace(STREET, '');
+    const text = withLettersRestored(row).replace(BORROWED_NAMES, ' ').replace(STREET, '');
     const mentions = chainMentions(text).filter(
       mention => !isNamesake(mention, text),
     );

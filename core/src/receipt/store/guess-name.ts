@@ -1,86 +1,45 @@
 import {sumOf} from '../../money';
-import {namePlausibility} from '../lines/name-plausibility';
+import {namePlausibility, PLAUSIBLE} from '../lines/name-plausibility';
 import {bestOf} from '../ranking';
 import type {Row} from '../rows/row';
-import {outlineOf, pairsIn} from '../text/outline';
-import {PHONE_NUMBER} from './shop-keys';
+import {pairsIn} from '../text/outline';
+import {candidatesIn, type Candidate} from './candidates';
 import {tradeInName} from './trades';
-import {BRANCH, COMPANY, SENTENCE} from './wording';
+import {ADDRESS, BRANCH, COMPANY} from './wording';
 
-const LONGEST_NAME = 30;
+export interface GuessedName {
+  /** Empty if no row looks like one. */
+  name: string;
+  isClear: boolean;
+  /** The other rows that may name the shop. */
+  others: string[];
+}
+
 const LONGEST_SIGN = 22;
 const NEARLY_AS_GOOD = 1.1;
-const PLAUSIBLE = 0.8;
+const GARBLED = 0.6;
 
-const ADDRESS =
-  /〒|丁目|番地|[都道府県].+[市区町村郡]|[市区町].*\d|\d[-ー]\d|\d[F階]$|ビル.{0,3}$/;
-const FORMALITY =
-  /[領収].?[書証]|領収|レシート|明細|控え?$|伝票|番号|No[.:\d]|担当|責|レジ|営業|定休|様$|但し|印紙|税|http|www|\.(com|jp)|\d[:年月/]|¥|receipt|thank|welcome|いらっしゃい/i;
-
-const SLOGAN = /の.*(屋さん|お?店)$|専門店$|[をにへ]$/;
-
-const EDGES = /^(?:[^\p{L}\d]|ー)+|[^\p{L}\d]+$/gu;
-
-const nameIn = (text: string) =>
-  text
-    .replace(PHONE_NUMBER, '')
-    .replace(/(\bTEL|\bFAX|電話).*/i, '')
-    .replace(/^(登録|事業者|加盟店|店舗?|会社)名称?|^(発行者|屋号)/, '')
-    .replace(COMPANY, '')
-    .replace(/\s+/g, ' ')
-    .replace(/ (?=\S(?: |$))/g, '')
-    .replace(EDGES, '');
-
-const canBeName = (name: string) =>
-  name.length <= LONGEST_NAME &&
-  outlineOf(name.replace(/\d/g, '')).length >= 2 &&
-  !ADDRESS.test(name) &&
-  !FORMALITY.test(name.replace(/ /g, ''));
-
-interface Candidate {
-  row: Row;
-  at: number;
-  name: string;
-  outline: string;
-  isInHeading: boolean;
-  isNearPhone: boolean;
-  isAboveAddress: boolean;
-}
-
-function candidatesIn(
-  heading: readonly Row[],
-  foot: readonly Row[],
-): Candidate[] {
-  const rows = [...heading, ...foot];
-  const phoneAt = rows.findIndex(row => PHONE_NUMBER.test(row.text));
-  return rows.flatMap((row, at) => {
-    const isInHeading = at < heading.length;
-    const isNearPhone = at <= phoneAt && at >= phoneAt - 3;
-    const isSignature =
-      row.amount?.form !== 'money' &&
-      !row.count &&
-      (isNearPhone || COMPANY.test(row.text));
-    const name =
-      (isInHeading || isSignature) && !SENTENCE.test(row.text)
-        ? nameIn(row.text)
-        : '';
-    return canBeName(name)
-      ? {
-          row,
-          at,
-          name,
-          outline: outlineOf(name),
-          isInHeading,
-          isNearPhone,
-          isAboveAddress: ADDRESS.test(rows[at + 1]?.text ?? ''),
-        }
-      : [];
-  });
-}
+const SLOGAN = /の.*(屋さん|お店)$|の店$|専門店$|[をにへ]$|^(創業|since|est\b)/i;
+const MALL =
+  /モール|タウン|ららぽーと|アトレ|ルミネ|パルコ|アリオ|エキュート|アウトレット|ショッピング|地下街|商店街|空港/;
+const PLACE_WORDS = /JR|駅前?|[東西南北]口|中央|通り?|\d+(号線?|丁目)|本?店$/g;
+const PLACE = /^(.{0,3}|.{2,4}[台丘町野原田川橋山])$/;
 
 // On the first line there is nothing above for it to be a branch of.
 const isBranch = ({at, name}: Candidate) =>
   at > 0 && BRANCH.test(name) && !name.includes(' ');
+
+/** 若葉台駅前店 says where the shop is, and not which. */
+function isOnlyBranch({name}: Candidate, rows: readonly Row[]): boolean {
+  const place = name.replace(PLACE_WORDS, '');
+  return (
+    BRANCH.test(name) &&
+    !/[屋家堂亭]|..本店$/.test(name) &&
+    tradeInName(name) === undefined &&
+    (PLACE.test(place) ||
+      rows.some(({text}) => ADDRESS.test(text) && !BRANCH.test(text) && text.includes(place)))
+  );
+}
 
 const isRepeated = (candidate: Candidate, all: readonly Candidate[]) =>
   candidate.outline.length > 2 &&
@@ -105,6 +64,7 @@ function scoreOf(candidate: Candidate, all: readonly Candidate[]): number {
   const isEcho = all.some(other => echoes(candidate, other));
   const signs: [applies: boolean, weight: number][] = [
     [isInHeading, 1.5 - Math.min(at * 0.2, 1.2)],
+    [candidate.isLabelled, 1],
     [isNearPhone, 0.6],
     [isAboveAddress, 0.4],
     [
@@ -115,6 +75,7 @@ function scoreOf(candidate: Candidate, all: readonly Candidate[]): number {
     [isBranch(candidate) && !isEcho, -1],
     [COMPANY.test(row.text), -0.3],
     [SLOGAN.test(name), -1.6],
+    [MALL.test(name), -1],
     // A logo is often read as a scrap of two or three characters.
     [name.length < 4, -0.8],
     [name.length < 3, -0.6],
@@ -122,7 +83,7 @@ function scoreOf(candidate: Candidate, all: readonly Candidate[]): number {
   const size = Math.min(row.scale ?? 1, 2) / 2;
   return (
     size +
-    2 * namePlausibility(name) +
+    3 * Math.min(namePlausibility(name), PLAUSIBLE) +
     sumOf(signs, ([applies, weight]) => (applies ? weight : 0))
   );
 }
@@ -131,19 +92,21 @@ function scoreOf(candidate: Candidate, all: readonly Candidate[]): number {
 export function guessName(
   heading: readonly Row[],
   foot: readonly Row[],
-): {name: string; isClear: boolean} {
-  const scored = candidatesIn(heading, foot).map((candidate, _, all) => ({
+): GuessedName {
+  const rows = [...heading, ...foot];
+ const scored = candidatesIn(heading, foot).filter(candidate => !isOnlyBranch(candidate, rows)).map((candidate, _, all) => ({
     ...candidate,
     score: scoreOf(candidate, all),
   }));
   const best = bestOf(scored, ({score}) => score);
   if (!best) {
-    return {name: '', isClear: false};
+    return {name: '', isClear: false, others: []};
   }
   const halves = scored.filter(
     other =>
       Math.abs(other.at - best.at) === 1 &&
       other.score >= best.score - NEARLY_AS_GOOD &&
+      namePlausibility(other.name) >= GARBLED &&
       other.name.length + best.name.length < LONGEST_SIGN &&
       !best.outline.includes(other.outline) &&
       !echoes(best, other) &&
@@ -156,6 +119,7 @@ export function guessName(
     sign.some(half => half.isAboveAddress || half.isNearPhone);
   return {
     name,
+    others: scored.map(other => other.name).filter(other => other !== name),
     isClear:
       namePlausibility(name) >= PLAUSIBLE &&
       (isLetterhead || sign.every(half => isRepeated(half, scored))),
