@@ -1,4 +1,5 @@
 import type {StarterKey} from '../book/starter-categories';
+import {sumOf} from '../money';
 import {bestOf} from '../receipt/ranking';
 import {goodsOf, isEdible, isTelling, type TaxClass} from './goods';
 import {knownWordsIn, type KnownWord} from './known-words';
@@ -7,12 +8,14 @@ import type {Goods} from './vocabulary';
 
 interface Item {
   name: string;
+  unitPriceYen: number;
   /** Null where the receipt doesn't tell. */
   taxClass: TaxClass | null;
 }
 
 type WordedItem = Item & {words: KnownWord[]};
 
+const CHEAPEST_MEAL_YEN = 400;
 const DRINK_SIZE =
   /(?<!\d)(350|500|7[025]0|900|1800) ?(ml?|$)|1\.8 ?L|[缶瓶]|\d度/i;
 
@@ -23,48 +26,84 @@ const categoryOf = (goods: Goods): StarterKey =>
 export const mayBeFood = (name: string): boolean =>
   (goodsOf(knownWordsIn(name), null) ?? 'food') === 'food';
 
+function areMostlyEdible(items: readonly WordedItem[]): boolean {
+  const goods = items.flatMap(
+    ({words}) => goodsOf(words, null) ?? words.at(-1)?.goods ?? [],
+  );
+  return 2 * goods.filter(isEdible).length > goods.length;
+}
+
 /** Food at the standard rate was eaten on the spot, unless the rates were misread. */
-function isFoodTaxedInFull(items: readonly WordedItem[]): boolean {
-  const goods = items.flatMap(({words}) => goodsOf(words, null) ?? []);
+const isFoodTaxedInFull = (items: readonly WordedItem[]) =>
+  items.every(({taxClass}) => taxClass === 'standard') &&
+  items.some(({words}) => goodsOf(words, null) === 'food') &&
+  areMostlyEdible(items);
+
+/** For a shop of no known kind. Where no tax rate tells, a menu's prices are round and higher than a grocer's. */
+function isMeal(items: readonly WordedItem[]): boolean {
+  const eatenIn = items.filter(({taxClass}) => taxClass !== 'reduced');
+  const hasMenuPrices =
+    eatenIn.every(({unitPriceYen}) => unitPriceYen % 10 === 0) &&
+    eatenIn.some(({unitPriceYen}) => unitPriceYen >= CHEAPEST_MEAL_YEN);
   return (
-    items.every(({taxClass}) => taxClass === 'standard') &&
-    goods.includes('food') &&
-    2 * goods.filter(isEdible).length > goods.length
+    2 * eatenIn.length > items.length &&
+    areMostlyEdible(eatenIn) &&
+    (hasMenuPrices ||
+      eatenIn.some(({name, words, taxClass}) => {
+        const goods = goodsOf(words, null) ?? words.at(-1)?.goods;
+        return (
+          goods === 'dining' ||
+          (isEdible(goods) && taxClass === 'standard' && !DRINK_SIZE.test(name))
+        );
+      }))
   );
 }
 
-const isMeal = (items: readonly WordedItem[]) =>
-  isFoodTaxedInFull(items) ||
-  (items.every(({taxClass}) => taxClass !== 'reduced') &&
-    items.some(({words}) => goodsOf(words, null) === 'dining'));
-
-/** What the item's own row says, among the things that such a shop sells. */
-function goodsAt(
-  shopKind: ShopKind,
+/** What the item's own row says, at a shop that may sell anything. */
+function generalGoods(
   {name, words, taxClass}: WordedItem,
+  isFoodShop: boolean,
 ): Goods | undefined {
-  const {usual, also} = tradeOf(shopKind);
-  const sold = words.filter(({goods}) =>
-    also ? [usual, ...also].includes(categoryOf(goods)) : true,
-  );
-  const clear = goodsOf(sold, taxClass);
-  if (clear || also) {
-    return clear === 'dining' && !also ? 'food' : clear;
+  const clear = goodsOf(words, taxClass);
+  const edible = words.filter(({goods}) => isEdible(goods));
+  const hint = words
+    .filter(({goods, weight}) => !isEdible(goods) && weight > 2)
+    .at(-1);
+  // Away from food shops, a food is often only what the thing is for: おにぎりケース.
+  const isUtensil =
+    !isFoodShop &&
+    !taxClass &&
+    clear === 'food' &&
+    hint &&
+    hint === words.at(-1);
+  if (clear && !isUtensil) {
+    return clear === 'dining' ? 'food' : clear;
   }
-  const edible = sold.filter(({goods}) => isEdible(goods));
-  const hints = sold.filter(
-    ({goods, weight}) => !isEdible(goods) && weight > 2,
-  );
+  const edibleShare =
+    sumOf(edible, ({length}) => length) /
+    name.replace(/[^ぁ-ヶ一-鿿]/g, '').length;
   if (taxClass === 'standard') {
-    const isDrink = DRINK_SIZE.test(name)
-      ? usual === 'food' || edible.length > 0
-      : usual === 'food' && edible.some(isTelling);
-    return hints.at(-1)?.goods ?? (isDrink ? 'alcohol' : undefined);
+    const signs = [isFoodShop, DRINK_SIZE.test(name), edible.some(isTelling)];
+    return (
+      hint?.goods ?? (signs.filter(Boolean).length > 1 ? 'alcohol' : undefined)
+    );
   }
-  if (usual === 'food') {
+  if (isFoodShop) {
     return edible[0]?.goods;
   }
-  return (hints.at(-1) ?? edible.find(({weight}) => weight > 2))?.goods;
+  return hint?.goods ?? (edibleShare >= 0.4 ? edible[0]?.goods : undefined);
+}
+
+function goodsAt(shopKind: ShopKind, item: WordedItem): Goods | undefined {
+  const {usual, also} = tradeOf(shopKind);
+  return also
+    ? goodsOf(
+        item.words.filter(({goods}) =>
+          [usual, ...also].includes(categoryOf(goods)),
+        ),
+        item.taxClass,
+      )
+    : generalGoods(item, usual === 'food');
 }
 
 /** Tills list goods by department and shoppers unload them by aisle, so an item is like the ones around it. */
@@ -77,7 +116,10 @@ function byNeighbours(
   const after = known.slice(at + 1).filter(Boolean);
   if (shopKind === 'unknown') {
     const all = [...before, ...after];
-    return bestOf(new Set(all), key => all.filter(other => other === key).length);
+    return bestOf(
+      new Set(all),
+      key => all.filter(other => other === key).length,
+    );
   }
   const [one, other] = [before.at(-1) ?? after[1], after[0] ?? before.at(-2)];
   return one === other ? one : undefined;
@@ -101,7 +143,9 @@ export function categoriseItems(
   const guides = goods.map(own =>
     own && own !== 'bag' ? categoryOf(own) : undefined,
   );
-  const standardGuides = guides.map((key, at) => (goods[at] === 'food' ? undefined : key));
+  const standardGuides = guides.map((key, at) =>
+    goods[at] === 'food' ? undefined : key,
+  );
   return rated.map(({taxClass}, at) => {
     const own = goods[at];
     if (own || also) {
@@ -113,6 +157,8 @@ export function categoriseItems(
         (usual === 'food' ? 'household' : usual)
       );
     }
-    return usual === 'food' ? usual : (byNeighbours(guides, at, shopKind) ?? usual);
+    return usual === 'food'
+      ? usual
+      : (byNeighbours(guides, at, shopKind) ?? usual);
   });
 }

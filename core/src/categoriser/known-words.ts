@@ -108,7 +108,10 @@ export function knownWordsIn(text: string): KnownWord[] {
         const found = matchAt(name, at, entry);
         const rest = found && bestFrom[at + found.length];
         if (rest && rest.score + found.weight ** 1.5 > best.score) {
-          const weight = Math.min(found.weight, entry.isHint ? HINT_WEIGHT : Infinity);
+          const weight = Math.min(
+            found.weight,
+            entry.isHint ? HINT_WEIGHT : Infinity,
+          );
           best = {
             score: rest.score + found.weight ** 1.5,
             words: [{...found, weight}, ...rest.words],

@@ -68,7 +68,7 @@ export function filledInLines(
       };
     });
   const starterKeys = categoriseItems(
-    items.map(({line, taxClass}) => ({name: line.name, taxClass})),
+    items.map(({line, taxClass}) => ({...line, taxClass})),
     store.kind,
   );
   const shown = book.categories.filter(

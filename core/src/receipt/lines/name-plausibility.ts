@@ -20,7 +20,10 @@ const ODDITIES: [pattern: RegExp, weight: number][] = [
     0.3,
   ],
   // Letters that spell nothing: no vowel, or capitals and digits among small ones
-  [/\b(?![kmc][glm]\b|pcs?\b)[b-df-hj-np-tv-xz]{2,}\b|[a-z][A-Z]{2}|[A-Z]{2}[a-z][A-Z]|[a-z]\d[a-z]{2}/g, 0.3],
+  [
+    /\b(?![kmc][glm]\b|pcs?\b)[b-df-hj-np-tv-xz]{2,}\b|[a-z][A-Z]{2}|[A-Z]{2}[a-z][A-Z]|[a-z]\d[a-z]{2}/g,
+    0.3,
+  ],
   // A stutter
   [/(?![コナサマパ])([ァ-ヶ])\1/g, 0.2],
 ];

@@ -50,10 +50,13 @@ function itemsByRow(purchases: readonly Purchase[], settlement: Settlement) {
       offYen.set(parent.row.at, (offYen.get(parent.row.at) ?? 0) + yen);
     }
   }
-  const items = withoutColumnMarks(withColumnCounts(
-    purchases.filter(({yen}) => yen > 0),
-    settlement.footer.itemCount,
-  ), settlement.rows.map(({text}) => text));
+  const items = withoutColumnMarks(
+    withColumnCounts(
+      purchases.filter(({yen}) => yen > 0),
+      settlement.footer.itemCount,
+    ),
+    settlement.rows.map(({text}) => text),
+  );
   const rates = taxRatesOf(
     items.map(({name, isMarked, yen, row}) => ({
       name,

@@ -51,10 +51,7 @@ export function taxRatesOf(
     provenSplit(items, marked, baseYens) ??
     provenSplit(
       items,
-      items.map(
-        item =>
-          item.isMarked || mayBeFood(item.name),
-      ),
+      items.map(item => item.isMarked || mayBeFood(item.name)),
       baseYens,
     ) ??
     (marked.includes(true) ? marked : null);

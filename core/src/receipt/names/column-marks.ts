@@ -19,7 +19,8 @@ const LONE_CODE = /^(\d\d\s|\d{3}[ぁ-鿿]{2})/;
 
 const LEGEND = /(?<![A-Za-z])([A-Za-z])[\s」)\]"]*(?:印|マーク|は).{0,3}軽減/;
 const MARK = /^[\d\s]*[*※★☆]|[*※]\s*$/;
-const LIKE_A_MARK = /^[米水木火大太友衣文女天Xメネ](?=[^A-Za-zー]{2})|(?<=[ぁ-鿿)])X$/;
+const LIKE_A_MARK =
+  /^[米水木火大太友衣文女天Xメネ](?=[^A-Za-zー]{2})|(?<=[ぁ-鿿)])X$/;
 
 const isColumn = (rows: number, items: readonly Named[]) =>
   rows >= Math.max(2, MOST_ROWS * items.length);
@@ -37,8 +38,12 @@ function withoutLeadingCodes(items: readonly Named[]): string[] {
   return items.map(({name}, at) => {
     const code = codes[at]?.slice(0, width) ?? '';
     const isCode =
-      items.length === 1 ? LONE_CODE.test(name) : isColumn(widths.length, items);
-    return isCode && name.startsWith(code) ? name.slice(code.length) : name;
+      items.length === 1
+        ? LONE_CODE.test(name)
+        : isColumn(widths.length, items);
+    return isCode && name.startsWith(code)
+      ? name.slice(code.length).replace(/^[xX×](?![A-Za-z])/, '')
+      : name;
   });
 }
 
@@ -64,20 +69,31 @@ export function withoutColumnMarks<T extends Named>(
 ): T[] {
   const uncoded = withoutLeadingCodes(items);
   const letterMark = letterMarkIn(rowTexts);
-  const marked = items.filter(({name, printedName}) => MARK.test(printedName) || LIKE_A_MARK.test(name));
-  const hasMarks = marked.length >= Math.max(2, items.length / 4) && items.some(({printedName}) => MARK.test(printedName) || /^X|X$/.test(printedName.trim()));
+  const marked = items.filter(
+    ({name, printedName}) => MARK.test(printedName) || LIKE_A_MARK.test(name),
+  );
+  const hasMarks =
+    marked.length >= Math.max(2, items.length / 4) &&
+    items.some(
+      ({printedName}) =>
+        MARK.test(printedName) || /^X|X$/.test(printedName.trim()),
+    );
   const codesTrail = isColumn(
-    items.filter(({printedName}) => TRAILING_CODE.test(printedName.trim())).length,
+    items.filter(({printedName}) => TRAILING_CODE.test(printedName.trim()))
+      .length,
     items,
   );
   return items.map((item, at) => {
     // A count that was taken off the end may have hidden marks.
- const name = withoutTrailingMarks(uncoded[at] ?? item.name);
+    const name = withoutTrailingMarks(uncoded[at] ?? item.name);
     const bare = [
       letterMark,
       hasMarks && hasMisreadMark(item) && LIKE_A_MARK,
       codesTrail && TRAILING_CODE,
-    ].reduce<string>((text, mark) => (mark ? text.replace(mark, '') : text), name);
+    ].reduce<string>(
+      (text, mark) => (mark ? text.replace(mark, '') : text),
+      name,
+    );
     return bare === item.name
       ? item
       : {

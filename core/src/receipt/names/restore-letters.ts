@@ -25,7 +25,8 @@ export const withKatakanaRestored = (text: string): string =>
 
 const AMONG_CAPITALS =
   /(?<=[A-Z])[口ロ]+(?=[A-Z])|(?<=[A-Z]{2})口|(?<=\b[A-Z]+)0(?=[A-Z]+\b)/g;
-const BEFORE_OR_AFTER_KA = /(?<=[添追参])[カ力]口?(?![ァ-ヶー])|(?<![ァ-ヶー])[カ力]口?(?=[工熱湿糖盟])/g;
+const BEFORE_OR_AFTER_KA =
+  /(?<=[添追参])[カ力]口?(?![ァ-ヶー])|(?<![ァ-ヶー])[カ力]口?(?=[工熱湿糖盟])/g;
 
 /** Mends the letters that recognisers take for those of another script. */
 export const withLettersRestored = (text: string): string =>

@@ -40,7 +40,10 @@ function namingOf(
     return {name: byName, doubt: 'guessed'};
   }
   const others = read.doubt ? read.otherNames : [];
- const known = knownShopAmong(isChain ? others : [read.name, ...others], shops);
+  const known = knownShopAmong(
+    isChain ? others : [read.name, ...others],
+    shops,
+  );
   const branch = read.name.slice(withoutBranch(read.name).length);
   if (known?.isExact) {
     return {name: known.name + branch, doubt: null};

@@ -30,8 +30,7 @@ const COLUMN_HEADINGS =
   /^(?:商?品[名目]?|項目|内[容訳]|摘要|単価|数量?|[点個]数|金額|価格|[小合]?計|備考|item|qty|price|amount|total)+$/i;
 
 // Marks, and the lone kana that a speck or a scrap of the logo is read as.
-const EDGES =
-  /^(?:[^\p{L}\d]|ー|[ぁ-んァ-ヶ](?= \S{3}))+|[^\p{L}\d]+$/gu;
+const EDGES = /^(?:[^\p{L}\d]|ー|[ぁ-んァ-ヶ](?= \S{3}))+|[^\p{L}\d]+$/gu;
 
 const nameIn = (text: string) =>
   withLettersRestored(text)

@@ -24,7 +24,7 @@ interface Spelling {
 
 // Many shops share these, so one misread beside them would turn one shop into another.
 const TRADE_WORDS =
-  /スーパー|ドラッグ|ストア|マート|ショップ|センター|ラーメン|うどん|コーヒー|カフェ|クリーニング|薬局|書店|百貨店|珈琲|寿司/g;
+  /スーパー|ドラッグ|ストアー?|マート|ショップ|センター|ラーメン|うどん|コーヒー|カフェ|クリーニング|薬局|書店|百貨店|珈琲|寿司|ホーム|ホテル|タクシー|レンタカー|ベーカリー|レストラン|キッチン|ステーキ|カラオケ|スポーツ|とんかつ|ペット|コープ|市?交通局?|電鉄|鉄道|食堂|製麺|書房|生鮮|市場|焼肉|本店|CAFE|COFFEE|STORE|HOUSE|BURGER|KITCHEN/gi;
 
 const SCRIPTS = [/[a-z]/, /[ァ-ヶー]/, /[ぁ-ん]/];
 
@@ -39,10 +39,8 @@ const DISTINCTIVE = 4.6;
 function spellingOf(chain: Chain, text: string): Spelling {
   const outline = outlineOf(text);
   const information = informationIn(outline) / DISTINCTIVE;
-  const misreadsAllowed =
-    text.replace(TRADE_WORDS, '').length < 4
-      ? 0
-      : Math.min(Math.floor(information), 2);
+  const ownLength = text.replace(TRADE_WORDS, '').length;
+  const misreadsAllowed = Math.floor(Math.min(information, ownLength / 4, 2));
   return {
     chain,
     text: text.toLowerCase(),
@@ -61,8 +59,8 @@ function indexByPair(): Map<string, Spelling[]> {
     )) {
       for (const pair of pairsIn(spelling.outline)) {
         const sharing = index.get(pair) ?? [];
- sharing.push(spelling);
- index.set(pair, sharing);
+        sharing.push(spelling);
+        index.set(pair, sharing);
       }
     }
   }
@@ -108,6 +106,12 @@ function isNearlyIn(
   return false;
 }
 
+/** A misread keeps most letters as they were, where a like-sounding name in another script keeps none. */
+function sharesLetters(text: string, spelling: Spelling): boolean {
+  const own = [...spelling.text.replace(TRADE_WORDS, '')];
+  return 2 * own.filter(letter => text.includes(letter)).length >= own.length;
+}
+
 /** Japanese has no spaces, so a word ends where the script changes. */
 const isWordEdge = (text: string, at: number) =>
   !SCRIPTS.some(
@@ -123,7 +127,8 @@ function certaintyOf(
   const startsWord = at >= 0 && isWordEdge(text, at);
   if (outline.includes(spelling.outline)) {
     if (
-      spelling.isDistinctive ||
+      // さくら寿司 holds くら寿司.
+      (spelling.isDistinctive && (at < 0 || startsWord || spelling.text.length > 4)) ||
       (startsWord && isWordEdge(text, at + spelling.text.length))
     ) {
       return 1;
@@ -137,7 +142,9 @@ function certaintyOf(
       ? 0.7
       : 0;
   }
-  return spelling.misreadsAllowed > 0 && isNearlyIn(outline, spelling)
+  return spelling.misreadsAllowed > 0 &&
+    sharesLetters(text, spelling) &&
+    isNearlyIn(outline, spelling)
     ? Math.min(0.1 * spelling.outline.length, 0.8)
     : 0;
 }

@@ -10,6 +10,8 @@ export interface FoundChain {
   chain: Chain;
   /** Above 3 for a clear name in the heading, and about 2 for one in the small print. */
   score: number;
+  /** Only a likely misread of its name was found. */
+  isNearMatch: boolean;
 }
 
 // Malls, banks and ways of paying that carry a chain's name onto other shops' receipts.
@@ -19,17 +21,25 @@ const BORROWED_NAMES =
 // Many chains share their name with a place.
 const STREET = /[市区郡][^\s\d]*(\d|丁目)/;
 
+const LONGER_NAME = /^.{2,4}(屋|堂|商店)$|^(?!.*(super|store|shop|japan))[a-z]{4,} [a-z]{4,}$/i;
+
 const LEAST_SCORE = 1.7;
 const CLEAR_SCORE = 2.6;
+const SURE = 0.7;
 
 export const isClear = (found: FoundChain | undefined): boolean =>
   (found?.score ?? 0) >= CLEAR_SCORE;
 
 /** A short name is an everyday word, which shops of other trades take too: 喫茶ポプラ is no convenience store. */
-const isNamesake = ({chain, isDistinctive}: Mention, text: string) =>
-  !isDistinctive &&
-  !BRANCH.test(text) &&
-  ![undefined, chain.kind, tradeInName(chain.name)].includes(tradeInName(text));
+function isNamesake({chain, isDistinctive, length}: Mention, text: string): boolean {
+  if (isDistinctive || BRANCH.test(text)) {
+    return false;
+  }
+  const trade = tradeInName(text);
+  return trade
+    ? trade !== chain.kind && trade !== tradeInName(chain.name)
+    : LONGER_NAME.test(text) && outlineOf(text).length > length;
+}
 
 function scoreOf(
   {chain, certainty, length}: Mention,
@@ -61,8 +71,11 @@ export function findChain(
     .map((text, above) => `${heading[above]}${text}`)
     .filter(text => text.length <= 16);
   const scores = new Map<Chain, number>();
+  const spelt = new Set<Chain>();
   [...stacked, ...heading, ...foot].forEach((row, at) => {
-    const text = withLettersRestored(row).replace(BORROWED_NAMES, ' ').replace(STREET, '');
+    const text = withLettersRestored(row)
+      .replace(BORROWED_NAMES, ' ')
+      .replace(STREET, '');
     const mentions = chainMentions(text).filter(
       mention => !isNamesake(mention, text),
     );
@@ -72,6 +85,9 @@ export function findChain(
         text,
         at < stacked.length + heading.length,
       );
+      if (mention.certainty >= SURE) {
+        spelt.add(mention.chain);
+      }
       const earlier = scores.get(mention.chain) ?? 0;
       const isRepeat = mention.certainty === 1 && !mention.chain.isLandlord;
       scores.set(
@@ -82,7 +98,7 @@ export function findChain(
     }
   });
   const found = [...scores]
-    .map(([chain, score]) => ({chain, score}))
+    .map(([chain, score]) => ({chain, score, isNearMatch: !spelt.has(chain)}))
     .filter(({score}) => score >= LEAST_SCORE);
   const best = bestOf(found, ({score}) => score);
   const subBrand = found.find(

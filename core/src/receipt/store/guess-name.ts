@@ -4,7 +4,7 @@ import {bestOf} from '../ranking';
 import type {Row} from '../rows/row';
 import {pairsIn} from '../text/outline';
 import {candidatesIn, type Candidate} from './candidates';
-import {tradeInName} from './trades';
+import {isMostlyTrade, tradeInName} from './trades';
 import {ADDRESS, BRANCH, COMPANY} from './wording';
 
 export interface GuessedName {
@@ -19,7 +19,8 @@ const LONGEST_SIGN = 22;
 const NEARLY_AS_GOOD = 1.1;
 const GARBLED = 0.6;
 
-const SLOGAN = /の.*(屋さん|お店)$|の店$|専門店$|[をにへ]$|^(創業|since|est\b)/i;
+const SLOGAN =
+  /の.*(屋さん|お店)$|の店$|専門店$|[をにへ]$|^(創業|since|est\b)/i;
 const MALL =
   /モール|タウン|ららぽーと|アトレ|ルミネ|パルコ|アリオ|エキュート|アウトレット|ショッピング|地下街|商店街|空港/;
 const PLACE_WORDS = /JR|駅前?|[東西南北]口|中央|通り?|\d+(号線?|丁目)|本?店$/g;
@@ -37,7 +38,10 @@ function isOnlyBranch({name}: Candidate, rows: readonly Row[]): boolean {
     !/[屋家堂亭]|..本店$/.test(name) &&
     tradeInName(name) === undefined &&
     (PLACE.test(place) ||
-      rows.some(({text}) => ADDRESS.test(text) && !BRANCH.test(text) && text.includes(place)))
+      rows.some(
+        ({text}) =>
+          ADDRESS.test(text) && !BRANCH.test(text) && text.includes(place),
+      ))
   );
 }
 
@@ -57,6 +61,12 @@ function echoes(later: Candidate, logo: Candidate): boolean {
   const shared = pairs.filter(pair => later.outline.includes(pair));
   return shared.length >= Math.max(2, pairs.length / 2.5);
 }
+
+/** 手打ちそば is only the trade, and the short word under it is the name. */
+const completes = (below: Candidate, trade: Candidate) =>
+  below.at > trade.at &&
+  below.name.length <= trade.name.length &&
+  isMostlyTrade(trade.name);
 
 /** A name is near the top or the phone number, in large letters, says the trade, or is printed twice. */
 function scoreOf(candidate: Candidate, all: readonly Candidate[]): number {
@@ -94,10 +104,12 @@ export function guessName(
   foot: readonly Row[],
 ): GuessedName {
   const rows = [...heading, ...foot];
- const scored = candidatesIn(heading, foot).filter(candidate => !isOnlyBranch(candidate, rows)).map((candidate, _, all) => ({
-    ...candidate,
-    score: scoreOf(candidate, all),
-  }));
+  const scored = candidatesIn(heading, foot)
+    .filter(candidate => !isOnlyBranch(candidate, rows))
+    .map((candidate, _, all) => ({
+      ...candidate,
+      score: scoreOf(candidate, all),
+    }));
   const best = bestOf(scored, ({score}) => score);
   if (!best) {
     return {name: '', isClear: false, others: []};
@@ -105,7 +117,7 @@ export function guessName(
   const halves = scored.filter(
     other =>
       Math.abs(other.at - best.at) === 1 &&
-      other.score >= best.score - NEARLY_AS_GOOD &&
+      (other.score >= best.score - NEARLY_AS_GOOD || completes(other, best)) &&
       namePlausibility(other.name) >= GARBLED &&
       other.name.length + best.name.length < LONGEST_SIGN &&
       !best.outline.includes(other.outline) &&

@@ -6,13 +6,19 @@ import {findChain, isClear, type FoundChain} from './find-chain';
 import {guessName} from './guess-name';
 import {shopKeys} from './shop-keys';
 import {tradeInBody, tradeInName} from './trades';
+import {BRANCH} from './wording';
 
 const MOST_HEADING_ROWS = 25;
 const MOST_FOOT_ROWS = 80;
 
 const textsOf = (rows: readonly Row[]) => rows.map(row => row.text);
 
-const HOSTS: ShopKind[] = ['supermarket', 'homeGoods', 'electronics', 'unknown'];
+const HOSTS: ShopKind[] = [
+  'supermarket',
+  'homeGoods',
+  'electronics',
+  'unknown',
+];
 
 /** Whether the chain is named only as the place of another shop's branch: ひばり食堂 イオン若葉店. */
 function isHost({chain}: FoundChain, heading: readonly Row[]): boolean {
@@ -24,7 +30,9 @@ function isHost({chain}: FoundChain, heading: readonly Row[]): boolean {
   const trade = tradeInName(name);
   const isTenant = trade
     ? !HOSTS.includes(trade)
-    : chain.isLandlord && name.length > 4 && namePlausibility(name) >= PLAUSIBLE;
+    : chain.isLandlord &&
+      name.length > 4 &&
+      namePlausibility(name) >= PLAUSIBLE;
   const elsewhere = textsOf(heading.filter((_, other) => other !== at));
   return isTenant && findChain(elsewhere, [])?.chain !== chain;
 }
@@ -48,7 +56,13 @@ export function readStore(
   const found = inHeading && isHost(inHeading, heading) ? undefined : named;
   if (found && isClear(found)) {
     const {name, kind} = found.chain;
-    return {name, kind, doubt: null, keys, otherNames: []};
+    return {
+      name,
+      kind,
+      doubt: found.isNearMatch ? 'guessed' : null,
+      keys,
+      otherNames: [],
+    };
   }
 
   const guess = guessName(heading, foot);
@@ -67,5 +81,11 @@ export function readStore(
   // Only one business takes in mail.
   const name = kind === 'post' && !guess.isClear ? '郵便局' : guess.name;
   const doubt = name ? 'guessed' : 'missing';
-  return {name, kind, doubt: guess.isClear ? null : doubt, keys, otherNames: guess.others};
+  return {
+    name,
+    kind,
+    doubt: guess.isClear ? null : doubt,
+    keys,
+    otherNames: guess.others,
+  };
 }
