@@ -62,16 +62,17 @@ function isMeal(items: readonly WordedItem[]): boolean {
 /** What the item's own row says, at a shop that may sell anything. */
 function generalGoods(
   {name, words, taxClass}: WordedItem,
-  isFoodShop: boolean,
+  shopKind: ShopKind,
 ): Goods | undefined {
+  const isFoodShop = tradeOf(shopKind).usual === 'food';
   const clear = goodsOf(words, taxClass);
   const edible = words.filter(({goods}) => isEdible(goods));
   const hint = words
     .filter(({goods, weight}) => !isEdible(goods) && weight > 2)
     .at(-1);
-  // Away from food shops, a food is often only what the thing is for: おにぎりケース.
+  // Among home goods, a food is often only what the thing is for: おにぎりケース.
   const isUtensil =
-    !isFoodShop &&
+    shopKind === 'homeGoods' &&
     !taxClass &&
     clear === 'food' &&
     hint &&
@@ -83,7 +84,11 @@ function generalGoods(
     sumOf(edible, ({length}) => length) /
     name.replace(/[^ぁ-ヶ一-鿿]/g, '').length;
   if (taxClass === 'standard') {
-    const signs = [isFoodShop, DRINK_SIZE.test(name), edible.some(isTelling)];
+    const signs = [
+      isFoodShop || shopKind === 'discount',
+      DRINK_SIZE.test(name),
+      edible.some(isTelling),
+    ];
     return (
       hint?.goods ?? (signs.filter(Boolean).length > 1 ? 'alcohol' : undefined)
     );
@@ -103,7 +108,7 @@ function goodsAt(shopKind: ShopKind, item: WordedItem): Goods | undefined {
         ),
         item.taxClass,
       )
-    : generalGoods(item, usual === 'food');
+    : generalGoods(item, shopKind);
 }
 
 /** Tills list goods by department and shoppers unload them by aisle, so an item is like the ones around it. */

@@ -77,6 +77,7 @@ function matchAt(name: Spelling, at: number, entry: Entry): KnownWord | null {
   const plain = sumOf(sounds, weightOfSound);
   const mayBeMisspelt =
     plain >= SURVIVES_MISSPELLING + Number(isCutOff) - edges / 4 &&
+    2 * misspelt.length <= length &&
     !misspelt.some(sound => sound >= '一');
   if (
     (misspelt.length > 0 && !mayBeMisspelt) ||

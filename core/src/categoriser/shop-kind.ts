@@ -15,6 +15,7 @@ const TRADES = {
   drugstore: {usual: 'household'},
   clinic: {usual: 'health', also: []},
   homeGoods: {usual: 'household'},
+  discount: {usual: 'household'},
   electronics: {usual: 'leisure'},
   clothing: {usual: 'clothing', also: ['household']},
   salon: {usual: 'clothing', also: []},

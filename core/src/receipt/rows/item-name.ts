@@ -1,4 +1,4 @@
-import {withLettersRestored} from '../names/restore-letters';
+import {withKatakanaRestored} from '../names/katakana';
 
 const anyOf = (...patterns: RegExp[]) =>
   patterns.map(({source}) => source).join('|');
@@ -57,8 +57,9 @@ export function withoutTrailingMarks(name: string): string {
 /** The label without what is a code or a tax mark on any receipt. Empty if no word is left. */
 export function nameOf(label: string): string {
   const name = withoutTrailingMarks(
-    withLettersRestored(label)
+    withKatakanaRestored(label)
       .replace(CODES_AND_NOTES, ' ')
+      .replace(/(?<=\d)m[1I|]/, 'ml')
       .replace(LEADING_MARKS, '')
       .replace(DEPARTMENT_CODE, '')
       .replace(LEADING_MARKS, ''),

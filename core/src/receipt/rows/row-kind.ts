@@ -1,4 +1,4 @@
-import {withKatakanaRestored} from '../names/restore-letters';
+import {withKatakanaRestored} from '../names/katakana';
 
 export type RowKind =
   /** No keyword: an item, or a label too garbled to know. */

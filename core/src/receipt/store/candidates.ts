@@ -1,5 +1,5 @@
 import type {Row} from '../rows/row';
-import {withLettersRestored} from '../names/restore-letters';
+import {withKatakanaRestored} from '../names/katakana';
 import {outlineOf} from '../text/outline';
 import {PHONE_NUMBER} from './shop-keys';
 import {ADDRESS, COMPANY, SENTENCE} from './wording';
@@ -33,7 +33,7 @@ const COLUMN_HEADINGS =
 const EDGES = /^(?:[^\p{L}\d]|ー|[ぁ-んァ-ヶ](?= \S{3}))+|[^\p{L}\d]+$/gu;
 
 const nameIn = (text: string) =>
-  withLettersRestored(text)
+  withKatakanaRestored(text)
     .replace(PHONE_NUMBER, '')
     .replace(/(\bTEL|\bFAX|電話|\/ ?係員|\s(店舗?)?(No|#)[\s.:]*\d).*/i, '')
     .replace(COMPANY, '')

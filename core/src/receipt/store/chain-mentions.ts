@@ -128,7 +128,8 @@ function certaintyOf(
   if (outline.includes(spelling.outline)) {
     if (
       // さくら寿司 holds くら寿司.
-      (spelling.isDistinctive && (at < 0 || startsWord || spelling.text.length > 4)) ||
+      (spelling.isDistinctive &&
+        (at < 0 || startsWord || spelling.text.length > 4)) ||
       (startsWord && isWordEdge(text, at + spelling.text.length))
     ) {
       return 1;

@@ -26,6 +26,7 @@ export const allChains = (): Chain[] => [
   ...chainsIn(retailers.DRUGSTORES, 'drugstore'),
   ...chainsIn(retailers.PHARMACIES, 'clinic'),
   ...chainsIn(retailers.HOME_GOODS, 'homeGoods'),
+  ...chainsIn(retailers.DISCOUNT_STORES, 'discount'),
   ...chainsIn(retailers.ELECTRONICS, 'electronics'),
   ...chainsIn(retailers.CLOTHING, 'clothing'),
   ...chainsIn(retailers.SALONS, 'salon'),

@@ -1,4 +1,4 @@
-import {withLettersRestored} from '../names/restore-letters';
+import {withKatakanaRestored} from '../names/katakana';
 import {bestOf} from '../ranking';
 import {outlineOf} from '../text/outline';
 import {chainMentions, type Mention} from './chain-mentions';
@@ -21,7 +21,8 @@ const BORROWED_NAMES =
 // Many chains share their name with a place.
 const STREET = /[市区郡][^\s\d]*(\d|丁目)/;
 
-const LONGER_NAME = /^.{2,4}(屋|堂|商店)$|^(?!.*(super|store|shop|japan))[a-z]{4,} [a-z]{4,}$/i;
+const LONGER_NAME =
+  /^.{2,4}(屋|堂|商店)$|^(?!.*(super|store|shop|japan))[a-z]{4,} [a-z]{4,}$/i;
 
 const LEAST_SCORE = 1.7;
 const CLEAR_SCORE = 2.6;
@@ -31,7 +32,10 @@ export const isClear = (found: FoundChain | undefined): boolean =>
   (found?.score ?? 0) >= CLEAR_SCORE;
 
 /** A short name is an everyday word, which shops of other trades take too: 喫茶ポプラ is no convenience store. */
-function isNamesake({chain, isDistinctive, length}: Mention, text: string): boolean {
+function isNamesake(
+  {chain, isDistinctive, length}: Mention,
+  text: string,
+): boolean {
   if (isDistinctive || BRANCH.test(text)) {
     return false;
   }
@@ -73,7 +77,7 @@ export function findChain(
   const scores = new Map<Chain, number>();
   const spelt = new Set<Chain>();
   [...stacked, ...heading, ...foot].forEach((row, at) => {
-    const text = withLettersRestored(row)
+    const text = withKatakanaRestored(row)
       .replace(BORROWED_NAMES, ' ')
       .replace(STREET, '');
     const mentions = chainMentions(text).filter(

@@ -16,6 +16,7 @@ const textsOf = (rows: readonly Row[]) => rows.map(row => row.text);
 const HOSTS: ShopKind[] = [
   'supermarket',
   'homeGoods',
+  'discount',
   'electronics',
   'unknown',
 ];

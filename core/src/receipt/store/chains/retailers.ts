@@ -18,17 +18,19 @@ export const PHARMACIES = `
 export const HOME_GOODS = `
 ダイソー/DAISO/大創産業, セリア/Seria, キャンドゥ/Can★Do/CanDo, ワッツ/Watts, 3COINS/スリーコインズ, Standard Products, THREEPPY,
 無印良品/MUJI/良品計画, ニトリ/NITORI/ニトリEXPRESS, デコホーム, IKEA/イケア, ロフト/LOFT, ハンズ/HANDS/東急ハンズ, Francfranc/フランフラン,
-フライングタイガー/Flying Tiger, ドン・キホーテ/Don Quijote/ドンキ/majica/驚安の殿堂, MEGAドン・キホーテ, 長崎屋, 東京インテリア, ナチュラルキッチン,
-アフタヌーンティー/Afternoon Tea, 中川政七商店, カインズ/CAINZ, コーナン/KOHNAN, コメリ/KOMERI, DCM, ホーマック/Homac, カーマ, ダイキ,
-ケーヨーデイツー, ナフコ/NAFCO, ビバホーム/VIVA HOME, スーパービバホーム, ジョイフル本田, 島忠/シマチュウ, ロイヤルホームセンター,
-ホームセンタームサシ, グッデイ/GooDay, ハンズマン, ジュンテンドー, ユニディ/Unidy, アヤハディオ, ダイユーエイト, サンデー, カンセキ, エンチョー,
-セキチュー, 伊東屋/Itoya, ユザワヤ, オカダヤ, 世界堂, 100円ハウスレモン, PLAZA STYLE/プラザスタイル, オーサムストア/AWESOME STORE,
-イルーシー300/illusie300, ラコレ/LAKOLE, KEYUCA/ケユカ, アクタス/ACTUS, unico, ZARA HOME, 212キッチンストア/212 KITCHEN STORE,
-スタディオクリップ/studio CLIP, ワンズテラス/one'sterrace, インキューブ, サンキューマート, 大塚家具, ジェーソン, 多慶屋, ダイシン, マキヤ,
+フライングタイガー/Flying Tiger, 東京インテリア, ナチュラルキッチン, アフタヌーンティー/Afternoon Tea, 中川政七商店, カインズ/CAINZ, コーナン/KOHNAN,
+コメリ/KOMERI, DCM, ホーマック/Homac, カーマ, ダイキ, ケーヨーデイツー, ナフコ/NAFCO, ビバホーム/VIVA HOME, スーパービバホーム, ジョイフル本田,
+島忠/シマチュウ, ロイヤルホームセンター, ホームセンタームサシ, グッデイ/GooDay, ハンズマン, ジュンテンドー, ユニディ/Unidy, アヤハディオ,
+ダイユーエイト, サンデー, カンセキ, エンチョー, セキチュー, 伊東屋/Itoya, ユザワヤ, オカダヤ, 世界堂, 100円ハウスレモン, PLAZA STYLE/プラザスタイル,
+オーサムストア/AWESOME STORE, イルーシー300/illusie300, ラコレ/LAKOLE, KEYUCA/ケユカ, アクタス/ACTUS, unico, ZARA HOME,
+212キッチンストア/212 KITCHEN STORE, スタディオクリップ/studio CLIP, ワンズテラス/one'sterrace, インキューブ, サンキューマート, 大塚家具, ダイシン,
 ホームセンターバロー, コーナンPRO, 建デポ, ジョイフルエーケー, ジョイフル山新, ホームワイド, ホームアシスト, ハンディホームセンター,
 スーパーセンタームサシ, ひらせいホームセンター, くろがねや, ホームセンターみつわ, ホームセンタータイム, ユーホー, 西村ジョイ, メイクマン, ケーヨーD2,
 ドイト, おうちDEPO, クラフトハートトーカイ, 貴和製作所, シモジマ, パッケージプラザ, オフィスベンダー, ペットのコジマ, イオンペット/PeTeMo, ペットエコ,
 ペットプラス, Coo&RIKU, ひごペット`;
+
+export const DISCOUNT_STORES = `
+ドン・キホーテ/Don Quijote/ドンキ/majica/驚安の殿堂, MEGAドン・キホーテ, 長崎屋, ジェーソン, 多慶屋, マキヤ`;
 
 export const ELECTRONICS = `
 ヤマダデンキ/ヤマダ電機/LABI/YAMADA DENKI/テックランド, ビックカメラ/BIC CAMERA, ヨドバシカメラ/ヨドバシ/yodobashi, ケーズデンキ/K's DENKI,

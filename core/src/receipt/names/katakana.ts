@@ -22,14 +22,3 @@ export const withKatakanaRestored = (text: string): string =>
   text
     .replace(LONG_VOWEL, 'ー')
     .replace(AMONG_KATAKANA, other => KATAKANA_OF[other] ?? other);
-
-const AMONG_CAPITALS =
-  /(?<=[A-Z])[口ロ]+(?=[A-Z])|(?<=[A-Z]{2})口|(?<=\b[A-Z]+)0(?=[A-Z]+\b)/g;
-const BEFORE_OR_AFTER_KA =
-  /(?<=[添追参])[カ力]口?(?![ァ-ヶー])|(?<![ァ-ヶー])[カ力]口?(?=[工熱湿糖盟])/g;
-
-/** Mends the letters that recognisers take for those of another script. */
-export const withLettersRestored = (text: string): string =>
-  withKatakanaRestored(text.replace(BEFORE_OR_AFTER_KA, '加'))
-    .replace(AMONG_CAPITALS, found => 'O'.repeat(found.length))
-    .replace(/(?<=\d)m[1I|]/, 'ml');
