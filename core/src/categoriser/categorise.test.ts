@@ -1,7 +1,9 @@
 import {categoriseItems} from './categorise';
+import {spellingOf} from './spelling';
+import {vocabulary} from './vocabulary';
 
 const categorise = (name, shopKind, taxClass = null) =>
-  categoriseItems([{name, taxClass}], shopKind)[0];
+  categoriseItems([{name, taxClass, unitPriceYen: 198}], shopKind)[0];
 
 test.each([
   ['国産豚こま切れ', 'unknown', 'food'],
@@ -14,6 +16,13 @@ test.each([
   ['かぜ薬', 'drugstore', 'health'],
   ['84円切手', 'convenience', 'phone'],
   ['ハイオク', 'transport', 'transport'],
+  ['ｺｰﾗｯｸ 60T', 'drugstore', 'health'],
+  ['ｺｰﾗ 500', 'drugstore', 'food'],
+  ['ﾎﾃﾄﾁﾂﾌｽ', 'discount', 'food'],
+  ['ﾀﾞｲｲﾁ ﾛｷｿﾆ', 'supermarket', 'health'],
+  ['ﾏｲﾙﾄﾞｸﾚﾝｼﾞﾝ', 'drugstore', 'clothing'],
+  ['コ-ヒ-', 'drugstore', 'food'],
+  ['おにぎりケース', 'homeGoods', 'household'],
   ['コミック', 'books', 'leisure'],
 ])('%s at a shop of kind %s is %s', (name, shopKind, category) => {
   expect(categorise(name, shopKind)).toBe(category);
@@ -37,3 +46,42 @@ test.each([
     expect(categorise('部門03', shopKind)).toBe(category);
   },
 );
+
+test.each([
+  ['ふわりん', 'drugstore', 'reduced', 'food'],
+  ['ふわりん', 'supermarket', 'standard', 'household'],
+  ['ふわりん ピーチ', 'drugstore', 'standard', 'household'],
+  ['ふわりん ピーチ 350ml', 'drugstore', 'standard', 'food'],
+  ['レジ袋', 'supermarket', 'reduced', 'household'],
+  ['カレー', 'unknown', 'reduced', 'food'],
+  ['カレー', 'unknown', 'standard', 'dining'],
+])(
+  '%s at a shop of kind %s and the %s rate is %s',
+  (name, shopKind, taxClass, category) => {
+    expect(categorise(name, shopKind, taxClass)).toBe(category);
+  },
+);
+
+test.each([
+  [['目薬', 'ふわりん', 'かぜ薬'], 'drugstore', 'health'],
+  [['目薬', 'ふわりん', '牛乳'], 'drugstore', 'household'],
+  [['セーター', 'ふわりん', 'レジ袋'], 'unknown', 'clothing'],
+])(
+  'the unknown second item of %j at a shop of kind %s is %s',
+  (names, shopKind, category) => {
+    const items = names.map(name => ({
+      name,
+      taxClass: null,
+      unitPriceYen: 198,
+    }));
+    expect(categoriseItems(items, shopKind)[1]).toBe(category);
+  },
+);
+
+test('no word is listed twice', () => {
+  const words = vocabulary()
+    .flatMap(([, lists]) => lists.join(' ').match(/\S+/g))
+    .map(word => spellingOf(word).sounds.join(''))
+    .sort();
+  expect(words.filter((word, at) => word === words[at + 1])).toEqual([]);
+});

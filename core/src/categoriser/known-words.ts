@@ -21,7 +21,9 @@ interface Entry extends Spelling {
 const HINT_WEIGHT = 2.5;
 // Below this, a voicing mark or a long vowel is all that tells two words apart: パン and バン, ビール and ビル.
 const SURVIVES_MISSPELLING = 4;
-const SHORTEST_CUT = 3;
+const SHORTEST_CUT = 4;
+// A shorter name would have fitted whole: カット is not カットバン cut off.
+const NARROWEST_TILL = 6;
 
 function indexByStart(): Map<string, Entry[]> {
   const index = new Map<string, Entry[]>();
@@ -57,7 +59,9 @@ function lengthAt(name: Spelling, at: number, {outline}: Entry): number {
     length++;
   }
   const isCutOff =
-    length >= Math.max(SHORTEST_CUT, outline.length * 0.6) &&
+    name.outline.length >= NARROWEST_TILL &&
+    length >= outline.length * 0.6 &&
+    length + Number(name.startsWord[at]) >= SHORTEST_CUT &&
     name.startsWord[at + length] !== false;
   return length === outline.length || isCutOff ? length : 0;
 }

@@ -10,9 +10,13 @@ test.each([
   expect(namePlausibility(name)).toBeGreaterThanOrEqual(0.8);
 });
 
-test.each(['ョーグルト', 'ヨーグ川ト', 'ヨ"グルト', '乍'])(
-  '%s looks misread',
-  name => {
-    expect(namePlausibility(name)).toBeLessThan(0.6);
-  },
-);
+test.each([
+  'ョーグルト',
+  'ヨーグ川ト',
+  'ヨ"グルト',
+  '乍',
+  'ポ中が7リ小ゆ',
+  'kk市qz',
+])('%s looks misread', name => {
+  expect(namePlausibility(name)).toBeLessThan(0.6);
+});

@@ -18,7 +18,7 @@ const WRAPPING_LENGTH = 14;
 
 // A model number, colour or size, printed under the name that it belongs to.
 const PARTICULARS =
-  /^(?=.*\d\d)[A-Z\d/-]{5,}$|^(?:カラー|色|サイズ|color|size)\s?[:/]/i;
+  /^(?=.*(?:\d\d|-.*\d))[A-Z\d/-]{5,}$|^(?:カラー|色|サイズ|color|size)\s?[:/]/i;
 
 const isDetail = (row: Row) => row.kind === 'text';
 

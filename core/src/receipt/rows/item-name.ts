@@ -5,7 +5,7 @@ const anyOf = (...patterns: RegExp[]) =>
 
 const CODES_AND_NOTES = new RegExp(
   anyOf(
-    /(?:JAN|ISBN|SKU|PLU|品番|型番|商品(?:コード|番号|CD)|(?<![ァ-ヶー一-鿿])コード)[\s:.]*[A-Z]*\d[A-Z\d-]{2,}/,
+    /(?:JAN|ISBN|SKU|PLU|品番|型番|商品(?:コード|番号|CD)|(?<![ァ-ヶー一-鿿])コード)[\s:.]*[A-Z-]*\d[A-Z\d-]{2,}/,
     /[([<][A-Z#]{0,3}-?\d{4}[\d-]*[)\]>]/,
     /(?:\b[A-Z]{1,2})?\d[\d-]{6,}\s?(?:JAN)?/,
     /[([<【](?:(?:[軽内外非込※*]|軽減|[内外]税|税[込抜]|非課税) ?(?:(?:0?8|10)%?)?|(?:8|10)%[軽内外]?)[)\]>】]/,
@@ -26,8 +26,8 @@ const LEADING_MARKS = new RegExp(
       `(?:${LEADING_TAX_MARK.source})(?: ?(?:0?8|10)%|(?:0?8|10)(?![\\d個本枚円])|[a-z](?=[\\s*※]))?`,
     ),
     /(?:8|10)%(?=\s)/,
-    // ※ is read as x, and a speck as one kana.
-    /[x×](?=\s|[ぁ-鿿])|X(?=\s)|ー+(?![\d])|-(?!\d)|(?![おご])[ぁ-ん](?=\s+[ァ-鿿]{2})|[ノメネン](?=\s+[ぁ-ん一-鿿]{2})/,
+    // ※ is read as x or %, and a speck as one kana.
+    /[x×%](?=\s|[ぁ-鿿])|\((?![^)]*\))|X(?=\s)|ー+(?![\d])|-(?!\d)|(?![おご])[ぁ-ん](?=\s+[ァ-鿿]{2})|[ノメネン](?=\s+[ぁ-ん一-鿿]{2})/,
   )})+`,
 );
 
@@ -35,7 +35,7 @@ const TRAILING_MARKS = new RegExp(
   `(?:${anyOf(
     /[\s*※#★☆◆●■.,:;|_=、。¥@([【「<-]/,
     new RegExp(`(?:${TRAILING_TAX_MARK.source})(?: ?(?:0?8|10)%?)?`),
-    /(?<![料金引割増])\s(?:8|10)%|(?<=[\sぁ-鿿)])[x×]|\sー|\t[ぁ-ん]/,
+    /(?<![料金引割増])\s(?:8|10)%|(?<=[\sぁ-鿿)])[x×%]|\sー|\t[ぁ-ん]/,
     // A stock number, or the weight that the scales showed.
     /\s#?\d{5,}|\s#\d+|\s\d+\. ?\dg/,
   )})$`,
@@ -49,7 +49,7 @@ const FIGURES =
   /\d ?[円引点個コ本枚名Llg](?![ァ-ー])|数量|単価|\(\w*\)|^\S?[軽内外]$/g;
 const WORD = /[ぁ-んァ-ヶ一-鿿]|[A-Za-z].*[A-Za-z]/;
 
-export function withoutTrailingMarks(name: string): string {
+function withoutTrailingMarks(name: string): string {
   const shorter = name.replace(TRAILING_MARKS, '');
   return shorter === name ? name : withoutTrailingMarks(shorter);
 }

@@ -3,12 +3,12 @@ import {findChain} from './find-chain';
 
 const nameIn = (heading, foot = []) => findChain(heading, foot)?.chain.name;
 
-test('knows several hundred chains, each by every one of its spellings', () => {
+test('knows over a thousand chains, each by every one of its spellings', () => {
   const chains = allChains();
   const unknown = chains.flatMap(({name, spellings}) =>
     spellings.filter(spelling => nameIn([spelling]) !== name),
   );
-  expect(chains.length).toBeGreaterThan(600);
+  expect(chains.length).toBeGreaterThan(1000);
   expect(unknown).toEqual([]);
 });
 
@@ -41,6 +41,10 @@ test.each([
   'カーライフみどり',
   '緑市宇佐美1-2-3',
   'スーパーみどり',
+  'さくら寿司',
+  'フジ商店',
+  'SUNNY SIDE',
+  'やましたストア',
 ])('sees no chain in %s', text => {
   expect(nameIn([text])).toBeUndefined();
 });

@@ -29,6 +29,23 @@ test.each([
     'アトリエこもれび若葉店',
   ],
   ['after a label', '事業者名:株式会社ひばり工房', 'ひばり工房'],
+  [
+    'under its label, among those of a card slip',
+    '取引区分 売上\n加盟店名\nひばり工房/係員3\n支払区分 一括',
+    'ひばり工房',
+  ],
+  [
+    'with レジ in it, over column headings',
+    'ひばりレジャー\n品名  数量  金額',
+    'ひばりレジャー',
+  ],
+  [
+    'under a garbled logo',
+    'ピ"ハゑり\nこもれび屋\nTEL 03-5550-1234',
+    'こもれび屋',
+  ],
+  ['under its trade', '御食事処\nひばり', '御食事処 ひばり'],
+  ['nowhere, though a branch does', '若葉台駅前店\nTEL 03-5550-1234', ''],
   ['in spaced letters', 'H I B A R I', 'HIBARI'],
   ['nowhere', '領収書\n2026/11/03 12:30', ''],
 ])('finds a name that stands %s', (_, heading, name) => {

@@ -35,3 +35,12 @@ test.each([
   const rows = parsedRows(`${name}\n緑市若葉町1-2-3\nTEL 03-5550-1234`);
   expect(readStore(rows, 3, 3)).toMatchObject({name, kind, doubt});
 });
+
+test.each([
+  ['ひばり食堂\nイトーヨーカドー若葉店', {name: 'ひばり食堂'}],
+  ['アトリエこもれび\nイオン若葉店', {name: 'アトリエこもれび'}],
+  ['スーパーマーケット\nヤオコー若葉店', {name: 'ヤオコー'}],
+  ['マツモト干ヨシ\n若葉店', {name: 'マツモトキヨシ'}],
+])('reads the heading %j as %j', (heading, store) => {
+  expect(readStore(parsedRows(heading), 2, 2)).toMatchObject(store);
+});
