@@ -29,7 +29,7 @@ const BOOKS = Object.entries({
     inventBook({categories, from: '2026-10-01', to: '2027-03-10', seed: 1}),
 });
 
-const firstSeed = wholeSetting('WALK_SEED', 1);
+const firstSeed = wholeSetting('WALK_SEED', 7);
 const walks =
   wholeSetting('WALK_STEPS', BOOKS.length * STEPS_PER_WALK) / STEPS_PER_WALK;
 
