@@ -1,4 +1,3 @@
-import type {Kind} from '@tsumoreshi/core/api/fields';
 import type {Day, MonthKey} from '@tsumoreshi/core/dates';
 import {isInPeriod, shiftPeriod, type Period} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
@@ -11,6 +10,7 @@ import {useEntries} from '../../hooks/use-entries';
 import {useToday} from '../../hooks/use-today';
 import {useAppNavigation} from '../../navigations/stack';
 import {AddMenu} from './components/add-menu';
+import {KeptView} from './components/kept-view';
 import {UnknownPeriod} from './components/period-states';
 import {PeriodStepper} from './components/period-stepper';
 import {useShownPeriod} from './use-shown-period';
@@ -40,26 +40,22 @@ interface ViewsProps {
 /** Apart from the screen, so that news of the period's fetch does not draw the header again. */
 function PeriodViews({view, period, onShowMonth, ...calendar}: ViewsProps) {
   const loaded = useEntries(period);
-  // Kept here, so that it outlasts the loading of another period.
-  const [kind, setKind] = useState<Kind>('expense');
-  if (loaded.state !== 'ready') {
-    return <UnknownPeriod {...loaded} />;
-  }
+  const ready = loaded.state === 'ready';
   const content = {period, entries: loaded.entries};
+  const views = {
+    list: <ListView {...content} />,
+    calendar: <CalendarView {...content} {...calendar} />,
+    graph: <GraphView {...content} onShowMonth={onShowMonth} />,
+  };
   return (
-    <>
-      {view === 'list' && <ListView {...content} />}
-      {view === 'calendar' && <CalendarView {...content} {...calendar} />}
-      {view === 'graph' && (
-        <GraphView
-          {...content}
-          kind={kind}
-          onChooseKind={setKind}
-          onShowMonth={onShowMonth}
-        />
-      )}
-      <ReadAhead period={period} />
-    </>
+    <View className="flex-1">
+      {VIEWS.map(name => (
+        <KeptView key={name} shown={ready && name === view}>
+          {views[name]}
+        </KeptView>
+      ))}
+      {ready ? <ReadAhead period={period} /> : <UnknownPeriod {...loaded} />}
+    </View>
   );
 }
 

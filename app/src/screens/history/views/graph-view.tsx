@@ -1,6 +1,6 @@
 import {kind as kindSchema, type Kind} from '@tsumoreshi/core/api/fields';
 import type {MonthKey} from '@tsumoreshi/core/dates';
-import {memo, useDeferredValue, useMemo} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Card} from '../../../components/card';
@@ -15,19 +15,16 @@ import {trendBars, trendPeriods} from '../figures/trend';
 import type {HistoryViewProps} from './view-props';
 
 interface Props extends HistoryViewProps {
-  kind: Kind;
-  onChooseKind: (kind: Kind) => void;
   onShowMonth: (month: MonthKey) => void;
 }
 
 export const GraphView = memo(function Graph({
   period,
   entries,
-  kind,
-  onChooseKind,
   onShowMonth,
 }: Props) {
   const {t} = useTranslation();
+  const [kind, setKind] = useState<Kind>('expense');
   const periods = useMemo(() => trendPeriods(period), [period]);
   const loaded = useEntriesByPeriod(periods);
   // The bars lie below the legend, so the ring is drawn without waiting for them.
@@ -52,7 +49,7 @@ export const GraphView = memo(function Graph({
                 label: t(KIND_LOOKS[value].name),
               }))}
               value={kind}
-              onChange={onChooseKind}
+              onChange={setKind}
             />
             <CategoryBreakdown period={period} entries={entries} kind={kind} />
           </Card>
