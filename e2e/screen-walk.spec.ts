@@ -44,6 +44,7 @@ for (let seed = firstSeed; seed < firstSeed + walks; seed++) {
         today,
         pageErrors,
         random: seededRandom(seed),
+        interest: seed % 2 ? 'entries' : 'settings',
         async newMember() {
           const member = await createMember(stack);
           const categories = await member.api.listCategories();

@@ -18,22 +18,31 @@ export function chooseText(random: Random, {keyboard}: Control, today: Day) {
     : random.pick<string>(isOdd ? ODD_WORDS : WORDS);
 }
 
-// Entries and what is done to them are what the totals depend on.
-const FAVOURED = inEachLanguage(({common}) => [
+const SETTINGS = inEachLanguage(({common}) => common.tabs.Settings);
+const SAVE = inEachLanguage(({common}) => common.save);
+const ABOUT_ENTRIES = inEachLanguage(({common}) => [
   common.tabs.History,
-  common.save,
   common.delete,
 ]).flat();
 
-const appealOf = ({name, role}: Control) =>
-  FAVOURED.includes(name) || (role === 'button' && name.includes('¥')) ? 4 : 1;
+/** What a walk is drawn to. Without one it would seldom get far enough in any direction. */
+const INTERESTS = {
+  entries: ({name, role}: Control) =>
+    ABOUT_ENTRIES.includes(name) || (role === 'button' && name.includes('¥')),
+  settings: ({name, role, place}: Control) =>
+    SETTINGS.includes(place) ? role !== 'tab' : SETTINGS.includes(name),
+};
+
+export type Interest = keyof typeof INTERESTS;
 
 /**
  * Chooses a control's index. It draws a family first, so that a long list does not crowd out
  * the button beside it, and each draw leans towards what has been tried least.
  */
-export function createChooser(random: Random) {
+export function createChooser(random: Random, interest: Interest) {
   const tries = new Map<string, number>();
+  const appealOf = (control: Control) =>
+    SAVE.includes(control.name) || INTERESTS[interest](control) ? 4 : 1;
 
   function draw(controls: Control[], by: 'family' | 'name') {
     const keyOf = (control: Control) => `${control.place}/${control[by]}`;

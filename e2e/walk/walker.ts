@@ -8,7 +8,7 @@ import type {Random} from '@tsumoreshi/dev/src/random';
 import {expect} from '../support/fixtures';
 import type {Member} from '../support/member';
 import type {Phone} from '../support/phone';
-import {chooseText, createChooser} from './choices';
+import {chooseText, createChooser, type Interest} from './choices';
 import {changeElsewhere} from './other-phone';
 import {
   listControls,
@@ -23,6 +23,7 @@ interface Start {
   page: Page;
   phone: Phone;
   random: Random;
+  interest: Interest;
   today: Day;
   pageErrors: Error[];
   /** Called at the start, and whenever the walk has deleted the account. */
@@ -47,7 +48,7 @@ export type Walker = Awaited<ReturnType<typeof startWalker>>;
 /** Uses the app at random. */
 export async function startWalker(start: Start) {
   const {page, phone, random, pageErrors, newMember} = start;
-  const choose = createChooser(random);
+  const choose = createChooser(random, start.interest);
   const calls = new Set<Request>();
   const steps: string[] = [];
   let {today} = start;
