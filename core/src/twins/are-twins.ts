@@ -1,0 +1,69 @@
+import type {EntryContent} from '../api/entries';
+import type {Payment} from '../api/fields';
+import {daysBetween} from '../dates';
+import {shopKindOf} from '../receipt/store/identify-shop';
+import {compareShops} from './compare-shops';
+
+/** An entry, a form's content or a file's row. What is left out is not known. */
+export interface TwinCandidate extends Pick<
+  EntryContent,
+  'kind' | 'refund' | 'date' | 'totalYen' | 'storeName' | 'payment'
+> {
+  imageHash?: string | null;
+  payerId?: string | null;
+  recurringId?: string | null;
+  /** The service whose statement it is a row of. */
+  statement?: string | null;
+}
+
+/** A shop may report a sale to the card company this many days late. No twins are further apart. */
+export const TWIN_DAYS = 3;
+
+// Two payments as large as a rent are not equal by chance.
+const TELLING_YEN = 10_000;
+
+const differ = <T>(a: T | null | undefined, b: T | null | undefined) =>
+  Boolean(a && b) && a !== b;
+
+/** A code payment or e-money may be charged to a card, and is then on the card's statement. */
+const isChargedTo = (card: TwinCandidate, payment: Payment | null) =>
+  Boolean(card.statement) &&
+  card.payment === 'card' &&
+  (payment === 'qr' || payment === 'emoney');
+
+/** A rule is often named for what it pays, as 家賃, so only a shop that one walks into speaks against it. */
+const mayBePayeeOf = (rule: TwinCandidate, other: TwinCandidate) =>
+  Boolean(rule.recurringId) &&
+  !other.recurringId &&
+  rule.totalYen >= TELLING_YEN &&
+  !shopKindOf(other.storeName ?? '');
+
+/** Whether two records are probably the same purchase. It only ever warns: nothing is deleted for it. */
+export function areTwins(a: TwinCandidate, b: TwinCandidate): boolean {
+  if (a.imageHash && a.imageHash === b.imageHash) {
+    return true;
+  }
+  if (
+    a.totalYen !== b.totalYen ||
+    a.kind !== b.kind ||
+    a.refund !== b.refund ||
+    differ(a.payerId, b.payerId) ||
+    (differ(a.payment, b.payment) &&
+      !isChargedTo(a, b.payment) &&
+      !isChargedTo(b, a.payment))
+  ) {
+    return false;
+  }
+  const isOfOtherSource = (a.statement ?? null) !== (b.statement ?? null);
+  const days = a.date === b.date ? 0 : Math.abs(daysBetween(a.date, b.date));
+  if (days > (isOfOtherSource ? TWIN_DAYS : 0)) {
+    return false;
+  }
+  const shops = compareShops(a.storeName, b.storeName, isOfOtherSource);
+  return (
+    shops === 'same' ||
+    (shops === 'unsure' && days === 0) ||
+    mayBePayeeOf(a, b) ||
+    mayBePayeeOf(b, a)
+  );
+}
