@@ -25,6 +25,7 @@ test('acceptance 10: entries of a deleted category show under Uncategorised', as
   await choice(page, 'Paw').click();
   await button(page, 'Save').click();
   await expect(button(page, 'Pets')).toBeVisible();
+  await expect(button(page, /Everything has been sent/)).toBeVisible();
   const pets = (await member.api.listCategories()).find(
     ({name}) => name === 'Pets',
   );

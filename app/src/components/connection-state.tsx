@@ -1,6 +1,9 @@
+import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
+import {useSync} from '../context/sync.context';
 import {useOnline} from '../hooks/use-online';
+import {useRefresh} from '../hooks/use-refresh';
 import {useUnsent} from '../hooks/use-unsent';
 import {useAppNavigation} from '../navigations/stack';
 import {AppText} from './app-text';
@@ -17,13 +20,15 @@ function Pill({icon, text}: {icon: IconName; text: string}) {
   );
 }
 
-/** Whether the phone is online, and how many entries have yet to reach the server. */
+/** Whether the phone is in touch with the server, and how many changes have yet to reach the server. */
 export function ConnectionState() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const online = useOnline();
-  const {queued, failed} = useUnsent();
-  const count = queued.length + failed.length;
+  const {refresh, refreshing} = useRefresh();
+  const {behind} = useSync().book;
+  const isBehind = useSyncExternalStore(behind.subscribe, behind.get);
+  const {count, queued} = useUnsent();
 
   if (count > 0) {
     const waiting = online ? 'cloud-upload-outline' : 'cloud-offline-outline';
@@ -33,7 +38,7 @@ export function ConnectionState() {
         onPress={() => navigation.navigate('Unsent')}
         className="min-h-11 justify-center px-1.5 active:opacity-70">
         <Pill
-          icon={failed.length > 0 ? 'alert-circle' : waiting}
+          icon={count > queued.length ? 'alert-circle' : waiting}
           text={t('common.unsent', {count})}
         />
       </Pressable>
@@ -46,13 +51,23 @@ export function ConnectionState() {
       </View>
     );
   }
+  // Also the way to refresh for those who cannot pull.
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('common.allSent')}
-      className="px-2.5">
-      <Icon name="cloud-done-outline" tone="white" />
-    </View>
+    <Pressable
+      role="button"
+      aria-label={t(isBehind ? 'unsent.behind' : 'common.allSent')}
+      accessibilityHint={t('common.refresh')}
+      aria-busy={refreshing}
+      onPress={refresh}
+      className="min-h-11 min-w-11 items-center justify-center px-1.5 active:opacity-70">
+      {isBehind ? (
+        <Pill icon="refresh" text={t('unsent.behind')} />
+      ) : (
+        <Icon
+          name={refreshing ? 'sync-outline' : 'cloud-done-outline'}
+          tone="white"
+        />
+      )}
+    </Pressable>
   );
 }

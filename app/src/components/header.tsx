@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from './app-text';
 import {IconButton} from './button';
 import {ConnectionState} from './connection-state';
+import {UpdateNotice} from './update-notice';
 
 export interface HeaderProps {
   title: string;
@@ -42,6 +43,7 @@ export function Header({title, back, actions}: HeaderProps) {
         {actions}
         <ConnectionState />
       </View>
+      <UpdateNotice />
     </View>
   );
 }

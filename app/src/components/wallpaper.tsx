@@ -1,21 +1,7 @@
-import {memo, useEffect, useId, useState} from 'react';
+import {memo, useId} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {CANVAS, presetOf, WALLPAPERS, type Design} from '../assets/wallpapers';
-import {useServices} from '../context/services.context';
-import {useSync} from '../context/sync.context';
-
-const PHOTO = 'photo:';
-
-type PhotoKey = `${typeof PHOTO}${string}`;
-
-export const photoKey = (id: string): PhotoKey => `${PHOTO}${id}`;
-
-export const isPhotoKey = (key: string | null): key is PhotoKey =>
-  key?.startsWith(PHOTO) ?? false;
-
-export const wallpaperFileName = (memberId: string, key: PhotoKey): string =>
-  `${memberId}-wallpaper-${key.slice(PHOTO.length)}.jpg`;
 
 function Drawing({design: {gradient, layers}}: {design: Design}) {
   const ground = useId();
@@ -46,38 +32,28 @@ function Drawing({design: {gradient, layers}}: {design: Design}) {
   );
 }
 
-/** Fills its parent with a preset, or with the member's photo if this phone has it. */
+interface Props {
+  wallpaperKey: string | null;
+  /** Shown in place of the preset. Undefined while it is looked for, so that the preset does not flash first. */
+  photoUri: string | null | undefined;
+}
+
+/** Fills its parent. */
 export const Wallpaper = memo(function Backdrop({
   wallpaperKey,
-}: {
-  wallpaperKey: string | null;
-}) {
-  const {files} = useServices();
-  const {memberId} = useSync();
-  const photoName = isPhotoKey(wallpaperKey)
-    ? wallpaperFileName(memberId, wallpaperKey)
-    : null;
-  // Undefined while looking, so that the preset does not flash before the photo.
-  const [uri, setUri] = useState<string | null>();
-
-  useEffect(() => {
-    if (photoName) {
-      files.locate(photoName).then(setUri, () => setUri(null));
-    }
-  }, [files, photoName]);
-
+  photoUri,
+}: Props) {
   return (
     <View aria-hidden testID="wallpaper" style={StyleSheet.absoluteFill}>
-      {!photoName || uri === null ? (
+      {photoUri === null && (
         <Drawing design={WALLPAPERS[presetOf(wallpaperKey)]} />
-      ) : (
-        uri !== undefined && (
-          <Image
-            source={{uri}}
-            resizeMode="cover"
-            style={StyleSheet.absoluteFill}
-          />
-        )
+      )}
+      {!!photoUri && (
+        <Image
+          source={{uri: photoUri}}
+          resizeMode="cover"
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

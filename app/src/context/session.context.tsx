@@ -12,7 +12,9 @@ import {useServices} from './services.context';
 
 const SessionContext = createContext<SessionStore | null>(null);
 
-type Props = PropsWithChildren<{onAccountDeleted?: (memberId: string) => void}>;
+type Props = PropsWithChildren<{
+  onAccountDeleted?: (accountKey: string) => void;
+}>;
 
 export function SessionProvider({onAccountDeleted, children}: Props) {
   const services = useServices();
@@ -30,8 +32,8 @@ export function useSessionState() {
 
 export function useSession() {
   const {signIn, signOut, deleteAccount} = useRequired(SessionContext);
-  const {state, member, expired} = useSessionState();
-  const memberId = member?.memberId ?? null;
+  const {state, client, expired} = useSessionState();
+  const memberId = client?.memberId ?? null;
   return useMemo(
     () => ({state, memberId, expired, signIn, signOut, deleteAccount}),
     [state, memberId, expired, signIn, signOut, deleteAccount],

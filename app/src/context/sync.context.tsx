@@ -13,37 +13,37 @@ const SyncContext = createContext<SyncClient | null>(null);
 /** Provides the signed-in member's data and keeps it in step with the server. Renders nothing for nobody. */
 export function SyncProvider({children}: PropsWithChildren) {
   const {network} = useServices();
-  const {member} = useSessionState();
+  const {client} = useSessionState();
 
   useEffect(() => {
-    if (!member) {
+    if (!client) {
       return;
     }
-    const sync = keepInSync(member, network);
-    const foreground = AppState.addEventListener(
-      'change',
-      state => state === 'active' && sync.wake(),
+    const sync = keepInSync(client, network);
+    const foreground = AppState.addEventListener('change', state =>
+      state === 'active' ? sync.wake() : sync.sleep(),
     );
     return () => {
       foreground.remove();
       sync.stop();
     };
-  }, [member, network]);
+  }, [client, network]);
 
-  // A new day can bring recurring entries, and a new month of points.
+  // A new day can be earned on again, and may begin a new month of points.
   const today = useToday();
   const lastDay = useRef(today);
   useEffect(() => {
     if (lastDay.current !== today) {
       lastDay.current = today;
-      void member?.refreshBook();
+      void client?.queryClient.invalidateQueries({queryKey: ['points']});
+      client?.book.refresh().catch(() => {});
     }
-  }, [member, today]);
+  }, [client, today]);
 
   return (
-    member && (
-      <SyncContext value={member}>
-        <QueryClientProvider client={member.queryClient}>
+    client && (
+      <SyncContext value={client}>
+        <QueryClientProvider client={client.queryClient}>
           {children}
         </QueryClientProvider>
       </SyncContext>

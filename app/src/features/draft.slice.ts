@@ -17,12 +17,12 @@ export const draftSlice = createSlice({
   reducers: {
     draftSaved(
       state,
-      {payload}: PayloadAction<{memberId: string; draft: Draft}>,
+      {payload}: PayloadAction<{accountKey: string; draft: Draft}>,
     ) {
-      state.byMember[payload.memberId] = payload.draft;
+      state.byMember[payload.accountKey] = payload.draft;
     },
-    draftDropped(state, {payload: memberId}: PayloadAction<string>) {
-      const {[memberId]: dropped, ...others} = state.byMember;
+    draftDropped(state, {payload: accountKey}: PayloadAction<string>) {
+      const {[accountKey]: dropped, ...others} = state.byMember;
       state.byMember = others;
     },
   },

@@ -1,30 +1,26 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
-import type {BudgetChange} from '@tsumoreshi/core/api/budgets';
+import {useMutation} from '@tanstack/react-query';
+import type {BudgetChange, BudgetKey} from '@tsumoreshi/core/api/budgets';
 import {useSync} from '../context/sync.context';
-import {nullIfGone} from '../middleware/backend-errors';
-import {without} from '../sync/record-lists';
+import type {BookRecords} from '../sync/cache/apply-changes';
+import {budgetId} from '../sync/settings/setting-kinds';
+import {listOf, useRecords} from './use-records';
 
-export const useBudgets = () => useQuery(useSync().queries.budgets);
+const budgetsOf = (records: BookRecords) => listOf(records, 'budgets');
+
+export const useBudgets = () => useRecords(budgetsOf);
 
 export function useSetBudget() {
-  const {api, queries, records} = useSync();
+  const {settings} = useSync().book;
   return useMutation({
-    mutationFn: (change: BudgetChange) => api.setBudget(change),
-    onSuccess: budget =>
-      records.change(queries.budgets, all => [
-        ...all.filter(other => other.categoryId !== budget.categoryId),
-        budget,
-      ]),
-    onError: () => records.doubt(queries.budgets),
+    mutationFn: (change: BudgetChange) =>
+      settings.save('budget', budgetId(change), change),
   });
 }
 
 export function useDeleteBudget() {
-  const {api, queries, records} = useSync();
+  const {settings} = useSync().book;
   return useMutation({
-    mutationFn: (id: string) => api.deleteBudget(id).catch(nullIfGone),
-    onSuccess: (_nothing, id) =>
-      records.change(queries.budgets, all => without(all, id)),
-    onError: () => records.doubt(queries.budgets),
+    mutationFn: (budget: BudgetKey) =>
+      settings.remove('budget', budgetId(budget)),
   });
 }

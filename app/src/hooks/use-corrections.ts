@@ -3,22 +3,21 @@ import type {Corrections} from '@tsumoreshi/core/api/corrections';
 import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
 import {useMemo} from 'react';
 import {useSync} from '../context/sync.context';
-import {oldestFirst} from '../sync/pending';
-import {useOutbox} from './use-outbox';
+import {NO_CORRECTIONS} from '../sync/cache/book-cache';
+import {oldestFirst} from '../sync/outbox/outbox';
+import {useEntryOperations} from './use-outbox';
 
-const NONE: Corrections = {stores: [], items: []};
-
-/** Whatever is known now, with those of unsent receipts on top. Reading a receipt never waits for them. */
+/** Whatever is known now, with those of unsent entries on top. Reading a receipt never waits for them. */
 export function useCorrections(): Corrections {
-  const {data = NONE} = useQuery(useSync().queries.corrections);
-  const {pending} = useOutbox();
+  const {data = NO_CORRECTIONS} = useQuery(useSync().book.queries.corrections);
+  const operations = useEntryOperations();
   return useMemo(
     () =>
-      oldestFirst(pending).reduce(
+      oldestFirst(operations.values()).reduce(
         (known, {corrections}) =>
           corrections ? mergeCorrections(known, corrections) : known,
         data,
       ),
-    [data, pending],
+    [data, operations],
   );
 }

@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../context/toast.context';
 import type {BookEntry} from '../models/book-entry';
-import {UNDO_WINDOW_MS} from '../sync/undo-holds';
+import {UNDO_WINDOW_MS} from '../sync/entries/undo-holds';
 import {useEntryActions} from './use-entry-actions';
 import {useErrorText} from './use-error-text';
 

@@ -135,7 +135,7 @@ test('an entry of a month that is not cached comes from the server, and follows 
   await becomes({state: 'gone'});
 });
 
-test('after a repeated answer the month is fetched again, since another phone may have moved on', async () => {
+test('a repeated answer does not hide that another phone has moved on', async () => {
   const id = uuid();
   const {result, becomes} = await renderForMember(services, () => ({
     ...useEntries(MARCH),
@@ -161,5 +161,5 @@ test('a delete that is still to be sent counts as unsent', async () => {
     ...useEntryActions(),
   }));
   await result.current.remove(entry);
-  await becomes({queued: [], failed: [], deletes: 1});
+  await becomes({count: 1, queued: [{deleting: true}]});
 });

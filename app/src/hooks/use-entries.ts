@@ -4,8 +4,8 @@ import {monthsCovering, type Period} from '@tsumoreshi/core/periods';
 import {useCallback, useMemo, useRef} from 'react';
 import {useSync} from '../context/sync.context';
 import type {BookEntry} from '../models/book-entry';
-import {overlay} from '../sync/overlay';
-import {useOutbox} from './use-outbox';
+import {overlay} from '../sync/entries/overlay';
+import {useEntryOperations, useOutbox} from './use-outbox';
 
 export interface PeriodEntries {
   /** Newest first. Only some of them unless the state is `ready`, so no total may be shown before. */
@@ -13,7 +13,7 @@ export interface PeriodEntries {
   /** `unavailable`: not cached, and the server cannot be reached. */
   state: 'loading' | 'ready' | 'unavailable';
   /** Why it is unavailable. */
-  error?: unknown;
+  error: unknown;
   refetch: () => Promise<void>;
 }
 
@@ -33,8 +33,9 @@ function useSameArray<Item>(items: Item[]): Item[] {
 
 /** One result for each period, in their order. It stays the same object until the entries change. */
 export function useEntriesByPeriod(wanted: readonly Period[]): PeriodEntries[] {
-  const {months: monthCache, outbox, queryClient} = useSync();
-  const unsent = useOutbox();
+  const {book, outbox, queryClient} = useSync();
+  const operations = useEntryOperations();
+  const outboxState = useOutbox(({state}) => state);
   const lastPeriods = useRef(wanted);
   const periods = (lastPeriods.current = replaceEqualDeep(
     lastPeriods.current,
@@ -44,21 +45,23 @@ export function useEntriesByPeriod(wanted: readonly Period[]): PeriodEntries[] {
     () => [...new Set(periods.flatMap(monthsCovering))],
     [periods],
   );
-  const queries = useMemo(() => keys.map(monthCache.query), [keys, monthCache]);
+  const queries = useMemo(() => keys.map(book.queries.month), [keys, book]);
   const results = useQueries({queries});
-  const error = results.find(({isError}) => isError)?.error;
+  const error = results.find(({data, isError}) => isError && !data)?.error;
   const months = useSameArray(
     results.map(
-      ({data, isError}): Month => data ?? (isError ? 'unavailable' : 'loading'),
+      ({data, isError}): Month =>
+        data?.entries ?? (isError ? 'unavailable' : 'loading'),
     ),
   );
 
   const refetch = useCallback(async () => {
     await Promise.all([
       outbox.load(),
+      book.refresh().catch(() => {}),
       ...queries.map(({queryKey}) => queryClient.refetchQueries({queryKey})),
     ]);
-  }, [outbox, queries, queryClient]);
+  }, [book, outbox, queries, queryClient]);
 
   return useMemo(
     () =>
@@ -69,9 +72,9 @@ export function useEntriesByPeriod(wanted: readonly Period[]): PeriodEntries[] {
         const cached = own.flatMap(month =>
           Array.isArray(month) ? month : [],
         );
-        const states = [unsent.state, ...own];
+        const states = [outboxState, ...own];
         return {
-          entries: overlay(cached, unsent.pending, period),
+          entries: overlay(cached, operations, period),
           state:
             (['unavailable', 'loading'] as const).find(state =>
               states.includes(state),
@@ -80,7 +83,7 @@ export function useEntriesByPeriod(wanted: readonly Period[]): PeriodEntries[] {
           refetch,
         };
       }),
-    [periods, keys, months, unsent, error, refetch],
+    [periods, keys, months, operations, outboxState, error, refetch],
   );
 }
 

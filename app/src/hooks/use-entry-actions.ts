@@ -1,4 +1,4 @@
 import {useSync} from '../context/sync.context';
 
-/** `add`, `change`, `remove`, `discard` and `waitForRegistration`. The same object for as long as the member is signed in. */
-export const useEntryActions = () => useSync().actions;
+/** `add`, `change`, `remove`, `requeue`, `discard` and `waitForRegistration`. The same object for as long as the book is open. */
+export const useEntryActions = () => useSync().book.entries;

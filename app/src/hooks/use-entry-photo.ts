@@ -18,7 +18,7 @@ export function useEntryPhoto({
   receiptImageKey,
 }: Pick<BookEntry, 'photoName' | 'receiptImageKey'>) {
   const {files} = useServices();
-  const {api} = useSync();
+  const {api} = useSync().book;
   return useQuery({
     queryKey: ['photo', receiptImageKey ?? photoName],
     async queryFn() {

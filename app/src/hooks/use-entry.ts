@@ -1,39 +1,36 @@
-import {notifyManager, useQuery} from '@tanstack/react-query';
-import {useCallback, useSyncExternalStore} from 'react';
+import {useQuery} from '@tanstack/react-query';
 import {useSync} from '../context/sync.context';
 import {nullIfGone} from '../middleware/backend-errors';
 import type {BookEntry} from '../models/book-entry';
-import {unsentEntry} from '../sync/overlay';
-import {usePending} from './use-outbox';
+import {shownEntry} from '../sync/entries/overlay';
+import {useOutbox} from './use-outbox';
+import {useQueryCache} from './use-query-cache';
 
 interface OneEntry {
   entry: BookEntry | undefined;
   /** `gone`: deleted. `unavailable`: not on this phone, and the server cannot be reached. */
   state: 'loading' | 'ready' | 'gone' | 'unavailable';
+  /** Why it is unavailable. */
   error: unknown;
   refetch: () => Promise<unknown>;
 }
 
 /** One entry, from the outbox, a cached month or the server, in that order. */
 export function useEntry(id: string): OneEntry {
-  const {api, months, queryClient} = useSync();
-  const pending = usePending(id);
-  const subscribe = useCallback(
-    (onChange: () => void) =>
-      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
-    [queryClient],
-  );
-  const cached = useSyncExternalStore(subscribe, () => months.find(id));
+  const {api, cache} = useSync().book;
+  const operation = useOutbox(({entries}) => entries.get(id));
+  const cached = useQueryCache(() => cache.peekEntry(id));
   const {data, error, refetch} = useQuery({
     queryKey: ['entry', id],
     queryFn: () => api.readEntry(id).catch(nullIfGone),
-    enabled: !pending && !cached,
+    enabled: !operation && !cached,
     gcTime: 0,
   });
 
-  const entry = pending ? unsentEntry(pending) : (cached ?? data ?? undefined);
-  if (entry || pending || data === null) {
-    return {entry, state: entry ? 'ready' : 'gone', error, refetch};
+  const known = cached ?? data ?? undefined;
+  const entry = operation ? shownEntry(operation, known) : known;
+  if (entry || operation || data === null) {
+    return {entry, state: entry ? 'ready' : 'gone', error: null, refetch};
   }
   return {entry, state: error ? 'unavailable' : 'loading', error, refetch};
 }

@@ -9,9 +9,12 @@ import {LIMIT_FIGURES} from '../locales/limit-figures';
 import {Offline, Refusal, Unreachable} from '../middleware/backend-errors';
 import {LocalFault} from '../utils/local-fault';
 
+// A rule of the book that refuses on the phone has no more than these.
+const refusalSchema = errorSchema.pick({code: true, reason: true});
+
 const isKnown = (code: string): code is ErrorCode => code in ERROR_STATUS;
 
-/** Puts into words anything that was thrown, or the stored `failure` of an entry. */
+/** Puts into words anything that was thrown, or the stored `failure` of a change. */
 export function useErrorText(): (error: unknown) => string {
   const {t} = useTranslation();
   return useCallback(
@@ -25,7 +28,7 @@ export function useErrorText(): (error: unknown) => string {
       const body =
         error instanceof Refusal
           ? error.body
-          : errorSchema.safeParse(error).data;
+          : refusalSchema.safeParse(error).data;
       if (!body) {
         return t(
           error instanceof Unreachable

@@ -1,15 +1,17 @@
-import {useSyncExternalStore} from 'react';
+import {useMemo, useSyncExternalStore} from 'react';
 import {useSync} from '../context/sync.context';
-import type {OutboxState} from '../sync/outbox';
-import type {Pending} from '../sync/pending';
+import {operationsIn, type EntryOperations} from '../sync/entries/overlay';
+import type {OutboxState} from '../sync/outbox/outbox';
 
-export function useOutbox(): OutboxState {
+/** Renders again only when the selected part changes. */
+export function useOutbox<Part>(select: (outbox: OutboxState) => Part): Part {
   const {outbox} = useSync();
-  return useSyncExternalStore(outbox.subscribe, outbox.get);
+  return useSyncExternalStore(outbox.subscribe, () => select(outbox.get()));
 }
 
-/** What is unsent of one entry. */
-export function usePending(id: string): Pending | undefined {
-  const {outbox} = useSync();
-  return useSyncExternalStore(outbox.subscribe, () => outbox.find(id));
+/** Those of the open book, to lay over its entries. */
+export function useEntryOperations(): EntryOperations {
+  const {key} = useSync().book;
+  const all = useOutbox(({entries}) => entries);
+  return useMemo(() => operationsIn(key, all), [key, all]);
 }

@@ -6,7 +6,7 @@ export const usePointSummary = () => useQuery(useSync().queries.pointSummary);
 
 /** Newest first, a page at a time. */
 export function useAwards() {
-  const {api, records} = useSync();
+  const {api, queries} = useSync();
   return useInfiniteQuery<AwardPage>({
     queryKey: ['points', 'awards'],
     queryFn: ({pageParam}) =>
@@ -14,6 +14,6 @@ export function useAwards() {
     // Null, because that is what undefined would come back from storage as.
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-    persister: records.persister,
+    persister: queries.persister,
   });
 }

@@ -1,38 +1,52 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
 import {useLanguage} from '../context/language.context';
 import {useSync} from '../context/sync.context';
 import type {MemberApi} from '../services/backend';
+import type {BookRecords} from '../sync/cache/apply-changes';
+import {ONLY} from '../sync/settings/setting-kinds';
+import {useRecords} from './use-records';
 
-export const useProfile = () => useQuery(useSync().queries.profile);
+const profileOf = ({book, profile}: BookRecords): Profile => ({
+  ...profile,
+  monthStartDay: book.monthStartDay,
+});
 
-function useProfileMutation<Input = void>(
-  call: (api: MemberApi, input: Input) => Promise<Profile>,
-) {
-  const {api, queries, queryClient, records} = useSync();
+/** Its month start day is the open book's. */
+export const useProfile = () => useRecords(profileOf);
+
+export function useChangeProfile() {
+  const {settings} = useSync().book;
   return useMutation({
-    mutationFn: (input: Input) => call(api, input),
-    onSuccess(profile) {
-      const before = queryClient.getQueryData<Profile>(
-        queries.profile.queryKey,
-      );
-      if (before?.cardLinkedAt !== profile.cardLinkedAt) {
-        void queryClient.invalidateQueries({queryKey: ['points']});
+    async mutationFn({monthStartDay, ...own}: ProfileChange) {
+      await settings.save('profile', ONLY, own);
+      if (monthStartDay) {
+        await settings.save('book', ONLY, {monthStartDay});
       }
-      return records.put(queries.profile, profile);
     },
-    onError: () => records.doubt(queries.profile),
   });
 }
 
-export const useChangeProfile = () =>
-  useProfileMutation((api, change: ProfileChange) => api.changeProfile(change));
+/** The partner has to answer, so a card is changed only online. */
+function useCardChange<Input = void>(
+  call: (api: MemberApi, input: Input) => Promise<Profile>,
+) {
+  const {api, book, queryClient} = useSync();
+  return useMutation({
+    mutationFn: (input: Input) => call(api, input),
+    async onSuccess(profile) {
+      void queryClient.invalidateQueries({queryKey: ['points']});
+      await book.cache.amendRecords({profile});
+      book.refresh().catch(() => {});
+    },
+  });
+}
 
 export function useLinkCard() {
   const language = useLanguage();
-  return useProfileMutation((api, cardNumber: string) =>
+  return useCardChange((api, cardNumber: string) =>
     api.linkCard(cardNumber, language),
   );
 }
 
-export const useUnlinkCard = () => useProfileMutation(api => api.unlinkCard());
+export const useUnlinkCard = () => useCardChange(api => api.unlinkCard());

@@ -1,31 +1,43 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import type {RecurringChange} from '@tsumoreshi/core/api/recurring';
+import {planOccurrences} from '@tsumoreshi/core/recurring/occurrences';
+import {useCallback} from 'react';
 import {useSync} from '../context/sync.context';
-import {nullIfGone} from '../middleware/backend-errors';
-import {withItem, without} from '../sync/record-lists';
+import type {BookRecords} from '../sync/cache/apply-changes';
+import {ruleValue} from '../sync/settings/setting-kinds';
+import {listOf, useRecords} from './use-records';
+import {useToday} from './use-today';
 
-export const useRecurring = () => useQuery(useSync().queries.recurring);
+/** By day of the month. The next dates are worked out here, since the server has none for an unsent rule. */
+export function useRecurring() {
+  const today = useToday();
+  return useRecords(
+    useCallback(
+      (records: BookRecords) =>
+        listOf(records, 'recurring')
+          .map(rule => ({
+            ...rule,
+            nextDate: planOccurrences(rule, today, new Set(rule.madeMonths))
+              .nextDate,
+          }))
+          .sort((a, b) => a.dayOfMonth - b.dayOfMonth),
+      [today],
+    ),
+  );
+}
 
-/** Adds or changes. The server makes the occurrences that are already due, so the book is fetched again. */
-export function useSaveRecurring() {
-  const {api, queries, records, refreshBook} = useSync();
+/** Adds a rule, or changes the one that its form `opened` with. The server makes the entries. */
+export function useSaveRecurring(opened?: RecurringChange) {
+  const {settings} = useSync().book;
   return useMutation({
     mutationFn: ({id, ...change}: RecurringChange & {id: string}) =>
-      api.saveRecurring(id, change),
-    async onSuccess(saved) {
-      await records.change(queries.recurring, all => withItem(all, saved));
-      void refreshBook();
-    },
-    onError: () => records.doubt(queries.recurring),
+      settings.save('recurring', id, change, opened && ruleValue(opened)),
   });
 }
 
 export function useDeleteRecurring() {
-  const {api, queries, records} = useSync();
+  const {settings} = useSync().book;
   return useMutation({
-    mutationFn: (id: string) => api.deleteRecurring(id).catch(nullIfGone),
-    onSuccess: (_nothing, id) =>
-      records.change(queries.recurring, all => without(all, id)),
-    onError: () => records.doubt(queries.recurring),
+    mutationFn: (id: string) => settings.remove('recurring', id),
   });
 }

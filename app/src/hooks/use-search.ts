@@ -11,22 +11,22 @@ import {
   fetchSearchPage,
   searchResults,
   type Page,
-} from '../sync/search';
-import {useOutbox} from './use-outbox';
+} from '../sync/entries/search';
+import {useEntryOperations} from './use-outbox';
 
 /** `data` has the matches of every page so far. It is the last search's until this one is answered, and undefined for an empty one. */
 export function useSearchResults(typed: string) {
-  const member = useSync();
-  const {pending} = useOutbox();
+  const {book} = useSync();
+  const operations = useEntryOperations();
   const q = typed.trim();
   return useInfiniteQuery({
     queryKey: ['search', 'entries', q],
-    queryFn: ({pageParam}) => fetchSearchPage(member, q, pageParam),
+    queryFn: ({pageParam}) => fetchSearchPage(book, q, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     select: useCallback(
-      ({pages}: {pages: Page[]}) => searchResults(pages, pending, q),
-      [pending, q],
+      ({pages}: {pages: Page[]}) => searchResults(pages, operations, q),
+      [operations, q],
     ),
     enabled: q !== '',
     placeholderData: q === '' ? undefined : keepPreviousData,
@@ -37,10 +37,10 @@ export function useSearchResults(typed: string) {
 
 /** `data` is `{purchases, failure}`, newest first. */
 export function usePurchases(query: PriceQuery) {
-  const member = useSync();
+  const {book} = useSync();
   return useQuery({
     queryKey: ['search', 'purchases', query],
-    queryFn: () => fetchPurchases(member, query),
+    queryFn: () => fetchPurchases(book, query),
     staleTime: 0,
     gcTime: 0,
   });

@@ -1,24 +1,43 @@
+import {useMutation} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import type {BookEntry} from '../models/book-entry';
-import {overlay} from '../sync/overlay';
+import {useSync} from '../context/sync.context';
+import type {Operation} from '../sync/outbox/operation';
+import {oldestFirst} from '../sync/outbox/outbox';
 import {useOutbox} from './use-outbox';
 
-interface Unsent {
-  queued: BookEntry[];
-  failed: BookEntry[];
-  /** How many deletes are still to be sent. Their entries are in neither list. */
-  deletes: number;
+/** The changes of every kind that the server does not have, newest first. */
+export function useUnsent() {
+  const {entries, settings} = useOutbox(outbox => outbox);
+  return useMemo(() => {
+    const all = oldestFirst<Operation>([
+      ...entries.values(),
+      ...settings.values(),
+    ])
+      .filter(({state}) => state !== 'accepted')
+      .reverse();
+    const only = (wanted: Operation['state']) =>
+      all.filter(({state}) => state === wanted);
+    return {
+      count: all.length,
+      queued: only('queued'),
+      failed: only('failed'),
+      /** What this phone has and a restored server lacks. */
+      offered: only('offered'),
+    };
+  }, [entries, settings]);
 }
 
-/** The entries of any month that the server does not have as they are shown, newest first. */
-export function useUnsent(): Unsent {
-  const {pending} = useOutbox();
-  return useMemo(() => {
-    const unsent = overlay([], pending);
-    return {
-      queued: unsent.filter(entry => entry.status === 'queued'),
-      failed: unsent.filter(entry => entry.status === 'failed'),
-      deletes: pending.size - unsent.length,
-    };
-  }, [pending]);
+/** Sends again, or drops, changes that failed or were offered. */
+export function useSettle(operations: Operation[]) {
+  const {book, sendAll} = useSync();
+  return useMutation({
+    async mutationFn(way: 'requeue' | 'discard') {
+      for (const operation of oldestFirst(operations)) {
+        await (operation.kind === 'entry'
+          ? book.entries[way](operation)
+          : book.settings[way](operation));
+      }
+    },
+    onSettled: () => void sendAll(),
+  });
 }

@@ -5,6 +5,8 @@ export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly body: ErrorBody,
+    /** How long the server asked to be left alone. */
+    readonly retryAfterMs = 0,
   ) {
     // The code alone: a reason can quote what the member typed, and messages reach crash reports.
     super(body.code);

@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-const call = () => phone.member.api.readProfile();
+const call = () => phone.client.api.readProfile();
 const moveClock = ms => jest.setSystemTime(Date.now() + ms);
 
 test('calls that are refused together share one refresh', async () => {
@@ -65,12 +65,12 @@ test.each([
         : proceed();
     await expect(call()).rejects.toBe(error);
     delete phone.faults.backend;
-    expect((await call()).id).toBe(phone.member.memberId);
+    expect((await call()).id).toBe(phone.client.memberId);
   },
 );
 
 test('a refused refresh signs the member out, and is no verdict on the call that needed it', async () => {
-  const {member} = phone;
+  const {client} = phone;
   moveClock(20 * MINUTE);
   phone.faults.backend = failing(
     /refreshSession/,
@@ -79,7 +79,7 @@ test('a refused refresh signs the member out, and is no verdict on the call that
   await expect(call()).rejects.toThrow(Unreachable);
   await quiet();
   expect(phone.session.get().expired).toBe(true);
-  await expect(member.api.readProfile()).rejects.toThrow(Unreachable);
+  await expect(client.api.readProfile()).rejects.toThrow(Unreachable);
 });
 
 test('tokens that the keychain would not take are used, and stored once it will', async () => {
@@ -91,5 +91,5 @@ test('tokens that the keychain would not take are used, and stored once it will'
   delete phone.faults.keychain;
   await call();
   await phone.restart();
-  expect((await call()).id).toBe(phone.member.memberId);
+  expect((await call()).id).toBe(phone.client.memberId);
 });

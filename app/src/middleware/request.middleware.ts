@@ -68,7 +68,9 @@ export const createSend =
         signal: abort.signal,
       });
       if (!response.ok) {
-        throw new Refusal(response.status, await asJson(errorSchema)(response));
+        const body = await asJson(errorSchema)(response);
+        const seconds = Number(response.headers.get('retry-after')) || 0;
+        throw new Refusal(response.status, body, seconds * 1000);
       }
       return await read(response);
     } catch (cause) {

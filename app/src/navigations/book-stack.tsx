@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useBook} from '../context/book.context';
 import {usePalette} from '../context/palette.context';
 import {CardLinkScreen} from '../screens/account/card-link.screen';
-import {UnsentScreen} from '../screens/home/unsent.screen';
+import {UnsentScreen} from '../screens/unsent/unsent.screen';
 import {entryScreens} from './entry/screens';
 import {historyScreens} from './history/screens';
 import {MainTabs} from './main-tabs';

@@ -1,6 +1,6 @@
 import type {Storage} from '../services/device/storage';
 import type {Services} from '../services/services';
-import {CACHE_ROOT} from './storage-keys';
+import {CACHE_ROOT, cachePrefix} from './storage-keys';
 
 export async function removeKeys(
   storage: Storage,
@@ -12,19 +12,27 @@ export async function removeKeys(
   }
 }
 
-export const clearCaches = (storage: Storage): Promise<void> =>
-  removeKeys(storage, key => key.startsWith(CACHE_ROOT));
+export const clearCaches = (
+  storage: Storage,
+  keptKey?: string,
+): Promise<void> =>
+  removeKeys(
+    storage,
+    key =>
+      key.startsWith(CACHE_ROOT) &&
+      !(keptKey && key.startsWith(cachePrefix(keptKey))),
+  );
 
 /** Removes as much as it can of what the phone holds for a member whose account is gone. */
-export async function wipeMember(
+export async function wipeAccount(
   {files, storage}: Pick<Services, 'files' | 'storage'>,
-  memberId: string,
+  accountKey: string,
 ): Promise<void> {
   const names = await files.list().catch(() => []);
   await Promise.allSettled([
-    removeKeys(storage, key => key.includes(memberId)),
+    removeKeys(storage, key => key.includes(accountKey)),
     ...names
-      .filter(name => name.startsWith(`${memberId}-`))
+      .filter(name => name.startsWith(`${accountKey}-`))
       .map(name => files.remove(name)),
   ]);
 }

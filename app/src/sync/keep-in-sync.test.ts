@@ -1,16 +1,16 @@
-import {receipt} from '@tsumoreshi/dev/src/contract/test/samples';
+import {addManual, receipt} from '@tsumoreshi/dev/src/contract/test/samples';
 import {
   quiet,
   signedInPhone,
 } from '@tsumoreshi/dev/src/memory-device/test/phone';
 import {keepInSync} from './keep-in-sync';
 
-let server, phone, onServer, sync;
+let server, phone, api, onServer, sync;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  ({server, phone, onServer} = await signedInPhone());
-  sync = keepInSync(phone.member, phone.network);
+  ({server, phone, api, onServer} = await signedInPhone());
+  sync = keepInSync(phone.client, phone.network);
 });
 afterEach(() => jest.useRealTimers());
 
@@ -23,7 +23,7 @@ async function queueWhileServerIsDown() {
 test('sends on launch', async () => {
   await queueWhileServerIsDown();
   await phone.restart();
-  keepInSync(phone.member, phone.network);
+  keepInSync(phone.client, phone.network);
   await quiet();
   expect(await onServer()).toHaveLength(1);
 });
@@ -45,11 +45,26 @@ test('sends within fifteen seconds of the server coming back, however long it wa
   expect(await onServer()).toHaveLength(1);
 });
 
+test("shows another phone's change within twenty seconds, but asks nothing in the background", async () => {
+  await quiet();
+  const entry = await addManual(api);
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(await phone.shown()).toEqual([entry]);
+
+  sync.sleep();
+  await api.deleteEntry(entry.id);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(await phone.shown()).toEqual([entry]);
+  sync.wake();
+  await quiet();
+  expect(await phone.shown()).toEqual([]);
+});
+
 test('prefetches only after the first screen has had its turn', async () => {
   await quiet();
-  expect(await phone.member.months.storedMonths()).toHaveLength(2);
+  expect((await phone.client.book.cache.indexes()).size).toBe(2);
   await jest.advanceTimersByTimeAsync(5_000);
-  expect(await phone.member.months.storedMonths()).toHaveLength(14);
+  expect((await phone.client.book.cache.indexes()).size).toBe(14);
 });
 
 test('leaves no timer once stopped', () => {

@@ -1,30 +1,46 @@
-import {isFinalRefusal} from '../middleware/backend-errors';
+import {isFinalRefusal, Refusal} from '../middleware/backend-errors';
 import type {Network} from '../services/device/network';
 import type {SyncClient} from './sync-client';
 
-const RETRY_EVERY_MS = 10_000;
+const ASK_EVERY_MS = 15_000;
 /** Long enough for the first screen to have loaded. */
 const PREFETCH_AFTER_MS = 2_000;
 
-/** Sends now, on reconnecting and on a timer, until stopped. Call `wake` when the app comes to the front. */
-export function keepInSync(member: SyncClient, network: Network) {
-  const {queryClient} = member;
+/** Asks for changes and sends: now, on reconnecting and on a timer. `wake` and `sleep` follow the app to the front and back. */
+export function keepInSync(client: SyncClient, network: Network) {
+  const {book, queryClient} = client;
+  let askTimer: ReturnType<typeof setTimeout> | undefined;
   let prefetchTimer: ReturnType<typeof setTimeout> | undefined;
+  let wasAnswered = true;
 
-  function wake() {
-    void member.sendAll();
-    void queryClient.refetchQueries(
-      {type: 'active', stale: true},
-      {cancelRefetch: false},
-    );
-    clearTimeout(prefetchTimer);
-    prefetchTimer = setTimeout(member.prefetch, PREFETCH_AFTER_MS);
+  function askAfter(delayMs: number) {
+    clearTimeout(askTimer);
+    askTimer = setTimeout(poll, delayMs);
   }
 
-  // A server that comes back, or a portal that lets the phone through, raises no network event.
-  function retry() {
-    void member.sendAll();
-    if (network.isOnline()) {
+  /** Resolves to whether the server answered. */
+  const ask = () =>
+    book.refresh().then(
+      () => true,
+      (error: unknown) => {
+        if (
+          askTimer &&
+          error instanceof Refusal &&
+          error.retryAfterMs > ASK_EVERY_MS
+        ) {
+          askAfter(error.retryAfterMs);
+        }
+        return false;
+      },
+    );
+
+  async function poll() {
+    askAfter(ASK_EVERY_MS);
+    const isAnswered = await ask();
+    // A server that comes back, or a portal that lets the phone through, raises no network event.
+    void (isAnswered && !wasAnswered ? client.sendAll() : client.sendDue());
+    wasAnswered = isAnswered;
+    if (isAnswered) {
       void queryClient.refetchQueries({
         type: 'active',
         fetchStatus: 'idle',
@@ -34,17 +50,41 @@ export function keepInSync(member: SyncClient, network: Network) {
     }
   }
 
-  const retryTimer = setInterval(retry, RETRY_EVERY_MS);
-  const stopListening = network.subscribe(online => online && wake());
+  function wake() {
+    askAfter(ASK_EVERY_MS);
+    // In that order, so that a restored server is noticed before anything is sent to it.
+    void ask().then(isAnswered => {
+      wasAnswered = isAnswered;
+      return client.sendAll();
+    });
+    void queryClient.refetchQueries(
+      {type: 'active', stale: true},
+      {cancelRefetch: false},
+    );
+    clearTimeout(prefetchTimer);
+    prefetchTimer = setTimeout(book.prefetch, PREFETCH_AFTER_MS);
+  }
+
+  function sleep() {
+    clearTimeout(askTimer);
+    clearTimeout(prefetchTimer);
+    askTimer = undefined;
+  }
+
+  const stopListening = network.subscribe(online => {
+    if (online) {
+      void (askTimer ? wake() : client.sendAll());
+    }
+  });
   wake();
 
   return {
     wake,
+    sleep,
     stop() {
       stopListening();
-      clearInterval(retryTimer);
-      clearTimeout(prefetchTimer);
-      member.endUndo();
+      sleep();
+      client.endUndo();
     },
   };
 }

@@ -25,21 +25,21 @@ test("a member's queue is neither shown to the next nor sent by them, and goes w
   await queue(3);
   await phone.session.signOut();
   await phone.signIn('b@example.com');
-  await phone.member.sendAll();
-  await phone.fetchMonths();
+  await phone.client.sendAll();
+  await phone.refresh();
   expect([await phone.shown(), await onServer()]).toEqual([[], []]);
 
   await phone.session.signOut();
   await phone.signIn('a@example.com');
-  await phone.member.sendAll();
+  await phone.client.sendAll();
   expect(await onServer()).toHaveLength(3);
 });
 
 test('signing out clears tokens and caches, even of replies that come later, and ends the session', async () => {
   const {refreshToken} = JSON.parse(await phone.keychain.read());
-  const {api} = phone.member;
-  const release = holdReplies(phone, /listEntries|refreshSession/);
-  void phone.fetchMonths();
+  const {api} = phone.client;
+  const release = holdReplies(phone, /readChanges|refreshSession/);
+  void phone.refresh();
   await quiet();
   server.expireAccessTokens();
   api.readProfile().catch(() => {});
@@ -50,10 +50,10 @@ test('signing out clears tokens and caches, even of replies that come later, and
   expect([
     await phone.keychain.read(),
     await phone.storage.getAllKeys(),
-  ]).toEqual([null, []]);
+  ]).toEqual([null, [expect.stringMatching(/^account/)]]);
   expect(phone.session.get()).toEqual({
     state: 'signedOut',
-    member: null,
+    client: null,
     expired: false,
   });
   await expect(server.refreshSession(refreshToken)).rejects.toThrow(
@@ -79,21 +79,21 @@ test("a call never goes out under another member's tokens", async () => {
   await phone.signIn('b@example.com');
   await phone.storage.setItem('session', mark);
   await phone.restart();
-  const {member} = phone;
-  await member.sendAll();
+  const {client} = phone;
+  await client.sendAll();
   await quiet();
-  expect(member.outbox.list()).toMatchObject([{version: null}]);
+  expect(client.outbox.list()).toMatchObject([{version: null}]);
   expect(phone.session.get().state).toBe('signedOut');
 });
 
 test('a session that the server ends says so, and keeps the queue', async () => {
   await queue();
   server.endSessions();
-  await phone.member.sendAll();
+  await phone.client.sendAll();
   await quiet();
   expect(phone.session.get()).toEqual({
     state: 'signedOut',
-    member: null,
+    client: null,
     expired: true,
   });
   await phone.signIn('a@example.com');
@@ -106,7 +106,7 @@ test('a locked keychain opens the book, and sends once it is unlocked', async ()
   await phone.add(receipt());
   expect(await phone.shown()).toMatchObject([{status: 'queued'}]);
   delete phone.faults.keychain;
-  await phone.member.sendAll();
+  await phone.client.sendAll();
   expect(await onServer()).toHaveLength(1);
 });
 
@@ -140,7 +140,7 @@ test('a session stored in format 1 opens', async () => {
     `{"format":1,"memberId":"${profile.id}","accessToken":"${accessToken}","refreshToken":"${refreshToken}","receivedAt":0}`,
   );
   await phone.restart();
-  expect(await phone.member.api.readProfile()).toEqual(profile);
+  expect(await phone.client.api.readProfile()).toEqual(profile);
 });
 
 describe('deleting the account', () => {
@@ -155,7 +155,7 @@ describe('deleting the account', () => {
     await phone.signIn('b@example.com');
     await queue();
     await phone.session.deleteAccount();
-    expect(others.flat()).toHaveLength(2);
+    expect(others.flat()).toHaveLength(3);
     expect(await left()).toEqual(others);
     expect(phone.session.get()).toMatchObject({
       state: 'signedOut',
@@ -190,7 +190,7 @@ describe('deleting the account', () => {
     async (_how, leave) => {
       await queue();
       await leave();
-      await phone.member?.sendAll();
+      await phone.client?.sendAll();
       await quiet();
       expect([
         await phone.storage.getAllKeys(),

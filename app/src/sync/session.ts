@@ -9,20 +9,29 @@ import {
 import {createMutex} from '../utils/mutex';
 import {createObservable} from '../utils/observable';
 import {parseStored} from '../utils/stored-json';
-import {clearCaches, wipeMember} from './clean-up';
+import {accountKeyOf} from './account-key';
+import {clearCaches, wipeAccount} from './clean-up';
 import {SESSION_KEY} from './storage-keys';
 import {
   openSyncClient,
+  type Identity,
   type SyncClient,
   type SyncServices,
 } from './sync-client';
 
 /** Says who is signed in. The keychain cannot: it may be locked, and on iOS it outlives an uninstall. */
-const markSchema = z.object({format: z.literal(1), memberId: z.string()});
+const markSchema = z.object({
+  format: z.literal(1),
+  memberId: z.string(),
+  /** Absent where version 1 of the app signed in. */
+  accountKey: z.string().optional(),
+  /** The server ended the session. The cache stays, since a restored server may lack what is in it. */
+  expired: z.boolean().optional(),
+});
 
 interface SessionState {
   state: 'loading' | 'signedOut' | 'signedIn';
-  member: SyncClient | null;
+  client: SyncClient | null;
   /** The session ended without the member asking. */
   expired: boolean;
 }
@@ -38,59 +47,76 @@ export type SessionStore = ReturnType<typeof createSession>;
  */
 export function createSession(
   services: SessionServices,
-  onAccountDeleted?: (memberId: string) => void,
+  onAccountDeleted?: (accountKey: string) => void,
 ) {
   const {backend, keychain, signInBrowser, storage} = services;
   const runExclusive = createMutex();
   const status = createObservable<SessionState>({
     state: 'loading',
-    member: null,
+    client: null,
     expired: false,
   });
-  let open: {member: SyncClient; vault: TokenVault} | null = null;
+  let open: {client: SyncClient; vault: TokenVault} | null = null;
 
-  function enter(memberId: string, vault: TokenVault): SyncClient {
+  const keepMark = ({accountKey, memberId}: Identity, expired?: true) =>
+    storage.setItem(
+      SESSION_KEY,
+      JSON.stringify({format: 1, memberId, accountKey, expired}),
+    );
+
+  function enter(identity: Identity, vault: TokenVault): SyncClient {
     const tokens = createTokenSource(
       backend,
       vault,
       accountIsDeleted => void onEnded(vault, accountIsDeleted),
     );
-    open = {member: openSyncClient(services, memberId, tokens), vault};
-    return open.member;
+    open = {client: openSyncClient(services, identity, tokens), vault};
+    return open.client;
   }
 
-  const show = (member: SyncClient | null, expired = false) =>
-    status.set({state: member ? 'signedIn' : 'signedOut', member, expired});
+  const show = (client: SyncClient | null, expired = false) =>
+    status.set({state: client ? 'signedIn' : 'signedOut', client, expired});
 
   async function leave(expired: boolean) {
     if (!open) {
       return null;
     }
-    const {member, vault} = open;
+    const {client, vault} = open;
     open = null;
     show(null, expired);
-    const [tokens] = await Promise.all([vault.empty(), member.close()]);
-    // What this misses goes at the next launch or sign-in.
-    await clearCaches(storage).catch(() => {});
+    const [tokens] = await Promise.all([vault.empty(), client.close()]);
+    if (!expired) {
+      // What this misses goes at the next launch or sign-in.
+      await clearCaches(storage).catch(() => {});
+    }
     return tokens;
   }
 
-  const end = (expired: boolean) =>
-    Promise.allSettled([storage.removeItem(SESSION_KEY), leave(expired)]);
+  const expire = (client: SyncClient) =>
+    Promise.allSettled([keepMark(client, true), leave(true)]);
+
+  /** Ties what version 1 of the app stored to the member's partner account. */
+  async function adopt(client: SyncClient) {
+    const profile = (await client.book.cache.records())?.profile;
+    if (profile) {
+      await accountKeyOf(storage, profile);
+      await keepMark(client);
+    }
+  }
 
   /** The tokens go last, so that after a kill the next launch is told again that the account is gone. */
-  async function forget(member: SyncClient) {
+  async function forget(client: SyncClient) {
     show(null);
-    onAccountDeleted?.(member.memberId);
-    await member.close();
-    await wipeMember(services, member.memberId);
-    await end(false);
+    onAccountDeleted?.(client.accountKey);
+    await client.close();
+    await wipeAccount(services, client.accountKey);
+    await Promise.allSettled([storage.removeItem(SESSION_KEY), leave(false)]);
   }
 
   const onEnded = (vault: TokenVault, accountIsDeleted: boolean) =>
     runExclusive(async () => {
       if (open?.vault === vault) {
-        await (accountIsDeleted ? forget(open.member) : end(true));
+        await (accountIsDeleted ? forget(open.client) : expire(open.client));
       }
     });
 
@@ -107,12 +133,21 @@ export function createSession(
         const [read] = await Promise.allSettled([storage.getItem(SESSION_KEY)]);
         const isKnown = read.status === 'fulfilled';
         const mark = isKnown ? parseStored(markSchema, read.value) : null;
-        show(
-          mark &&
-            enter(mark.memberId, createTokenVault(keychain, mark.memberId)),
+        if (!mark || mark.expired) {
+          show(null, mark?.expired);
+          if (isKnown && !mark) {
+            await Promise.allSettled([keychain.clear(), clearCaches(storage)]);
+          }
+          return;
+        }
+        const {memberId, accountKey = memberId} = mark;
+        const client = enter(
+          {accountKey, memberId},
+          createTokenVault(keychain, memberId),
         );
-        if (isKnown && !mark) {
-          await Promise.allSettled([keychain.clear(), clearCaches(storage)]);
+        show(client);
+        if (!mark.accountKey) {
+          await adopt(client).catch(() => {});
         }
       }),
 
@@ -127,17 +162,18 @@ export function createSession(
       const {profile, ...tokens} = await backend.openSession({...grant, nonce});
       await runExclusive(async () => {
         await leave(false);
-        await clearCaches(storage);
+        const accountKey = await accountKeyOf(storage, profile);
+        const identity = {accountKey, memberId: profile.id};
+        await clearCaches(storage, accountKey);
         const vault = createTokenVault(keychain, profile.id);
         await vault.keep(tokens);
-        await storage.setItem(
-          SESSION_KEY,
-          JSON.stringify({format: 1, memberId: profile.id}),
-        );
-        const member = enter(profile.id, vault);
-        await member.records.put(member.queries.profile, profile);
-        await member.records.put(member.queries.partners, partners);
-        show(member);
+        await keepMark(identity);
+        const client = enter(identity, vault);
+        await client.queryClient.prefetchQuery({
+          ...client.queries.partners,
+          queryFn: async () => partners,
+        });
+        show(client);
       });
     },
 
@@ -158,9 +194,9 @@ export function createSession(
         if (!open) {
           throw new Error('Nobody is signed in');
         }
-        const {member} = open;
-        await member.api.deleteAccount();
-        await forget(member);
+        const {client} = open;
+        await client.api.deleteAccount();
+        await forget(client);
       }),
   };
 }

@@ -1,11 +1,15 @@
 export const SESSION_KEY = 'session';
 export const CACHE_ROOT = 'cache/';
+export const ACCOUNT_ROOT = 'account/';
 
-/** The server has all of a cache, so a new format takes a new number and fetches again. */
-export const cachePrefix = (memberId: string) => `${CACHE_ROOT}1/${memberId}/`;
+/** The key of the member's own book. It is not the book's id, which a restored server can replace. */
+export const OWN_BOOK = 'own';
+
+export const cachePrefix = (accountKey: string) =>
+  `${CACHE_ROOT}1/${accountKey}/`;
 
 /** Nothing else has what is in the outbox, so its keys never change and each value names its format. */
-export const outboxPrefix = (memberId: string) => `outbox/${memberId}/`;
+export const outboxPrefix = (accountKey: string) => `outbox/${accountKey}/`;
 
 /** What follows the prefix, for the keys that have it. */
 export const namesUnder = (prefix: string, keys: string[]): string[] =>

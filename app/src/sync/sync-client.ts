@@ -1,19 +1,15 @@
 import {QueryClient} from '@tanstack/query-core';
-import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
+import type {PointOutcome} from '@tsumoreshi/core/api/points';
 import {Offline} from '../middleware/backend-errors';
 import type {TokenSource} from '../middleware/bearer.middleware';
 import type {Services} from '../services/services';
-import {createCacheStore} from './cache-store';
-import {createDelivery} from './delivery';
-import {createEntryActions} from './entry-actions';
-import {createMonthCache} from './month-cache';
-import {createOutbox} from './outbox';
-import {createPrefetch} from './prefetch';
-import {createRecordCache} from './record-cache';
-import {recordQueries} from './record-queries';
-import {createRegistrations} from './registrations';
-import {createSender} from './sender';
-import {createUndoHolds} from './undo-holds';
+import {openBook} from './book';
+import {createCacheStore} from './cache/cache-store';
+import {createMemberQueries} from './cache/member-queries';
+import {createUndoHolds} from './entries/undo-holds';
+import {createOutbox} from './outbox/outbox';
+import {createSender} from './outbox/sender';
+import {OWN_BOOK} from './storage-keys';
 
 export type SyncServices = Pick<
   Services,
@@ -21,6 +17,12 @@ export type SyncServices = Pick<
 >;
 
 export type SyncClient = ReturnType<typeof openSyncClient>;
+
+export interface Identity {
+  memberId: string;
+  /** Begins the name of everything that this phone keeps for the member. */
+  accountKey: string;
+}
 
 // Nothing pauses offline: a call fails at once, and `keepInSync` asks again when it is worth it.
 const createQueryClient = () =>
@@ -40,7 +42,7 @@ const createQueryClient = () =>
 /** Opens one signed-in member's data. Nothing is sent or fetched until something asks. */
 export function openSyncClient(
   services: SyncServices,
-  memberId: string,
+  {accountKey, memberId}: Identity,
   tokens: TokenSource,
 ) {
   const {backend, clock, files, network, storage} = services;
@@ -49,85 +51,48 @@ export function openSyncClient(
       network.isOnline() ? tokens.current() : Promise.reject(new Offline()),
     renew: refused => tokens.renew(refused),
   });
-
   const queryClient = createQueryClient();
-  const store = createCacheStore(storage, memberId);
-  const records = createRecordCache(queryClient, store);
-  const queries = recordQueries(backend, api, records);
-  const months = createMonthCache(queryClient, store, api);
-  const prefetch = createPrefetch(months, store, clock);
+  const store = createCacheStore(storage, accountKey);
+  const outbox = createOutbox(services, accountKey);
+  const pointOutcomes = new Map<string, PointOutcome>();
 
-  const outbox = createOutbox(services, memberId);
-  const registrations = createRegistrations();
+  const send = (key: string): Promise<void> => sender.send(key);
   const holds = createUndoHolds(id => void send(id));
-  const {send, sendAll} = createSender({
+  const book = openBook({
+    bookKey: OWN_BOOK,
+    api,
+    clock,
+    files,
+    holds,
+    memberId,
     outbox,
-    isHeld: (id): boolean => holds.has(id),
-    deliver: createDelivery({
-      api,
-      files,
-      outbox,
-      async acknowledge(ack, formerMonth) {
-        await months.acknowledge(ack, formerMonth);
-        queryClient.setQueriesData({queryKey: ['entry', ack.id]}, ack.entry);
-        await queryClient.invalidateQueries({queryKey: ['search']});
-      },
-      async onAccepted(answer, corrections) {
-        registrations.note(answer);
-        if (corrections) {
-          await records.change(queries.corrections, known =>
-            mergeCorrections(known, corrections),
-          );
-        }
-      },
-    }),
-    onSent(retried) {
-      // A repeated answer can be older than what the server now holds.
-      if (retried) {
-        void queryClient.invalidateQueries({queryKey: ['month']});
-      }
-      void queryClient.invalidateQueries({queryKey: ['points']});
-    },
+    queryClient,
+    send,
+    store,
+    onPoints: (entryId, points) => pointOutcomes.set(entryId, points),
+  });
+  const sender = createSender({
+    outbox,
+    deliver: book.deliver,
+    isHeld: ({id}) => holds.has(id),
+    onSent: () => book.refresh().catch(() => {}),
   });
   void outbox.load();
 
   return {
+    accountKey,
     memberId,
     api,
-    queryClient,
-    queries,
-    records,
-    months,
+    book,
     outbox,
-    registrations,
-    actions: createEntryActions({
-      clock,
-      files,
-      holds,
-      months,
-      outbox,
-      registrations,
-      send,
-    }),
-    sendAll,
+    queryClient,
+    queries: createMemberQueries(queryClient, store, backend, api),
+    sendAll: sender.sendAll,
+    sendDue: sender.sendDue,
     endUndo: holds.clear,
 
-    /** Stores what the member will want offline. */
-    async prefetch(): Promise<void> {
-      await prefetch.run();
-      await queryClient.prefetchQuery({
-        ...queries.corrections,
-        staleTime: Infinity,
-      });
-    },
-
-    /** For a change that may have touched any record. Resolves when what is on screen has been fetched. */
-    async refreshBook(): Promise<void> {
-      await queryClient.invalidateQueries({
-        predicate: ({queryKey}) => queryKey[0] !== 'photo',
-      });
-      void prefetch.runAfresh();
-    },
+    /** What a receipt earned, if it was accepted since launch. */
+    pointsOf: (entryId: string) => pointOutcomes.get(entryId) ?? null,
 
     async close(): Promise<void> {
       holds.clear();

@@ -89,7 +89,7 @@ export function createMemoryServices({
       }
       const session = createSession(services);
       await session.signIn();
-      await session.get().member?.close();
+      await session.get().client?.close();
       return {
         api,
         memberId: profile.id,

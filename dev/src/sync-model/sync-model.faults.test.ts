@@ -5,7 +5,7 @@ import {runModel} from './test/run';
 // A few seeds to a test, so that none comes near the time limit on a slow machine.
 describe.each([
   [1_000, 'the in-memory backend', 25, startMemoryServer],
-  [12, 'the real server', 1, startRealServer],
+  [100, 'the real server', 5, startRealServer],
 ])('%i runs on %s', (runs, _name, seedsPerTest, start) => {
   const happened = new Set();
   let server;
@@ -36,6 +36,8 @@ describe.each([
         'killed',
         'edited',
         'entry_overtaken',
+        'setting',
+        'offered',
         'receipt_in_future',
       ]),
     );

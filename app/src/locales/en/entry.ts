@@ -208,11 +208,10 @@ export const entry = {
     notUndone: 'The entry could not be brought back.',
     editAndResend: 'Edit and resend',
     resend: 'Send again',
-    resendAsNew: 'Sending it again saves it as a new manual entry.',
     resendWithoutPhoto:
       'Sending it again saves it as a manual entry, without the photo.',
     discardChange: 'Discard change',
     discardTitle: 'Discard this change?',
-    discardNote: 'Your book keeps the entry as the server has it.',
+    discardNote: 'Your book stays as the server has it.',
   },
 };

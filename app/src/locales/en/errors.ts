@@ -26,7 +26,7 @@ export const errors = {
     category_name_taken: 'You already have a category with this name.',
     entry_overtaken:
       'This entry was changed on another phone. Save again to keep your version.',
-    entry_deleted: 'This entry has been deleted.',
+    entry_deleted: 'This has been deleted.',
     body_too_large:
       'This is too much to send at once. The limit is {{bodyMegabytes}} MB.',
     photo_too_large:

@@ -17,15 +17,7 @@ export const home = {
   watch: 'Budgets to watch',
   recent: 'Recent entries',
   seeAll: 'See all',
-  failed_one: '{{count}} entry could not be registered.',
-  failed_other: '{{count}} entries could not be registered.',
+  failed_one: '{{count}} change could not be sent.',
+  failed_other: '{{count}} changes could not be sent.',
   seeWhy: 'See why',
-  unsent: {
-    title: 'Unsent entries',
-    failed: 'Needs your attention',
-    queued: 'Waiting to be sent',
-    queuedNote:
-      'These are safe on this phone and go by themselves once there is a connection. A receipt counts for points on the day it arrives.',
-    none: 'Everything has been sent.',
-  },
 };

@@ -8,6 +8,7 @@ import {icons} from './icons';
 import {points} from './points';
 import {settings} from './settings';
 import {transfer} from './transfer';
+import {unsent} from './unsent';
 
 export const en = {
   account,
@@ -20,4 +21,5 @@ export const en = {
   points,
   settings,
   transfer,
+  unsent,
 };

@@ -109,9 +109,9 @@ export const settings = {
     message: 'Your book stays in your account.',
     confirm: 'Sign out now',
     unsent_one:
-      '{{count}} entry has not been sent. It stays on this phone and will go when you sign in here again.',
+      '{{count}} change has not been sent. It stays on this phone and will go when you sign in here again.',
     unsent_other:
-      '{{count}} entries have not been sent. They stay on this phone and will go when you sign in here again.',
+      '{{count}} changes have not been sent. They stay on this phone and will go when you sign in here again.',
   },
   deleteAccount: {
     title: 'Delete account',

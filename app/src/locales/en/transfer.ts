@@ -136,7 +136,7 @@ export const transfer = {
       '{{count}} change has not been sent yet, so the file will not have it.',
     unsent_other:
       '{{count}} changes have not been sent yet, so the file will not have them.',
-    seeUnsent: 'See unsent entries',
+    seeUnsent: 'See unsent changes',
     start: 'Export as CSV',
     progress: 'Exporting… {{entries, number}}',
     empty: 'There are no entries to export.',

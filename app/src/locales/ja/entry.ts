@@ -203,11 +203,10 @@ export const entry: Japanese<typeof english> = {
     notUndone: '記録を元に戻せませんでした。',
     editAndResend: '修正して再送信',
     resend: '再送信',
-    resendAsNew: '再送信すると、新しい手入力の記録として保存します。',
     resendWithoutPhoto:
       '再送信すると、写真なしの手入力の記録として保存します。',
     discardChange: '変更を破棄',
     discardTitle: 'この変更を破棄しますか？',
-    discardNote: '記録はサーバーに保存されている状態に戻ります。',
+    discardNote: '家計簿はサーバーに保存されている状態に戻ります。',
   },
 };

@@ -32,7 +32,7 @@ export const errors: Japanese<typeof english> = {
     category_name_taken: '同じ名前のカテゴリがすでにあります。',
     entry_overtaken:
       'この記録は別の端末で変更されました。この内容を残すには、もう一度保存してください。',
-    entry_deleted: 'この記録は削除されています。',
+    entry_deleted: 'すでに削除されています。',
     body_too_large: '一度に送れる量（{{bodyMegabytes}}MB）を超えています。',
     photo_too_large:
       '写真が大きすぎます。上限は{{photoMegabytes}}MB、{{megapixels}}メガピクセルです。',

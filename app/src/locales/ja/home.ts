@@ -18,14 +18,6 @@ export const home: Japanese<typeof english> = {
   watch: '使いすぎに注意',
   recent: '最近の記録',
   seeAll: 'すべて見る',
-  failed_other: '登録できなかった記録が{{count}}件あります。',
+  failed_other: '送信できなかった変更が{{count}}件あります。',
   seeWhy: '理由を見る',
-  unsent: {
-    title: '未送信の記録',
-    failed: '確認が必要',
-    queued: '送信待ち',
-    queuedNote:
-      '端末に保存済みです。つながり次第、自動で送信します。レシートはサーバーに届いた日のポイント対象になります。',
-    none: 'すべて送信済みです。',
-  },
 };

@@ -111,7 +111,7 @@ export const settings: Japanese<typeof english> = {
     message: '家計簿はアカウントに残ります。',
     confirm: 'ログアウトする',
     unsent_other:
-      '未送信の記録が{{count}}件あります。この端末に残り、次にここでログインしたときに送信されます。',
+      '未送信の変更が{{count}}件あります。この端末に残り、次にここでログインしたときに送信されます。',
   },
   deleteAccount: {
     title: 'アカウントを削除',

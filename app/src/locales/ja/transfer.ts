@@ -129,7 +129,7 @@ export const transfer: Japanese<typeof english> = {
     from: '開始日',
     to: '終了日',
     unsent_other: '未送信の変更{{count}}件は、ファイルに含まれません。',
-    seeUnsent: '未送信の記録を見る',
+    seeUnsent: '未送信の変更を見る',
     start: 'CSVで書き出す',
     progress: '書き出し中… {{entries, number}}件',
     empty: '書き出す記録がありません。',

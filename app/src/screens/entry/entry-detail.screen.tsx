@@ -13,7 +13,6 @@ import type {ScreenProps} from '../../models/routes';
 import {EntryMissing} from './components/entry-missing';
 import {EntrySummary} from './components/entry-summary';
 import {FailedActions} from './components/failed-actions';
-import {FailureNotice} from './components/failure-notice';
 import {LineList} from './lines/line-list';
 import type {LinePlace} from './lines/line-parts';
 import {SavedLine} from './lines/saved-line';
@@ -70,8 +69,7 @@ export function EntryDetailScreen({
         rowOf={rowOf}
         above={
           <>
-            <FailureNotice failure={failure} />
-            {failure && <FailedActions entry={entry} />}
+            <FailedActions entryId={entryId} />
             <EntrySummary entry={entry} />
             {lines.length > 0 && (
               <View className="gap-0.5 pb-1 pt-2">

@@ -1,7 +1,9 @@
 import {itemsOf, typedEntryOf} from '@tsumoreshi/core/editing/manual-entry';
+import {correctionsOfEdit} from '@tsumoreshi/core/receipt/corrections';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../context/toast.context';
+import {useCorrections} from '../../hooks/use-corrections';
 import {useEntry} from '../../hooks/use-entry';
 import {useEntryActions} from '../../hooks/use-entry-actions';
 import type {BookEntry} from '../../models/book-entry';
@@ -18,13 +20,18 @@ function EntryForm({opened, current}: {opened: BookEntry; current: BookEntry}) {
   const navigation = useAppNavigation();
   const actions = useEntryActions();
   const toast = useToast();
+  const known = useCorrections();
   const {failure} = opened;
   const saving = useSaving(
-    content => actions.change(opened, content),
+    content =>
+      actions.change(
+        opened,
+        content,
+        correctionsOfEdit(opened, content, known),
+      ),
     () => {
       toast({message: t('common.saved')});
-      // A deleted entry is saved under a new id, so the screen behind has nothing left to show.
-      navigation.pop(failure?.code === 'entry_deleted' ? 2 : 1);
+      navigation.goBack();
     },
   );
   const shared = {

@@ -169,15 +169,18 @@ describe('a registered receipt', () => {
       await screen.findByText(/changed on another phone/);
     });
 
-    test('can be sent again as it was typed', async () => {
-      await press('Send again');
+    test('shows both versions, and can keep what was typed', async () => {
+      expect(screen.getByLabelText('On the other phone')).toHaveTextContent(
+        /Memotheirs/,
+      );
+      await press("Keep this phone's");
       await expectBook(phone.book, [{memo: 'mine'}]);
     });
 
     test('can have the change discarded', async () => {
-      await press('Discard change');
-      await press('Discard');
-      expect(await screen.findByText('theirs')).toBeOnTheScreen();
+      await press("Keep the other phone's");
+      await waitFor(() => expect(screen.queryAllByText('mine').length).toBe(0));
+      expect(screen.getByText('theirs')).toBeOnTheScreen();
     });
   });
 });

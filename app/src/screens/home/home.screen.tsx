@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Card} from '../../components/card';
+import {PullToRefresh} from '../../components/pull-to-refresh';
 import {Screen} from '../../components/screen';
 import {Skeleton} from '../../components/skeleton';
 import {Wallpaper} from '../../components/wallpaper';
@@ -11,6 +12,7 @@ import {useBook} from '../../context/book.context';
 import {useBudgets} from '../../hooks/use-budgets';
 import {useEntries} from '../../hooks/use-entries';
 import {useToday} from '../../hooks/use-today';
+import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {UnavailablePeriod} from '../history/components/period-states';
 import {DraftNotice} from '../receipt/components/draft-notice';
 import {AddButtons} from './components/add-buttons';
@@ -31,13 +33,15 @@ export function HomeScreen() {
   );
   const loaded = useEntries(period);
   const {entries, state} = loaded;
-  const room = useWallpaperRoom(wallpaperKey);
+  const photoUri = useWallpaperPhoto().uri;
+  const room = useWallpaperRoom(photoUri ? 'photo' : 'preset');
   const budgets = useBudgets().data;
 
   return (
     <Screen title={t('common.appName')} scrolls={false}>
-      <Wallpaper wallpaperKey={wallpaperKey} />
+      <Wallpaper wallpaperKey={wallpaperKey} photoUri={photoUri} />
       <ScrollView
+        refreshControl={<PullToRefresh />}
         onLayout={room.onViewLayout}
         contentContainerClassName="gap-3 px-4 pb-4">
         <View

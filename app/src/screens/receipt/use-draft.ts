@@ -9,21 +9,24 @@ export type DraftChange = (current: Draft) => Partial<Draft>;
 /** The signed-in member's receipt under review, if there is one. */
 export function useDraft() {
   const {files} = useServices();
-  const {memberId, outbox} = useSync();
+  const {accountKey, outbox} = useSync();
   const dispatch = useAppDispatch();
-  const draft = useAppSelector(state => state.draft.byMember[memberId]);
+  const draft = useAppSelector(state => state.draft.byMember[accountKey]);
 
   const change = useCallback(
     (changesTo: DraftChange) =>
       dispatch((_, getState) => {
-        const current = getState().draft.byMember[memberId];
+        const current = getState().draft.byMember[accountKey];
         if (current) {
           dispatch(
-            draftSaved({memberId, draft: {...current, ...changesTo(current)}}),
+            draftSaved({
+              accountKey,
+              draft: {...current, ...changesTo(current)},
+            }),
           );
         }
       }),
-    [dispatch, memberId],
+    [dispatch, accountKey],
   );
 
   function removePhoto() {
@@ -37,11 +40,11 @@ export function useDraft() {
     draft,
     change,
     replace(next: Draft) {
-      dispatch(draftSaved({memberId, draft: next}));
+      dispatch(draftSaved({accountKey, draft: next}));
       removePhoto();
     },
     drop() {
-      dispatch(draftDropped(memberId));
+      dispatch(draftDropped(accountKey));
       removePhoto();
     },
   };

@@ -30,7 +30,7 @@ const isBlank = ({lines, date, totalYen}: Reading) =>
 export function useReceiptReading(onDraft: () => void) {
   const {t} = useTranslation();
   const {crashReporter, files, gallery, textRecognition} = useServices();
-  const {memberId} = useSync();
+  const {accountKey} = useSync();
   const {categories} = useBook();
   const {replace} = useDraft();
   const errorText = useErrorText();
@@ -70,7 +70,7 @@ export function useReceiptReading(onDraft: () => void) {
 
   async function keep(uri: string, reading: Reading, isWanted: () => boolean) {
     const entryId = uuid();
-    const photoName = `${memberId}-${entryId}.jpg`;
+    const photoName = `${accountKey}-${entryId}.jpg`;
     const read = draftFromReading(reading, {
       ...known.current,
       categories,

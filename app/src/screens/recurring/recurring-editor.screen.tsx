@@ -26,13 +26,13 @@ export function RecurringEditorScreen({
   const {t} = useTranslation();
   const toast = useToast();
   const {rule} = route.params;
-  // Made once, so that saving again after a lost reply adds no second rule.
+  // Made once, so that a double tap adds no second rule.
   const [id] = useState(() => rule?.id ?? uuid());
   const {form, setKind, setCategory, setDay, setStart, setEnd} =
     useRecurringForm(rule);
   const {control, formState} = form;
   const values = form.watch();
-  const save = useSaveRecurring();
+  const save = useSaveRecurring(rule);
   const [deleting, setDeleting] = useState(false);
   const [farewell, setFarewell] = useState<string | null>(null);
 

@@ -71,15 +71,15 @@ it('shows what is wrong beside its field, and saves nothing', async () => {
   expect(await api.listRecurring()).toEqual([]);
 });
 
-it('keeps the form after a lost reply, and saves one rule', async () => {
+it('lists a rule that is not yet sent, and saves it once', async () => {
   const {services, api} = await openEditor();
   await fillIn('Amount', '￥１，２８０');
   services.backend.setMode('reply-lost');
   await press('Save');
-  await sees(/needs a connection/);
-  services.backend.setMode('online');
-  await press('Save');
   await sees('Next: Sat 10 Apr');
+  services.backend.setMode('online');
+  services.network.setOnline(true);
+  await screen.findByRole('button', {name: /Everything has been sent/});
   expect(await api.listRecurring()).toMatchObject([{amountYen: 1280}]);
 });
 

@@ -66,7 +66,7 @@ export function BudgetModal({
           icon="trash-outline"
           label={t('settings.budgets.remove')}
           busy={deleteBudget.isPending}
-          onPress={() => deleteBudget.mutate(budget.id, {onSuccess: onClose})}
+          onPress={() => deleteBudget.mutate(budget, {onSuccess: onClose})}
         />
       )}
     </Sheet>

@@ -8,12 +8,12 @@ import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import {GroupRow, RowGroup} from '../../components/row-group';
 import {Sheet} from '../../components/sheet';
+import {SwitchRow} from '../../components/switch-row';
 import {FormField} from '../../components/text-field';
 import {useBook, type ShownCategory} from '../../context/book.context';
 import {useAddCategory, useChangeCategory} from '../../hooks/use-categories';
 import {useSchemaForm} from '../../hooks/use-schema-form';
 import {IconChoices} from './components/icon-choices';
-import {SwitchRow} from '../../components/switch-row';
 import {DeleteCategoryModal} from './delete-category.modal';
 
 const schema = categorySchema.pick({name: true, icon: true, hidden: true});
@@ -28,7 +28,7 @@ interface Props {
 export function CategoryModal({kind, category, onClose}: Props) {
   const {t} = useTranslation();
   const {categories} = useBook();
-  // Fixed now, so that saving again after a lost reply adds it once.
+  // Fixed now, so that a double tap adds it once.
   const [id] = useState(() => category?.id ?? uuid());
   const [deleting, setDeleting] = useState(false);
   const {control, formState, handleSubmit, setError} = useSchemaForm(schema, {
@@ -61,7 +61,7 @@ export function CategoryModal({kind, category, onClose}: Props) {
       refuseName(name, namesake);
     } else if (category) {
       change.mutate(
-        {id, icon, hidden, ...(isNamed && {name})},
+        {opened: category, icon, hidden, ...(isNamed && {name})},
         {onSuccess: onClose},
       );
     } else {

@@ -5,12 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {presetOf} from '../../assets/wallpapers';
 import {GroupRow, RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
-import {isPhotoKey} from '../../components/wallpaper';
 import {useBook} from '../../context/book.context';
 import {useAppSelector} from '../../features/store';
 import {useBudgets} from '../../hooks/use-budgets';
 import {useDateText} from '../../hooks/use-date-text';
 import {useToday} from '../../hooks/use-today';
+import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {useAppNavigation} from '../../navigations/stack';
 import {SharingRow} from './components/sharing-row';
 import {DeleteAccountModal} from './delete-account.modal';
@@ -35,6 +35,7 @@ export function SettingsMenuScreen() {
   const {monthStartDay, wallpaperKey, cardLinkedAt, cardNumberMasked} =
     useBook().profile;
   const {language, appearance} = useAppSelector(state => state.preferences);
+  const photo = useWallpaperPhoto();
   const overall = useBudgets().data?.find(budget => budget.categoryId === null);
   const [open, setOpen] = useState<keyof typeof MODALS | null>(null);
   const OpenModal = open && MODALS[open];
@@ -75,7 +76,7 @@ export function SettingsMenuScreen() {
           tone="warning"
           title={t('settings.wallpaper.title')}
           note={t(
-            `settings.wallpaper.names.${isPhotoKey(wallpaperKey) ? 'photo' : presetOf(wallpaperKey)}`,
+            `settings.wallpaper.names.${photo.uri ? 'photo' : presetOf(wallpaperKey)}`,
           )}
           onPress={() => navigate('Wallpaper')}
         />

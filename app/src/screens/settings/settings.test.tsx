@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {failing} from '@tsumoreshi/dev/src/memory-device/memory-device';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
 import {fillIn, press, renderApp} from '../../test/render-app';
 
@@ -70,13 +71,13 @@ it('offers no way to delete Uncategorised', async () => {
   expect(screen.queryByText('Delete category')).toBeNull();
 });
 
-it('says that a budget needs a connection, and keeps what was typed', async () => {
+it('says that a budget could not be stored, and keeps what was typed', async () => {
   const {device} = await openSettings(/^Budget/);
   await press(/^Overall budget/);
   await fillIn('Amount per period', '50,000円');
-  device.network.setOnline(false);
+  device.faults.storage = failing(/setItem/);
   await press('Save');
-  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  expect(await screen.findByText(/free space/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount per period')).toHaveDisplayValue(
     '50,000円',
   );
@@ -131,6 +132,6 @@ it('warns before signing out with 3 queued entries', async () => {
   await press('Settings', 'tab');
   await press('Sign out');
   expect(
-    await screen.findByText(/^3 entries have not been sent/),
+    await screen.findByText(/^3 changes have not been sent/),
   ).toBeOnTheScreen();
 });

@@ -8,8 +8,7 @@ import {useUnsent} from '../../hooks/use-unsent';
 export function SignOutModal({onClose}: {onClose: () => void}) {
   const {t} = useTranslation();
   const signOut = useMutation({mutationFn: useSession().signOut});
-  const {queued, failed, deletes} = useUnsent();
-  const count = queued.length + failed.length + deletes;
+  const {count} = useUnsent();
   return (
     <Dialog
       icon="log-out-outline"

@@ -6,8 +6,9 @@ import {Button} from '../../components/button';
 import {Icon} from '../../components/icon';
 import {ErrorNotice} from '../../components/notice';
 import {Screen} from '../../components/screen';
-import {isPhotoKey, Wallpaper} from '../../components/wallpaper';
+import {Wallpaper} from '../../components/wallpaper';
 import {useBook} from '../../context/book.context';
+import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {useWallpaperChoice} from './use-wallpaper-choice';
 
 const PRESETS = Object.keys(WALLPAPERS) as Preset[];
@@ -16,7 +17,8 @@ export function WallpaperScreen() {
   const {t} = useTranslation();
   const {wallpaperKey} = useBook().profile;
   const choose = useWallpaperChoice();
-  const current = isPhotoKey(wallpaperKey) ? 'photo' : presetOf(wallpaperKey);
+  const {uri} = useWallpaperPhoto();
+  const current = uri ? 'photo' : presetOf(wallpaperKey);
   const choices: (Preset | 'photo')[] =
     current === 'photo' ? [...PRESETS, current] : PRESETS;
   const title = t('settings.wallpaper.title');
@@ -52,7 +54,8 @@ export function WallpaperScreen() {
               className={`rounded-hero border-[3px] p-0.5 ${choice === current ? 'border-link' : 'border-transparent'}`}>
               <View className="aspect-[3/5] items-end justify-end overflow-hidden rounded-[15px] p-1.5">
                 <Wallpaper
-                  wallpaperKey={choice === 'photo' ? wallpaperKey : choice}
+                  wallpaperKey={choice}
+                  photoUri={choice === 'photo' ? uri : null}
                 />
                 {choice === current && (
                   <View className="h-7 w-7 items-center justify-center rounded-full border-2 border-white bg-accent">

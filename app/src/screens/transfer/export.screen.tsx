@@ -5,8 +5,8 @@ import {Button} from '../../components/button';
 import {ErrorNotice, Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {Segments} from '../../components/segments';
-import {useOutbox} from '../../hooks/use-outbox';
 import {useToday} from '../../hooks/use-today';
+import {useUnsent} from '../../hooks/use-unsent';
 import type {ScreenProps} from '../../models/routes';
 import {HeroCard} from './components/hero-card';
 import {calendarYear, RangeFields} from './components/range-fields';
@@ -15,7 +15,7 @@ import {useExport} from './use-export';
 export function ExportScreen({navigation}: ScreenProps<'Export'>) {
   const {t} = useTranslation();
   const today = useToday();
-  const unsent = useOutbox().pending.size;
+  const unsent = useUnsent().count;
   const {exporting, written} = useExport();
   const [range, setRange] = useState<Period | null>(null);
   const file = exporting.data;

@@ -7,6 +7,7 @@ import {
 import {zaimFile} from '@tsumoreshi/dev/src/csv-files/zaim-file';
 import {failing} from '@tsumoreshi/dev/src/memory-device/memory-device';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
+import {en} from '../../locales/en';
 import {Unreachable} from '../../middleware/backend-errors';
 import {createSession} from '../../sync/session';
 import {press, renderApp, sees} from '../../test/render-app';
@@ -82,7 +83,7 @@ describe('import', () => {
     };
     await press(`Import ${LONG.entries} entries`);
     await sees('The import is not finished');
-    await sees(/needs a connection/);
+    await sees(en.errors.unreachable);
     await press('Continue');
     await sees('Import complete');
     expect(batches).toBe(3);
@@ -164,7 +165,7 @@ describe('export', () => {
       const session = createSession(phone);
       await session.signIn();
       phone.device.faults.backend = failing(/addEntry/, new Unreachable());
-      await session.get().member.actions.add({
+      await session.get().client.book.entries.add({
         id: crypto.randomUUID(),
         content: lunch('2027-03-10'),
       });

@@ -10,7 +10,7 @@ import {exportBook, WHOLE_BOOK} from '../../sync/transfer/export-book';
 
 /** Writes a range, or the whole book for null, and hands the file to the share sheet. */
 export function useExport() {
-  const {api} = useSync();
+  const {api} = useSync().book;
   const {shareSheet} = useServices();
   const navigation = useAppNavigation();
   const language = useLanguage();

@@ -21,7 +21,7 @@ type Step =
 
 export function useImportFlow() {
   const {documents} = useServices();
-  const {api, queries, queryClient, refreshBook} = useSync();
+  const {api, refresh} = useSync().book;
   const [step, setStep] = useState<Step>({name: 'choosing'});
   // Set while a file is being picked, read or sent, so that a double tap starts nothing twice.
   const running = useRef<AbortController | null>(null);
@@ -45,10 +45,7 @@ export function useImportFlow() {
           setStep({name: 'reading', fileName});
           const plan = await previewImport(api, document);
           // Afresh, so that no category is proposed which another phone has just made.
-          const book = await queryClient.fetchQuery({
-            ...queries.categories,
-            staleTime: 0,
-          });
+          const book = await api.listCategories();
           const mappings = proposeMappings(plan.categories, book, uuid);
           setStep({
             name: 'preview',
@@ -77,7 +74,7 @@ export function useImportFlow() {
           ? {name: 'done', job}
           : {name: 'interrupted', job, arrived, error},
       );
-      void refreshBook();
+      refresh().catch(() => {});
     });
 
   return {

@@ -1,5 +1,7 @@
-import {overlay} from '@tsumoreshi/app/src/sync/overlay';
+import {overlay} from '@tsumoreshi/app/src/sync/entries/overlay';
+import {awaitsMember} from '@tsumoreshi/app/src/sync/outbox/operation';
 import {createSession} from '@tsumoreshi/app/src/sync/session';
+import {shownRecords} from '@tsumoreshi/app/src/sync/settings/shown-records';
 import {monthsCovering} from '@tsumoreshi/core/periods';
 import {setImmediate} from 'node:timers/promises';
 import {v4 as uuid} from 'uuid';
@@ -21,8 +23,8 @@ export function createPhone(server) {
   const phone = {
     ...device,
     session: null,
-    get member() {
-      return phone.session.get().member;
+    get client() {
+      return phone.session.get().client;
     },
 
     async restart() {
@@ -38,17 +40,17 @@ export function createPhone(server) {
         },
       });
       await phone.session.restore();
-      await phone.member?.outbox.load();
+      await phone.client?.outbox.load();
     },
 
     async signIn(email) {
       grant = await server.authorise(email);
       await phone.session.signIn();
-      await phone.member.outbox.load();
+      await phone.client.outbox.load();
     },
 
     async keepPhoto(file) {
-      const photoName = `${phone.member.memberId}-${uuid()}.jpg`;
+      const photoName = `${phone.client.accountKey}-${uuid()}.jpg`;
       await device.files.keep(device.newPicture(file).uri, photoName);
       return photoName;
     },
@@ -60,38 +62,74 @@ export function createPhone(server) {
           ? (rest.photoName ?? (await phone.keepPhoto()))
           : undefined;
       const addition = {id: uuid(), content, photoName, ...rest};
-      await phone.member.actions.add(addition);
+      await phone.client.book.entries.add(addition);
       await quiet();
       return addition;
     },
 
     async change(opened, change) {
-      await phone.member.actions.change(opened, {...opened, ...change});
+      await phone.client.book.entries.change(opened, {...opened, ...change});
       await quiet();
     },
 
-    fetchMonths(period = BOTH_MONTHS) {
-      const {months, queryClient} = phone.member;
-      return Promise.all(
+    /** As pulling a screen down does. */
+    async refresh(period = BOTH_MONTHS) {
+      const {book, queryClient} = phone.client;
+      await book.refresh().catch(() => {});
+      await Promise.all(
         monthsCovering(period).map(month =>
-          queryClient.prefetchQuery({...months.query(month), staleTime: 0}),
+          queryClient.prefetchQuery({
+            ...book.queries.month(month),
+            staleTime: 0,
+          }),
         ),
       );
     },
 
     /** What a screen would list, without asking the server. */
     async shown(period = BOTH_MONTHS) {
-      const {months, outbox, queryClient} = phone.member;
-      await Promise.all(monthsCovering(period).map(months.restore));
-      const cached = monthsCovering(period).flatMap(
-        month => queryClient.getQueryData(['month', month]) ?? [],
+      const {book, outbox, queryClient} = phone.client;
+      const months = monthsCovering(period);
+      const queries = months.map(month =>
+        queryClient
+          .getQueryCache()
+          .build(queryClient, book.queries.month(month)),
       );
-      return overlay(cached, outbox.get().pending, period);
+      await Promise.all(months.map(book.cache.month));
+      const cached = queries.flatMap(({state}) => state.data?.entries ?? []);
+      return overlay(cached, outbox.get().entries, period);
+    },
+
+    /** The categories, budgets and so on as a screen would show them. */
+    async settings() {
+      const {book, outbox} = phone.client;
+      const cached = await book.cache.records();
+      return cached && shownRecords(cached, book.key, outbox.get().settings);
+    },
+
+    async saveSetting(...args) {
+      await phone.client.book.settings.save(...args);
+      await quiet();
+    },
+
+    unsent: () =>
+      phone.client.outbox.list().filter(({state}) => state !== 'accepted'),
+
+    /** Sends again, or discards, everything that waits for the member. */
+    async settle(way) {
+      const {book, sendAll} = phone.client;
+      for (const operation of phone.unsent().filter(awaitsMember)) {
+        await book[operation.kind === 'entry' ? 'entries' : 'settings'][way](
+          operation,
+        );
+      }
+      await sendAll();
     },
 
     async reconnect() {
       device.network.setOnline(true);
-      await phone.member.sendAll();
+      await phone.client.sendAll();
+      await quiet();
     },
   };
   return phone;
@@ -108,7 +146,7 @@ export async function signedInPhone() {
   await api.linkCard('7000111122223333', 'en');
   await phone.restart();
   await phone.signIn('a@example.com');
-  await phone.fetchMonths();
+  await phone.refresh();
   const onServer = async () => (await api.listEntries(BOTH_MONTHS)).entries;
   return {server, phone, api, onServer};
 }

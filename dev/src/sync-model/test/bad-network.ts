@@ -28,20 +28,15 @@ const portalCalls = {
 
 const lost = () => Promise.reject(new Unreachable('Lost'));
 
-/** Delays, loses and reorders calls, for `device.faults.backend`. `onReply` sees what the server answered. */
-export function createBadNetwork(chance, onReply) {
+/** Delays, loses and reorders calls, for `device.faults.backend`. */
+export function createBadNetwork(chance) {
   const held = [];
   const heldToTheEnd = [];
   let mended = false;
   const hold = (among = held) =>
     new Promise(resolve => (mended ? resolve() : among.push(resolve)));
 
-  async function around(name, proceed, args) {
-    async function arrive() {
-      const reply = await proceed();
-      onReply(name, reply);
-      return reply;
-    }
+  async function around(name, arrive, args) {
     const fates = {
       arrives: arrive,
       slowRequest: () => hold().then(arrive),

@@ -8,7 +8,7 @@ export function createBadPhone(server, network, chance, {counting}) {
   let onDeath = () => {};
 
   function die() {
-    phone.member?.endUndo();
+    phone.client?.endUndo();
     phone.kill();
     Object.assign(phone, {
       dead: true,

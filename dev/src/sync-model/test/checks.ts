@@ -1,14 +1,19 @@
-import assert from 'node:assert/strict';
 import {monthOf} from '@tsumoreshi/core/dates';
+import assert from 'node:assert/strict';
 import {BOTH_MONTHS} from '../../memory-device/test/phone';
 
-export const marksOf = entry => entry?.memo.split(' ') ?? [];
+/** Two fields, so that some edits merge and others conflict. */
+export const MARKED_FIELDS = ['memo', 'storeName'];
+
+export const marksOf = (entry, fields = MARKED_FIELDS) =>
+  fields.flatMap(field => entry?.[field]?.split(' ') ?? []);
 
 /** At any moment, a phone shows what it last confirmed for each entry that only it has touched. */
 export async function checkOwnWork({promises}, phone) {
-  const {memberId, queryClient} = phone.member;
+  const {book, memberId, queryClient} = phone.client;
   const isCached = date =>
-    queryClient.getQueryData(['month', monthOf(date)]) !== undefined;
+    queryClient.getQueryData(book.queries.month(monthOf(date)).queryKey) !==
+    undefined;
   const cachedMonths = [];
   let shown = null;
   await phone.attempt(async () => {
@@ -21,7 +26,7 @@ export async function checkOwnWork({promises}, phone) {
   for (const [id, {expected, writers, ...promise}] of shown ? promises : []) {
     const copies = shown
       .filter(entry => entry.id === id)
-      .map(({memo, date}) => ({memo, date}));
+      .map(({memo, storeName, date}) => ({memo, storeName, date}));
     if (promise.memberId !== memberId) {
       assert.deepEqual(copies, [], "Another member's entry is shown");
     } else if (writers.size > 1 || !writers.has(phone) || !expected) {
@@ -37,45 +42,41 @@ export async function checkOwnWork({promises}, phone) {
   }
 }
 
-/** Signs the member in on each phone, lets it finish, and compares the server with what was promised. */
-export async function checkSettled(run, {api, email, profile}) {
+/** Signs the member in, and sends all that can be sent. */
+export async function finish(run, phone, {email, profile}) {
+  if (phone.client?.memberId !== profile.id) {
+    await phone.signIn(email);
+  }
+  phone.client.endUndo();
+  // If the keychain failed to keep the newest tokens, the next call ends the session.
+  await phone.refresh();
+  await run.server.idle();
+  if (!phone.client) {
+    await phone.signIn(email);
+    await phone.refresh();
+  }
+  await phone.client.sendAll();
+}
+
+/** Lets each phone finish, and compares the server with what was promised. */
+export async function checkSettled(run, member) {
+  const {api, profile} = member;
   const failed = [];
   for (const phone of run.phones) {
-    if (phone.member?.memberId !== profile.id) {
-      await phone.signIn(email);
-    }
-    phone.member.endUndo();
-    // If the keychain failed to keep the newest tokens, the next call ends the session.
-    await Promise.allSettled([
-      phone.member.sendAll(),
-      phone.member.api.readProfile(),
-    ]);
-    await run.server.idle();
-    if (!phone.member) {
-      await phone.signIn(email);
-    }
-    await phone.member.sendAll();
-    const left = phone.member.outbox.list();
+    await finish(run, phone, member);
+    const left = phone.unsent();
     assert.ok(
-      left.every(pending => pending.failure && !pending.removal),
+      left.every(({state}) => state === 'failed'),
       'Something is still queued',
     );
-    failed.push(
-      ...(await phone.shown()).filter(({status}) => status === 'failed'),
-    );
+    failed.push(...left.filter(({kind}) => kind === 'entry'));
 
     const photos = (await phone.files.list()).filter(name =>
       name.startsWith(profile.id),
     );
     const needed = left.flatMap(({photoName}) => photoName ?? []);
     assert.ok(
-      // An entry that was deleted elsewhere had arrived, and so had its photo.
-      left.every(
-        ({photoName, failure}) =>
-          !photoName ||
-          photos.includes(photoName) ||
-          failure.code === 'entry_deleted',
-      ),
+      left.every(({photoName}) => !photoName || photos.includes(photoName)),
       "A failed entry's photo is gone",
     );
     assert.ok(
@@ -92,21 +93,30 @@ export async function checkSettled(run, {api, email, profile}) {
       'The book holds an entry that its member never saved',
     );
   }
-  for (const [id, {memberId, marks, deletes}] of run.promises) {
+  for (const [id, {memberId, marks, deletes, asked}] of run.promises) {
     const onServer = entries.filter(entry => entry.id === id);
-    const told = [...deletes.values()];
-    if (told.includes('done')) {
+    const waiting = failed.filter(operation => operation.id === id);
+    if (
+      [...deletes.values()].includes('done') &&
+      !asked &&
+      waiting.length === 0
+    ) {
       assert.equal(onServer.length, 0, 'A deleted entry is on the server');
-    } else if (memberId === profile.id && !told.includes('killed')) {
-      const kept = [
-        ...onServer,
-        ...failed.filter(entry => entry.id === id),
-      ].flatMap(marksOf);
-      assert.ok(
-        [...marks].every(mark => kept.includes(mark)),
-        'A confirmed change is lost',
-      );
     }
+    // A delete may take with it only what its member saw.
+    const accountedFor = [
+      ...[...onServer, ...waiting.map(({value}) => value)].flatMap(one =>
+        marksOf(one),
+      ),
+      ...[...deletes].flatMap(([{seen}, told]) =>
+        told === 'done' || told === 'killed' ? seen : [],
+      ),
+    ];
+    assert.ok(
+      memberId !== profile.id ||
+        [...marks].every(mark => accountedFor.includes(mark)),
+      'A confirmed change is lost',
+    );
   }
   for (const {id, failure} of failed) {
     const isShared = run.promises.get(id).writers.size > 1;
@@ -129,12 +139,12 @@ export async function checkSettled(run, {api, email, profile}) {
 
   const versions = list =>
     list
-      .map(({id, version}) => `${id} ${version}`)
+      .map(({id, revision}) => `${id} ${revision}`)
       .sort()
       .join();
   for (const phone of run.phones) {
-    await phone.fetchMonths();
-    const isSent = ({id}) => !phone.member.outbox.find(id);
+    await phone.refresh();
+    const isSent = ({id}) => !phone.unsent().some(one => one.id === id);
     assert.equal(
       versions((await phone.shown()).filter(isSent)),
       versions(entries.filter(isSent)),

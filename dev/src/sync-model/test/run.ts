@@ -6,25 +6,21 @@ import {createBadPhone} from './bad-phone';
 import {createBounds} from './bounds';
 import {createChance} from './chance';
 import {checkOwnWork, checkSettled} from './checks';
+import {checkRestore} from './restore';
+import {checkSettings} from './settings';
 import {MEMBER_STEPS, PHONE_STEPS, STEP_WEIGHTS} from './steps';
 
 const STEPS = 100;
+const RESTORE_EVERY = 5;
 
 function createRun(server, seed, tally, bounds) {
   const chance = createChance(seed);
-  /** The server's copies that a phone fetched after being overtaken, by id and version. */
-  const seen = new Map();
-  const network = createBadNetwork(
-    chance,
-    (name, reply) =>
-      name === 'readEntry' && seen.set(`${reply.id} ${reply.version}`, reply),
-  );
+  const network = createBadNetwork(chance);
   let marks = 0;
   return {
     server,
     chance,
     network,
-    seen,
     tally,
     emails: [`${uuid()}@example.com`, `${uuid()}@example.com`],
     phones: [
@@ -33,6 +29,8 @@ function createRun(server, seed, tally, bounds) {
     ],
     /** For each entry, what its member has been told. */
     promises: new Map(),
+    /** The same for each setting. */
+    settingPromises: new Map(),
     /** Photos whose entry was not confirmed, so that they still belong to a draft. */
     draftPhotos: new Set(),
     newMark: () => (++marks).toString(36),
@@ -57,7 +55,7 @@ async function takeStep(run) {
   await phone.revive();
   const step =
     PHONE_STEPS[name] ??
-    (phone.member ? MEMBER_STEPS[name] : PHONE_STEPS.changeMember);
+    (phone.client ? MEMBER_STEPS[name] : PHONE_STEPS.changeMember);
   await step(run, phone);
   // Otherwise the next step begins among this one's storage calls.
   if (!run.chance.oneIn(3)) {
@@ -65,7 +63,7 @@ async function takeStep(run) {
   }
 }
 
-async function play(run) {
+async function play(run, backUpAt) {
   const {server} = run;
   const members = [];
   for (const email of run.emails) {
@@ -76,7 +74,12 @@ async function play(run) {
     await member.api.linkCard(newTestCard(), 'en');
     members.push({...member, email});
   }
+  let restore;
   for (let step = 0; step < STEPS; step++) {
+    if (step === backUpAt) {
+      await server.idle();
+      restore = await server.backUp();
+    }
     await takeStep(run);
   }
   for (const phone of run.phones) {
@@ -87,11 +90,13 @@ async function play(run) {
   await server.idle();
   for (const phone of run.phones) {
     await phone.revive();
-    await (phone.member && checkOwnWork(run, phone));
+    await (phone.client && checkOwnWork(run, phone));
   }
-  for (const member of members) {
+  for (const member of members.reverse()) {
     await checkSettled(run, member);
+    await checkSettings(run, member);
   }
+  await (restore && checkRestore(run, members.at(-1), restore));
 }
 
 /** Two members share two phones through every kind of fault. Throws if a promise made to either is broken. */
@@ -99,7 +104,9 @@ export async function runModel(server, seed, tally) {
   const bounds = createBounds();
   const run = createRun(server, seed, tally, bounds);
   try {
-    await bounds.within(() => play(run));
+    await bounds.within(() =>
+      play(run, seed % RESTORE_EVERY === 0 && run.chance.below(STEPS)),
+    );
   } catch (cause) {
     throw new Error(`Seed ${seed}: ${cause.message}`, {cause});
   } finally {

@@ -1,6 +1,7 @@
 import {v4 as uuid} from 'uuid';
 import {manual, receipt} from '../../contract/test/samples';
-import {checkOwnWork, marksOf} from './checks';
+import {checkOwnWork, MARKED_FIELDS, marksOf} from './checks';
+import {changeSetting} from './settings';
 
 const DATES = ['2027-02-27', '2027-03-02', '2027-03-10'];
 /** The server refuses a receipt of this date. */
@@ -15,53 +16,70 @@ async function anyEntry({chance, promises}, phone, isWanted = () => true) {
   const known = [...promises.keys()].flatMap(
     id => shown.find(entry => entry.id === id && isWanted(entry)) ?? [],
   );
-  return phone.dead || !phone.member || known.length === 0
+  return phone.dead || !phone.client || known.length === 0
     ? null
     : chance.oneOf(chance.oneIn(2) ? known.slice(-1) : known);
 }
 
+/** The other version, which the member sees while an entry is in conflict. */
+const rivalOf = (phone, {id, failure}) =>
+  failure?.code === 'entry_overtaken'
+    ? phone.client.outbox.find(id)?.base
+    : null;
+
 async function discard(run, phone, entry) {
   const promise = run.promises.get(entry.id);
   promise.expected = null;
-  marksOf(entry).forEach(mark => promise.marks.delete(mark));
-  await phone.attempt(() => phone.member.actions.discard(entry));
+  marksOf(phone.client.outbox.find(entry.id)?.value).forEach(mark =>
+    promise.marks.delete(mark),
+  );
+  await phone.attempt(() => phone.client.book.entries.discard(entry));
 }
 
 async function save(run, phone) {
+  const {chance} = run;
   const opened = phone.form;
   const promise = run.promises.get(opened?.id);
   phone.form = null;
   if (!promise) {
     return;
   }
+  promise.asked ||= opened.failure?.code.startsWith('entry_');
   if (
     opened.failure &&
-    (opened.failure.code === 'entry_deleted' || run.chance.oneIn(4))
+    (phone.client.outbox.find(opened.id)?.deleting || chance.oneIn(4))
   ) {
     return discard(run, phone, opened);
   }
-  // Resending replaces what overtook the edit on purpose, so this member types that in as well.
-  const overtaker =
-    opened.failure && run.seen.get(`${opened.id} ${opened.version}`);
+  // Resending replaces the other version on purpose, so this member types that in as well.
   const mark = run.newMark();
-  const memo = [
-    ...new Set([...marksOf(opened), ...marksOf(overtaker), mark]),
-  ].join(' ');
-  const date = anyDate(run.chance);
+  const sources = [
+    opened,
+    rivalOf(phone, opened),
+    {[chance.oneOf(MARKED_FIELDS)]: mark},
+  ];
+  const typed = field =>
+    [...new Set(sources.flatMap(source => marksOf(source, [field])))].join(' ');
+  const written = {
+    memo: typed('memo'),
+    storeName: typed('storeName'),
+    date: opened.failure || chance.oneIn(2) ? anyDate(chance) : opened.date,
+  };
   const told = await phone.attempt(() =>
-    phone.member.actions.change(opened, {...opened, memo, date}),
+    phone.client.book.entries.change(opened, {...opened, ...written}),
   );
-  run.note(promise, phone, told, {memo, date}, mark);
+  run.note(promise, phone, told, written, mark);
 }
 
 async function open(run, phone) {
   phone.form = await anyEntry(run, phone);
 }
 
-/** What a signed-in member does. Each write adds a mark to the memo, so that a lost one can be named. */
+/** What a signed-in member does. Each write adds a mark to a field, so that a lost one can be named. */
 export const MEMBER_STEPS = {
   open,
   save,
+  changeSetting,
 
   async edit(run, phone) {
     await open(run, phone);
@@ -79,8 +97,12 @@ export const MEMBER_STEPS = {
   },
 
   async create(run, phone) {
-    const {actions, memberId} = phone.member;
-    const written = {memo: run.newMark(), date: anyDate(run.chance)};
+    const {book, memberId} = phone.client;
+    const written = {
+      memo: run.newMark(),
+      storeName: 'shop',
+      date: anyDate(run.chance),
+    };
     const addition = run.chance.oneIn(2)
       ? {
           id: uuid(),
@@ -94,7 +116,7 @@ export const MEMBER_STEPS = {
       writers: new Set(),
       deletes: new Map(),
     };
-    const told = await phone.attempt(() => actions.add(addition));
+    const told = await phone.attempt(() => book.entries.add(addition));
     if (told !== 'refused') {
       run.promises.set(addition.id, promise);
       run.note(promise, phone, told, written, written.memo);
@@ -109,7 +131,7 @@ export const MEMBER_STEPS = {
   async regret(run, phone) {
     const created = await MEMBER_STEPS.create(run, phone);
     await MEMBER_STEPS.remove(run, phone, ({id}) => id === created);
-    phone.member?.endUndo();
+    phone.client?.endUndo();
   },
 
   async remove(run, phone, isWanted) {
@@ -118,10 +140,14 @@ export const MEMBER_STEPS = {
       return;
     }
     const promise = run.promises.get(entry.id);
-    const removal = {promise, before: promise.expected};
+    const unsent = entry.failure && phone.client.outbox.find(entry.id)?.value;
+    const seen = [entry, rivalOf(phone, entry), unsent].flatMap(one =>
+      marksOf(one),
+    );
+    const removal = {promise, before: promise.expected, seen};
     phone.form = null;
     const told = await phone.attempt(async () =>
-      Object.assign(removal, await phone.member.actions.remove(entry)),
+      Object.assign(removal, await phone.client.book.entries.remove(entry)),
     );
     promise.deletes.set(removal, told);
     run.note(promise, phone, told, 'deleted');
@@ -138,13 +164,9 @@ export const MEMBER_STEPS = {
     }
   },
 
-  endUndo: (_run, phone) => phone.member.endUndo(),
-  timer: (_run, phone) => void phone.member.sendAll(),
-  fetch: (_run, phone) => void phone.fetchMonths(),
-  prefetch: (run, phone) =>
-    void phone.member.months
-      .download(run.chance.oneOf(['2027-02', '2027-03']))
-      .catch(() => {}),
+  endUndo: (_run, phone) => phone.client.endUndo(),
+  timer: (_run, phone) => void phone.client.sendAll(),
+  fetch: (_run, phone) => void phone.refresh(),
   look: checkOwnWork,
 };
 
@@ -178,7 +200,7 @@ export const STEP_WEIGHTS = {
   endUndo: 3,
   timer: 10,
   fetch: 8,
-  prefetch: 2,
+  changeSetting: 8,
   look: 10,
   release: 22,
   expireTokens: 2,

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/notice';
 import {useErrorText} from '../../../hooks/use-error-text';
 
-/** Why the server refused an entry, and what sending it again will do where that is not plain. */
+/** Why the server refused a change, and what sending it again will do where that is not plain. */
 export function FailureNotice({failure}: {failure: ErrorBody | undefined}) {
   const {t} = useTranslation();
   const errorText = useErrorText();
@@ -12,7 +12,6 @@ export function FailureNotice({failure}: {failure: ErrorBody | undefined}) {
   }
   const sentences = [
     errorText(failure),
-    failure.code === 'entry_deleted' && t('entry.detail.resendAsNew'),
     failure.code.startsWith('photo_') && t('entry.detail.resendWithoutPhoto'),
   ];
   return (

@@ -10,6 +10,7 @@ import {
   type RefObject,
 } from 'react';
 import {View} from 'react-native';
+import {PullToRefresh} from '../../../components/pull-to-refresh';
 import {sectionsOf, type BookDay, type DaySection} from '../figures/days';
 import {DayHeading} from './day-heading';
 import {SwipeRow} from './swipe-row';
@@ -72,6 +73,7 @@ export function DayList({listRef, period, days, header, footer}: Props) {
 
   return (
     <FlashList
+      refreshControl={<PullToRefresh />}
       ref={listRef}
       data={sections}
       renderItem={renderSection}

@@ -5,6 +5,7 @@ import {ScrollView} from 'react-native';
 import {Button} from '../../../components/button';
 import {EmptyState} from '../../../components/empty-state';
 import {Notice} from '../../../components/notice';
+import {PullToRefresh} from '../../../components/pull-to-refresh';
 import {Skeleton} from '../../../components/skeleton';
 import {Unavailable} from '../../../components/unavailable';
 import type {PeriodEntries} from '../../../hooks/use-entries';
@@ -31,7 +32,9 @@ export function UnavailablePeriod({error, refetch}: PeriodEntries) {
 /** Stands in for a period that is not wholly known, so that a part of it is never shown as its total. */
 export function UnknownPeriod(loaded: PeriodEntries) {
   return (
-    <ScrollView contentContainerClassName="p-4">
+    <ScrollView
+      refreshControl={<PullToRefresh />}
+      contentContainerClassName="p-4">
       {loaded.state === 'loading' ? (
         <Skeleton />
       ) : (

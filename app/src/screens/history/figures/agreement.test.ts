@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {entryContentSchema} from '@tsumoreshi/core/api/entries';
 import {lineYen} from '@tsumoreshi/core/api/lines';
 import {
@@ -11,7 +10,8 @@ import {sumOf} from '@tsumoreshi/core/money';
 import {periodContaining} from '@tsumoreshi/core/periods';
 import {item, manual} from '@tsumoreshi/dev/src/contract/test/samples';
 import fc from 'fast-check';
-import {overlay} from '../../../sync/overlay';
+import {randomUUID} from 'node:crypto';
+import {overlay} from '../../../sync/entries/overlay';
 import {categoryRing, partsInCategory} from './categories';
 import {bookDays, calendarWeeks, dayTotals} from './days';
 import {trendBars, trendPeriods} from './trend';
@@ -87,6 +87,7 @@ const anyEntryOf = kind =>
         drawn.lines.length > 0 ? sumOf(drawn.lines, lineYen) : drawn.totalYen,
       id: randomUUID(),
       version: 1,
+      revision: 1,
       registeredAt: `${drawn.date}T03:00:00.000Z`,
     }))
     .filter(entry => entryContentSchema.safeParse(entry).success);

@@ -4,6 +4,7 @@ import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Card} from '../../../components/card';
+import {PullToRefresh} from '../../../components/pull-to-refresh';
 import {Segments} from '../../../components/segments';
 import {useEntriesByPeriod} from '../../../hooks/use-entries';
 import {CategoryBreakdown} from '../components/category-breakdown';
@@ -37,7 +38,9 @@ export const GraphView = memo(function Graph({
   const hasAnyEntry = loaded.some(one => one.entries.length > 0);
 
   return (
-    <ScrollView contentContainerClassName="gap-3 px-4 pb-4 pt-3">
+    <ScrollView
+      refreshControl={<PullToRefresh />}
+      contentContainerClassName="gap-3 px-4 pb-4 pt-3">
       <PeriodTotals entries={entries} />
       {hasAnyEntry ? (
         <>

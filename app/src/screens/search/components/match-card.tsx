@@ -9,7 +9,7 @@ import {EntryRow} from '../../../components/entry-row';
 import {Icon} from '../../../components/icon';
 import {useDateText} from '../../../hooks/use-date-text';
 import {useAppNavigation} from '../../../navigations/stack';
-import type {SearchResults} from '../../../sync/search';
+import type {SearchResults} from '../../../sync/entries/search';
 
 export type Match = SearchResults['matches'][number];
 

@@ -11,7 +11,7 @@ import {FigureStrip} from '../../../components/figure-strip';
 import {ErrorNotice} from '../../../components/notice';
 import {useDateText} from '../../../hooks/use-date-text';
 import type {useSearchResults} from '../../../hooks/use-search';
-import type {SearchResults} from '../../../sync/search';
+import type {SearchResults} from '../../../sync/entries/search';
 import {MatchCard, type Match} from './match-card';
 import {PartialNotice} from './partial-notice';
 

@@ -1,0 +1,31 @@
+import {useQuery} from '@tanstack/react-query';
+import {useCallback} from 'react';
+import {useSync} from '../context/sync.context';
+import {Unreachable} from '../middleware/backend-errors';
+import type {BookRecords, ListName} from '../sync/cache/apply-changes';
+import {shownRecords} from '../sync/settings/shown-records';
+import {useOutbox} from './use-outbox';
+
+/** Part of the open book's records, with unsent changes laid over them. `select` must not be new at each render. */
+export function useRecords<Data>(select: (records: BookRecords) => Data) {
+  const {key, queries} = useSync().book;
+  const unsent = useOutbox(({settings}) => settings);
+  return useQuery({
+    ...queries.records,
+    select: useCallback(
+      (cached: BookRecords) => select(shownRecords(cached, key, unsent)),
+      [key, select, unsent],
+    ),
+  });
+}
+
+/** For a `select`. A list that was never fetched is an error, so that it does not pass for an empty one. */
+export function listOf<Name extends ListName>(
+  records: BookRecords,
+  name: Name,
+) {
+  if (records.unfetched?.includes(name)) {
+    throw new Unreachable('Not cached');
+  }
+  return records[name];
+}

@@ -1,0 +1,112 @@
+import type {EntryContent} from '@tsumoreshi/core/api/entries';
+import {lineYen} from '@tsumoreshi/core/api/lines';
+import {formatYen} from '@tsumoreshi/core/money';
+import {dequal} from 'dequal/lite';
+import {useTranslation} from 'react-i18next';
+import {useBook} from '../../context/book.context';
+import {useDateText} from '../../hooks/use-date-text';
+import {icons} from '../../locales/en/icons';
+import type {SettingValues} from '../../sync/outbox/operation';
+
+const LINES_SHOWN = 6;
+
+/** Every field that two phones can disagree about. */
+type Fields = Omit<EntryContent, 'source'> &
+  SettingValues['category'] &
+  SettingValues['budget'] &
+  SettingValues['book'] &
+  Omit<SettingValues['recurring'], 'categoryId'>;
+
+type Texts = {
+  [Field in keyof Fields]: [
+    label: string,
+    text: (value: Fields[Field]) => string | null,
+  ];
+};
+
+const isIcon = (name: string): name is keyof typeof icons => name in icons;
+
+/** A version's fields in words: those in which it differs from the other, or its main ones if the other is deleted. */
+export function useFieldTexts(
+  version: Partial<Fields>,
+  other: Partial<Fields> | null,
+) {
+  const {t} = useTranslation();
+  const {categoryOf} = useBook();
+  const dateText = useDateText();
+  const asIs = (text: string | null) => text;
+  const yesOrNo = (on: boolean) =>
+    t(on ? 'unsent.fields.yes' : 'unsent.fields.no');
+  const day = (value: number) => t('transfer.recurring.onDay', {day: value});
+  const category = (id: string | null) =>
+    categoryOf(id, version.kind ?? 'expense').label;
+
+  function linesText(lines: Fields['lines']) {
+    const own = lines.filter(
+      line => !other?.lines?.some(one => dequal(one, line)),
+    );
+    return [
+      t('common.items', {
+        count: lines.filter(({role}) => role === 'item').length,
+      }),
+      ...own
+        .slice(0, LINES_SHOWN)
+        .map(
+          line =>
+            `${line.name} ${formatYen(lineYen(line))} · ${category(line.categoryId)}`,
+        ),
+      ...(own.length > LINES_SHOWN
+        ? [t('unsent.more', {count: own.length - LINES_SHOWN})]
+        : []),
+    ].join('\n');
+  }
+
+  const texts: Texts = {
+    name: [t('settings.categories.name'), asIs],
+    totalYen: [t('common.amount'), formatYen],
+    amountYen: [t('common.amount'), formatYen],
+    date: [t('common.date'), dateText.full],
+    storeName: [t('common.store'), asIs],
+    kind: [t('transfer.recurring.kind'), kind => t(`common.${kind}`)],
+    categoryId: [t('common.category'), category],
+    memo: [t('common.memo'), asIs],
+    refund: [t('common.refund'), yesOrNo],
+    payment: [
+      t('unsent.fields.payment'),
+      way => way && t(`unsent.fields.payments.${way}`),
+    ],
+    counting: [
+      t('unsent.fields.counting'),
+      way => t(`unsent.fields.countings.${way}`),
+    ],
+    lines: [t('entry.lines.title'), linesText],
+    icon: [
+      t('unsent.fields.icon'),
+      icon => (isIcon(icon) ? t(`icons.${icon}`) : icon),
+    ],
+    hidden: [t('settings.categories.hide'), yesOrNo],
+    dayOfMonth: [t('transfer.recurring.day'), day],
+    startMonth: [t('transfer.recurring.start'), dateText.month],
+    endMonth: [
+      t('transfer.recurring.end'),
+      month => month && dateText.month(month),
+    ],
+    monthStartDay: [t('settings.monthStart.title'), day],
+  };
+
+  function rowOf<Field extends keyof Fields>(field: Field) {
+    const value: Fields[Field] | undefined = version[field];
+    const isPlain =
+      !value || dequal(value, []) || field === 'kind' || value === 'ordinary';
+    if (
+      value === undefined ||
+      (other ? dequal(value, other[field]) : isPlain)
+    ) {
+      return [];
+    }
+    const [label, textOf] = texts[field];
+    return [{label, text: textOf(value) || t('unsent.fields.empty')}];
+  }
+
+  return (Object.keys(texts) as (keyof Fields)[]).flatMap(rowOf);
+}

@@ -1,0 +1,138 @@
+import type {QueryClient} from '@tanstack/query-core';
+import type {PointOutcome} from '@tsumoreshi/core/api/points';
+import {dayInJapan, monthOf} from '@tsumoreshi/core/dates';
+import {Offline} from '../middleware/backend-errors';
+import type {MemberApi} from '../services/backend';
+import type {Services} from '../services/services';
+import {createObservable} from '../utils/observable';
+import type {BookRecords} from './cache/apply-changes';
+import {createBookCache} from './cache/book-cache';
+import type {CacheStore} from './cache/cache-store';
+import {createFeed} from './cache/feed';
+import {createMonths} from './cache/months';
+import {confirmAccepted} from './entries/confirm';
+import {createEntryActions} from './entries/entry-actions';
+import {createEntryPhotos} from './entries/entry-photos';
+import {operationsIn} from './entries/overlay';
+import {createEntrySender} from './entries/send-entry';
+import type {UndoHolds} from './entries/undo-holds';
+import type {Operation} from './outbox/operation';
+import type {Outbox} from './outbox/outbox';
+import {offerDifferences} from './restore';
+import {createSettingSender} from './settings/send-setting';
+import {createSettingActions} from './settings/setting-actions';
+import {shownRecords} from './settings/shown-records';
+
+interface BookParts extends Pick<Services, 'clock' | 'files'> {
+  bookKey: string;
+  memberId: string;
+  /** Its calls go to this book. */
+  api: MemberApi;
+  queryClient: QueryClient;
+  store: CacheStore;
+  outbox: Outbox;
+  holds: UndoHolds;
+  send: (key: string) => Promise<void>;
+  onPoints: (entryId: string, points: PointOutcome) => void;
+}
+
+export type OpenBook = ReturnType<typeof openBook>;
+
+/** One book on this phone: its cache, what a member can do to it, and how that reaches the server. */
+export function openBook(given: BookParts) {
+  const {api, bookKey, clock, files, memberId, outbox, queryClient, store} =
+    given;
+  const cache = createBookCache(queryClient, store, bookKey);
+  const pull = createFeed({
+    api,
+    cache,
+    queryClient,
+    onRestored: (held, current) =>
+      offerDifferences({...given, cache}, held, current),
+  });
+  const months = createMonths(api, cache, pull);
+
+  /** Asks the server only for a book that is not cached. */
+  const records = async (): Promise<BookRecords> =>
+    (await cache.records()) ?? pull().then(records);
+
+  async function categories() {
+    const cached = await cache.records();
+    return cached
+      ? shownRecords(cached, bookKey, outbox.get().settings).categories
+      : [];
+  }
+
+  async function entryOperations() {
+    await outbox.load();
+    return operationsIn(bookKey, outbox.get().entries);
+  }
+
+  const behind = createObservable(false);
+  const photos = createEntryPhotos(api, files);
+  const parts = {...given, cache, categories, photos, pull, records};
+  const sendEntry = createEntrySender(parts);
+  const sendSetting = createSettingSender({
+    api,
+    outbox,
+    pull: () => pull().then(records),
+    saveCache: cache.save,
+  });
+
+  return {
+    key: bookKey,
+    api,
+    cache,
+    entryOperations,
+    /** The phone has a connection, and yet the last refresh failed. */
+    behind,
+    entries: createEntryActions(parts),
+    settings: createSettingActions(parts),
+
+    /** The feed keeps these current, so none goes stale. */
+    queries: {
+      month: months.query,
+      records: {
+        queryKey: cache.keyOf('records'),
+        queryFn: records,
+        staleTime: Infinity,
+      },
+      corrections: {
+        queryKey: cache.keyOf('corrections'),
+        queryFn: cache.corrections,
+        staleTime: Infinity,
+        structuralSharing: false,
+      },
+    },
+
+    async deliver(operation: Operation): Promise<void> {
+      // Under a new member id, unsent work names categories that have to be matched to the new ones first.
+      if (((await cache.records())?.profile.id ?? memberId) !== memberId) {
+        return pull();
+      }
+      return operation.kind === 'entry'
+        ? sendEntry(operation)
+        : sendSetting(operation);
+    },
+
+    /** Brings the cache up to date. Rejects if the server cannot be asked. */
+    async refresh(): Promise<void> {
+      const accepted = [...(await entryOperations()).values()].filter(
+        ({state}) => state === 'accepted',
+      );
+      await pull().catch((error: unknown) => {
+        behind.set(!(error instanceof Offline));
+        throw error;
+      });
+      behind.set(false);
+      if (accepted.length > 0) {
+        // Until the next refresh, they show their entries just as well.
+        await confirmAccepted(parts, accepted).catch(() => {});
+      }
+    },
+
+    /** Stores what the member will want offline. Whatever fails is still missing at the next try. */
+    prefetch: () =>
+      months.prefetch(monthOf(dayInJapan(clock.now()))).catch(() => {}),
+  };
+}

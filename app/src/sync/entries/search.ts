@@ -1,0 +1,103 @@
+import type {PriceQuery, SearchPage} from '@tsumoreshi/core/api/search';
+import {LIMITS} from '@tsumoreshi/core/limits';
+import {newestFirst} from '@tsumoreshi/core/search/newest-first';
+import {purchasesOf} from '@tsumoreshi/core/search/purchases';
+import {searchEntries} from '@tsumoreshi/core/search/search-entries';
+import {isFinalRefusal} from '../../middleware/backend-errors';
+import type {BookEntry} from '../../models/book-entry';
+import type {OpenBook} from '../book';
+import {overlay, type EntryOperations} from './overlay';
+
+export interface SearchResults {
+  matches: {entry: BookEntry; lineIds: string[]; matchedYen: number}[];
+  count: number;
+  expenseYen: number;
+  incomeYen: number;
+  /** Why only the months cached on this phone were searched, if so. */
+  failure?: unknown;
+}
+
+export interface Page extends SearchPage {
+  failure?: unknown;
+  /** The operations whose entries were left out of the matches and the sums. */
+  excluded: EntryOperations;
+}
+
+async function cachedInstead({cache}: OpenBook, error: unknown) {
+  if (isFinalRefusal(error)) {
+    throw error;
+  }
+  return [...(await cache.everyMonth()).values()].flatMap(
+    ({entries}) => entries,
+  );
+}
+
+/** The first page has the sums. They leave out entries with unsent changes, which may be on any page. */
+export async function fetchSearchPage(
+  book: OpenBook,
+  q: string,
+  cursor?: string,
+): Promise<Page> {
+  const none: EntryOperations = new Map();
+  if (cursor) {
+    return {...(await book.api.search({q, cursor})), excluded: none};
+  }
+  const excluded = new Map(
+    [...(await book.entryOperations())]
+      .sort(([, a], [, b]) => (b.version ?? 0) - (a.version ?? 0))
+      .slice(0, LIMITS.searchExclusions),
+  );
+  try {
+    const page = await book.api.search({q, exclude: [...excluded.keys()]});
+    return {...page, excluded};
+  } catch (failure) {
+    const found = searchEntries(await cachedInstead(book, failure), q);
+    return {...found, nextCursor: null, excluded: none, failure};
+  }
+}
+
+/** Joins the pages and lays the outbox over them, sums included. */
+export function searchResults(
+  pages: Page[],
+  current: EntryOperations,
+  q: string,
+): SearchResults {
+  const [first] = pages;
+  // An operation that has left the outbox stands in for its entry until the search is made again.
+  const operations = new Map([...(first?.excluded ?? []), ...current]);
+  const found = pages.flatMap(page => page.matches);
+  const replaced = searchEntries(
+    found
+      .map(({entry}) => entry)
+      .filter(({id}) => operations.has(id) && !first?.excluded.has(id)),
+    q,
+  );
+  const unsent = searchEntries(overlay([], operations), q);
+  const total = (figure: 'count' | 'expenseYen' | 'incomeYen') =>
+    (first?.[figure] ?? 0) - replaced[figure] + unsent[figure];
+  return {
+    matches: [
+      ...unsent.matches,
+      ...found.filter(({entry}) => !operations.has(entry.id)),
+    ].sort((a, b) => newestFirst(a.entry, b.entry)),
+    count: total('count'),
+    expenseYen: total('expenseYen'),
+    incomeYen: total('incomeYen'),
+    failure: first?.failure,
+  };
+}
+
+export async function fetchPurchases(book: OpenBook, query: PriceQuery) {
+  const operations = await book.entryOperations();
+  try {
+    const known = await book.api.listPurchases(query);
+    const purchases = [
+      ...purchasesOf(overlay([], operations), query),
+      ...known.filter(({entryId}) => !operations.has(entryId)),
+    ].sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date));
+    return {purchases, failure: undefined as unknown};
+  } catch (failure) {
+    const entries = overlay(await cachedInstead(book, failure), operations);
+    return {purchases: purchasesOf(entries, query), failure};
+  }
+}

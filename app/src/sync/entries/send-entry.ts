@@ -1,0 +1,160 @@
+import type {Category} from '@tsumoreshi/core/api/categories';
+import type {Entry} from '@tsumoreshi/core/api/entries';
+import type {ErrorBody} from '@tsumoreshi/core/api/errors';
+import type {PointOutcome} from '@tsumoreshi/core/api/points';
+import {
+  isFinalRefusal,
+  isRefusal,
+  nullIfGone,
+} from '../../middleware/backend-errors';
+import type {MemberApi} from '../../services/backend';
+import {failed, failureOf, type EntryOperation} from '../outbox/operation';
+import type {Outbox} from '../outbox/outbox';
+import type {EntryPhotos} from './entry-photos';
+import {
+  accepted,
+  deletedElsewhere,
+  FIRST_VERSION,
+  offered,
+  overtaken,
+} from './entry-steps';
+
+interface SendingParts {
+  api: MemberApi;
+  outbox: Outbox;
+  photos: EntryPhotos;
+  pull: () => Promise<void>;
+  categories: () => Promise<Category[]>;
+  onPoints: (entryId: string, points: PointOutcome) => void;
+}
+
+/** Returns the function that takes an entry's operation one step on, and stores what came of it. */
+export function createEntrySender(parts: SendingParts) {
+  const {api, categories, onPoints, outbox, photos, pull} = parts;
+
+  /** The member may have changed the entry again meanwhile, so a step gets the operation as it is now. */
+  async function advance(
+    id: string,
+    step: (now: EntryOperation, known: Category[]) => EntryOperation,
+  ) {
+    const known = await categories();
+    await outbox.update<EntryOperation>(id, now => now && step(now, known));
+  }
+
+  const fail = ({id, operationId}: EntryOperation, failure: ErrorBody) =>
+    advance(id, now =>
+      now.operationId === operationId ? failed(now, failure) : now,
+    );
+
+  async function accept(sent: EntryOperation, entry: Entry) {
+    await photos.removeFile(sent);
+    await advance(sent.id, (now, known) => accepted(now, sent, entry, known));
+  }
+
+  async function merge(theirs: Entry) {
+    // For any category that their copy names.
+    await pull();
+    await advance(theirs.id, (now, known) => overtaken(now, theirs, known));
+  }
+
+  /** A photo that is nowhere was removed because this draft had been accepted once already, or else lost. */
+  async function upload(sent: EntryOperation, photoName: string) {
+    if (await photos.upload(sent.id, photoName)) {
+      return;
+    }
+    const entry = await api
+      .readEntry(sent.id)
+      .catch((error: unknown) =>
+        isRefusal(error, 'not_found') ? null : Promise.reject(error),
+      );
+    if (!entry) {
+      return fail(sent, failureOf('photo_missing'));
+    }
+    await (entry.version === FIRST_VERSION
+      ? accept(sent, entry)
+      : merge(entry));
+  }
+
+  async function create(sent: EntryOperation) {
+    const {id, corrections, operationId, recurringId, registeredAt} = sent;
+    const photo = sent.photoName ? photos.uploadOf(id) : null;
+    const baseVersion = sent.version ?? FIRST_VERSION;
+    const {entry, points} = await api.addEntry({
+      ...sent.value,
+      id,
+      corrections,
+      receiptImageKey: photo?.key ?? sent.receiptImageKey,
+      imageHash: photo?.imageHash ?? null,
+      ...(sent.restoring && {
+        restored: {operationId, baseVersion, recurringId, registeredAt},
+      }),
+    });
+    if (points) {
+      onPoints(id, points);
+    }
+    await accept(sent, entry);
+  }
+
+  async function change(sent: EntryOperation, baseVersion: number) {
+    const {id, corrections, operationId} = sent;
+    const entry = await api.changeEntry(id, {
+      ...sent.value,
+      operationId,
+      baseVersion,
+      corrections,
+      ...(sent.restoring && {restored: true}),
+    });
+    await accept(sent, entry);
+  }
+
+  async function remove(sent: EntryOperation) {
+    await api
+      .deleteEntry(sent.id, sent.version ?? FIRST_VERSION)
+      .catch(nullIfGone);
+    await photos.removeUpload(sent);
+    await photos.removeFile(sent);
+    await advance(sent.id, deletedElsewhere);
+  }
+
+  function send(sent: EntryOperation) {
+    const {base, deleting, id, photoName, restoring, version} = sent;
+    if (deleting) {
+      return remove(sent);
+    }
+    if (photoName && !photos.uploadOf(id)) {
+      return upload(sent, photoName);
+    }
+    return version === null || (restoring && !base)
+      ? create(sent)
+      : change(sent, version);
+  }
+
+  async function onRefused(
+    sent: EntryOperation,
+    error: unknown,
+  ): Promise<void> {
+    if (!isFinalRefusal(error)) {
+      throw error;
+    }
+    const {id, photoName} = sent;
+    switch (error.body.code) {
+      case 'entry_overtaken':
+        await photos.removeFile(sent);
+        return api.readEntry(id).then(merge, again => onRefused(sent, again));
+      case 'entry_deleted':
+        await pull();
+        await photos.removeFile(sent);
+        return advance(id, deletedElsewhere);
+      case 'not_found':
+        return advance(id, now => (now.deleting ? now : offered(now)));
+      case 'photo_missing':
+      case 'photo_hash_mismatch':
+        return photoName ? photos.markLost(id) : fail(sent, error.body);
+      default:
+        return fail(sent, error.body);
+    }
+  }
+
+  return (operation: EntryOperation): Promise<void> =>
+    send(operation).catch((error: unknown) => onRefused(operation, error));
+}

@@ -1,0 +1,156 @@
+import type {Category} from '@tsumoreshi/core/api/categories';
+import type {Entry} from '@tsumoreshi/core/api/entries';
+import {contentOf} from '@tsumoreshi/core/book/merge';
+import type {MonthKey} from '@tsumoreshi/core/dates';
+import {dequal} from 'dequal/lite';
+import {nullIfGone} from '../middleware/backend-errors';
+import type {MemberApi} from '../services/backend';
+import {
+  latestEditOf,
+  type BookRecords,
+  type Month,
+} from './cache/apply-changes';
+import type {BookCache} from './cache/book-cache';
+import {fetchMonth} from './cache/months';
+import {offered, overtaken, settledAt} from './entries/entry-steps';
+import {
+  keyOf,
+  newEdit,
+  type EntryOperation,
+  type SettingKind,
+  type SettingOperation,
+} from './outbox/operation';
+import type {Outbox} from './outbox/outbox';
+import {replaceCategoryIds, withIds} from './outbox/replace-ids';
+import {SETTING_KINDS} from './settings/setting-kinds';
+import {rulesOf} from './settings/shown-records';
+
+interface RestoreParts {
+  api: MemberApi;
+  bookKey: string;
+  cache: BookCache;
+  outbox: Outbox;
+}
+
+/** A member whom the server has had to enrol again has new starter categories. */
+const newStarterIds = (held: Category[], current: Category[]) =>
+  new Map(
+    held.flatMap(({id, kind, starterKey}) => {
+      const twin = current.find(
+        other =>
+          starterKey && other.starterKey === starterKey && other.kind === kind,
+      );
+      return twin && twin.id !== id ? [[id, twin.id] as const] : [];
+    }),
+  );
+
+async function offerSettings(
+  {bookKey, outbox}: RestoreParts,
+  held: BookRecords,
+  current: BookRecords,
+) {
+  for (const kind of Object.keys(SETTING_KINDS) as SettingKind[]) {
+    const onServer = rulesOf(kind).list(current);
+    // A withdrawal of consent does not wait to be asked for again.
+    const isWithdrawal =
+      kind === 'profile' &&
+      current.profile.reviewSharing &&
+      !held.profile.reviewSharing;
+    const state = isWithdrawal ? 'queued' : 'offered';
+    for (const [id, mine] of rulesOf(kind).list(held)) {
+      const theirs = onServer.get(id) ?? null;
+      if (!dequal(mine, theirs)) {
+        const offer = {...newEdit(bookKey, id, theirs, mine), kind, state};
+        await outbox.update(
+          keyOf(offer),
+          unsent =>
+            (unsent ? {...unsent, base: theirs} : offer) as SettingOperation,
+        );
+      }
+    }
+  }
+}
+
+/** What becomes of an entry that the server lacks or has otherwise. */
+function entryAfterRestore(
+  held: EntryOperation,
+  unsent: EntryOperation | undefined,
+  theirs: Entry | null,
+  isEditedSince: boolean,
+) {
+  const isUnsent = unsent !== undefined && unsent.state !== 'accepted';
+  if (theirs && (isUnsent ? unsent.state === 'queued' : isEditedSince)) {
+    // The two have no copy in common to merge from.
+    return overtaken(
+      {...(unsent ?? held), base: null, restoring: true},
+      theirs,
+      [],
+    );
+  }
+  return isUnsent || (unsent?.deleting && !theirs)
+    ? undefined
+    : offered(unsent ?? held, theirs);
+}
+
+/**
+ * For a server that has gone back to a backup. Puts whatever differs from the cache into the outbox, where it waits
+ * for the member. Resolves to the cached months as the server now has them.
+ */
+export async function offerDifferences(
+  parts: RestoreParts,
+  cached: BookRecords,
+  current: BookRecords,
+): Promise<Map<MonthKey, Month>> {
+  const {api, bookKey, cache, outbox} = parts;
+  const ids = newStarterIds(cached.categories, current.categories);
+  await outbox.load();
+  await replaceCategoryIds(outbox, bookKey, ids);
+  await offerSettings(parts, withIds(cached, ids), current);
+
+  const heldMonths = await cache.everyMonth();
+  const months = new Map<MonthKey, Month>();
+  for (const month of heldMonths.keys()) {
+    months.set(month, (await fetchMonth(api, month)).value);
+  }
+  const byId = (all: Map<MonthKey, Month>) =>
+    new Map(
+      [...all.values()]
+        .flatMap(({entries}) => entries)
+        .map(one => [one.id, one]),
+    );
+  const held = byId(heldMonths);
+  const onServer = byId(months);
+
+  for (const [id, entry] of held) {
+    const mine = settledAt(bookKey, withIds(entry, ids));
+    const theirs =
+      onServer.get(id) ?? (await api.readEntry(id).catch(nullIfGone));
+    if (!theirs || !dequal(mine.value, contentOf(theirs))) {
+      const isEditedSince =
+        theirs !== null && theirs.updatedAt > entry.updatedAt;
+      await outbox.update<EntryOperation>(id, unsent =>
+        entryAfterRestore(mine, unsent, theirs, isEditedSince),
+      );
+    }
+  }
+
+  // An entry that is older than the cache and not in it had been deleted, and has come back with the backup.
+  const knownUntil = latestEditOf([...held.values()], cached.latestEditAt);
+  for (const [month, {generation, incomplete}] of heldMonths) {
+    const isWhole = generation === cached.generation && !incomplete;
+    for (const entry of (isWhole && months.get(month)?.entries) || []) {
+      if (!held.has(entry.id) && entry.updatedAt <= knownUntil) {
+        await outbox.update<EntryOperation>(
+          entry.id,
+          unsent =>
+            unsent ?? {
+              ...settledAt(bookKey, entry),
+              deleting: true,
+              state: 'offered',
+            },
+        );
+      }
+    }
+  }
+  return months;
+}
