@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+import {BOOK_HEADER} from '@tsumoreshi/core/api/books';
 import {decodeJwt, SignJWT, UnsecuredJWT} from 'jose';
 import {call} from './test/call';
 import {
@@ -167,4 +169,26 @@ test("another member's ids, in any field of any route, read nothing and change n
       [],
     ]);
   }
+});
+
+const ABOUT_THE_MEMBER = /^\w+ \/(account|card|faq|points|products|profile)\b/;
+
+test("every route about a book refuses another member's as it does one that is not there", async () => {
+  const other = await furnishedMember(stack);
+  const {accessToken} = await stack.signIn();
+  const before = await everyRow(stack);
+  for (const route of CLOSED.filter(one => !ABOUT_THE_MEMBER.test(one))) {
+    for (const bookId of [other.profile.id, randomUUID(), 'mine', '']) {
+      const {status, body} = await send(stack, accessToken, route, {
+        ...samplesFor(other)[route],
+        headers: {[BOOK_HEADER]: bookId},
+      });
+      expect([route, status, body.code]).toEqual([
+        route,
+        404,
+        'book_not_found',
+      ]);
+    }
+  }
+  expect(await everyRow(stack)).toEqual(before);
 });

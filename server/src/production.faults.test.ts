@@ -7,6 +7,7 @@ import {createInterface} from 'node:readline';
 import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
 import {call} from './test/call';
 import {eventually} from './test/eventually';
+import {furnishedMember} from './test/every-route';
 import {jobsDone, sql, stackForTests} from './test/harness';
 
 const ROOT = join(__dirname, '../..');
@@ -66,6 +67,33 @@ test.each([
     code: 1,
     stderr: expect.stringContaining(cause),
   });
+});
+
+test('a long answer is compressed for a phone that accepts it, and a photo is not', async () => {
+  const server = await serve({ROLE: 'api'});
+  const {accessToken: token, photoKey} = await furnishedMember(stack);
+  const get = (path, encoding) =>
+    call(server, `GET ${path}`, {
+      token,
+      headers: {'accept-encoding': encoding},
+    });
+
+  const replies = [
+    await get('/changes', 'gzip'),
+    await get('/changes', 'identity'),
+    await get(`/media/${photoKey}`, 'gzip'),
+  ];
+  expect(
+    replies.map(({status, headers}) => [
+      status,
+      headers.get('content-encoding'),
+    ]),
+  ).toEqual([
+    [200, 'gzip'],
+    [200, null],
+    [200, null],
+  ]);
+  expect(replies[0].body).toEqual(replies[1].body);
 });
 
 test('on SIGTERM the request and the job in hand are finished', async () => {

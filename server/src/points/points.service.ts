@@ -20,6 +20,7 @@ import {z} from 'zod';
 import {findMember} from '../members/find-member';
 import type {Member} from '../members/member.entity';
 import {CLOCK} from '../platform/clock';
+import {bulkInsert, insertBoth} from '../platform/database/insert-rows';
 import {cutPage, readCursor} from '../platform/database/pages';
 import {queueJob} from '../platform/jobs/queue-job';
 import {SETTINGS, type Settings} from '../platform/settings/settings';
@@ -65,10 +66,14 @@ export class PointsService {
       entryId: receipt.id,
     }));
     if (countsDay && cardHash !== null && cardReference !== null) {
-      await manager.insert(CountedDay, {memberId, cardHash, day: today});
-      await manager.insert(
-        Award,
-        awards.map(award => ({...award, memberId, cardHash, cardReference})),
+      const earner = {memberId, cardHash, cardReference};
+      await insertBoth(
+        bulkInsert(manager, CountedDay, [{memberId, cardHash, day: today}]),
+        bulkInsert(
+          manager,
+          Award,
+          awards.map(award => ({...award, ...earner, creditedAt: null})),
+        ),
       );
       await queueJob(
         manager,

@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import {firstDayOf, lastDayOf, monthOf, type Day} from '@tsumoreshi/core/dates';
 import {fingerprintOf, type Standing} from '@tsumoreshi/core/points/earning';
-import {Between, IsNull, Not, type EntityManager} from 'typeorm';
+import {Between, type EntityManager} from 'typeorm';
 import type {Member} from '../members/member.entity';
 import {Award} from './award.entity';
 import {CountedDay} from './counted-day.entity';
@@ -39,33 +39,30 @@ export async function readStanding(
   today: Day,
 ): Promise<Omit<Standing, 'duplicate'>> {
   const monthKey = monthOf(today);
-  const holders = cardHash === null ? [{memberId}] : [{memberId}, {cardHash}];
-  const day = Between(firstDayOf(monthKey), lastDayOf(monthKey));
-  const days = await manager.findBy(
-    CountedDay,
-    holders.map(holder => ({...holder, day})),
-  );
-  // A bonus is only ever paid on a counted day.
-  const bonuses =
-    days.length === 0
-      ? []
-      : await manager.findBy(
-          Award,
-          holders.map(holder => ({
-            ...holder,
-            monthKey,
-            tierDays: Not(IsNull()),
-          })),
-        );
+  // A day comes once for each bonus that was paid on it.
+  const days = await manager
+    .createQueryBuilder(CountedDay, 'counted')
+    .leftJoin(
+      Award,
+      'bonus',
+      `bonus.cardHash = counted.cardHash AND bonus.awardDate = counted.day
+        AND bonus.monthKey = :monthKey AND bonus.tierDays IS NOT NULL`,
+    )
+    .select("to_char(counted.day, 'YYYY-MM-DD')", 'day')
+    .addSelect('counted.memberId', 'memberId')
+    .addSelect('counted.cardHash', 'cardHash')
+    .addSelect('bonus.tierDays', 'tierDays')
+    .where('(counted.memberId = :memberId OR counted.cardHash = :cardHash)')
+    .andWhere({day: Between(firstDayOf(monthKey), lastDayOf(monthKey))})
+    .setParameters({memberId, cardHash, monthKey})
+    .getRawMany<CountedDay & Pick<Award, 'tierDays'>>();
+  const own = days.filter(counted => counted.memberId === memberId);
   return {
     hasCard: cardHash !== null,
-    countedDays: days
-      .filter(counted => counted.memberId === memberId)
-      .map(counted => counted.day)
-      .sort(),
+    countedDays: [...new Set(own.map(({day}) => day))].sort(),
     cardCountedToday: days.some(
       counted => counted.cardHash === cardHash && counted.day === today,
     ),
-    paidTiers: bonuses.flatMap(({tierDays}) => tierDays ?? []),
+    paidTiers: days.flatMap(({tierDays}) => tierDays ?? []),
   };
 }

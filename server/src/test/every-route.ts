@@ -94,7 +94,12 @@ export function samplesFor(own) {
     'GET /entries/{id}': {path: {id: own.entryId}},
     'PUT /entries/{id}': {
       path: {id: own.entryId},
-      body: {...content, operationId: randomUUID(), baseVersion: own.version},
+      body: {
+        ...content,
+        corrections,
+        operationId: randomUUID(),
+        baseVersion: own.version,
+      },
     },
     'GET /points/summary': {},
     'GET /points/awards': {query: {cursor: undefined}},
@@ -140,13 +145,13 @@ export const OUTLINES = samplesFor({
 });
 export const ROUTES = Object.keys(OUTLINES);
 
-export function send(stack, token, route, {path, query = {}, body}) {
+export function send(stack, token, route, {path, query = {}, body, headers}) {
   const encode = value => encodeURIComponent(String(value).toWellFormed());
   const search = Object.entries(query)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => `${name}=${encode(value)}`);
   const address = route.replace(/\{(\w+)\}/, (_, name) => encode(path[name]));
-  return call(stack, `${address}?${search.join('&')}`, {token, body});
+  return call(stack, `${address}?${search.join('&')}`, {token, body, headers});
 }
 
 /** A member with one of everything, in each of which `word` appears. */

@@ -1,5 +1,6 @@
 import type {Category} from '@tsumoreshi/core/api/categories';
 import type {KnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
+import type {SelectQueryBuilder} from 'typeorm';
 import type {BookRead} from '../change-book';
 import {CategoryEntity} from './category.entity';
 
@@ -13,12 +14,17 @@ export const readCategories = ({
     order: {kind: 'ASC', sortOrder: 'ASC'},
   });
 
-/** Only what it takes to check an entry's categories, which every registration does. */
-export const knownCategories = ({
+/** Selects only what it takes to check an entry's categories. */
+export const knownCategoriesQuery = ({
   manager,
   bookId,
-}: BookRead): Promise<KnownCategories> =>
-  manager.find(CategoryEntity, {
-    select: {id: true, kind: true, starterKey: true},
-    where: {bookId},
-  });
+}: BookRead): SelectQueryBuilder<CategoryEntity> =>
+  manager
+    .createQueryBuilder(CategoryEntity, 'category')
+    .select('category.id', 'id')
+    .addSelect('category.kind', 'kind')
+    .addSelect('category.starterKey', 'starterKey')
+    .where('category.bookId = :bookId', {bookId});
+
+export const knownCategories = (book: BookRead): Promise<KnownCategories> =>
+  knownCategoriesQuery(book).getRawMany();

@@ -13,14 +13,12 @@ import {DataSource} from 'typeorm';
 import {CLOCK} from '../../platform/clock';
 import {PointsService} from '../../points/points.service';
 import type {BookAccess} from '../book-access';
-import {knownCategories} from '../categories/read-categories';
 import {changeMemberAndBook, type BookRead} from '../change-book';
-import {wasDeleted} from '../changes/tombstones';
 import {rememberCorrections} from '../corrections/corrections';
 import {attachPhoto} from '../media/attach-photo';
 import {ReviewSharesService} from '../review-shares/review-shares.service';
 import {entryAsAnswered, entryOf} from './entry-of';
-import {EntryEntity} from './entry.entity';
+import {readBeforeInsert} from './read-before-insert';
 import {entriesWithLines} from './read-entries';
 import {restoreEntry} from './restore-entry';
 import {insertEntries, newEntryRow} from './write-entries';
@@ -59,9 +57,12 @@ export class RegistrationService {
     {corrections, restored, ...sent}: NewEntry,
   ): Promise<Registration> {
     return changeMemberAndBook(this.database, access, async (write, member) => {
-      const {manager, bookId} = write;
+      const {manager} = write;
       const now = this.clock.now();
-      const categories = await knownCategories(write);
+      const {categories, stored, deleted} = await readBeforeInsert(
+        write,
+        sent.id,
+      );
       const entry = withKnownCategories(categories, sent);
       const {id, receiptImageKey, imageHash, ...content} = entry;
       if (restored) {
@@ -75,10 +76,10 @@ export class RegistrationService {
           points: null,
         };
       }
-      if (await wasDeleted(write, 'entry', id)) {
+      if (deleted) {
         throw alreadyDeleted('entry');
       }
-      if (await manager.existsBy(EntryEntity, {id, bookId})) {
+      if (stored) {
         return firstAnswer(write, id, content);
       }
 

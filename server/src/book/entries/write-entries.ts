@@ -1,5 +1,9 @@
 import type {EntryContent} from '@tsumoreshi/core/api/entries';
-import {insertRows} from '../../platform/database/insert-rows';
+import {
+  bulkInsert,
+  insertBoth,
+  insertRows,
+} from '../../platform/database/insert-rows';
 import {refuseTakenId} from '../../platform/database/taken-id';
 import type {BookWrite} from '../change-book';
 import {searchColumns} from '../search/search-columns';
@@ -28,10 +32,10 @@ const contentColumns = (
   ...searchColumns(content),
   revision,
   lines: content.lines.map((line, at): LineItem => ({
-    ...line,
     bookId,
     entryId,
     position: at + 1,
+    ...line,
   })),
 });
 
@@ -59,12 +63,14 @@ export async function insertEntries(
   {manager}: BookWrite,
   rows: EntryEntity[],
 ): Promise<void> {
-  await insertRows(manager, EntryEntity, rows).catch(refuseTakenId);
-  await insertRows(
-    manager,
-    LineItem,
-    rows.flatMap(row => row.lines),
-  );
+  await insertBoth(
+    bulkInsert(manager, EntryEntity, rows),
+    bulkInsert(
+      manager,
+      LineItem,
+      rows.flatMap(row => row.lines),
+    ),
+  ).catch(refuseTakenId);
 }
 
 /** Makes the entry's next version. */

@@ -3,6 +3,7 @@ import {InjectRepository} from '@nestjs/typeorm';
 import {ApiError} from '@tsumoreshi/core/api/api-error';
 import type {Product} from '@tsumoreshi/core/api/products';
 import {Repository} from 'typeorm';
+import {bulkInsert} from '../../platform/database/insert-rows';
 import {ProductEntity} from './product.entity';
 
 @Injectable()
@@ -22,12 +23,14 @@ export class ProductsService {
 
   /** Adds or renames them in one statement, and says how many that changed. Other products stay. */
   async load(products: readonly Product[]): Promise<number> {
-    const changed = await this.products.query<unknown[]>(
-      `insert into products (barcode, name) select * from unnest($1::text[], $2::text[])
-       on conflict (barcode) do update set name = excluded.name where products.name <> excluded.name
-       returning barcode`,
-      [products.map(({barcode}) => barcode), products.map(({name}) => name)],
-    );
+    const {raw: changed} = await bulkInsert(
+      this.products.manager,
+      ProductEntity,
+      products,
+    )
+      .orUpdate(['name'], ['barcode'], {skipUpdateIfNoValuesChanged: true})
+      .returning('barcode')
+      .execute();
     return changed.length;
   }
 }

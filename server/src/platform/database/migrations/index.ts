@@ -3,6 +3,7 @@ import {Book1799280000002} from './1799280000002-book';
 import {Points1799280000003} from './1799280000003-points';
 import {Revisions1799280000004} from './1799280000004-revisions';
 import {SearchDashes1799280000005} from './1799280000005-search-dashes';
+import {EditedReceipts1799280000006} from './1799280000006-edited-receipts';
 
 /** In the order they run. Only ever append. */
 export const migrations = [
@@ -11,4 +12,5 @@ export const migrations = [
   Points1799280000003,
   Revisions1799280000004,
   SearchDashes1799280000005,
+  EditedReceipts1799280000006,
 ];
