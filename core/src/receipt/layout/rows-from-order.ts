@@ -34,7 +34,7 @@ const hasPrice = ({amount, kind, text}: Row) =>
   amount?.form === 'money' ||
   amount?.form === 'cut' ||
   (amount?.form === 'bare' &&
-    (kind === 'text' ? /\s4\d{3}\D?$/ : /\D4\d+\D?$/).test(text));
+    (isSummary(kind) ? /\D4\d+\D?$/ : /\s4\d{3}\D?$/).test(text));
 
 /** How much a label lacks an amount. */
 function needOf(row: Row, nextLabel: Row | undefined): number {

@@ -44,16 +44,25 @@ const isSigned = ({amount}: Row) => amount?.yenSign === 'read';
 const holdsMoney = ({kind}: Row) =>
   kind !== 'note' && kind !== 'heading' && kind !== 'itemCount';
 
-function standsAsAmount(figure: string, row: Row): boolean {
+/** Its count and unit price, as they were read, make an amount on its row or next to it. */
+function isProvenByCount(row: Row, rows: readonly Row[]): boolean {
+  const at = rows.indexOf(row);
+  return (
+    (row.count?.quantity ?? 1) > 1 &&
+    (row.amount?.form === 'implied' ? [rows[at - 1], rows[at + 1]] : [row]).some(
+      other =>
+        other?.amount &&
+        [other.amount.yen, Number(String(other.amount.yen).replace(/^4/, ''))].some(yen => multipliesTo(row.count, yen)),
+    )
+  );
+}
+
+function standsAsAmount(figure: string, row: Row, rows: readonly Row[]): boolean {
   const {amount, count, reachesPrices} = row;
   if (figure.includes('-')) {
     return isDeduction(row.kind);
   }
-  const isProvenByCount =
-    amount?.form === 'money' &&
-    (count?.quantity ?? 1) > 1 &&
-    multipliesTo(count, amount.yen);
-  if (!amount || isProvenByCount) {
+  if (!amount || isProvenByCount(row, rows)) {
     return false;
   }
   return (
@@ -156,7 +165,7 @@ function foursIn(rows: readonly Row[]): Four[] {
   const fours = rows.flatMap(row =>
     [...row.text.matchAll(FOUR)]
       .map(({0: figure, index: at}) => ({row, at, figure, odds: 0}))
-      .filter(({figure}) => standsAsAmount(figure, row)),
+      .filter(({figure}) => standsAsAmount(figure, row, rows)),
   );
   const plain = plainAmong(rows, fours);
   // Before a comma the sign is misread far more often, which says little about the other amounts.
