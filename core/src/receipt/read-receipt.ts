@@ -6,13 +6,13 @@ import {showsSale} from './papers/signs-of-sale';
 import {slipLines} from './papers/slip-lines';
 import {readDate} from './read-date';
 import {readPayment} from './read-payment';
-import type {Reading, ReadStore} from './reading';
+import type {Reading, ReadLine, ReadStore} from './reading';
 import {readStore} from './store/read-store';
 import type {Settlement} from './sums/settle';
 import type {TextLine} from './text-line';
 import {cleanText} from './text/clean-text';
 import {isTotalWeak} from './total-doubt';
-import {weighReadings} from './weigh-readings';
+import {weighReadings, type Verdict} from './weigh-readings';
 
 // Room for the longest entry with every item in several pieces. What lies beyond is not read.
 const MOST_TEXT_LINES = LIMITS.linesPerEntry * 6;
@@ -31,13 +31,34 @@ function storeOf({rows, taken, footer}: Settlement): ReadStore {
 const linesOf = (settlement: Settlement) =>
   slipLines(settlement) ?? readLines(settlement);
 
+function doubtAboutTotal(
+  {best, rival}: Verdict,
+  lines: ReadLine[],
+): Pick<Reading, 'totalDoubted' | 'otherTotal'> {
+  if (rival?.totalYen) {
+    return {
+      totalDoubted: true,
+      otherTotal: {totalYen: rival.totalYen, lines: linesOf(rival)},
+    };
+  }
+  const totalDoubted = isTotalWeak(best, lines);
+  const totalYen = totalDoubted && best.rivalTotal?.yen;
+  return {
+    totalDoubted,
+    otherTotal: totalYen
+      ? {totalYen, lines: linesOf({...best, totalYen, isBalanced: false})}
+      : null,
+  };
+}
+
 /** Reads recognised text as a receipt. `today` only helps to choose between dates. */
 export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
   const cleaned = lines
     .slice(0, MOST_TEXT_LINES)
     .map(line => ({...line, text: cleanText(line.text)}))
     .filter(line => line.text !== '');
-  const {best: settlement, rival} = weighReadings(cleaned);
+  const verdict = weighReadings(cleaned);
+  const settlement = verdict.best;
   const {rows, totalYen} = settlement;
   const read = linesOf(settlement);
   const store = storeOf(settlement);
@@ -50,10 +71,7 @@ export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
     date,
     dateDoubt,
     totalYen,
-    totalDoubted: rival !== undefined || isTotalWeak(settlement, read),
-    otherTotal: rival?.totalYen
-      ? {totalYen: rival.totalYen, lines: linesOf(rival)}
-      : null,
+    ...doubtAboutTotal(verdict, read),
     lines: read,
     refund: settlement.refund,
     payment: readPayment(settlement),

@@ -73,6 +73,20 @@ test.each([
   expect(spell(read(paper))).toBe('上着 12780, 帽子 900 = 13680');
 });
 
+test('offers what was paid where it disputes a total that balances', () => {
+  expect(read('りんご ¥500\n合計 ¥500\nクレジット ¥780')).toMatchObject({
+    totalYen: 500,
+    totalDoubted: true,
+    otherTotal: {totalYen: 780},
+  });
+});
+
+test('keeps the 4 of a unit price that its count proves', () => {
+  expect(spell(read('紅茶 ¥920\n460 2個\n砂糖 ¥30\n合計 ¥950'))).toBe(
+    '紅茶×2 920, 砂糖 30 = 950',
+  );
+});
+
 test('never takes the last digits of a total for the total', () => {
   expect(read('上着 キ,780\n合計 キ,780').totalYen).toBeNull();
 });

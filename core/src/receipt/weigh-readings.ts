@@ -5,8 +5,7 @@ import {uprightBoxes} from './layout/upright-boxes';
 import {isMedicalBill, withPatientShareOnly} from './papers/medical-bill';
 import {asPurchase, isReturn} from './papers/returns';
 import {bestOf} from './ranking';
-import {parseRow} from './rows/row';
-import {splitRows} from './rows/split-rows';
+import {parseRows, withLabelAbove} from './rows/parse-rows';
 import {signReadingsOf, type SignReading} from './rows/yen-as-four';
 import {settle, type Settlement} from './sums/settle';
 import {LABELLED} from './sums/totals';
@@ -56,15 +55,21 @@ function candidateOf(
   {rows, strain}: SignReading,
   mayReread: boolean,
 ): Candidate {
-  const refund = isReturn(rows);
-  const bought = refund ? asPurchase(rows) : rows;
+  const labelled = rows.map(withLabelAbove);
+  const refund = isReturn(labelled);
+  const bought = refund ? asPurchase(labelled) : labelled;
   const settlement = settle(
     isMedicalBill(bought) ? withPatientShareOnly(bought) : bought,
     {mayReread},
   );
+  // An only item equals the total however a 4 before both is read.
+  const {taken, addedTaxes} = settlement;
+  const hasSum =
+    taken.length + addedTaxes.length > 1 ||
+    taken[0]?.row.amount.yenSign === 'read';
   const score =
     WORTH_PER_EVIDENCE * settlement.evidence +
-    settlement.balanceWorth +
+    (hasSum ? settlement.balanceWorth : 0) +
     (settlement.isPaidInFull ? WORTH_OF_CHANGE : 0) +
     WORTH_OF_TAX[settlement.taxCheck] -
     COST_PER_STRAIN * Math.min(strain, MOST_STRAIN);
@@ -72,12 +77,20 @@ function candidateOf(
 }
 
 function verdictOn(layout: Layout, mayReread: boolean): Verdict {
-  const candidates = signReadingsOf(splitRows(layout()).map(parseRow)).map(
-    reading => candidateOf(reading, mayReread),
+  const candidates = signReadingsOf(parseRows(layout())).map(reading =>
+    candidateOf(reading, mayReread),
   );
-  const best = candidates.reduce((leader, next) =>
-    next.score > leader.score ? next : leader,
+  const leader = candidates.reduce((ahead, next) =>
+    next.score > ahead.score ? next : ahead,
   );
+  // Rereading single amounts can reach the same total, but with less to show for it.
+  const alike = candidates.filter(
+    ({totalYen, balanceWorth}) =>
+      totalYen !== null &&
+      totalYen === (leader.totalYen ?? totalYen) &&
+      balanceWorth >= leader.balanceWorth,
+  );
+  const best = bestOf(alike, ({evidence, score}) => evidence + score) ?? leader;
   const rivals = candidates.filter(
     ({totalYen, score}) =>
       totalYen !== null &&

@@ -18,8 +18,10 @@ const SENTENCE_GOES_ON =
 const isSum = ({kind, amount}: Row) =>
   !!amount?.yen && (kind === 'total' || kind === 'subtotal' || kind === 'sum');
 
-const isGoods = ({kind, amount}: Row) =>
-  (kind === 'text' || kind === 'void') && amount?.form === 'money';
+const isGoods = ({kind, amount, name}: Row) =>
+  (kind === 'text' || kind === 'void') &&
+  (amount?.form === 'money' ||
+    (amount?.form === 'bare' && amount.isNegative && name !== ''));
 
 const isMinus = ({amount}: Row) => amount?.isNegative === true;
 

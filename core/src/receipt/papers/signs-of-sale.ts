@@ -9,9 +9,11 @@ const TILL_NUMBER =
 const MOMENT =
   /\d(?:日|日?\(.\)|[/.-]\d\d?)\d\d?[:時][0-5]\d(?![^\n]*[~〜-]|分?(?:から|より|まで|開))/;
 
+/** A notice may speak of receipts without being one. */
 const textOf = (rows: readonly Row[]) =>
   rows
     .map(row => row.text)
+    .filter(text => !/ください|下さい/.test(text))
     .join('\n')
     .replace(/[ \t]/g, '');
 

@@ -59,7 +59,7 @@ const SPELLINGS = [
   // 150×2, (¥150) *2. A screw of 4x30 is no count.
   spelling(
     PRICE_FIRST,
-    `${START}(?!\\d\\d?${TIMES}\\d\\d)${PRICE}\\)?`,
+    `${START}(?!0|\\d\\d?${TIMES}\\d\\d)${PRICE}\\)?`,
     TIMES,
     `${QUANTITY}(?: ?${COUNTER})?${END}`,
   ),

@@ -1,4 +1,3 @@
-import {sumOf} from '../../money';
 import {numberOf} from './amount';
 import {multipliesTo} from './count';
 import {parseRow, type Row} from './row';
@@ -49,15 +48,25 @@ function isProvenByCount(row: Row, rows: readonly Row[]): boolean {
   const at = rows.indexOf(row);
   return (
     (row.count?.quantity ?? 1) > 1 &&
-    (row.amount?.form === 'implied' ? [rows[at - 1], rows[at + 1]] : [row]).some(
+    (row.amount?.form === 'implied'
+      ? [rows[at - 1], rows[at + 1]]
+      : [row]
+    ).some(
       other =>
         other?.amount &&
-        [other.amount.yen, Number(String(other.amount.yen).replace(/^4/, ''))].some(yen => multipliesTo(row.count, yen)),
+        [
+          other.amount.yen,
+          Number(String(other.amount.yen).replace(/^4/, '')),
+        ].some(yen => multipliesTo(row.count, yen)),
     )
   );
 }
 
-function standsAsAmount(figure: string, row: Row, rows: readonly Row[]): boolean {
+function standsAsAmount(
+  figure: string,
+  row: Row,
+  rows: readonly Row[],
+): boolean {
   const {amount, count, reachesPrices} = row;
   if (figure.includes('-')) {
     return isDeduction(row.kind);
@@ -121,8 +130,12 @@ function oddsByNumbers(fours: readonly Four[], plain: readonly Row[]): number {
   const unsigned = new Set(
     plain.filter(row => !isSigned(row)).map(row => row.amount?.yen),
   );
-  const weight = sumOf([...figures], figure => (figure.length > 3 ? 2 : 1));
-  return weight >= 4 && figures.size > 2 * unsigned.size ? ODDS.strong : 0;
+  const long = [...figures].filter(figure => figure.length > 3).length;
+  return long > 0 &&
+    figures.size + long >= 4 &&
+    figures.size > 2 * unsigned.size
+    ? ODDS.strong
+    : 0;
 }
 
 /** The rows that show beyond doubt whether their amount has a yen sign. Bare numbers under the sums are codes. */
@@ -174,13 +187,23 @@ function foursIn(rows: readonly Row[]): Four[] {
     fours.filter(({figure}) => !isGrouped(figure)),
     plain,
   );
-  return fours.map(four => ({
+  const weighed = fours.map(four => ({
     ...four,
     odds:
       oddsByShape(four, plain) +
       ((isGrouped(four.figure) ? ofAll : ofSmall) || oddsByPeers(four, plain)) +
       oddsByRepeats(four, plain, fours),
   }));
+  // A 4 that is surely a sign shows that its like have one, as a sign that was read does.
+  const signedGroups = weighed
+    .filter(({odds}) => odds >= ODDS.strong)
+    .map(({row}) => groupOf(row));
+  return weighed.map(four =>
+    signedGroups.includes(groupOf(four.row)) &&
+    !plain.some(row => groupOf(row) === groupOf(four.row))
+      ? {...four, odds: four.odds + ODDS.fair}
+      : four,
+  );
 }
 
 /** The amount as it was read stays open to the sums, in case its yen sign was merely lost. */

@@ -40,6 +40,8 @@ export interface Settlement {
   taxCheck: TaxCheck;
   /** Cash handed over less the change is the total. */
   isPaidInFull: boolean;
+  /** Another amount that the footer says was due or paid. */
+  rivalTotal: Total | undefined;
   /** What the balance is worth as evidence. The more had to be reread, the less. */
   balanceWorth: number;
 }
@@ -175,11 +177,20 @@ export function settle(
       ? plain
       : bestWithin(MOST_COST);
   const {paid, exchanged} = paymentsOf(footer);
+  // A round payment may be cash whose change was not read.
+  const finals = [
+    ...paid,
+    ...yenOfKind(footer, 'total'),
+    ...yenOfKind(footer, 'payment').filter(yen => yen % 500 !== 0),
+  ];
   return {
     totalYen: total?.yen ?? null,
     evidence: total?.evidence ?? 0,
     taxCheck: total ? checkTax(total.yen, footer, taxSets) : 'silent',
     isPaidInFull: exchanged.length === 2 && paid[0] === total?.yen,
+    rivalTotal: totals.find(
+      other => other !== total && finals.includes(other.yen),
+    ),
     balanceWorth: score - (total?.evidence ?? 0),
     isBalanced,
     rows,

@@ -15,7 +15,7 @@ const LETTER_AS_SIGN = pattern(
   `|(?:[FY]|(?<![A-Za-zァ-ー一-鿿])${SIGN})(?=${GROUPED})`,
   `|(?<=^[(-]?|[計額] )${SIGN} (?=\\d[\\d,. ]+${ROW_END})`,
   // After a name, F4 or Y5 is as likely to be a size.
-  `|(?<=^|[-(@]|[計額税釣銭り象等袋%)] ?)${SIGN}(?=-?(?:${D}*\\d${D}*|[Il]?[Oo]+)(?:${ROW_END}|${ROW_GOES_ON}))`,
+  `|(?<=^|[-(@]|[計額税釣銭り象等袋引%)] ?)${SIGN}(?=-?(?:${D}*\\d${D}*|[Il]?[Oo]+)(?:${ROW_END}|${ROW_GOES_ON}))`,
   `|(?:(?<= )${SIGN}|(?<=[ぁ-鿿*※])[FY])(?=-?[1-9Il](?: ?${D}){1,4}(?:${ROW_END}|${ROW_GOES_ON}))`,
 );
 
