@@ -6,10 +6,10 @@ import {isMedicalBill, withPatientShareOnly} from './papers/medical-bill';
 import {asPurchase, isReturn} from './papers/returns';
 import {bestOf} from './ranking';
 import {parseRows, withLabelAbove} from './rows/parse-rows';
-import {signReadingsOf, type SignReading} from './rows/yen-as-four';
 import {settle, type Settlement} from './sums/settle';
 import {LABELLED} from './sums/totals';
 import type {TextLine} from './text-line';
+import {signReadingsOf, type SignReading} from './yen-sign/sign-readings';
 
 /** One way to read the whole paper. */
 interface Candidate extends Settlement {

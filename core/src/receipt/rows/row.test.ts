@@ -46,3 +46,9 @@ test('knows a tax row by its rate and an aside by its closing bracket, whatever 
     isAside: true,
   });
 });
+
+test('takes a % in the column of prices for the mark of the reduced rate, but not after a discount', () => {
+  const amountOf = text => parseRow({text, reachesPrices: true}).amount;
+  expect(amountOf('もやし\t35%')).toMatchObject({yen: 35});
+  expect(amountOf('割引\t35%')).toBeNull();
+});

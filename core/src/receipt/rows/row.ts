@@ -96,7 +96,18 @@ function kindOfRow(
 // Either bracket may have been lost.
 const ASIDE = /^\((?![^)]*\).*[\dぁ-鿿])|^[^(]*¥[\d,.]+\)$/;
 
-export function parseRow({text, reachesPrices, scale, frame}: PrintedRow): Row {
+/** No rate follows an item's name in the column of prices, so that % is the mark of the reduced rate. */
+const withMarkRestored = ({text, reachesPrices}: PrintedRow) =>
+  reachesPrices &&
+  /^[^¥%]{2,}\t[1-9]\d%$/.test(text) &&
+  !/[1-5]0%$/.test(text) &&
+  kindOf(text) === 'text'
+    ? text.replace('%', '※')
+    : text;
+
+export function parseRow(printed: PrintedRow): Row {
+  const {reachesPrices, scale, frame} = printed;
+  const text = withMarkRestored(printed);
   const counted = splitCount(text);
   const rest = counted?.rest ?? text;
   const priced = splitAmount(

@@ -1,0 +1,61 @@
+import {parseRow, type Row} from '../rows/row';
+import {isGrouped} from './fours';
+import {ODDS, weighFours, type WeighedFour} from './odds';
+
+/** The rows with some of their leading fours taken for yen signs. */
+export interface SignReading {
+  rows: readonly Row[];
+  /** How strongly the look of the receipt speaks against it. */
+  strain: number;
+}
+
+/** The amount as it was read stays open to the sums, in case its yen sign was merely lost. */
+function withSigns(row: Row, signs: readonly WeighedFour[]): Row {
+  const places = signs.filter(sign => sign.row === row).map(({at}) => at);
+  if (places.length === 0) {
+    return row;
+  }
+  const text = row.text.replace(/4/g, (four, at: number) =>
+    places.includes(at) ? '¥' : four,
+  );
+  const signed = parseRow({...row, text});
+  const {amount} = signed;
+  return amount && row.amount && amount.yen !== row.amount.yen
+    ? {
+        ...signed,
+        amount: {
+          ...amount,
+          yenSign: 'guessed',
+          otherYen: [...amount.otherYen, row.amount.yen],
+        },
+      }
+    : signed;
+}
+
+const isLikely = ({odds}: WeighedFour) => odds > 0;
+const isPossible = ({odds}: WeighedFour) => odds > -ODDS.strong;
+
+// Misreads come in habits, so fours are taken for signs by the kind rather than one by one.
+const HABITS: ((four: WeighedFour) => boolean)[] = [
+  isLikely,
+  () => false,
+  four => isLikely(four) && !isGrouped(four.figure),
+  four => isPossible(four) && four.figure.length > 3,
+  isPossible,
+];
+
+/** Which leading fours may be yen signs, likeliest first. The receipt's arithmetic chooses between the readings. */
+export function signReadingsOf(rows: readonly Row[]): SignReading[] {
+  const fours = weighFours(rows);
+  const distinct = new Map(
+    HABITS.map(isSign => [fours.map(isSign).join(), isSign]),
+  );
+  return [...distinct.values()].map(isSign => {
+    const signs = fours.filter(isSign);
+    const strained = fours.filter(four => isSign(four) !== isLikely(four));
+    return {
+      rows: rows.map(row => withSigns(row, signs)),
+      strain: Math.max(0, ...strained.map(({odds}) => Math.abs(odds))),
+    };
+  });
+}
