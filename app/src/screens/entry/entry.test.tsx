@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {failing} from '@tsumoreshi/dev/src/memory-device/memory-device';
 import {v4 as uuid} from 'uuid';
 import {fillIn, press, renderApp} from '../../test/render-app';
-import {openReview, phoneThatReads} from '../receipt/test/scanning';
+import {openReview, phoneThatReads, takePhoto} from '../receipt/test/scanning';
 
 const expectBook = (book, entries) =>
   waitFor(async () => expect(await book()).toMatchObject(entries));
@@ -144,6 +144,22 @@ describe('a registered receipt', () => {
     expect(await screen.findByTestId('entry-total')).toHaveTextContent(
       '¥1,000',
     );
+  });
+
+  test('has a name corrected in Edit filled in on the next receipt', async () => {
+    await press('Edit');
+    await press(/^洗剤/);
+    await fillIn('Name', '台所用洗剤');
+    await press('Done');
+    await screen.findByLabelText('Remove: 台所用洗剤');
+    await press('Save');
+    await screen.findByTestId('entry-total');
+    await press('Back');
+    await press('Scan receipt');
+    await takePhoto();
+    expect(
+      await screen.findByLabelText('Remove: 台所用洗剤'),
+    ).toBeOnTheScreen();
   });
 
   test('is deleted at once and comes back with Undo', async () => {
