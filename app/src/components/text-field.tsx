@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {usePalette} from '../context/palette.context';
-import {LARGEST_TEXT_SCALE} from './app-text';
+import {AppText, LARGEST_TEXT_SCALE} from './app-text';
 import {Field, fieldBox, type FieldProps} from './field';
 
 // No `maxLength`: it would cut Japanese text off before it is converted to kanji.
@@ -78,6 +78,23 @@ export function FormField<Values extends FieldValues, Parsed>({
       onBlur={field.onBlur}
       error={fieldState.error?.message}
       {...text}
+    />
+  );
+}
+
+export function YenField<Values extends FieldValues, Parsed>(
+  props: FormFieldProps<Values, Parsed>,
+) {
+  return (
+    <FormField
+      inputMode="numeric"
+      autoComplete="off"
+      leading={
+        <AppText variant="strong" tone="muted">
+          ¥
+        </AppText>
+      }
+      {...props}
     />
   );
 }

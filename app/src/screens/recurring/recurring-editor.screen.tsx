@@ -9,7 +9,7 @@ import {DiscardGuard} from '../../components/discard-guard';
 import {ErrorNotice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {Segments} from '../../components/segments';
-import {FormField} from '../../components/text-field';
+import {FormField, YenField} from '../../components/text-field';
 import {useToast} from '../../context/toast.context';
 import {useSaveRecurring} from '../../hooks/use-recurring';
 import type {ScreenProps} from '../../models/routes';
@@ -75,17 +75,11 @@ export function RecurringEditorScreen({
         value={values.kind}
         onChange={setKind}
       />
-      <FormField
+      <YenField
         control={control}
         name="amountYen"
         label={t('common.amount')}
-        inputMode="numeric"
         placeholder="0"
-        leading={
-          <AppText variant="heading" tone="muted">
-            ¥
-          </AppText>
-        }
       />
       <FormField
         control={control}

@@ -11,7 +11,6 @@ import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {v4 as uuid} from 'uuid';
-import {AppText} from '../../../components/app-text';
 import {DateField} from '../../../components/date-field';
 import {DiscardGuard} from '../../../components/discard-guard';
 import {EntryRow} from '../../../components/entry-row';
@@ -19,7 +18,7 @@ import {ErrorNotice} from '../../../components/notice';
 import {RowGroup} from '../../../components/row-group';
 import {Screen} from '../../../components/screen';
 import {SectionHeading} from '../../../components/section-heading';
-import {FormField} from '../../../components/text-field';
+import {FormField, YenField} from '../../../components/text-field';
 import {useToast} from '../../../context/toast.context';
 import {useDateText} from '../../../hooks/use-date-text';
 import {useEntryActions} from '../../../hooks/use-entry-actions';
@@ -117,19 +116,12 @@ export function RefundForm({purchase}: {purchase: BookEntry}) {
                 dateText={dateText.short(purchase.date)}
               />
             </RowGroup>
-            <FormField
+            <YenField
               selectTextOnFocus
               control={control}
               name="amount"
               label={t('entry.refund.amount')}
               hint={t('entry.refund.effect')}
-              inputMode="numeric"
-              autoComplete="off"
-              leading={
-                <AppText variant="strong" tone="muted">
-                  ¥
-                </AppText>
-              }
             />
             <DateField
               label={t('entry.refund.date')}

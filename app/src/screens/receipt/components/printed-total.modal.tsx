@@ -2,9 +2,8 @@ import {entrySchema} from '@tsumoreshi/core/api/entries';
 import {typedNumber} from '@tsumoreshi/core/api/fields';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {AppText} from '../../../components/app-text';
 import {Sheet} from '../../../components/sheet';
-import {FormField} from '../../../components/text-field';
+import {YenField} from '../../../components/text-field';
 import {useSchemaForm} from '../../../hooks/use-schema-form';
 
 const schema = z.object({total: typedNumber(entrySchema.shape.totalYen)});
@@ -26,21 +25,14 @@ export function PrintedTotalModal({yen, onDone, onClose}: Props) {
       confirm={{label: t('common.done'), onPress: submit}}
       unsaved={form.formState.isDirty}
       onClose={onClose}>
-      <FormField
+      <YenField
         autoFocus
         selectTextOnFocus
         control={form.control}
         name="total"
         label={t('common.amount')}
         hint={t('entry.review.printedHint')}
-        inputMode="numeric"
-        autoComplete="off"
         onSubmitEditing={submit}
-        leading={
-          <AppText variant="strong" tone="muted">
-            ¥
-          </AppText>
-        }
       />
     </Sheet>
   );
