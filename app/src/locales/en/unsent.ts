@@ -34,20 +34,6 @@ export const unsent = {
     yes: 'Yes',
     no: 'No',
     icon: 'Icon',
-    payment: 'Paid by',
-    payments: {
-      cash: 'Cash',
-      card: 'Card',
-      qr: 'QR code',
-      emoney: 'E-money',
-      bank: 'Bank',
-    },
-    counting: 'Counts as',
-    countings: {
-      ordinary: 'Ordinary',
-      special: 'Special',
-      excluded: 'Not counted',
-    },
   },
   restore: {
     notice_one:

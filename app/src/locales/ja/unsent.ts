@@ -36,16 +36,6 @@ export const unsent: Japanese<typeof english> = {
     yes: 'はい',
     no: 'いいえ',
     icon: 'アイコン',
-    payment: '支払い方法',
-    payments: {
-      cash: '現金',
-      card: 'カード',
-      qr: 'QRコード決済',
-      emoney: '電子マネー',
-      bank: '銀行',
-    },
-    counting: '集計',
-    countings: {ordinary: '通常', special: '特別費', excluded: '集計しない'},
   },
   restore: {
     notice_other:

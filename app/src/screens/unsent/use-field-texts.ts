@@ -71,14 +71,8 @@ export function useFieldTexts(
     categoryId: [t('common.category'), category],
     memo: [t('common.memo'), asIs],
     refund: [t('common.refund'), yesOrNo],
-    payment: [
-      t('unsent.fields.payment'),
-      way => way && t(`unsent.fields.payments.${way}`),
-    ],
-    counting: [
-      t('unsent.fields.counting'),
-      way => t(`unsent.fields.countings.${way}`),
-    ],
+    payment: [t('common.payment'), way => way && t(`common.payments.${way}`)],
+    counting: [t('common.counting'), way => t(`common.countings.${way}`)],
     lines: [t('entry.lines.title'), linesText],
     icon: [
       t('unsent.fields.icon'),
