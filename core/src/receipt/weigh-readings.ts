@@ -7,7 +7,7 @@ import {asPurchase, isReturn} from './papers/returns';
 import {bestOf} from './ranking';
 import {parseRows, withLabelAbove} from './rows/parse-rows';
 import {settle, type Settlement} from './sums/settle';
-import {LABELLED} from './sums/totals';
+import {CONFIRMED, LABELLED} from './sums/totals';
 import type {TextLine} from './text-line';
 import {signReadingsOf, type SignReading} from './yen-sign/sign-readings';
 
@@ -25,7 +25,7 @@ export interface Verdict {
 
 type Layout = () => PrintedRow[];
 
-// Each other layout means parsing every row again.
+// Each other layout or reading means going through every row again.
 const MOST_LINES_TO_RETRY = 800;
 // The slope that moves a price by about one row.
 const ONE_ROW = 0.07;
@@ -76,10 +76,20 @@ function candidateOf(
   return {...settlement, refund, score};
 }
 
+/** Other readings of the fours are tried only while the likeliest leaves a question open. */
+function candidatesOf(layout: Layout, mayReread: boolean): Candidate[] {
+  const rows = parseRows(layout());
+  const [likeliest = {rows, strain: 0}, ...others] = signReadingsOf(rows);
+  const first = candidateOf(likeliest, mayReread);
+  const isProven = first.taxCheck === 'fits' && first.evidence >= CONFIRMED;
+  const isOpen = first.isBalanced ? !isProven : mayReread;
+  return isOpen && rows.length <= MOST_LINES_TO_RETRY
+    ? [first, ...others.map(reading => candidateOf(reading, mayReread))]
+    : [first];
+}
+
 function verdictOn(layout: Layout, mayReread: boolean): Verdict {
-  const candidates = signReadingsOf(parseRows(layout())).map(reading =>
-    candidateOf(reading, mayReread),
-  );
+  const candidates = candidatesOf(layout, mayReread);
   const leader = candidates.reduce((ahead, next) =>
     next.score > ahead.score ? next : ahead,
   );

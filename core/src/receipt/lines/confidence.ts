@@ -53,7 +53,7 @@ export function suspectsAmong(
     const lacksSign =
       areSigned && purchase.yen > 0 && purchase.row.amount.yenSign !== 'read';
     const slip = slipOdds(purchase, purchase.yen + gapYen);
-    return lacksSign ? 2 * slip + 2.5 : slip;
+    return lacksSign ? 2 * slip + 1 : slip;
   });
   const best = Math.max(1, ...odds);
   return new Set(

@@ -10,8 +10,7 @@ export interface SignReading {
 }
 
 /** The amount as it was read stays open to the sums, in case its yen sign was merely lost. */
-function withSigns(row: Row, signs: readonly WeighedFour[]): Row {
-  const places = signs.filter(sign => sign.row === row).map(({at}) => at);
+function withSigns(row: Row, places: readonly number[] = []): Row {
   if (places.length === 0) {
     return row;
   }
@@ -51,10 +50,13 @@ export function signReadingsOf(rows: readonly Row[]): SignReading[] {
     HABITS.map(isSign => [fours.map(isSign).join(), isSign]),
   );
   return [...distinct.values()].map(isSign => {
-    const signs = fours.filter(isSign);
+    const places = new Map<Row, number[]>();
+    for (const {row, at} of fours.filter(isSign)) {
+      places.set(row, [...(places.get(row) ?? []), at]);
+    }
     const strained = fours.filter(four => isSign(four) !== isLikely(four));
     return {
-      rows: rows.map(row => withSigns(row, signs)),
+      rows: rows.map(row => withSigns(row, places.get(row))),
       strain: Math.max(0, ...strained.map(({odds}) => Math.abs(odds))),
     };
   });
