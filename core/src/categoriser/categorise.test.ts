@@ -55,6 +55,7 @@ test.each([
   ['レジ袋', 'supermarket', 'reduced', 'household'],
   ['カレー', 'unknown', 'reduced', 'food'],
   ['カレー', 'unknown', 'standard', 'dining'],
+  ['ビール 350ml', 'unknown', 'standard', 'food'],
 ])(
   '%s at a shop of kind %s and the %s rate is %s',
   (name, shopKind, taxClass, category) => {

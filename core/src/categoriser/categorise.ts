@@ -1,21 +1,12 @@
 import type {StarterKey} from '../book/starter-categories';
 import {sumOf} from '../money';
 import {bestOf} from '../receipt/ranking';
-import {goodsOf, isEdible, isTelling, type TaxClass} from './goods';
-import {knownWordsIn, type KnownWord} from './known-words';
+import {isFoodTaxedInFull, kindByGoods, type WordedItem} from './basket';
+import {goodsOf, isEdible, isTelling} from './goods';
+import {knownWordsIn} from './known-words';
 import {tradeOf, type ShopKind} from './shop-kind';
 import type {Goods} from './vocabulary';
 
-interface Item {
-  name: string;
-  unitPriceYen: number;
-  /** Null where the receipt doesn't tell. */
-  taxClass: TaxClass | null;
-}
-
-type WordedItem = Item & {words: KnownWord[]};
-
-const CHEAPEST_MEAL_YEN = 400;
 const DRINK_SIZE =
   /(?<!\d)(350|500|7[025]0|900|1800) ?(ml?|$)|1\.8 ?L|[缶瓶]|\d度/i;
 
@@ -25,39 +16,6 @@ const categoryOf = (goods: Goods): StarterKey =>
 /** Whether a name could be that of goods at the reduced tax rate. */
 export const mayBeFood = (name: string): boolean =>
   (goodsOf(knownWordsIn(name), null) ?? 'food') === 'food';
-
-function areMostlyEdible(items: readonly WordedItem[]): boolean {
-  const goods = items.flatMap(
-    ({words}) => goodsOf(words, null) ?? words.at(-1)?.goods ?? [],
-  );
-  return 2 * goods.filter(isEdible).length > goods.length;
-}
-
-/** Food at the standard rate was eaten on the spot, unless the rates were misread. */
-const isFoodTaxedInFull = (items: readonly WordedItem[]) =>
-  items.every(({taxClass}) => taxClass === 'standard') &&
-  items.some(({words}) => goodsOf(words, null) === 'food') &&
-  areMostlyEdible(items);
-
-/** For a shop of no known kind. Where no tax rate tells, a menu's prices are round and higher than a grocer's. */
-function isMeal(items: readonly WordedItem[]): boolean {
-  const eatenIn = items.filter(({taxClass}) => taxClass !== 'reduced');
-  const hasMenuPrices =
-    eatenIn.every(({unitPriceYen}) => unitPriceYen % 10 === 0) &&
-    eatenIn.some(({unitPriceYen}) => unitPriceYen >= CHEAPEST_MEAL_YEN);
-  return (
-    2 * eatenIn.length > items.length &&
-    areMostlyEdible(eatenIn) &&
-    (hasMenuPrices ||
-      eatenIn.some(({name, words, taxClass}) => {
-        const goods = goodsOf(words, null) ?? words.at(-1)?.goods;
-        return (
-          goods === 'dining' ||
-          (isEdible(goods) && taxClass === 'standard' && !DRINK_SIZE.test(name))
-        );
-      }))
-  );
-}
 
 /** What the item's own row says, at a shop that may sell anything. */
 function generalGoods(
@@ -132,11 +90,14 @@ function byNeighbours(
 
 /** The category of each of a receipt's items: by its words and tax rate, the kind of shop, and the items around it. */
 export function categoriseItems(
-  items: readonly Item[],
-  shopKind: ShopKind,
+  items: readonly Omit<WordedItem, 'words'>[],
+  declaredKind: ShopKind,
 ): StarterKey[] {
   const worded = items.map(item => ({...item, words: knownWordsIn(item.name)}));
-  if (shopKind === 'restaurant' || (shopKind === 'unknown' && isMeal(worded))) {
+  const shopKind =
+    declaredKind === 'unknown' ? kindByGoods(worded) : declaredKind;
+  // What is taken away at the reduced rate is still a meal.
+  if (shopKind === 'restaurant') {
     return items.map(() => 'dining');
   }
   const {usual, also} = tradeOf(shopKind);

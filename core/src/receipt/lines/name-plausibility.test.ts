@@ -15,6 +15,7 @@ test.each([
   'ヨーグ川ト',
   'ヨ"グルト',
   '乍',
+  'Hi力ari',
   'ポ中が7リ小ゆ',
   'kk市qz',
 ])('%s looks misread', name => {

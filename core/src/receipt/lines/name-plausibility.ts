@@ -16,7 +16,7 @@ const ODDITIES: [pattern: RegExp, weight: number][] = [
   ],
   // A lone character of one script inside a word of another
   [
-    /[ァ-ヶ](?![付用入味風型式産生丼袋缶茶酒油粉肉卵麺塩酢焼巻大中小白黒赤])[一-鿿a-z](?=[ァ-ヶ])|[ァ-ヶ](?![のとやなで])[ぁ-ん](?=[ァ-ヶ])|[ぁ-ん一-鿿](?![ノケ])[ァ-ロ](?![ァ-ヶー])/g,
+    /[ァ-ヶ](?![付用入味風型式産生丼袋缶茶酒油粉肉卵麺塩酢焼巻大中小白黒赤])[一-鿿a-z](?=[ァ-ヶ])|[ァ-ヶ](?![のとやなで])[ぁ-ん](?=[ァ-ヶ])|[ぁ-ん一-鿿](?![ノケ])[ァ-ロ](?![ァ-ヶー])|[a-z](?![のと入用])[ぁ-ヶ一-鿿](?=[A-Za-z]{2})/g,
     0.3,
   ],
   // Letters that spell nothing: no vowel, or capitals and digits among small ones

@@ -25,7 +25,7 @@ const SHOP_LABEL =
 const TITLE =
   /[領収頁].?[書証]|[領頁]収|レシート|明細|控え?$|伝票|[上用]票|計算書|請求書|納品書|証明書|再発行|^(お?会計|お?買い?上げ?|返品|免税|テイクアウト|イートイン|お?持ち?帰り|店内.{0,2})$|receipt|invoice|thank|welcome|いらっしゃい/i;
 const FIELD_LABEL =
-  /番号|No[.:\d]|担当|責|係員|レジ(?![ァ-ー])|^(REG|POS)\d|営業[時中日]|定休|年中無休|様$|但し|印紙|税(?!理士)|有効期限|区分|[取承][引認]|端末|カード(会社|名|種)|クレジット|支払|一括|日[時付]|[人客]数|^テーブル.{0,3}$|^売上$|^(AID|ATC|JCB|VISA|AMEX|Master(card)?|OPEN)$|http|www|@\w|\.(com|jp)|\d[:年月/]|XX|¥/i;
+  /番号|No[.:\d]|担当|責|係員|レジ(?![ァ-ー])|^(REG|POS)\d|営業[時中日]|定休|年中無休|様$|但し|印紙|税(?!理士)|有効期限|区分|[取承][引認]|端末|カード(会社|名|種)|クレジット|支払|一括|日[時付]|[人客]数|^テーブル.{0,3}$|^売上$|^(AID|ATC|JCB|VISA|AMEX|Master(card)?|OPEN)$|http|www|@\w|\.(com|jp)|\d[:年月/]|\d{7}|XX|¥/i;
 const COLUMN_HEADINGS =
   /^(?:商?品[名目]?|項目|内[容訳]|摘要|単価|数量?|[点個]数|金額|価格|[小合]?計|備考|item|qty|price|amount|total)+$/i;
 
@@ -35,7 +35,10 @@ const EDGES = /^(?:[^\p{L}\d]|ー|[ぁ-んァ-ヶ](?= \S{3}))+|[^\p{L}\d]+$/gu;
 const nameIn = (text: string) =>
   withKatakanaRestored(text)
     .replace(PHONE_NUMBER, '')
-    .replace(/(\bTEL|\bFAX|電話|\/ ?係員|\s(店舗?)?(No|#)[\s.:]*\d).*/i, '')
+    .replace(
+      /(\bT ?E ?L(?![A-Za-z])|\bFAX|電話|\/ ?係員|\s(店舗?)?(No|#)[\s.:]*\d).*/i,
+      '',
+    )
     .replace(COMPANY, '')
     .replace(/\s+/g, ' ')
     .replace(/ (?=\S(?: |$))/g, '')

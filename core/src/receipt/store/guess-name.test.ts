@@ -46,6 +46,11 @@ test.each([
   ],
   ['under its trade', '御食事処\nひばり', '御食事処 ひばり'],
   ['nowhere, though a branch does', '若葉台駅前店\nTEL 03-5550-1234', ''],
+  [
+    'over a wrapped address',
+    'Hibari\n緑県緑市若葉2丁目\n3番4号\nTEL 03-5550-1234',
+    'Hibari',
+  ],
   ['in spaced letters', 'H I B A R I', 'HIBARI'],
   ['nowhere', '領収書\n2026/11/03 12:30', ''],
 ])('finds a name that stands %s', (_, heading, name) => {

@@ -4,6 +4,7 @@ import {bestOf} from '../ranking';
 import type {Row} from '../rows/row';
 import {pairsIn} from '../text/outline';
 import {candidatesIn, type Candidate} from './candidates';
+import {PHONE_NUMBER} from './shop-keys';
 import {isMostlyTrade, tradeInName} from './trades';
 import {ADDRESS, BRANCH, COMPANY} from './wording';
 
@@ -71,11 +72,14 @@ const completes = (below: Candidate, trade: Candidate) =>
 /** A name is near the top or the phone number, in large letters, says the trade, or is printed twice. */
 function scoreOf(candidate: Candidate, all: readonly Candidate[]): number {
   const {row, at, name, isInHeading, isNearPhone, isAboveAddress} = candidate;
+  const plausibility = namePlausibility(name);
   const isEcho = all.some(other => echoes(candidate, other));
   const signs: [applies: boolean, weight: number][] = [
     [isInHeading, 1.5 - Math.min(at * 0.2, 1.2)],
     [candidate.isLabelled, 1],
     [isNearPhone, 0.6],
+    [PHONE_NUMBER.test(row.text) && !isBranch(candidate), 0.5],
+    [plausibility < GARBLED, -1],
     [isAboveAddress, 0.4],
     [
       tradeInName(name) !== undefined || /ショップ|商店|[屋堂館]$/.test(name),
@@ -93,7 +97,7 @@ function scoreOf(candidate: Candidate, all: readonly Candidate[]): number {
   const size = Math.min(row.scale ?? 1, 2) / 2;
   return (
     size +
-    3 * Math.min(namePlausibility(name), PLAUSIBLE) +
+    3 * Math.min(plausibility, PLAUSIBLE) +
     sumOf(signs, ([applies, weight]) => (applies ? weight : 0))
   );
 }

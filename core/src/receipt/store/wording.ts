@@ -12,4 +12,4 @@ export const withoutBranch = (name: string): string =>
   name.trim().replace(/\s+\S+$/, last => (BRANCH.test(last) ? '' : last));
 
 export const ADDRESS =
-  /〒|丁目|番地|[都道府県].+[市区町村郡]|[市区町].*\d|\d[-ー]\d|\d[F階]$|ビル.{0,3}$/;
+  /〒|丁目|番地|\d番\d|[都道府県].+[市区町村郡]|[市区町].*\d|\d[-ー]\d|\d[F階]$|ビル.{0,3}$/;
