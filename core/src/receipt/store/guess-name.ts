@@ -16,6 +16,7 @@ export interface GuessedName {
   others: string[];
 }
 
+const LOGO_ROWS = 5;
 const LONGEST_SIGN = 22;
 const NEARLY_AS_GOOD = 1.1;
 const GARBLED = 0.6;
@@ -57,7 +58,9 @@ const isRepeated = (candidate: Candidate, all: readonly Candidate[]) =>
 /** Plain type reads better than a logo, so of two near spellings the later is the likelier. */
 function echoes(later: Candidate, logo: Candidate): boolean {
   const mayEcho =
-    later.at > logo.at && later.outline.length >= logo.outline.length - 1;
+    logo.at < LOGO_ROWS &&
+    later.at > logo.at &&
+    later.outline.length >= logo.outline.length - 1;
   const pairs = mayEcho ? [...pairsIn(logo.outline)] : [];
   const shared = pairs.filter(pair => later.outline.includes(pair));
   return shared.length >= Math.max(2, pairs.length / 2.5);
