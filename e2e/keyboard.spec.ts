@@ -62,6 +62,7 @@ test('the keyboard leaves room for the entry forms', async ({
   await expectUsable(page, ['Store', 'Memo'], 'Register');
 
   await button(page, 'Register').click();
+  await button(page, 'Register ¥1,616').click();
   await expect(page.getByTestId('points-earned')).toBeVisible();
   await row(page, 'スーパーひだまり').click();
   await button(page, 'Edit').click();
