@@ -180,7 +180,6 @@ export async function startWalker(start: Start) {
     steps,
     look,
     touch,
-    launch,
     setOffline,
     api: () => member.api,
     today: () => today,
