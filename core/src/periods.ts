@@ -1,5 +1,12 @@
 import moment from 'moment';
-import {addMonths, dayOfMonth, monthOf, type Day, type MonthKey} from './dates';
+import {
+  addMonths,
+  dayOfMonth,
+  firstDayOf,
+  monthOf,
+  type Day,
+  type MonthKey,
+} from './dates';
 
 /** A member's own month. Both days are included. */
 export interface Period {
@@ -23,6 +30,23 @@ export function periodContaining(day: Day, monthStartDay: number): Period {
 
 export const shiftPeriod = (period: Period, months: number): Period =>
   startingOn(moment.utc(period.from).add(months, 'months'));
+
+/** A period that starts on this day or later lies mostly in the next month. */
+const LATE_START_DAY = 16;
+
+const monthsAhead = (startDay: number) => (startDay < LATE_START_DAY ? 0 : 1);
+
+/** The month that a period is named for: the one that holds most of it. */
+export const periodMonth = ({from}: Period): MonthKey =>
+  addMonths(monthOf(from), monthsAhead(dayOfMonth(from)));
+
+export const periodOfMonth = (month: MonthKey, monthStartDay: number): Period =>
+  startingOn(
+    moment
+      .utc(firstDayOf(month))
+      .date(monthStartDay)
+      .subtract(monthsAhead(monthStartDay), 'months'),
+  );
 
 export const isInPeriod = (day: Day, period: Period): boolean =>
   day >= period.from && day <= period.to;

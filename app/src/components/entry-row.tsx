@@ -1,4 +1,4 @@
-import {totalsByCategory} from '@tsumoreshi/core/book/totals';
+import {mainCategoryId} from '@tsumoreshi/core/book/main-category';
 import {formatYen} from '@tsumoreshi/core/money';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,13 +11,6 @@ import {CategoryTile} from './category-tile';
 import {ListRow} from './list-card';
 import {UnsentBadge} from './unsent-badge';
 
-function largestCategoryId(entry: BookEntry): string | null {
-  const [largest] = [...totalsByCategory([entry], entry.kind)].sort(
-    ([, a], [, b]) => Math.abs(b) - Math.abs(a),
-  );
-  return largest?.[0] ?? entry.categoryId;
-}
-
 interface Props {
   entry: BookEntry;
   /** The date, for lists that are not grouped by day. */
@@ -27,7 +20,7 @@ interface Props {
 /** An entry as every list shows it. The list supplies the card and what a press does. */
 export const EntryRow = memo(function Row({entry, dateText}: Props) {
   const {t} = useTranslation();
-  const category = useBook().categoryOf(largestCategoryId(entry), entry.kind);
+  const category = useBook().categoryOf(mainCategoryId(entry), entry.kind);
   const items = entry.lines.filter(line => line.role === 'item');
   const title = entry.storeName ?? (entry.memo || category.label);
   const contents =
@@ -54,6 +47,12 @@ export const EntryRow = memo(function Row({entry, dateText}: Props) {
               status="success"
               icon="arrow-undo"
               label={t('common.refund')}
+            />
+          )}
+          {entry.counting !== 'ordinary' && (
+            <Badge
+              icon={entry.counting === 'special' ? 'diamond' : 'eye-off'}
+              label={t(`common.countings.${entry.counting}`)}
             />
           )}
           {entry.recurringId !== null && (

@@ -29,7 +29,7 @@ async function launch() {
     const {data} = useCategories();
     return {
       top: data?.[0],
-      budgets: useBudgets().data,
+      budgets: useBudgets(MARCH).data,
       entries: useEntries(MARCH).entries,
       order: useOrderCategories().mutateAsync,
       change: useChangeCategory().mutateAsync,

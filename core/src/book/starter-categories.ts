@@ -49,6 +49,19 @@ export const STARTER_CATEGORIES = {
     ja: '通信費',
     en: 'Phone & internet',
   },
+  insurance: {
+    kinds: EXPENSE,
+    icon: 'shield-checkmark',
+    ja: '保険',
+    en: 'Insurance',
+  },
+  children: {kinds: EXPENSE, icon: 'happy', ja: '子ども', en: 'Children'},
+  taxes: {
+    kinds: EXPENSE,
+    icon: 'document-text',
+    ja: '税・社会保険',
+    en: 'Tax & pension',
+  },
   salary: {kinds: INCOME, icon: 'briefcase', ja: '給与', en: 'Salary'},
   bonus: {kinds: INCOME, icon: 'sparkles', ja: '賞与', en: 'Bonus'},
   otherIncome: {

@@ -16,6 +16,9 @@ const THEIR_NAMES: Record<StarterKey, string[]> = {
   housing: ['住まい', '住宅'],
   utilities: ['水道・光熱', '水道・光熱費'],
   phone: ['通信', '通信費'],
+  insurance: ['保険'],
+  children: ['子ども', '子供', 'こども'],
+  taxes: ['税金', '税・社会保障'],
   salary: ['給与所得', '給与'],
   bonus: ['賞与'],
   otherIncome: ['臨時収入', '一時所得', 'その他入金'],
@@ -26,7 +29,7 @@ const STARTERS = new Map(
   STARTER_KEYS.flatMap(key => THEIR_NAMES[key].map(name => [name, key])),
 );
 
-/** Icons for their standard categories that a new book lacks. */
+/** Icons for their standard categories that a book may lack. */
 const ICONS = new Map([
   ['クルマ', 'car'],
   ['自動車', 'car'],

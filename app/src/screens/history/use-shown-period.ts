@@ -1,40 +1,41 @@
 import {useRoute, type RouteProp} from '@react-navigation/native';
-import {lastDayOf, monthOf, type MonthKey} from '@tsumoreshi/core/dates';
-import {isInPeriod, periodContaining} from '@tsumoreshi/core/periods';
+import type {MonthKey} from '@tsumoreshi/core/dates';
+import {
+  periodContaining,
+  periodMonth,
+  periodOfMonth,
+} from '@tsumoreshi/core/periods';
 import {useCallback, useMemo, useState} from 'react';
 import {useBook} from '../../context/book.context';
-import {useToday} from '../../hooks/use-today';
+import {useCurrentPeriod} from '../../hooks/use-current-period';
 import type {TabRoutes} from '../../models/routes';
 
-/** The period on show, named by the month it starts in. The present one gives way to the next when it ends. */
+/** The period on show. The present one gives way to the next when it ends. */
 export function useShownPeriod() {
   const {monthStartDay} = useBook().profile;
-  const today = useToday();
+  const present = periodMonth(useCurrentPeriod());
   const [chosen, setChosen] = useState<MonthKey | null>(null);
-  const within = chosen ? lastDayOf(chosen) : today;
+  const shown = chosen ?? present;
   const period = useMemo(
-    () => periodContaining(within, monthStartDay),
-    [within, monthStartDay],
+    () => periodOfMonth(shown, monthStartDay),
+    [shown, monthStartDay],
   );
 
   const show = useCallback(
-    (month: MonthKey) => {
-      const present = periodContaining(today, monthStartDay);
-      setChosen(month === monthOf(present.from) ? null : month);
-    },
-    [today, monthStartDay],
+    (month: MonthKey) => setChosen(month === present ? null : month),
+    [present],
   );
 
   const {params: asked} = useRoute<RouteProp<TabRoutes, 'History'>>();
   const [answered, setAnswered] = useState<typeof asked>();
   if (asked?.day && asked !== answered) {
     setAnswered(asked);
-    show(monthOf(periodContaining(asked.day, monthStartDay).from));
+    show(periodMonth(periodContaining(asked.day, monthStartDay)));
   }
 
   return {
     period,
-    isPresent: isInPeriod(today, period),
+    isPresent: shown === present,
     show,
     showPresent: () => setChosen(null),
   };

@@ -1,6 +1,4 @@
 import {totalsOf} from '@tsumoreshi/core/book/totals';
-import {periodContaining} from '@tsumoreshi/core/periods';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Card} from '../../components/card';
@@ -10,6 +8,7 @@ import {Skeleton} from '../../components/skeleton';
 import {Wallpaper} from '../../components/wallpaper';
 import {useBook} from '../../context/book.context';
 import {useBudgets} from '../../hooks/use-budgets';
+import {useCurrentPeriod} from '../../hooks/use-current-period';
 import {useEntries} from '../../hooks/use-entries';
 import {useToday} from '../../hooks/use-today';
 import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
@@ -25,17 +24,14 @@ import {useWallpaperRoom} from './use-wallpaper-room';
 
 export function HomeScreen() {
   const {t} = useTranslation();
-  const {monthStartDay, wallpaperKey} = useBook().profile;
+  const {wallpaperKey} = useBook().profile;
   const today = useToday();
-  const period = useMemo(
-    () => periodContaining(today, monthStartDay),
-    [today, monthStartDay],
-  );
+  const period = useCurrentPeriod();
   const loaded = useEntries(period);
   const {entries, state} = loaded;
   const photoUri = useWallpaperPhoto().uri;
   const room = useWallpaperRoom(photoUri ? 'photo' : 'preset');
-  const budgets = useBudgets().data;
+  const budgets = useBudgets(period).data;
 
   return (
     <Screen title={t('common.appName')} scrolls={false}>

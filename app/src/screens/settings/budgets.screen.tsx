@@ -1,7 +1,6 @@
 import type {Budget} from '@tsumoreshi/core/api/budgets';
 import {totalOfKind} from '@tsumoreshi/core/book/totals';
 import {formatYen, sumOf} from '@tsumoreshi/core/money';
-import {periodContaining} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/app-text';
@@ -13,9 +12,9 @@ import {RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
 import {useBook} from '../../context/book.context';
 import {useBudgets} from '../../hooks/use-budgets';
+import {useCurrentPeriod} from '../../hooks/use-current-period';
 import {useDateText} from '../../hooks/use-date-text';
 import {useEntries} from '../../hooks/use-entries';
-import {useToday} from '../../hooks/use-today';
 import {yenByCategory} from '../../utils/yen-by-category';
 import {BudgetModal, type BudgetTarget} from './budget.modal';
 import {BudgetRow} from './components/budget-row';
@@ -23,8 +22,8 @@ import {BudgetRow} from './components/budget-row';
 function BudgetList({budgets}: {budgets: Budget[]}) {
   const {t} = useTranslation();
   const dateText = useDateText();
-  const {profile, categories, categoryOf} = useBook();
-  const period = periodContaining(useToday(), profile.monthStartDay);
+  const {categories, categoryOf} = useBook();
+  const period = useCurrentPeriod();
   const {entries, state} = useEntries(period);
   const [editing, setEditing] = useState<BudgetTarget | null>(null);
 
@@ -88,7 +87,7 @@ export function BudgetsScreen() {
   const {t} = useTranslation();
   return (
     <Screen back title={t('settings.budgets.title')}>
-      <Loaded query={useBudgets()}>
+      <Loaded query={useBudgets(useCurrentPeriod())}>
         {budgets => <BudgetList budgets={budgets} />}
       </Loaded>
     </Screen>

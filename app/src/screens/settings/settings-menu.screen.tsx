@@ -1,5 +1,4 @@
 import {formatYen} from '@tsumoreshi/core/money';
-import {periodContaining} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {presetOf} from '../../assets/wallpapers';
@@ -8,8 +7,8 @@ import {Screen} from '../../components/screen';
 import {useBook} from '../../context/book.context';
 import {useAppSelector} from '../../features/store';
 import {useBudgets} from '../../hooks/use-budgets';
+import {useCurrentPeriod} from '../../hooks/use-current-period';
 import {useDateText} from '../../hooks/use-date-text';
-import {useToday} from '../../hooks/use-today';
 import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {useAppNavigation} from '../../navigations/stack';
 import {SharingRow} from './components/sharing-row';
@@ -31,12 +30,13 @@ export function SettingsMenuScreen() {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const dateText = useDateText();
-  const today = useToday();
-  const {monthStartDay, wallpaperKey, cardLinkedAt, cardNumberMasked} =
-    useBook().profile;
+  const period = useCurrentPeriod();
+  const {wallpaperKey, cardLinkedAt, cardNumberMasked} = useBook().profile;
   const {language, appearance} = useAppSelector(state => state.preferences);
   const photo = useWallpaperPhoto();
-  const overall = useBudgets().data?.find(budget => budget.categoryId === null);
+  const overall = useBudgets(period).data?.find(
+    budget => budget.categoryId === null,
+  );
   const [open, setOpen] = useState<keyof typeof MODALS | null>(null);
   const OpenModal = open && MODALS[open];
 
@@ -54,7 +54,7 @@ export function SettingsMenuScreen() {
         <GroupRow
           icon="calendar-outline"
           title={t('settings.monthStart.title')}
-          note={dateText.period(periodContaining(today, monthStartDay))}
+          note={dateText.period(period)}
           onPress={() => setOpen('monthStart')}
         />
         <GroupRow

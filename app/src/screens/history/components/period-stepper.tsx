@@ -1,5 +1,6 @@
 import {addMonths, monthOf} from '@tsumoreshi/core/dates';
 import {LIMITS} from '@tsumoreshi/core/limits';
+import {periodMonth} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
@@ -19,7 +20,7 @@ export function PeriodStepper({
   const {t} = useTranslation();
   const dateText = useDateText();
   const [jumping, setJumping] = useState(false);
-  const month = monthOf(period.from);
+  const month = periodMonth(period);
   const title = dateText.month(month);
   const range = dateText.period(period);
 
@@ -55,7 +56,7 @@ export function PeriodStepper({
       <IconButton
         icon="chevron-back"
         label={t('history.earlier')}
-        disabled={month <= monthOf(LIMITS.firstDate)}
+        disabled={monthOf(period.from) <= monthOf(LIMITS.firstDate)}
         onPress={() => show(addMonths(month, -1))}
       />
       <IconButton

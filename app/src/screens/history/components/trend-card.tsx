@@ -1,5 +1,6 @@
 import type {Kind} from '@tsumoreshi/core/api/fields';
-import {monthOf, type MonthKey} from '@tsumoreshi/core/dates';
+import type {MonthKey} from '@tsumoreshi/core/dates';
+import {periodMonth} from '@tsumoreshi/core/periods';
 import {formatYen} from '@tsumoreshi/core/money';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -38,7 +39,7 @@ export const TrendCard = memo(function Trend({kind, bars, onShowMonth}: Props) {
 
   function renderColumn(bar: TrendBar, at: number) {
     const {period, state, yen} = bar;
-    const month = monthOf(period.from);
+    const month = periodMonth(period);
     const tone = bar === shown ? 'ink' : 'muted';
     const unknown = t(
       state === 'loading' ? 'common.loading' : 'history.graph.unavailable',
