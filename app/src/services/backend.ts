@@ -29,10 +29,14 @@ import type {
 import type {FaqItem} from '@tsumoreshi/core/api/faq';
 import type {Repeatable} from '@tsumoreshi/core/api/fields';
 import type {
+  BookedPurchase,
   Import,
   ImportedEntry,
   ImportProgress,
+  KnownRows,
   NewImport,
+  TwinPair,
+  TwinQuery,
 } from '@tsumoreshi/core/api/imports';
 import type {Upload} from '@tsumoreshi/core/api/media';
 import type {AwardPage, PointSummary} from '@tsumoreshi/core/api/points';
@@ -138,14 +142,17 @@ export interface MemberApi {
 
   /** GET /imports, newest first. */
   listImports(): Promise<Import[]>;
-  /** POST /imports/known-rows. Answers with those that the book already has. */
-  findKnownRows(rowKeys: string[]): Promise<string[]>;
+  /** POST /imports/known-rows. Answers with those that the book has seen, and what became of them. */
+  findKnownRows(rowKeys: string[]): Promise<KnownRows>;
+  /** POST /imports/booked-purchases. The entries among which a file's rows may have twins. */
+  findBookedPurchases(query: TwinQuery): Promise<BookedPurchase[]>;
   /** POST /imports */
   startImport(start: NewImport): Promise<Import>;
   /** POST /imports/:id/entries */
   addImportedEntries(
     id: string,
     entries: ImportedEntry[],
+    pairs?: TwinPair[],
   ): Promise<ImportProgress>;
   /** DELETE /imports/:id. Removes its entries, and the categories it made unless they are now in use. */
   undoImport(id: string): Promise<void>;

@@ -6,9 +6,10 @@ import {entrySchema, registrationSchema} from '@tsumoreshi/core/api/entries';
 import type {ErrorCode} from '@tsumoreshi/core/api/errors';
 import {faqItemSchema} from '@tsumoreshi/core/api/faq';
 import {
+  bookedPurchaseSchema,
   importProgressSchema,
   importSchema,
-  rowKeysSchema,
+  knownRowsSchema,
 } from '@tsumoreshi/core/api/imports';
 import {uploadSchema} from '@tsumoreshi/core/api/media';
 import {awardPageSchema, pointSummarySchema} from '@tsumoreshi/core/api/points';
@@ -115,17 +116,17 @@ export function createMemberApi(send: Send): MemberApi {
       get('/search/prices', purchaseSchema.array(), query),
 
     listImports: () => get('/imports', importSchema.array()),
-    async findKnownRows(rowKeys) {
-      const known = await post('/imports/known-rows', rowKeysSchema, {
-        json: {rowKeys},
+    findKnownRows: rowKeys =>
+      post('/imports/known-rows', knownRowsSchema, {json: {rowKeys}, ...SLOW}),
+    findBookedPurchases: json =>
+      post('/imports/booked-purchases', bookedPurchaseSchema.array(), {
+        json,
         ...SLOW,
-      });
-      return known.rowKeys;
-    },
+      }),
     startImport: json => post('/imports', importSchema, {json}),
-    addImportedEntries: (id, entries) =>
+    addImportedEntries: (id, entries, pairs) =>
       post(`/imports/${id}/entries`, importProgressSchema, {
-        json: {entries},
+        json: {entries, pairs},
         ...SLOW,
       }),
     undoImport: id => remove(`/imports/${id}`, SLOW),

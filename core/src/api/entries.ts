@@ -7,6 +7,7 @@ import {
   cursor,
   day,
   id,
+  importSource,
   instant,
   kind,
   memo,
@@ -124,6 +125,8 @@ export const entrySchema = content.extend({
   receiptImageKey: id.nullable(),
   /** The recurring entry that made this one. */
   recurringId: id.nullable(),
+  /** The card or wallet whose statement it was imported from. */
+  statement: importSource.nullish(),
   registeredAt: instant,
   updatedAt: instant,
 });

@@ -19,6 +19,8 @@ export const kind = z.enum(['expense', 'income']);
 export const payment = z.enum(['cash', 'card', 'qr', 'emoney', 'bank']);
 /** `special` counts in the year alone, and `excluded` nowhere. */
 export const counting = z.enum(['ordinary', 'special', 'excluded']);
+/** The service whose file a row came from. No closed list, so that a new one costs an older app nothing. */
+export const importSource = z.string().regex(/^[a-zA-Z]{1,30}$/);
 export const positiveYen = z.int().min(1).max(LIMITS.entryYen);
 export const instant = z.iso.datetime();
 export const monthKey = z

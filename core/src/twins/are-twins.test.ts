@@ -30,6 +30,7 @@ test.each([
   ['a statement row three days late', {...card, storeName: 'ｽ-ﾊﾟ-ﾋﾀﾞﾏﾘ', date: '2026-05-21'}, {}],
   ['a statement’s kana for a name in kanji, on the day', {...card, storeName: 'ﾔﾏﾀﾞｼﾖｳﾃﾝ'}, {storeName: '山田商店'}],
   ['e-money that is charged to a card', card, {payment: 'emoney'}],
+  ['PayPay paid by card, and that card', card, {statement: 'payPayByCard', payment: 'qr'}],
   ['rent by a rule and the agent’s charge', rent, {...card, storeName: 'ミホンフドウサン', totalYen: 85_000, date: '2026-05-20'}],
 ])('twins: %s', (_, a, b) => {
   expect(verdicts(a, b)).toEqual([true, true]);
@@ -50,6 +51,8 @@ test.each([
   ['a statement row four days late', {...card, date: '2026-05-22'}, {}],
   ['a late statement row with no shop to agree with', {...card, date: '2026-05-19'}, {storeName: null}],
   ['two days’ rows of one card', card, {...card, date: '2026-05-19'}],
+  ['rows of two cards', card, {...card, statement: 'epos'}],
+  ['PayPay paid from its balance, and a card', card, {statement: 'payPay', payment: 'qr'}],
   ['rent and a television', rent, {...card, storeName: 'ヨドバシカメラ', totalYen: 85_000, date: '2026-05-19'}],
   ['a small subscription and a lunch', {recurringId: 'rule', storeName: 'ミホン動画'}, {storeName: '見本屋'}],
 ])('not twins: %s', (_, a, b) => {

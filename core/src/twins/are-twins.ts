@@ -22,14 +22,23 @@ export const TWIN_DAYS = 3;
 // Two payments as large as a rent are not equal by chance.
 const TELLING_YEN = 10_000;
 
+/** PayPay's rows name one of these as their statement, by what they were paid from. */
+export const PAYPAY = {balance: 'payPay', card: 'payPayByCard'} as const;
+
+/** A purchase is on one statement only, unless PayPay charged it to a card. */
+export const mayBeOnBoth = (a: string, b: string): boolean =>
+  a === b || ([a, b].includes(PAYPAY.card) && ![a, b].includes(PAYPAY.balance));
+
 const differ = <T>(a: T | null | undefined, b: T | null | undefined) =>
   Boolean(a && b) && a !== b;
 
 /** A code payment or e-money may be charged to a card, and is then on the card's statement. */
-const isChargedTo = (card: TwinCandidate, payment: Payment | null) =>
-  Boolean(card.statement) &&
-  card.payment === 'card' &&
-  (payment === 'qr' || payment === 'emoney');
+const mayAlsoBe = (row: TwinCandidate, other: Payment | null) =>
+  row.statement === PAYPAY.card
+    ? other === 'card'
+    : Boolean(row.statement) &&
+      row.payment === 'card' &&
+      (other === 'qr' || other === 'emoney');
 
 /** A rule is often named for what it pays, as 家賃, so only a shop that one walks into speaks against it. */
 const mayBePayeeOf = (rule: TwinCandidate, other: TwinCandidate) =>
@@ -48,9 +57,10 @@ export function areTwins(a: TwinCandidate, b: TwinCandidate): boolean {
     a.kind !== b.kind ||
     a.refund !== b.refund ||
     differ(a.payerId, b.payerId) ||
+    (a.statement && b.statement && !mayBeOnBoth(a.statement, b.statement)) ||
     (differ(a.payment, b.payment) &&
-      !isChargedTo(a, b.payment) &&
-      !isChargedTo(b, a.payment))
+      !mayAlsoBe(a, b.payment) &&
+      !mayAlsoBe(b, a.payment))
   ) {
     return false;
   }

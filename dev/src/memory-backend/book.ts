@@ -13,6 +13,7 @@ import type {Upload} from '@tsumoreshi/core/api/media';
 import type {Recurring} from '@tsumoreshi/core/api/recurring';
 import {newBookCategories} from '@tsumoreshi/core/book/categories';
 import {FIRST_REVISION, type RevisionMark} from '@tsumoreshi/core/book/feed';
+import type {StoredRow} from '@tsumoreshi/core/book/writes/imports';
 import {withKnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
 import type {Clock} from '@tsumoreshi/core/dates';
 import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
@@ -22,7 +23,7 @@ import {v4 as uuid} from 'uuid';
 export interface ImportRecord extends Import {
   categoryIds: string[];
   entryIds: string[];
-  rowKeys: string[];
+  rowCount: number;
 }
 
 interface Records {
@@ -45,6 +46,7 @@ export interface MemoryBook {
   registrations: Map<string, Registration>;
   edits: Map<string, Entry>;
   photos: Map<string, Upload & {file: Blob; uploadId?: string}>;
+  importedRows: Map<string, StoredRow & {importId: string}>;
   /** As each write brought them, oldest first. */
   corrections: (Corrections & {revision: number})[];
 }
@@ -69,6 +71,7 @@ export function newBook(id: string): MemoryBook {
     registrations: new Map(),
     edits: new Map(),
     photos: new Map(),
+    importedRows: new Map(),
     corrections: [],
   };
 }
@@ -155,6 +158,7 @@ export function insertEntry(
     status: 'registered',
     receiptImageKey: null,
     recurringId: null,
+    statement: null,
     registeredAt: now,
     updatedAt: now,
     ...entry,

@@ -1,15 +1,22 @@
 import {
+  bookedPurchaseSchema,
   importBatchSchema,
   newImportSchema,
-  OWN_ROW_PREFIX,
   rowKeysSchema,
+  twinQuerySchema,
   type Import,
 } from '@tsumoreshi/core/api/imports';
-import {acceptedFromBatch} from '@tsumoreshi/core/book/writes/imports';
+import {
+  acceptedFromBatch,
+  knownRowsAmong,
+  rowKeysOfBatch,
+  withPairs,
+} from '@tsumoreshi/core/book/writes/imports';
 import {
   allOf,
   changeBook,
   deleteRecord,
+  entriesOf,
   insertEntry,
   putRecord,
   tombstoneOf,
@@ -20,86 +27,110 @@ import {addCategories, referencesTo} from './category-calls';
 import type {Calls} from './records';
 import {checked, refuse} from './refusals';
 
-const knownRows = (book: MemoryBook) =>
-  new Set([
-    ...allOf(book, 'entry').map(({id}) => OWN_ROW_PREFIX + id),
-    ...allOf(book, 'import').flatMap(({rowKeys}) => rowKeys),
-  ]);
+const knownRows = ({importedRows, records}: MemoryBook, rowKeys: string[]) =>
+  knownRowsAmong(
+    rowKeys,
+    rowKeys.flatMap(key => importedRows.get(key) ?? []),
+    records.entry,
+  );
 
 export const importOf = ({
   categoryIds,
   entryIds,
-  rowKeys,
+  rowCount,
   ...shown
 }: ImportRecord): Import => shown;
 
 export const importCalls: Calls<
   | 'listImports'
   | 'findKnownRows'
+  | 'findBookedPurchases'
   | 'startImport'
   | 'addImportedEntries'
   | 'undoImport'
 > = ({book}, {clock}) => {
-  const {records} = book;
+  const {records, importedRows} = book;
   const findImport = (id: string) =>
     records.import.get(id) ?? refuse('not_found');
+  const isLive = (id: string) => records.entry.has(id);
 
   return {
     listImports: async () => allOf(book, 'import').reverse().map(importOf),
 
-    async findKnownRows(rowKeys) {
-      const known = knownRows(book);
-      return checked(rowKeysSchema, {rowKeys}).rowKeys.filter(key =>
-        known.has(key),
+    findKnownRows: async rowKeys =>
+      knownRows(book, checked(rowKeysSchema, {rowKeys}).rowKeys),
+
+    async findBookedPurchases(query) {
+      const {from, to, totalsYen} = checked(twinQuerySchema, query);
+      const totals = new Set(totalsYen);
+      const entries = entriesOf(book).filter(
+        ({date, totalYen}) =>
+          date >= from && date <= to && totals.has(totalYen),
       );
+      return bookedPurchaseSchema
+        .array()
+        .parse(withPairs(entries.reverse(), importedRows.values()));
     },
 
     async startImport(input) {
-      const {id, fileName, categories} = checked(newImportSchema, input);
+      const {id, fileName, fileKey, categories} = checked(
+        newImportSchema,
+        input,
+      );
       if (tombstoneOf(book, 'import', id)) {
         refuse('entry_deleted');
       }
-      return importOf(
-        records.import.get(id) ??
-          changeBook(book, () =>
-            putRecord(book, 'import', {
-              id,
-              revision: 0,
-              fileName,
-              createdAt: clock.now().toISOString(),
-              entryCount: 0,
-              categoryIds: addCategories(book, categories).map(made => made.id),
-              entryIds: [],
-              rowKeys: [],
-            }),
-          ),
-      );
+      return changeBook(book, () => {
+        const made = addCategories(book, categories);
+        const started =
+          records.import.get(id) ??
+          putRecord(book, 'import', {
+            id,
+            revision: 0,
+            fileName,
+            fileKey: fileKey ?? null,
+            createdAt: clock.now().toISOString(),
+            entryCount: 0,
+            rowCount: 0,
+            categoryIds: [],
+            entryIds: [],
+          });
+        started.categoryIds.push(...made.map(category => category.id));
+        return importOf(started);
+      });
     },
 
-    async addImportedEntries(importId, input) {
-      const batch = checked(importBatchSchema, {entries: input}).entries;
+    async addImportedEntries(importId, input, pairs) {
+      const batch = checked(importBatchSchema, {entries: input, pairs});
       const before = findImport(importId);
-      const {entries, rowKeys} = acceptedFromBatch(batch, {
-        rowKeys: knownRows(book),
-        entryIds: batch
+      const {entries, rows, replacedKeys, rowCount} = acceptedFromBatch(batch, {
+        known: knownRows(book, rowKeysOfBatch(batch)),
+        entryIds: batch.entries
           .map(({id}) => id)
-          .filter(
-            id => records.entry.has(id) || tombstoneOf(book, 'entry', id),
-          ),
-        rowCount: before.rowKeys.length,
+          .filter(id => isLive(id) || tombstoneOf(book, 'entry', id)),
+        rowCount: before.rowCount,
       });
       changeBook(book, () => {
         const ids = entries.map(
-          ({rowKeys: _keys, ...entry}) => insertEntry(book, clock, entry).id,
+          ({rowKeys: _keys, letIn: _letIn, statement = null, ...entry}) =>
+            insertEntry(book, clock, {...entry, statement}).id,
         );
+        const entryIds = [...before.entryIds, ...ids];
+        rows.forEach(row => importedRows.set(row.rowKey, {...row, importId}));
         putRecord(book, 'import', {
           ...before,
-          entryCount: before.entryCount + ids.length,
-          entryIds: [...before.entryIds, ...ids],
-          rowKeys: [...before.rowKeys, ...rowKeys],
+          entryIds,
+          rowCount,
+          entryCount:
+            replacedKeys.length > 0
+              ? entryIds.filter(isLive).length
+              : before.entryCount + ids.length,
         });
       });
-      return {added: entries.length, skipped: batch.length - entries.length};
+      return {
+        added: entries.length,
+        skipped: batch.entries.length - entries.length,
+      };
     },
 
     undoImport: async importId =>
@@ -107,12 +138,13 @@ export const importCalls: Calls<
         const {entryIds, categoryIds} = findImport(importId);
         const isUnused = (id: string) =>
           Object.values(referencesTo(book, id)).flat().length === 0;
-        entryIds
-          .filter(id => records.entry.has(id))
-          .forEach(id => deleteRecord(book, 'entry', id));
+        entryIds.filter(isLive).forEach(id => deleteRecord(book, 'entry', id));
         categoryIds
           .filter(id => records.category.has(id) && isUnused(id))
           .forEach(id => deleteRecord(book, 'category', id));
+        [...importedRows.values()]
+          .filter(row => row.importId === importId)
+          .forEach(row => importedRows.delete(row.rowKey));
         deleteRecord(book, 'import', importId);
       }),
   };

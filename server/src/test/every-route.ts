@@ -108,14 +108,40 @@ export function samplesFor(own) {
     'GET /search/prices': {query: {name: word, barcode: BARCODE}},
     'GET /imports': {},
     'POST /imports': {
-      body: {id: randomUUID(), fileName: word, categories: [newCategory()]},
+      body: {
+        id: randomUUID(),
+        fileName: word,
+        fileKey: 'file',
+        categories: [newCategory()],
+      },
     },
     'POST /imports/known-rows': {body: {rowKeys: [word]}},
+    'POST /imports/booked-purchases': {
+      body: {
+        from: content.date,
+        to: content.date,
+        totalsYen: [content.totalYen],
+      },
+    },
     'POST /imports/{id}/entries': {
       path: {id: own.importId},
       body: {
         entries: [
-          {id: randomUUID(), ...content, rowKeys: [`row:${randomUUID()}`]},
+          {
+            id: randomUUID(),
+            ...content,
+            rowKeys: [`row:${randomUUID()}`],
+            statement: 'jcb',
+            letIn: false,
+          },
+        ],
+        pairs: [
+          {
+            entryId: randomUUID(),
+            source: 'jcb',
+            date: content.date,
+            rowKeys: [`row:${randomUUID()}`],
+          },
         ],
       },
     },

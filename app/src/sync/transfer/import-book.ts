@@ -45,7 +45,7 @@ export async function previewImport(
     const keys = file.rows
       .slice(at, at + ROW_KEYS_PER_CALL)
       .map(row => row.key);
-    for (const key of await api.findKnownRows([...new Set(keys)])) {
+    for (const key of (await api.findKnownRows([...new Set(keys)])).rowKeys) {
       known.add(key);
     }
   }

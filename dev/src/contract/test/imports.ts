@@ -20,13 +20,54 @@ export function importContract(server) {
       added: 1,
       skipped: 1,
     });
-    expect(await api.findKnownRows(['a', 'c', exported])).toEqual([
+    expect((await api.findKnownRows(['a', 'c', exported])).rowKeys).toEqual([
       'a',
       exported,
     ]);
     expect(await api.listImports()).toMatchObject([
       {id, fileName: 'book.csv', entryCount: 2},
     ]);
+  });
+
+  test('a pair is stored until its row is let in or its import undone', async () => {
+    const {api} = await newMember(server);
+    const {id: entryId, date, totalYen} = await addManual(api);
+    const pair = (source, key) => ({entryId, source, date, rowKeys: [key]});
+    const booked = () =>
+      api.findBookedPurchases({from: date, to: date, totalsYen: [totalYen]});
+    const {id} = await start(api);
+    await api.addImportedEntries(id, [], [pair('jcb', 'a'), pair('zaim', 'b')]);
+    expect((await api.findKnownRows(['a'])).entries).toEqual([
+      {id: entryId, state: 'paired', rowKeys: ['a']},
+    ]);
+
+    const wanted = {...row('a', {totalYen: 1}), statement: 'jcb', letIn: true};
+    expect(await api.addImportedEntries(id, [row('b'), wanted])).toEqual({
+      added: 1,
+      skipped: 1,
+    });
+    expect(await api.readEntry(wanted.id)).toMatchObject({statement: 'jcb'});
+    expect(await booked()).toMatchObject([
+      {id: entryId, statement: null, pairs: [{source: 'zaim', date}]},
+    ]);
+    await api.undoImport(id);
+    expect(await booked()).toMatchObject([{id: entryId, pairs: []}]);
+  });
+
+  test('a deleted entry’s row says so, and comes again once if it is let in', async () => {
+    const {api} = await newMember(server);
+    const first = row('a');
+    const {id} = await start(api);
+    await api.addImportedEntries(id, [first]);
+    await api.deleteEntry(first.id);
+    expect((await api.findKnownRows(['a'])).entries).toEqual([
+      {id: first.id, state: 'deleted', rowKeys: ['a']},
+    ]);
+
+    const again = () =>
+      api.addImportedEntries(id, [{...row('a'), letIn: true}]);
+    expect([(await again()).added, (await again()).added]).toEqual([1, 0]);
+    expect(await api.listImports()).toMatchObject([{entryCount: 1}]);
   });
 
   test('undoing an import removes its entries, and its categories unless they are now in use', async () => {
@@ -47,10 +88,10 @@ export function importContract(server) {
     expect(idsOf(await api.listCategories())).toEqual(
       idsOf([...categories, used]),
     );
-    expect([await api.listImports(), await api.findKnownRows(['a'])]).toEqual([
-      [],
-      [],
-    ]);
+    expect([
+      await api.listImports(),
+      (await api.findKnownRows(['a'])).rowKeys,
+    ]).toEqual([[], []]);
     await expectRefusal(api.undoImport(id), 'not_found');
   });
 

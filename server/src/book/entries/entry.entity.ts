@@ -65,6 +65,9 @@ export class EntryEntity extends BookRecord implements EntryContent {
   @Index('entries_by_import', {where: 'import_id IS NOT NULL'})
   importId!: string | null;
 
+  @Column('text', {nullable: true})
+  statement!: string | null;
+
   /** As first answered, for a phone that lost the reply. */
   @Column('json', {nullable: true, select: false})
   pointOutcome!: PointOutcome | null;

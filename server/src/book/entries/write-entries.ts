@@ -20,6 +20,7 @@ type Origin = Pick<
   | 'pointOutcome'
   | 'recurringId'
   | 'importId'
+  | 'statement'
 >;
 
 /** The columns and lines that follow from an entry's content. */
@@ -54,6 +55,7 @@ export const newEntryRow = (
   pointOutcome: null,
   recurringId: null,
   importId: null,
+  statement: null,
   ...entry,
   ...contentColumns(write, entry.id, entry),
 });

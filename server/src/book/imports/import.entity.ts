@@ -7,6 +7,9 @@ export class ImportEntity extends BookRecord {
   @Column('text')
   fileName!: string;
 
+  @Column('text', {nullable: true})
+  fileKey!: string | null;
+
   @Column('integer')
   entryCount!: number;
 

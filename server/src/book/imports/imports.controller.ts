@@ -9,13 +9,18 @@ import {
 } from '@nestjs/common';
 import {ApiCreatedResponse, ApiOkResponse} from '@nestjs/swagger';
 import {
+  bookedPurchaseSchema,
   importBatchSchema,
   importProgressSchema,
   importSchema,
+  knownRowsSchema,
   newImportSchema,
   rowKeysSchema,
+  twinQuerySchema,
+  type BookedPurchase,
   type Import,
   type ImportProgress,
+  type KnownRows,
 } from '@tsumoreshi/core/api/imports';
 import {createZodDto} from 'nestjs-zod';
 import {IdParam} from '../../platform/http/id-param';
@@ -25,6 +30,9 @@ import {ImportsService} from './imports.service';
 class ImportDto extends createZodDto(importSchema) {}
 class NewImportDto extends createZodDto(newImportSchema) {}
 class RowKeysDto extends createZodDto(rowKeysSchema) {}
+class KnownRowsDto extends createZodDto(knownRowsSchema) {}
+class TwinQueryDto extends createZodDto(twinQuerySchema) {}
+class BookedPurchaseDto extends createZodDto(bookedPurchaseSchema) {}
 class ImportBatchDto extends createZodDto(importBatchSchema) {}
 class ImportProgressDto extends createZodDto(importProgressSchema) {}
 
@@ -40,12 +48,22 @@ export class ImportsController {
 
   @Post('known-rows')
   @HttpCode(200)
-  @ApiOkResponse({type: RowKeysDto})
-  async findKnownRows(
+  @ApiOkResponse({type: KnownRowsDto})
+  findKnownRows(
     @RequestedBook() access: BookAccess,
     @Body() {rowKeys}: RowKeysDto,
-  ): Promise<RowKeysDto> {
-    return {rowKeys: await this.imports.findKnownRows(access, rowKeys)};
+  ): Promise<KnownRows> {
+    return this.imports.findKnownRows(access, rowKeys);
+  }
+
+  @Post('booked-purchases')
+  @HttpCode(200)
+  @ApiOkResponse({type: [BookedPurchaseDto]})
+  findBookedPurchases(
+    @RequestedBook() access: BookAccess,
+    @Body() query: TwinQueryDto,
+  ): Promise<BookedPurchase[]> {
+    return this.imports.findBookedPurchases(access, query);
   }
 
   @Post()
@@ -63,9 +81,9 @@ export class ImportsController {
   addEntries(
     @RequestedBook() access: BookAccess,
     @Param() {id}: IdParam,
-    @Body() {entries}: ImportBatchDto,
+    @Body() batch: ImportBatchDto,
   ): Promise<ImportProgress> {
-    return this.imports.addEntries(access, id, entries);
+    return this.imports.addEntries(access, id, batch);
   }
 
   @Delete(':id')

@@ -1,15 +1,21 @@
 import {Inject, Injectable} from '@nestjs/common';
 import {alreadyDeleted, notFound} from '@tsumoreshi/core/api/api-error';
 import type {
+  BookedPurchase,
   Import,
-  ImportedEntry,
+  ImportBatch,
   ImportProgress,
+  KnownRows,
   NewImport,
+  TwinQuery,
 } from '@tsumoreshi/core/api/imports';
-import {acceptedFromBatch} from '@tsumoreshi/core/book/writes/imports';
+import {
+  acceptedFromBatch,
+  rowKeysOfBatch,
+} from '@tsumoreshi/core/book/writes/imports';
 import {withKnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
 import type {Clock} from '@tsumoreshi/core/dates';
-import {DataSource} from 'typeorm';
+import {Any, DataSource} from 'typeorm';
 import {CLOCK} from '../../platform/clock';
 import {insertRows} from '../../platform/database/insert-rows';
 import {refuseTakenId} from '../../platform/database/taken-id';
@@ -21,7 +27,9 @@ import {knownCategories} from '../categories/read-categories';
 import {changeBook, type BookRead} from '../change-book';
 import {deleteRecords, wasDeleted} from '../changes/tombstones';
 import {deletedEntryIds, liveEntryIds} from '../entries/entry-ids';
+import {EntryEntity} from '../entries/entry.entity';
 import {insertEntries, newEntryRow} from '../entries/write-entries';
+import {bookedPurchases} from './booked-purchases';
 import {importOf} from './import-of';
 import {ImportEntity} from './import.entity';
 import {ImportedRow} from './imported-row.entity';
@@ -53,33 +61,41 @@ export class ImportsService {
     return imports.map(importOf);
   }
 
-  findKnownRows({bookId}: BookAccess, rowKeys: string[]): Promise<string[]> {
+  findKnownRows({bookId}: BookAccess, rowKeys: string[]): Promise<KnownRows> {
     return knownRows({manager: this.database.manager, bookId}, rowKeys);
   }
 
+  findBookedPurchases(
+    {bookId}: BookAccess,
+    query: TwinQuery,
+  ): Promise<BookedPurchase[]> {
+    return bookedPurchases({manager: this.database.manager, bookId}, query);
+  }
+
+  /** Starting one again continues it, and adds only the categories that the book lacks. */
   start(
     access: BookAccess,
-    {id, fileName, categories}: NewImport,
+    {id, fileName, fileKey, categories}: NewImport,
   ): Promise<Import> {
     return changeBook(this.database, access, async write => {
       const {manager, bookId, revision} = write;
       const started = await manager.findOneBy(ImportEntity, {id, bookId});
-      if (started) {
-        return importOf(started);
-      }
       if (await wasDeleted(write, 'import', id)) {
         throw alreadyDeleted('import');
       }
-      const row = {
+      const row = started ?? {
         id,
         bookId,
         revision,
         fileName,
+        fileKey: fileKey ?? null,
         entryCount: 0,
         rowCount: 0,
         createdAt: this.clock.now(),
       };
-      await manager.insert(ImportEntity, row).catch(refuseTakenId);
+      if (!started) {
+        await manager.insert(ImportEntity, row).catch(refuseTakenId);
+      }
       await addCategories(write, categories, id);
       return importOf(row);
     });
@@ -88,22 +104,19 @@ export class ImportsService {
   addEntries(
     access: BookAccess,
     importId: string,
-    batch: ImportedEntry[],
+    batch: ImportBatch,
   ): Promise<ImportProgress> {
     return changeBook(this.database, access, async write => {
       const {manager, bookId, revision} = write;
-      const {rowCount, entryCount} = await findImport(write, importId);
-      const ids = batch.map(({id}) => id);
-      const {entries, rowKeys} = acceptedFromBatch(batch, {
-        rowKeys: await knownRows(
-          write,
-          batch.flatMap(entry => entry.rowKeys),
-        ),
+      const before = await findImport(write, importId);
+      const ids = batch.entries.map(({id}) => id);
+      const {entries, rows, replacedKeys, rowCount} = acceptedFromBatch(batch, {
+        known: await knownRows(write, rowKeysOfBatch(batch)),
         entryIds: [
           ...(await liveEntryIds(write, ids)),
           ...(await deletedEntryIds(write, ids)),
         ],
-        rowCount,
+        rowCount: before.rowCount,
       });
 
       const now = this.clock.now();
@@ -117,21 +130,26 @@ export class ImportsService {
           }),
         ),
       );
+      let entryCount = before.entryCount + entries.length;
+      if (replacedKeys.length > 0) {
+        await manager.delete(ImportedRow, {bookId, rowKey: Any(replacedKeys)});
+        // An entry that comes a second time must not be counted twice.
+        entryCount = await manager.countBy(EntryEntity, {importId});
+      }
       await insertRows(
         manager,
         ImportedRow,
-        rowKeys.map(rowKey => ({bookId, rowKey, importId})),
+        rows.map(row => ({...row, bookId, importId})),
       );
       await manager.update(
         ImportEntity,
         {id: importId},
-        {
-          rowCount: rowCount + rowKeys.length,
-          entryCount: entryCount + entries.length,
-          revision,
-        },
+        {rowCount, entryCount, revision},
       );
-      return {added: entries.length, skipped: batch.length - entries.length};
+      return {
+        added: entries.length,
+        skipped: batch.entries.length - entries.length,
+      };
     });
   }
 

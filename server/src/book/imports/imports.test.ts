@@ -37,7 +37,9 @@ test('two equal fares stay two, however often their file or an overlapping one c
   });
 
   expect(totalsOf(await me.entries()).expenseYen).toBe(460);
-  expect(await me.api.findKnownRows(['new', 'fare:2'])).toEqual(['fare:2']);
+  expect((await me.api.findKnownRows(['new', 'fare:2'])).rowKeys).toEqual([
+    'fare:2',
+  ]);
 });
 
 test('repeating the calls of an interrupted import adds nothing, even while the first are under way', async () => {
@@ -79,13 +81,13 @@ test('the rows of an export are known to the book that it came from, and to no o
   const own = OWN_ROW_PREFIX + (await me.enter()).id;
   await importRows([row(['a'])]);
 
-  expect(await me.api.findKnownRows([own, `${OWN_ROW_PREFIX}no-id`])).toEqual([
-    own,
-  ]);
+  expect(
+    (await me.api.findKnownRows([own, `${OWN_ROW_PREFIX}no-id`])).rowKeys,
+  ).toEqual([own]);
   expect(await importRows([row([own])])).toEqual({added: 0, skipped: 1});
-  expect(await (await newMember(stack)).api.findKnownRows([own, 'a'])).toEqual(
-    [],
-  );
+  expect(
+    (await (await newMember(stack)).api.findKnownRows([own, 'a'])).rowKeys,
+  ).toEqual([]);
 });
 
 test('an imported receipt may be of any age, keeps its lines and earns nothing', async () => {

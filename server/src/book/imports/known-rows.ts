@@ -1,35 +1,30 @@
-import {id} from '@tsumoreshi/core/api/fields';
-import {OWN_ROW_PREFIX} from '@tsumoreshi/core/api/imports';
-import {valuesIn} from '../../platform/database/values-in';
+import type {KnownRows} from '@tsumoreshi/core/api/imports';
+import {
+  entryIdsOfRows,
+  knownRowsAmong,
+  type RowLink,
+} from '@tsumoreshi/core/book/writes/imports';
 import type {BookRead} from '../change-book';
 import {liveEntryIds} from '../entries/entry-ids';
-import {ImportedRow} from './imported-row.entity';
 
-const exportedEntryId = (rowKey: string) =>
-  rowKey.startsWith(OWN_ROW_PREFIX)
-    ? id.safeParse(rowKey.slice(OWN_ROW_PREFIX.length)).data
-    : undefined;
+/**
+ * $1 book, $2 keys. The limit makes PostgreSQL look up each key on its own. A join would be planned from
+ * statistics that an import outgrows within seconds, and would then read the whole book for every batch.
+ */
+const STORED_ROWS = `
+  SELECT stored.* FROM unnest($2::text[]) AS wanted (key), LATERAL (
+    SELECT row_key AS "rowKey", entry_id AS "entryId", twin_source AS "twinSource"
+    FROM imported_rows WHERE book_id = $1 AND row_key = wanted.key LIMIT 1
+  ) AS stored`;
 
-/** The rows that an import has brought in, or that were exported from an entry which the book still has. */
 export async function knownRows(
   book: BookRead,
   rowKeys: string[],
-): Promise<string[]> {
-  const {manager, bookId} = book;
-  const imported = await valuesIn(
-    manager,
-    ImportedRow,
-    {bookId},
-    'rowKey',
+): Promise<KnownRows> {
+  const stored = await book.manager.query<RowLink[]>(STORED_ROWS, [
+    book.bookId,
     rowKeys,
-  );
-  const exported = await liveEntryIds(
-    book,
-    rowKeys.flatMap(key => exportedEntryId(key) ?? []),
-  );
-  const known = new Set([
-    ...imported,
-    ...exported.map(entryId => OWN_ROW_PREFIX + entryId),
   ]);
-  return rowKeys.filter(key => known.has(key));
+  const live = await liveEntryIds(book, entryIdsOfRows(rowKeys, stored));
+  return knownRowsAmong(rowKeys, stored, new Set(live));
 }

@@ -58,11 +58,18 @@ test('the session of release 1.0.0 reads all that it read then', async () => {
     categories: stamped(answers.categories),
     budgets: stamped(answers.budgets),
     recurring: stamped(answers.recurring, {madeMonths: ['2027-02', '2027-03']}),
-    imports: stamped(answers.imports),
-    entries: stamped(answers.entries, {payment: null, counting: 'ordinary'}),
+    imports: stamped(answers.imports, {fileKey: null}),
+    entries: stamped(answers.entries, {
+      payment: null,
+      counting: 'ordinary',
+      statement: null,
+    }),
   });
   expect((await api.search({q: '牛乳'})).expenseYen).toBe(198);
-  expect(await api.findKnownRows(['row-1', 'row-2'])).toEqual(['row-1']);
+  expect(await api.findKnownRows(['row-1', 'row-2'])).toEqual({
+    rowKeys: ['row-1'],
+    entries: [],
+  });
   expect(
     await sql(stack, 'SELECT member_id, status FROM review_shares'),
   ).toEqual([{member_id: answers.profile.id, status: 'pending'}]);

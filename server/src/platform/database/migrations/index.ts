@@ -4,6 +4,7 @@ import {Points1799280000003} from './1799280000003-points';
 import {Revisions1799280000004} from './1799280000004-revisions';
 import {SearchDashes1799280000005} from './1799280000005-search-dashes';
 import {EditedReceipts1799280000006} from './1799280000006-edited-receipts';
+import {ImportPairs1799280000006} from './1799280000006-import-pairs';
 
 /** In the order they run. Only ever append. */
 export const migrations = [
@@ -13,4 +14,5 @@ export const migrations = [
   Revisions1799280000004,
   SearchDashes1799280000005,
   EditedReceipts1799280000006,
+  ImportPairs1799280000006,
 ];
