@@ -9,7 +9,7 @@ const BEFORE_TAX_WITHIN =
 const awaitsAmount = (row: Row | undefined): row is Row =>
   !!row && !row.amount && !row.count && isSummary(row.kind);
 
-/** A large total is often printed under its label. Between two such labels, it may be either's. */
+/** A large total is often printed under its label. Above a label that gets no other amount, it may be that one's. */
 export function withLabelAbove(
   row: Row,
   at: number,
@@ -19,7 +19,7 @@ export function withLabelAbove(
   return row.label === '' &&
     row.amount?.form === 'money' &&
     awaitsAmount(above) &&
-    !awaitsAmount(rows[at + 1])
+    (!awaitsAmount(rows[at + 1]) || rows[at + 2]?.label === '')
     ? {...row, kind: above.kind, label: above.label, percent: above.percent}
     : row;
 }

@@ -34,6 +34,8 @@ const mendWords = (text: string) =>
 export function cleanText(text: string): string {
   const plain = text
     .slice(0, LONGEST_LINE)
+    // Normalised, the number of a list item would pass for a count.
+    .replace(/^[①-⑳]/, '')
     .normalize('NFKC')
     .slice(0, LONGEST_LINE)
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
