@@ -22,12 +22,16 @@ function isDisputed({
   totalYen,
   evidence,
   rivalTotal,
+  taken,
   taxCheck,
 }: Settlement): boolean {
   if (taxCheck === 'fits') {
     return rivalTotal !== undefined && rivalTotal.evidence >= evidence;
   }
-  const labelled = rows.filter(row => row.kind === 'total');
+  // One with a discount under it was only a stage.
+  const labelled = rows
+    .slice(taken.filter(({yen}) => yen < 0).at(-1)?.row.at)
+    .filter(row => row.kind === 'total');
   return (
     taxCheck === 'exceeds' ||
     rivalTotal !== undefined ||

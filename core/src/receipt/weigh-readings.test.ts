@@ -87,6 +87,12 @@ test('keeps the 4 of a unit price that its count proves', () => {
   );
 });
 
+test('has no doubt where a discount explains why less than 合計 was paid', () => {
+  expect(
+    read('りんご ¥508\n合計 ¥508\n値引 -8\nお預り ¥1,000\nお釣り ¥500'),
+  ).toMatchObject({totalYen: 500, totalDoubted: false});
+});
+
 test('never takes the last digits of a total for the total', () => {
   expect(read('上着 キ,780\n合計 キ,780').totalYen).toBeNull();
 });
