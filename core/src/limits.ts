@@ -6,6 +6,7 @@ export const LIMITS = {
   nameLength: 100,
   memoLength: 200,
   categoryNameLength: 20,
+  patientNameLength: 10,
   categories: 200,
   recurringEntries: 200,
   searchLength: 100,

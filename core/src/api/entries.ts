@@ -17,6 +17,7 @@ import {
 } from './fields';
 import {linesSchema, lineYen} from './lines';
 import {imageHash} from './media';
+import {medicalSchema} from './medical';
 import {pointOutcomeSchema} from './points';
 import {problem} from './problems';
 
@@ -34,6 +35,7 @@ const contentFields = z.object({
   payment: payment.nullable(),
   counting,
   lines: linesSchema,
+  medical: medicalSchema.optional(),
 });
 
 const content = contentFields.extend({

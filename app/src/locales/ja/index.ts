@@ -5,6 +5,7 @@ import {errors} from './errors';
 import {history} from './history';
 import {home} from './home';
 import {icons} from './icons';
+import {medical} from './medical';
 import {points} from './points';
 import {settings} from './settings';
 import {transfer} from './transfer';
@@ -18,6 +19,7 @@ export const ja = {
   history,
   home,
   icons,
+  medical,
   points,
   settings,
   transfer,

@@ -11,7 +11,7 @@ import type {SettingValues} from '../../sync/outbox/operation';
 const LINES_SHOWN = 6;
 
 /** Every field that two phones can disagree about. */
-type Fields = Omit<EntryContent, 'source'> &
+type Fields = Required<Omit<EntryContent, 'source'>> &
   SettingValues['category'] &
   SettingValues['budget'] &
   SettingValues['book'] &
@@ -61,6 +61,19 @@ export function useFieldTexts(
     ].join('\n');
   }
 
+  const medicalText = (details: Fields['medical']) =>
+    details
+      .map(({qualifies, person, kind, reimbursedYen}) =>
+        qualifies
+          ? [
+              person || t('medical.noPerson'),
+              t(`medical.kinds.${kind}`),
+              t('medical.lessReimbursed', {yen: formatYen(reimbursedYen)}),
+            ].join(' · ')
+          : t('medical.leftOut'),
+      )
+      .join('\n');
+
   const texts: Texts = {
     name: [t('settings.categories.name'), asIs],
     totalYen: [t('common.amount'), formatYen],
@@ -74,6 +87,7 @@ export function useFieldTexts(
     payment: [t('common.payment'), way => way && t(`common.payments.${way}`)],
     counting: [t('common.counting'), way => t(`common.countings.${way}`)],
     lines: [t('entry.lines.title'), linesText],
+    medical: [t('medical.title'), medicalText],
     icon: [
       t('unsent.fields.icon'),
       icon => (isIcon(icon) ? t(`icons.${icon}`) : icon),

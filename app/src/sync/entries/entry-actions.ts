@@ -79,13 +79,13 @@ export function createEntryActions(parts: ActionParts) {
     return settledAt(bookKey, isNewer ? cached : known);
   }
 
-  /** Takes the entry as it was when its form opened. Also resends a failed entry. */
+  /** Takes the entry as it was when its form opened, and keeps the fields that the form leaves out. Also resends a failed entry. */
   async function change(
     opened: BookEntry,
     typed: EntryContent,
     corrections?: Corrections,
   ) {
-    const content = entryContentSchema.parse(typed);
+    const content = entryContentSchema.parse({...opened, ...typed});
     const known = await categories();
     await store(opened.id, operation => {
       const current = latest(opened, operation);

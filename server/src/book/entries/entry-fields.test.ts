@@ -28,6 +28,15 @@ test('every field of an entry and its lines is stored by each way of writing it,
       item,
       me.line('値引', -20, {role: 'discount', parentLineId: item.id}),
     ],
+    medical: [
+      {
+        lineId: item.id,
+        person: '花子',
+        kind: 'medicine',
+        reimbursedYen: 100,
+        qualifies: true,
+      },
+    ],
   });
   expect([keysOf(content), keysOf(item)]).toEqual([
     keysOf(entryContentSchema.shape),

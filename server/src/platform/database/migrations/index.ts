@@ -5,6 +5,7 @@ import {Revisions1799280000004} from './1799280000004-revisions';
 import {SearchDashes1799280000005} from './1799280000005-search-dashes';
 import {EditedReceipts1799280000006} from './1799280000006-edited-receipts';
 import {ImportPairs1799280000006} from './1799280000006-import-pairs';
+import {MedicalAndFilters1799280000009} from './1799280000009-medical-and-filters';
 
 /** In the order they run. Only ever append. */
 export const migrations = [
@@ -15,4 +16,5 @@ export const migrations = [
   SearchDashes1799280000005,
   EditedReceipts1799280000006,
   ImportPairs1799280000006,
+  MedicalAndFilters1799280000009,
 ];
