@@ -93,6 +93,12 @@ test('has no doubt where a discount explains why less than 合計 was paid', () 
   ).toMatchObject({totalYen: 500, totalDoubted: false});
 });
 
+test('a balance alone does not bring back the fours that were taken for signs', () => {
+  const paper =
+    '海鮮丼 41,250\n小鉢 ¥458\n合計 41,708\n値引 -8\nお預り 42,000\nお釣り ¥300';
+  expect(read(paper).totalYen).toBe(1700);
+});
+
 test('never takes the last digits of a total for the total', () => {
   expect(read('上着 キ,780\n合計 キ,780').totalYen).toBeNull();
 });

@@ -94,11 +94,10 @@ function verdictOn(layout: Layout, mayReread: boolean): Verdict {
     next.score > ahead.score ? next : ahead,
   );
   // Rereading single amounts can reach the same total, but with less to show for it.
-  const alike = candidates.filter(
-    ({totalYen, balanceWorth}) =>
-      totalYen !== null &&
-      totalYen === (leader.totalYen ?? totalYen) &&
-      balanceWorth >= leader.balanceWorth,
+  const alike = candidates.filter(({totalYen, balanceWorth, score}) =>
+    leader.totalYen === null
+      ? totalYen !== null && score > leader.score - CLEAR_LEAD
+      : totalYen === leader.totalYen && balanceWorth >= leader.balanceWorth,
   );
   const best = bestOf(alike, ({evidence, score}) => evidence + score) ?? leader;
   const rivals = candidates.filter(

@@ -1,5 +1,5 @@
 import {parseRow, type Row} from '../rows/row';
-import {isGrouped} from './fours';
+import {groupOf, isGrouped} from './fours';
 import {ODDS, weighFours, type WeighedFour} from './odds';
 
 /** The rows with some of their leading fours taken for yen signs. */
@@ -9,7 +9,10 @@ export interface SignReading {
   strain: number;
 }
 
-/** The amount as it was read stays open to the sums, in case its yen sign was merely lost. */
+/**
+ * A price or a tax as it was read stays open to the sums, in case its yen sign was merely lost. A total keeps its 4
+ * only in a reading of its own, which is weighed against this one.
+ */
 function withSigns(row: Row, places: readonly number[] = []): Row {
   if (places.length === 0) {
     return row;
@@ -19,16 +22,18 @@ function withSigns(row: Row, places: readonly number[] = []): Row {
   );
   const signed = parseRow({...row, text});
   const {amount} = signed;
-  return amount && row.amount && amount.yen !== row.amount.yen
-    ? {
-        ...signed,
-        amount: {
-          ...amount,
-          yenSign: 'guessed',
-          otherYen: [...amount.otherYen, row.amount.yen],
-        },
-      }
-    : signed;
+  if (!amount || !row.amount || amount.yen === row.amount.yen) {
+    return signed;
+  }
+  const asRead = groupOf(signed) === 'sum' ? [] : [row.amount.yen];
+  return {
+    ...signed,
+    amount: {
+      ...amount,
+      yenSign: 'guessed',
+      otherYen: [...amount.otherYen, ...asRead],
+    },
+  };
 }
 
 const isLikely = ({odds}: WeighedFour) => odds > 0;
