@@ -4,7 +4,7 @@ import {Points1799280000003} from './1799280000003-points';
 import {Revisions1799280000004} from './1799280000004-revisions';
 import {SearchDashes1799280000005} from './1799280000005-search-dashes';
 import {EditedReceipts1799280000006} from './1799280000006-edited-receipts';
-import {ImportPairs1799280000006} from './1799280000006-import-pairs';
+import {ImportPairs1799280000008} from './1799280000008-import-pairs';
 import {MedicalAndFilters1799280000009} from './1799280000009-medical-and-filters';
 
 /** In the order they run. Only ever append. */
@@ -15,6 +15,6 @@ export const migrations = [
   Revisions1799280000004,
   SearchDashes1799280000005,
   EditedReceipts1799280000006,
-  ImportPairs1799280000006,
+  ImportPairs1799280000008,
   MedicalAndFilters1799280000009,
 ];

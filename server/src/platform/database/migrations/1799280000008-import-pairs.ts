@@ -1,7 +1,7 @@
 import type {MigrationInterface, QueryRunner} from 'typeorm';
 
 /** An imported row names the entry that it became or was paired with. Rows from before name none. */
-export class ImportPairs1799280000006 implements MigrationInterface {
+export class ImportPairs1799280000008 implements MigrationInterface {
   async up(runner: QueryRunner): Promise<void> {
     await runner.query(`
       ALTER TABLE entries ADD statement text;
