@@ -75,3 +75,11 @@ test('typed text stays text in a query, and the token goes in a header', async (
     expect.objectContaining({headers: {Authorization: 'Bearer token'}}),
   );
 });
+
+test('a refusal carries how long the server asked to be left alone', async () => {
+  const body = {code: 'rate_limited', reason: '', fields: [], requestId: '1'};
+  const api = apiOver(async () =>
+    Response.json(body, {status: 429, headers: {'retry-after': '90'}}),
+  );
+  await expect(api.readProfile()).rejects.toMatchObject({retryAfterMs: 90_000});
+});

@@ -106,6 +106,25 @@ describe('a server that goes back to a backup', () => {
     ]);
   });
 
+  test("does not let a queued setting replace another phone's unasked", async () => {
+    phone.network.setOnline(false);
+    await phone.saveSetting('budget', 'overall', {
+      categoryId: null,
+      amountYen: 1,
+    });
+    phone.network.setOnline(true);
+    await addManual(api);
+    await phone.refresh();
+    await restore();
+    await api.setBudget({categoryId: null, amountYen: 2});
+    await phone.refresh();
+    await phone.reconnect();
+    expect(phone.unsent()[0]).toMatchObject({
+      state: 'failed',
+      base: {amountYen: 2},
+    });
+  });
+
   test('does not undo a lost edit by merging with a queued one', async () => {
     const corrected = await edit(api, kept, {totalYen: 6_000});
     phone.network.setOnline(false);

@@ -23,7 +23,7 @@ import {
 import type {Outbox} from './outbox/outbox';
 import {replaceCategoryIds, withIds} from './outbox/replace-ids';
 import {SETTING_KINDS} from './settings/setting-kinds';
-import {rulesOf} from './settings/shown-records';
+import {rulesOf, shownRecords} from './settings/shown-records';
 
 interface RestoreParts {
   api: MemberApi;
@@ -51,6 +51,13 @@ async function offerSettings(
 ) {
   for (const kind of Object.keys(SETTING_KINDS) as SettingKind[]) {
     const onServer = rulesOf(kind).list(current);
+    // An order that follows from sending the categories back is no change of its own.
+    const expected =
+      kind === 'order'
+        ? rulesOf(kind).list(
+            shownRecords(current, bookKey, outbox.get().settings),
+          )
+        : onServer;
     // A withdrawal of consent does not wait to be asked for again.
     const isWithdrawal =
       kind === 'profile' &&
@@ -59,12 +66,17 @@ async function offerSettings(
     const state = isWithdrawal ? 'queued' : 'offered';
     for (const [id, mine] of rulesOf(kind).list(held)) {
       const theirs = onServer.get(id) ?? null;
-      if (!dequal(mine, theirs)) {
-        const offer = {...newEdit(bookKey, id, theirs, mine), kind, state};
-        await outbox.update(
-          keyOf(offer),
-          unsent =>
-            (unsent ? {...unsent, base: theirs} : offer) as SettingOperation,
+      if (!dequal(mine, expected.get(id))) {
+        const offer = {
+          ...newEdit(bookKey, id, theirs, mine),
+          kind,
+          state,
+        } as SettingOperation;
+        await outbox.update<SettingOperation>(keyOf(offer), unsent =>
+          // It has no copy in common with the server's to merge from.
+          unsent?.state === 'queued'
+            ? {...unsent, base: null}
+            : (unsent ?? offer),
         );
       }
     }

@@ -43,7 +43,7 @@ export const unsent: Japanese<typeof english> = {
     review: '確認する',
     title: 'この端末にだけある変更',
     note: '送り直した記録にポイントは付きません。写真は戻らないことがあります。',
-    send: 'サーバーに送り直す',
+    send: '送り直す',
     discard: 'すべて破棄',
     discardTitle: 'これらの変更を破棄しますか？',
     discardNote:

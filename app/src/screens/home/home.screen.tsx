@@ -14,6 +14,7 @@ import {useToday} from '../../hooks/use-today';
 import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {UnavailablePeriod} from '../history/components/period-states';
 import {DraftNotice} from '../receipt/components/draft-notice';
+import {RestoreNotice} from '../unsent/components/restore-notice';
 import {AddButtons} from './components/add-buttons';
 import {BudgetCard} from './components/budget-card';
 import {BudgetsToWatch} from './components/budgets-to-watch';
@@ -44,6 +45,7 @@ export function HomeScreen() {
           onLayout={room.onCardsLayout}
           style={{marginTop: room.height}}
           className="gap-3">
+          <RestoreNotice />
           <FailedNotice />
           <DraftNotice />
           {state === 'loading' && <Skeleton hero rows={0} />}

@@ -10,7 +10,6 @@ import {checkRestore} from './restore';
 import {checkSettings} from './settings';
 import {MEMBER_STEPS, PHONE_STEPS, STEP_WEIGHTS} from './steps';
 
-const STEPS = 100;
 const RESTORE_EVERY = 5;
 
 function createRun(server, seed, tally, bounds) {
@@ -63,7 +62,7 @@ async function takeStep(run) {
   }
 }
 
-async function play(run, backUpAt) {
+async function play(run, steps, backUpAt) {
   const {server} = run;
   const members = [];
   for (const email of run.emails) {
@@ -75,7 +74,7 @@ async function play(run, backUpAt) {
     members.push({...member, email});
   }
   let restore;
-  for (let step = 0; step < STEPS; step++) {
+  for (let step = 0; step < steps; step++) {
     if (step === backUpAt) {
       await server.idle();
       restore = await server.backUp();
@@ -100,12 +99,12 @@ async function play(run, backUpAt) {
 }
 
 /** Two members share two phones through every kind of fault. Throws if a promise made to either is broken. */
-export async function runModel(server, seed, tally) {
+export async function runModel(server, seed, steps, tally) {
   const bounds = createBounds();
   const run = createRun(server, seed, tally, bounds);
   try {
     await bounds.within(() =>
-      play(run, seed % RESTORE_EVERY === 0 && run.chance.below(STEPS)),
+      play(run, steps, seed % RESTORE_EVERY === 0 && run.chance.below(steps)),
     );
   } catch (cause) {
     throw new Error(`Seed ${seed}: ${cause.message}`, {cause});
