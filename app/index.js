@@ -14,6 +14,7 @@ import {keychain} from './src/services/device/keychain.service';
 import {links} from './src/services/device/links.service';
 import {locale} from './src/services/device/locale.service';
 import {createNetwork} from './src/services/device/network.service';
+import {pictureJoiner} from './src/services/device/picture-joiner.service';
 import {scanner} from './src/services/device/scanner.service';
 import {shareSheet} from './src/services/device/share-sheet.service';
 import {signInBrowser} from './src/services/device/sign-in-browser.service';
@@ -36,6 +37,7 @@ const services = {
   keychain,
   links,
   locale,
+  pictureJoiner,
   scanner,
   shareSheet,
   signInBrowser,

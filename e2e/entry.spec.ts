@@ -110,13 +110,12 @@ inEachLook(({common, entry}) => {
     await phone.setCamera('refused');
     await phone.open(member);
     await visit(common.manualEntry, common.back);
-    await visit(common.scanReceipt, entry.draft.replace);
+    await press(common.scanReceipt);
     await check(entry.lens.openSettings);
     await phone.setCamera('granted');
     await check(entry.camera.shutter);
     await press(common.close);
-    await press(common.scanReceipt);
-    await press(entry.draft.resume);
+    await press(/スーパーひだまり/);
 
     await check(entry.review.match);
     await visit(/^洗剤/, common.cancel);

@@ -13,8 +13,7 @@ import {PaletteProvider} from './context/palette.context';
 import {ServicesProvider} from './context/services.context';
 import {SessionProvider} from './context/session.context';
 import {ToastProvider} from './context/toast.context';
-import {draftDropped} from './features/draft.slice';
-import {openStore, useAppDispatch} from './features/store';
+import {openStore} from './features/store';
 import {Root} from './navigations/root';
 import type {Services} from './services/services';
 
@@ -41,13 +40,12 @@ export function App({services}: {services: Services}) {
 
 /** On a tablet the app keeps a phone's width. */
 function PhoneColumn({services}: {services: Services}) {
-  const dispatch = useAppDispatch();
   return (
     <View className="flex-1 items-center bg-raised">
       <StatusBar barStyle="light-content" />
       <View className="w-full max-w-phone flex-1 overflow-hidden bg-page">
         <CrashBoundary reporter={services.crashReporter}>
-          <SessionProvider onAccountDeleted={id => dispatch(draftDropped(id))}>
+          <SessionProvider>
             <ToastProvider>
               <Root />
             </ToastProvider>

@@ -12,6 +12,8 @@ export const LIMITS = {
   searchLength: 100,
   searchExclusions: 200,
   receiptAgeDays: 90,
+  drafts: 50,
+  shotsPerReceipt: 3,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
   jsonBytes: 1024 * 1024,

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
-import type {Draft} from '@tsumoreshi/app/src/features/draft.slice';
+import type {Draft} from '@tsumoreshi/app/src/models/draft';
 import {en} from '@tsumoreshi/app/src/locales/en';
 import type {ja} from '@tsumoreshi/app/src/locales/ja';
 import {supermarketDraft} from '@tsumoreshi/core/editing/test/supermarket';
@@ -65,8 +65,6 @@ export async function leaveDraft(
   return draft;
 }
 
-/** From Home to Review, by way of the question that the camera asks. */
-export async function resumeDraft(page: Page, {common, entry}: typeof ja = en) {
-  await button(page, common.scanReceipt).click();
-  await button(page, entry.draft.resume).click();
-}
+/** From Home to Review, when the pile holds one draft. */
+export const resumeDraft = (page: Page, {pile}: typeof ja = en) =>
+  button(page, new RegExp(`${pile.resume}$`)).click();

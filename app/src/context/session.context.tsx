@@ -12,13 +12,9 @@ import {useServices} from './services.context';
 
 const SessionContext = createContext<SessionStore | null>(null);
 
-type Props = PropsWithChildren<{
-  onAccountDeleted?: (accountKey: string) => void;
-}>;
-
-export function SessionProvider({onAccountDeleted, children}: Props) {
+export function SessionProvider({children}: PropsWithChildren) {
   const services = useServices();
-  const [session] = useState(() => createSession(services, onAccountDeleted));
+  const [session] = useState(() => createSession(services));
   useEffect(() => {
     void session.restore();
   }, [session]);

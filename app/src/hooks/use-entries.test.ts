@@ -15,7 +15,7 @@ import {useEntries, useEntriesByPeriod} from './use-entries';
 import {useEntry} from './use-entry';
 import {useEntryActions} from './use-entry-actions';
 import {usePointSummary} from './use-points';
-import {useRegistration} from './use-registration';
+import {useRegistrations} from './use-registrations';
 import {useUnsent} from './use-unsent';
 
 let services, api;
@@ -83,7 +83,7 @@ test('a queued receipt is in every view at once, and turns into its result', asy
       actions: useEntryActions(),
       one: useEntry(id),
       unsent: useUnsent(),
-      registration: useRegistration(id),
+      registration: useRegistrations()(id),
       balance: usePointSummary().data?.balance,
       corrections: useCorrections(),
     };

@@ -5,6 +5,7 @@ import {useCategories} from '../hooks/use-categories';
 import {useProfile} from '../hooks/use-profile';
 import {OpeningScreen} from '../screens/account/opening.screen';
 import {WelcomeScreen} from '../screens/account/welcome.screen';
+import {BackgroundReader} from '../screens/pile/background-reader';
 import {BookStack} from './book-stack';
 
 function SignedIn() {
@@ -16,6 +17,7 @@ function SignedIn() {
   return (
     <BookProvider profile={profile.data} categories={categories.data}>
       <BookStack />
+      <BackgroundReader />
     </BookProvider>
   );
 }

@@ -10,6 +10,7 @@ import type {Keychain} from './device/keychain';
 import type {Links} from './device/links';
 import type {Locale} from './device/locale';
 import type {Network} from './device/network';
+import type {PictureJoiner} from './device/picture-joiner';
 import type {Scanner} from './device/scanner';
 import type {ShareSheet} from './device/share-sheet';
 import type {SignInBrowser} from './device/sign-in-browser';
@@ -30,6 +31,7 @@ export interface Services {
   links: Links;
   locale: Locale;
   network: Network;
+  pictureJoiner: PictureJoiner;
   scanner: Scanner;
   shareSheet: ShareSheet;
   signInBrowser: SignInBrowser;

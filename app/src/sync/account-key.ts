@@ -3,7 +3,7 @@ import type {Storage} from '../services/device/storage';
 import {ACCOUNT_ROOT, namesUnder} from './storage-keys';
 
 /**
- * The name under which this phone keeps a partner account's outbox, cache, draft and photos. It is the first member id
+ * The name under which this phone keeps a partner account's outbox, cache, drafts and photos. It is the first member id
  * that the account had here, so all of them are found again if a restored server gives the account a new one.
  */
 export async function accountKeyOf(

@@ -41,14 +41,8 @@ type SessionServices = SyncServices &
 
 export type SessionStore = ReturnType<typeof createSession>;
 
-/**
- * Signs members in and out, and keeps the data of the one who is signed in open.
- * `onAccountDeleted` is for whatever else the phone holds of a member.
- */
-export function createSession(
-  services: SessionServices,
-  onAccountDeleted?: (accountKey: string) => void,
-) {
+/** Signs members in and out, and keeps the data of the one who is signed in open. */
+export function createSession(services: SessionServices) {
   const {backend, keychain, signInBrowser, storage} = services;
   const runExclusive = createMutex();
   const status = createObservable<SessionState>({
@@ -107,7 +101,6 @@ export function createSession(
   /** The tokens go last, so that after a kill the next launch is told again that the account is gone. */
   async function forget(client: SyncClient) {
     show(null);
-    onAccountDeleted?.(client.accountKey);
     await client.close();
     await wipeAccount(services, client.accountKey);
     await Promise.allSettled([storage.removeItem(SESSION_KEY), leave(false)]);

@@ -11,6 +11,9 @@ export const cachePrefix = (accountKey: string) =>
 /** Nothing else has what is in the outbox, so its keys never change and each value names its format. */
 export const outboxPrefix = (accountKey: string) => `outbox/${accountKey}/`;
 
+/** Likewise for the receipts that are not registered yet. */
+export const draftPrefix = (accountKey: string) => `draft/${accountKey}/`;
+
 /** What follows the prefix, for the keys that have it. */
 export const namesUnder = (prefix: string, keys: string[]): string[] =>
   keys

@@ -6,6 +6,7 @@ import type {Services} from '../services/services';
 import {openBook} from './book';
 import {createCacheStore} from './cache/cache-store';
 import {createMemberQueries} from './cache/member-queries';
+import {createDrafts} from './drafts/drafts';
 import {createUndoHolds} from './entries/undo-holds';
 import {createOutbox} from './outbox/outbox';
 import {createSender} from './outbox/sender';
@@ -78,12 +79,19 @@ export function openSyncClient(
     onSent: () => book.refresh().catch(() => {}),
   });
   void outbox.load();
+  const drafts = createDrafts({
+    ...services,
+    accountKey,
+    outbox,
+    entries: book.entries,
+  });
 
   return {
     accountKey,
     memberId,
     api,
     book,
+    drafts,
     outbox,
     queryClient,
     queries: createMemberQueries(queryClient, store, backend, api),
@@ -96,7 +104,7 @@ export function openSyncClient(
 
     async close(): Promise<void> {
       holds.clear();
-      await Promise.all([outbox.close(), store.close()]);
+      await Promise.all([drafts.close(), outbox.close(), store.close()]);
     },
   };
 }

@@ -39,7 +39,12 @@ export interface DraftLine extends Line {
 export interface ReceiptDraft extends Partial<
   Pick<
     Reading,
-    'totalDoubted' | 'refund' | 'payment' | 'mayNotBeReceipt' | 'frames'
+    | 'totalDoubted'
+    | 'refund'
+    | 'payment'
+    | 'mayNotBeReceipt'
+    | 'joinDoubted'
+    | 'frames'
   >
 > {
   /** Empty if none was read. */
@@ -154,6 +159,7 @@ export function draftFromReading(
     refund: reading.refund,
     payment: reading.payment,
     mayNotBeReceipt: reading.mayNotBeReceipt,
+    joinDoubted: reading.joinDoubted,
     frames: reading.frames,
   };
 }

@@ -51,13 +51,13 @@ function doubtAboutTotal(
   };
 }
 
-/** Reads recognised text as a receipt. `today` only helps to choose between dates. */
-export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
-  const cleaned = lines
+export const cleanLines = (lines: readonly TextLine[]): TextLine[] =>
+  lines
     .slice(0, MOST_TEXT_LINES)
     .map(line => ({...line, text: cleanText(line.text)}))
     .filter(line => line.text !== '');
-  const verdict = weighReadings(cleaned);
+
+export function readingOf(verdict: Verdict, today?: Day): Reading {
   const settlement = verdict.best;
   const {rows, totalYen} = settlement;
   const read = linesOf(settlement);
@@ -83,3 +83,7 @@ export function readReceipt(lines: readonly TextLine[], today?: Day): Reading {
     },
   };
 }
+
+/** Reads recognised text as a receipt. `today` only helps to choose between dates. */
+export const readReceipt = (lines: readonly TextLine[], today?: Day): Reading =>
+  readingOf(weighReadings(cleanLines(lines)), today);

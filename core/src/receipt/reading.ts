@@ -88,6 +88,8 @@ export interface Reading {
   payment: Payment | null;
   /** It lacks the signs of a sale, as a menu or a poster does. */
   mayNotBeReceipt: boolean;
+  /** Of a receipt in several shots: lines may be missing or doubled where they meet. */
+  joinDoubted?: boolean;
   /** The rows that these were read from. Null without geometry. */
   frames: Record<'store' | 'date' | 'total', Frame | null>;
 }

@@ -39,7 +39,7 @@ const MOST_STRAIN = 5;
 const CLEAR_LEAD = 1.5;
 
 /** The ways in which the lines may have stood on the paper, likeliest first. */
-function layoutsOf(lines: readonly TextLine[]): [Layout, ...Layout[]] {
+export function layoutsOf(lines: readonly TextLine[]): [Layout, ...Layout[]] {
   const boxes = uprightBoxes(lines);
   if (boxes) {
     // Rows are evenly spaced, so prices also line up with the wrong names.
@@ -123,3 +123,7 @@ export function weighReadings(lines: readonly TextLine[]): Verdict {
     .filter(({best}) => best.isBalanced && best.evidence >= least);
   return bestOf(convincing, ({best}) => best.evidence) ?? likeliest;
 }
+
+/** For rows that are already laid out. */
+export const weighRows = (rows: PrintedRow[]): Verdict =>
+  verdictOn(() => rows, true);

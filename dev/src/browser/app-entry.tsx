@@ -11,6 +11,7 @@ import {files} from './device/files';
 import {gallery} from './device/gallery';
 import {links} from './device/links';
 import {fetchInNetworkMode, network} from './device/network';
+import {pictureJoiner} from './device/picture-joiner';
 import {scanner} from './device/scanner';
 import {signInBrowser} from './device/sign-in-browser';
 import {keychain, storage} from './device/storage';
@@ -33,6 +34,7 @@ const services: Services = {
   links,
   locale: {language: () => (navigator.language.startsWith('ja') ? 'ja' : 'en')},
   network,
+  pictureJoiner,
   scanner,
   shareSheet,
   signInBrowser,

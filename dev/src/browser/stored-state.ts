@@ -7,6 +7,8 @@ export const STORAGE = {database: 'preview-storage', store: 'values'};
 
 export interface HeldReceipt {
   name: SampleName;
+  /** Which of its photos is next. The first if left out. */
+  photo?: number;
   /** The printed date. Today if left out. */
   day?: Day;
   /** The same seed gives the same bytes. Random if left out. */

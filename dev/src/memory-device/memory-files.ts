@@ -25,6 +25,7 @@ export function createMemoryFiles() {
       }
       documents.set(name, file);
     },
+    release: async temporaryUri => void temporary.delete(temporaryUri),
     locate: async name =>
       documents.has(name) ? `file:///documents/${name}` : null,
     formPart: async name => documents.get(name) ?? null,
@@ -41,6 +42,8 @@ export function createMemoryFiles() {
       temporary.set(uri, file);
       return {uri, width: 8, height: 8, bytes: file.size};
     },
+
+    temporaryFiles: () => [...temporary.keys()],
 
     emptyCacheFolder: () => temporary.clear(),
   };

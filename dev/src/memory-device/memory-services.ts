@@ -38,14 +38,16 @@ export function createMemoryServices({
     | 'gallery'
     | 'links'
     | 'locale'
+    | 'pictureJoiner'
     | 'shareSheet'
     | 'signInBrowser'
     | 'textRecognition'
   > = {
     documents: {pickCsv: async () => null},
-    gallery: {pick: async () => device.newPicture()},
+    gallery: {pick: async () => [device.newPicture()]},
     links: {openInBrowser: async () => {}, openSettings: async () => {}},
     locale: {language: () => language},
+    pictureJoiner: {join: async () => device.newPicture()},
     shareSheet: {shareCsv: async () => true},
     signInBrowser: {
       authorise: async (_partner, nonce) => server.authorise(email, nonce),

@@ -6,7 +6,6 @@ export const entry = {
     unavailable: 'The camera is not available',
   },
   camera: {
-    hint: 'Fit the whole receipt in the frame.',
     shutter: 'Take photo',
     gallery: 'Gallery',
     refused:
@@ -23,11 +22,6 @@ export const entry = {
     typeIt: 'Type it by hand',
   },
   draft: {
-    waiting: 'A receipt is not registered yet',
-    resume: 'Continue',
-    replaceNote:
-      'Scanning another one replaces it, along with your corrections.',
-    replace: 'Replace it with a new scan',
     unstored:
       'This receipt could not be stored, so closing the app would lose your changes. Free some space on the phone.',
     discard: 'Discard receipt',

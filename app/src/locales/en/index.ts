@@ -6,6 +6,7 @@ import {history} from './history';
 import {home} from './home';
 import {icons} from './icons';
 import {medical} from './medical';
+import {pile} from './pile';
 import {points} from './points';
 import {settings} from './settings';
 import {transfer} from './transfer';
@@ -20,6 +21,7 @@ export const en = {
   home,
   icons,
   medical,
+  pile,
   points,
   settings,
   transfer,

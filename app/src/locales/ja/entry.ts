@@ -11,7 +11,6 @@ export const entry: Japanese<typeof english> = {
     unavailable: 'カメラを使用できません',
   },
   camera: {
-    hint: 'レシート全体を枠に収めてください',
     shutter: '撮影する',
     gallery: '写真を選ぶ',
     refused:
@@ -27,10 +26,6 @@ export const entry: Japanese<typeof english> = {
     typeIt: '内容を入力する',
   },
   draft: {
-    waiting: '登録前のレシートがあります',
-    resume: '続ける',
-    replaceNote: '新しく読み取ると、このレシートと修正内容は置き換えられます。',
-    replace: '新しく撮って置き換える',
     unstored:
       '端末に保存できないため、アプリを閉じると修正内容が失われます。空き容量を確認してください。',
     discard: 'レシートを破棄',

@@ -1,8 +1,14 @@
 import type {Day} from '@tsumoreshi/core/dates';
 
+/** One receipt in one shot, many receipts, or one receipt in several shots. */
+export type CameraMode = 'single' | 'pile' | 'long';
+
 export type EntryRoutes = {
-  ReceiptCamera: undefined;
-  ReceiptReview: undefined;
+  /** `retakes` is the entry id of the draft that the new photo replaces. */
+  ReceiptCamera: {mode?: CameraMode; retakes?: string} | undefined;
+  Pile: undefined;
+  PileResult: {entryIds: string[]};
+  ReceiptReview: {entryId: string};
   RegistrationResult: {entryId: string};
   ManualEntry: {date?: Day} | undefined;
   EntryDetail: {entryId: string};

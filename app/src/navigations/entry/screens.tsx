@@ -2,9 +2,11 @@ import {EntryDetailScreen} from '../../screens/entry/entry-detail.screen';
 import {EntryEditScreen} from '../../screens/entry/entry-edit.screen';
 import {EntryRefundScreen} from '../../screens/entry/entry-refund.screen';
 import {ManualEntryScreen} from '../../screens/entry/manual-entry.screen';
+import {PileScreen} from '../../screens/pile/pile.screen';
 import {ReceiptCameraScreen} from '../../screens/receipt/receipt-camera.screen';
 import {ReceiptReviewScreen} from '../../screens/receipt/receipt-review.screen';
-import {RegistrationResultScreen} from '../../screens/receipt/registration-result.screen';
+import {PileResultScreen} from '../../screens/result/pile-result.screen';
+import {RegistrationResultScreen} from '../../screens/result/registration-result.screen';
 import {Stack} from '../stack';
 
 export const entryScreens = (
@@ -14,6 +16,8 @@ export const entryScreens = (
       component={ReceiptCameraScreen}
       options={{animation: 'fade'}}
     />
+    <Stack.Screen name="Pile" component={PileScreen} />
+    <Stack.Screen name="PileResult" component={PileResultScreen} />
     <Stack.Screen name="ReceiptReview" component={ReceiptReviewScreen} />
     <Stack.Screen
       name="RegistrationResult"

@@ -1,4 +1,3 @@
-import {totalsOf} from '@tsumoreshi/core/book/totals';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Card} from '../../components/card';
@@ -7,14 +6,11 @@ import {Screen} from '../../components/screen';
 import {Skeleton} from '../../components/skeleton';
 import {Wallpaper} from '../../components/wallpaper';
 import {useBook} from '../../context/book.context';
-import {useBudgets} from '../../hooks/use-budgets';
-import {useCurrentPeriod} from '../../hooks/use-current-period';
-import {useEntries} from '../../hooks/use-entries';
-import {useToday} from '../../hooks/use-today';
+import {useCurrentBudget} from '../../hooks/use-current-budget';
 import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {UnavailablePeriod} from '../history/components/period-states';
-import {DraftNotice} from '../receipt/components/draft-notice';
 import {RestoreNotice} from '../unsent/components/restore-notice';
+import {PileNotice} from '../pile/components/pile-notice';
 import {AddButtons} from './components/add-buttons';
 import {BudgetCard} from './components/budget-card';
 import {BudgetsToWatch} from './components/budgets-to-watch';
@@ -26,13 +22,11 @@ import {useWallpaperRoom} from './use-wallpaper-room';
 export function HomeScreen() {
   const {t} = useTranslation();
   const {wallpaperKey} = useBook().profile;
-  const today = useToday();
-  const period = useCurrentPeriod();
-  const loaded = useEntries(period);
+  const {loaded, standing} = useCurrentBudget();
+  const {period, budgets} = standing;
   const {entries, state} = loaded;
   const photoUri = useWallpaperPhoto().uri;
   const room = useWallpaperRoom(photoUri ? 'photo' : 'preset');
-  const budgets = useBudgets(period).data;
 
   return (
     <Screen title={t('common.appName')} scrolls={false}>
@@ -47,21 +41,14 @@ export function HomeScreen() {
           className="gap-3">
           <RestoreNotice />
           <FailedNotice />
-          <DraftNotice />
+          <PileNotice />
           {state === 'loading' && <Skeleton hero rows={0} />}
           {state === 'unavailable' && (
             <Card hero>
               <UnavailablePeriod {...loaded} />
             </Card>
           )}
-          {state === 'ready' && (
-            <BudgetCard
-              period={period}
-              today={today}
-              totals={totalsOf(entries)}
-              budgets={budgets}
-            />
-          )}
+          {state === 'ready' && <BudgetCard {...standing} />}
           <AddButtons />
         </View>
         <PointTiles />

@@ -37,15 +37,15 @@ test.each([{bytes: LIMITS.photoBytes + 1}, {width: 10_000, height: 5_001}])(
   'a photo of %j is refused with the limits',
   async size => {
     const {services} = await phoneThatReads();
-    services.gallery.pick = async () => ({
-      ...services.device.newPicture(),
-      ...size,
-    });
+    services.gallery.pick = async () => [
+      {...services.device.newPicture(), ...size},
+    ];
     await openCamera(services);
     await press('Gallery');
 
     await screen.findByText(/10 MB and 50 megapixels/);
     expect(await services.files.list()).toEqual([]);
+    expect(services.device.temporaryFiles()).toEqual([]);
   },
 );
 
@@ -110,18 +110,15 @@ test('a photo that cannot be stored makes no draft', async () => {
   await press('Take photo');
 
   await screen.findByText(/has free space/);
-  expect(await services.storage.getItem('persist:draft')).not.toContain(
-    'entryId',
-  );
+  expect((await services.storage.getAllKeys()).join()).not.toContain('draft/');
 });
 
-test('a draft is replaced only after a question, and no photo is left behind', async () => {
+test('a retaken draft goes only once the new one is read, and no photo is left behind', async () => {
   const {services, memberId} = await openReview();
   const [first] = await services.files.list();
   expect(first.startsWith(`${memberId}-`)).toBe(true);
 
   await press('Retake');
-  await press('Replace it with a new scan');
   expect(await services.files.list()).toEqual([first]);
   await takePhoto();
   expect(await services.files.list()).toEqual([

@@ -2,36 +2,29 @@ import {receiptContent} from '@tsumoreshi/core/editing/receipt-content';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, IconButton} from '../../components/button';
-import {Dialog} from '../../components/dialog';
 import {ErrorNotice, Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
-import type {Draft} from '../../features/draft.slice';
-import {useAppSelector} from '../../features/store';
+import {useDraft} from '../../hooks/use-drafts';
+import type {Draft} from '../../models/draft';
+import type {ScreenProps} from '../../models/routes';
 import {useAppNavigation} from '../../navigations/stack';
 import {ReceiptForm} from '../entry/forms/receipt-form';
 import {PhotoThumbnail} from '../entry/photo/photo-thumbnail';
 import {AlreadyBooked} from '../entry/components/already-booked';
+import {DiscardDraftModal} from '../pile/components/discard-draft.modal';
 import {ReviewBar} from './components/review-bar';
 import {TotalQuestionModal} from './components/total-question.modal';
-import {useDraft} from './use-draft';
 import {useNameLookUps} from './use-name-look-ups';
 import {useRegistering} from './use-registering';
 
 function Review({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {change, drop} = useDraft();
-  const unstored = useAppSelector(state => state.draftUnstored);
+  const {change, unstored} = useDraft(draft.entryId);
   const [discarding, setDiscarding] = useState(false);
   const {entryId, photoName, date} = draft;
   const {check, saving, registerAs, question} = useRegistering(draft);
-  useNameLookUps(draft.lines);
-
-  function discard() {
-    setDiscarding(false);
-    drop();
-    navigation.goBack();
-  }
+  useNameLookUps(draft);
 
   return (
     <Screen
@@ -75,6 +68,13 @@ function Review({draft}: {draft: Draft}) {
                 message={t('entry.review.mayNotBeReceipt')}
               />
             )}
+            {draft.joinDoubted && (
+              <Notice
+                status="warning"
+                icon="cut-outline"
+                message={t('pile.joinDoubted')}
+              />
+            )}
             {date !== null && (
               <AlreadyBooked
                 entryId={entryId}
@@ -91,31 +91,27 @@ function Review({draft}: {draft: Draft}) {
               variant="quiet"
               label={t('entry.camera.retake')}
               className="-mb-2.5"
-              onPress={() => navigation.replace('ReceiptCamera')}
+              onPress={() =>
+                navigation.replace('ReceiptCamera', {retakes: entryId})
+              }
             />
           </>
         }
       />
       {question && <TotalQuestionModal draft={draft} {...question} />}
       {discarding && (
-        <Dialog
-          icon="trash-outline"
-          title={t('entry.draft.discardTitle')}
-          message={t('entry.draft.discardNote')}
-          confirm={{
-            label: t('common.discard.confirm'),
-            danger: true,
-            onPress: discard,
-          }}
+        <DiscardDraftModal
+          entryId={entryId}
           onClose={() => setDiscarding(false)}
+          onDiscarded={navigation.goBack}
         />
       )}
     </Screen>
   );
 }
 
-export function ReceiptReviewScreen() {
-  const {draft} = useDraft();
+export function ReceiptReviewScreen({route}: ScreenProps<'ReceiptReview'>) {
+  const {draft} = useDraft(route.params.entryId);
   // A draft that has just been registered or discarded stays in view while the screen slides away.
   const [shown, setShown] = useState(draft);
   if (draft && draft !== shown) {

@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {failing} from '@tsumoreshi/dev/src/memory-device/memory-device';
+import {pictureFile} from '@tsumoreshi/dev/src/memory-device/memory-files';
 import {fillIn, press, renderApp} from '../../test/render-app';
 import {
   openCamera,
@@ -8,6 +9,7 @@ import {
   printed,
   register,
   takePhoto,
+  untilStored,
 } from './test/scanning';
 
 const BARCODE = '4599999000017';
@@ -139,10 +141,10 @@ test('a date in the future must be corrected first', async () => {
   expect(await book()).toMatchObject([{date: '2027-03-10'}]);
 });
 
-test('the same photo again is warned of, saved and earns nothing', async () => {
+test('the same photo again is warned of, earns nothing, and can be taken out of the book', async () => {
   const {services, book} = await phoneThatReads();
-  const picture = services.device.newPicture();
-  services.camera.capture = async () => picture;
+  services.camera.capture = async () =>
+    services.device.newPicture(pictureFile('same'));
   await openCamera(services);
   await takePhoto();
   await register();
@@ -153,6 +155,9 @@ test('the same photo again is warned of, saved and earns nothing', async () => {
 
   await screen.findByText('No points: duplicate receipt');
   expect(await book()).toHaveLength(2);
+  await press('Take it out of the book');
+  await screen.findByText('Undo');
+  expect(screen.getByTestId('period-totals')).toHaveTextContent(/Mar¥1,616/);
 });
 
 test('a corrected store is filled in on its next receipt, even before the first is sent', async () => {
@@ -208,11 +213,7 @@ test('a refused receipt shows the reason, and earns once it is edited and resent
 test('a receipt that cannot be stored stays in Review, also after a restart', async () => {
   const {services, book} = await openReview();
   await fillIn('Memo', '週末の分');
-  await waitFor(async () =>
-    expect(await services.storage.getItem('persist:draft')).toContain(
-      '週末の分',
-    ),
-  );
+  await untilStored(services, '週末の分');
   services.device.faults.storage = failing(/^set/);
   await press('Register');
   await screen.findByText(/has free space/);
@@ -231,9 +232,7 @@ test('a receipt that cannot be stored stays in Review, also after a restart', as
 
 test("one member's draft is not shown to another", async () => {
   const {services} = await openReview();
-  await waitFor(async () =>
-    expect(await services.storage.getItem('persist:draft')).toContain('牛乳'),
-  );
+  await untilStored(services, '牛乳');
   screen.unmount();
   services.restart();
   services.chooseAccount('other@example.com');

@@ -6,7 +6,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import {useBook} from '../../context/book.context';
-import type {Draft} from '../../features/draft.slice';
+import type {Draft} from '../../models/draft';
 
 /** Gives a draft whose printed total is `yen`, and whose lines come to it. */
 export function useAdjusting() {

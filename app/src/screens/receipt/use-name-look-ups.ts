@@ -1,16 +1,16 @@
 import {codesToLookUp, withLookedUpName} from '@tsumoreshi/core/editing/lines';
-import type {DraftLine} from '@tsumoreshi/core/receipt/draft';
 import {useEffect, useState} from 'react';
+import {useDraft} from '../../hooks/use-drafts';
 import {useOnline} from '../../hooks/use-online';
 import {useProductLookup} from '../../hooks/use-product-lookup';
-import {useDraft} from './use-draft';
+import type {Draft} from '../../models/draft';
 
 /**
  * Looks up doubted names by their printed barcodes, one at a time. Nobody asked for it, so a failure
  * is silent: the names stay doubted, and the next connection or visit goes on from there.
  */
-export function useNameLookUps(lines: readonly DraftLine[]) {
-  const {change} = useDraft();
+export function useNameLookUps({entryId, lines}: Draft) {
+  const {change} = useDraft(entryId);
   const {mutate: lookUp} = useProductLookup();
   const online = useOnline();
   const [answered, setAnswered] = useState<string[]>([]);

@@ -3,17 +3,15 @@ import {
   totalChoices,
   type TotalChoice,
 } from '@tsumoreshi/core/editing/printed-total';
-import {correctionsOf} from '@tsumoreshi/core/receipt/corrections';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSync} from '../../context/sync.context';
 import {useToast} from '../../context/toast.context';
-import type {Draft} from '../../features/draft.slice';
-import {useEntryActions} from '../../hooks/use-entry-actions';
+import type {Draft} from '../../models/draft';
 import {useAppNavigation} from '../../navigations/stack';
 import {useReceiptCheck} from '../entry/forms/use-receipt-check';
 import {useSaving} from '../entry/forms/use-saving';
 import {useAdjusting} from './use-adjusting';
-import {useDraft} from './use-draft';
 
 type Source = EntryContent['source'];
 
@@ -21,24 +19,15 @@ type Source = EntryContent['source'];
 export function useRegistering(draft: Draft) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const actions = useEntryActions();
+  const {drafts} = useSync();
   const toast = useToast();
-  const {change, drop} = useDraft();
   const adjusted = useAdjusting();
   const check = useReceiptCheck(draft);
   const [askingFor, setAskingFor] = useState<Source | null>(null);
-  const {entryId, photoName} = draft;
+  const {entryId} = draft;
 
   const saving = useSaving(
-    async content => {
-      await actions.add({
-        id: entryId,
-        content,
-        photoName,
-        corrections: correctionsOf(draft),
-      });
-      drop();
-    },
+    content => drafts.register(draft, content),
     ({source}) => {
       if (source === 'receipt') {
         return navigation.replace('RegistrationResult', {entryId});
@@ -61,7 +50,7 @@ export function useRegistering(draft: Draft) {
     const settled = from === 'printed' ? adjusted(draft, yen) : draft;
     const content = check.contentAs(source, settled);
     setAskingFor(null);
-    change(() => settled);
+    drafts.change(entryId, () => settled);
     if (content) {
       saving.save(content);
     }

@@ -96,10 +96,9 @@ it('shares nothing until the member agrees on a sheet that names the recipient',
 
 it('refuses a wallpaper past the limits by naming them', async () => {
   const {gallery, device} = await openSettings(/^Wallpaper/);
-  gallery.pick = async () => ({
-    ...device.newPicture(),
-    bytes: 11 * 1024 * 1024,
-  });
+  gallery.pick = async () => [
+    {...device.newPicture(), bytes: 11 * 1024 * 1024},
+  ];
   await press('Choose a photo');
   expect(await screen.findByText(/10 MB and 50 megapixels/)).toBeOnTheScreen();
 });
@@ -107,7 +106,14 @@ it('refuses a wallpaper past the limits by naming them', async () => {
 it('drops the draft of an account that was deleted on another phone', async () => {
   const services = createMemoryServices();
   const {api, memberId} = await services.signIn();
-  const byMember = JSON.stringify({[memberId]: {storeName: '薬局', lines: []}});
+  const byMember = JSON.stringify({
+    [memberId]: {
+      entryId: 'id',
+      photoName: 'photo.jpg',
+      storeName: '薬局',
+      lines: [],
+    },
+  });
   await services.storage.setItem('persist:draft', JSON.stringify({byMember}));
   await api.deleteAccount();
 

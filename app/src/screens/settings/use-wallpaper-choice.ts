@@ -7,19 +7,21 @@ import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {LocalFault} from '../../utils/local-fault';
 
 export function useWallpaperChoice() {
-  const {gallery} = useServices();
+  const {files, gallery} = useServices();
   const photo = useWallpaperPhoto();
   const changeProfile = useChangeProfile();
 
   async function choosePhoto() {
-    const picture = await gallery
-      .pick()
-      .catch(() => Promise.reject(new LocalFault('photo_unreadable')));
-    if (picture && isPhotoTooLarge(picture)) {
-      throw new LocalFault('photo_too_large');
+    const [picture] = await gallery.pick(1).catch(() => [null]);
+    if (picture === null) {
+      throw new LocalFault('photo_unreadable');
     }
     if (picture) {
-      await photo.replace(picture.uri);
+      await (
+        isPhotoTooLarge(picture)
+          ? Promise.reject(new LocalFault('photo_too_large'))
+          : photo.replace(picture.uri)
+      ).finally(() => files.release(picture.uri));
     }
   }
 

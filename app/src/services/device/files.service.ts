@@ -34,6 +34,8 @@ export const files: Files = {
     await remove(name);
     await copyFile(temporaryUri, pathOf(name));
   },
+  // The system empties the cache folder of what this misses.
+  release: temporaryUri => unlink(temporaryUri).catch(() => {}),
   locate,
   async formPart(name) {
     const uri = await locate(name);

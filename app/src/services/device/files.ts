@@ -12,6 +12,8 @@ export type FilePart = Blob | {uri: string; name: string; type: string};
 /** Pictures in the documents folder. They go by name, because iOS moves that folder on each update. */
 export interface Files {
   keep(temporaryUri: string, name: string): Promise<void>;
+  /** Removes a temporary picture that has been kept or is not wanted. It never fails. */
+  release(temporaryUri: string): Promise<void>;
   /** An address for an `Image` or the text recogniser, or null if there is no such file. */
   locate(name: string): Promise<string | null>;
   /** The file for uploading, or null if there is no such file. */

@@ -1,38 +1,48 @@
-import {unlink} from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
-import {launchImageLibrary} from 'react-native-image-picker';
+import {launchImageLibrary, type Asset} from 'react-native-image-picker';
 import {Images} from 'react-native-nitro-image';
+import type {Picture} from './files';
+import {files} from './files.service';
 import type {Gallery} from './gallery';
 import {JPEG_QUALITY, LARGEST_PICTURE} from './picture-size';
 import {savePicture} from './save-picture';
 
+async function pictureOf(asset: Asset): Promise<Picture | null> {
+  const {uri, type, width = 0, height = 0, fileSize = 0} = asset;
+  if (!uri) {
+    return null;
+  }
+  // On Android the picker has made a JPEG of all but PNG. It keeps rotation as an EXIF
+  // tag, which ML Kit, Image and the server follow, and which redrawing would lose.
+  // A file that cannot be decoded comes back with no error, 0 or -1 wide.
+  if (Platform.OS === 'android' && type !== 'image/png' && width > 0) {
+    return {uri, width, height, bytes: fileSize};
+  }
+  return Images.loadFromFileAsync(uri)
+    .then(savePicture)
+    .catch(() => null)
+    .finally(() => files.release(uri));
+}
+
 export const gallery: Gallery = {
-  async pick() {
-    const {didCancel, errorCode, assets} = await launchImageLibrary({
+  async pick(most) {
+    const {errorCode, assets = []} = await launchImageLibrary({
       mediaType: 'photo',
+      selectionLimit: most,
       maxWidth: LARGEST_PICTURE.width,
       maxHeight: LARGEST_PICTURE.height,
       // Without these two, HEIC bytes arrive labelled as JPEG.
       quality: JPEG_QUALITY,
       assetRepresentationMode: 'compatible',
     });
-    if (didCancel) {
-      return null;
+    if (errorCode) {
+      throw new Error(`The gallery gave no picture (${errorCode})`);
     }
-    const {uri, type, width = 0, height = 0, fileSize = 0} = assets?.[0] ?? {};
-    // A file that cannot be decoded comes back with no error, 0 or -1 wide.
-    if (!uri || width <= 0) {
-      throw new Error(
-        `The gallery gave no picture (${errorCode ?? 'unreadable'})`,
-      );
+    // In turn, so that one bitmap is in memory at a time.
+    const pictures = [];
+    for (const asset of assets) {
+      pictures.push(await pictureOf(asset));
     }
-    // On Android the picker has made a JPEG of all but PNG. It keeps rotation as an EXIF
-    // tag, which ML Kit, Image and the server follow, and which redrawing would lose.
-    if (Platform.OS === 'android' && type !== 'image/png') {
-      return {uri, width, height, bytes: fileSize};
-    }
-    const picture = await savePicture(await Images.loadFromFileAsync(uri));
-    await unlink(uri);
-    return picture;
+    return pictures;
   },
 };

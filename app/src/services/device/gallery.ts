@@ -1,6 +1,9 @@
 import type {Picture} from './files';
 
 export interface Gallery {
-  /** A JPEG or PNG scaled down for reading. Null if the member cancels; rejects if the file is no picture. */
-  pick(): Promise<Picture | null>;
+  /**
+   * JPEGs or PNGs scaled down for reading, with null for a file that is no picture. Empty if the member cancels.
+   * The picker of an older Android lets them choose more than `most`.
+   */
+  pick(most: number): Promise<(Picture | null)[]>;
 }

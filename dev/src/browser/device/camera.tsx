@@ -7,6 +7,7 @@ import type {
 import {useImperativeHandle, useMemo, useRef, type Ref} from 'react';
 import {changeControls, readControls, useControl} from '../controls';
 import {photographReceipt} from '../samples/receipt-photo';
+import {SAMPLES} from '../samples/receipts';
 import {useToday} from './clock';
 import {Lens} from './lens';
 import {toPicture} from './picture';
@@ -17,6 +18,17 @@ async function request() {
   if (readControls().camera === 'undecided') {
     changeControls({camera: 'granted'});
   }
+}
+
+function holdNextPhoto() {
+  const {receipt} = readControls();
+  const photo = (receipt?.photo ?? 0) + 1;
+  changeControls({
+    receipt:
+      receipt && photo < SAMPLES[receipt.name].photos.length
+        ? {...receipt, photo}
+        : null,
+  });
 }
 
 function useAccess(): CameraAccess {
@@ -42,7 +54,7 @@ function Viewfinder({ref, ...props}: ViewfinderProps & {ref: Ref<Shutter>}) {
       if (!frame) {
         throw new Error('The webcam has not started.');
       }
-      changeControls({receipt: null});
+      holdNextPhoto();
       return toPicture(frame);
     },
   }));

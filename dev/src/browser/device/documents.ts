@@ -1,10 +1,10 @@
 import type {Documents} from '@tsumoreshi/app/src/services/device/documents';
 import type {ShareSheet} from '@tsumoreshi/app/src/services/device/share-sheet';
-import {chooseFile} from './choose-file';
+import {chooseFiles} from './choose-files';
 
 export const documents: Documents = {
   async pickCsv() {
-    const file = await chooseFile('.csv,.tsv,.txt');
+    const [file = null] = await chooseFiles('.csv,.tsv,.txt');
     return (
       file && {
         name: file.name,

@@ -13,6 +13,7 @@ export const files: Files = {
     await idb.set(name, await response.blob(), store);
     addresses.delete(name);
   },
+  release: async temporaryUri => URL.revokeObjectURL(temporaryUri),
   async locate(name) {
     const blob = await read(name);
     if (!blob) {

@@ -3,14 +3,7 @@ import {copyScaled} from '../canvas';
 
 const LONGEST_SIDE = 2400;
 
-/** A JPEG scaled down for reading, as the phone's camera and gallery give. */
-export async function toPicture(
-  source: ImageBitmap | OffscreenCanvas,
-): Promise<Picture> {
-  const {canvas} = copyScaled(
-    source,
-    Math.min(1, LONGEST_SIDE / Math.max(source.width, source.height)),
-  );
+export async function toJpeg(canvas: OffscreenCanvas): Promise<Picture> {
   const jpeg = await canvas.convertToBlob({type: 'image/jpeg', quality: 0.9});
   return {
     uri: URL.createObjectURL(jpeg),
@@ -18,4 +11,12 @@ export async function toPicture(
     height: canvas.height,
     bytes: jpeg.size,
   };
+}
+
+/** A JPEG scaled down for reading, as the phone's camera and gallery give. */
+export function toPicture(
+  source: ImageBitmap | OffscreenCanvas,
+): Promise<Picture> {
+  const scale = LONGEST_SIDE / Math.max(source.width, source.height);
+  return toJpeg(copyScaled(source, Math.min(1, scale)).canvas);
 }

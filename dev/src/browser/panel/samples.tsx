@@ -53,7 +53,7 @@ export function SampleReceipts() {
   return (
     <Section
       title="Sample receipts"
-      note="Choose one, and the app's camera or gallery gets it next. With none chosen, they use your webcam and your files.">
+      note="Choose one, and the app's camera or gallery gets it next. Shoot the pile as Several, and the 60 lines as Long receipt. With none chosen, they use your webcam and your files.">
       <div className="grid grid-cols-2 gap-1.5 lg:grid-cols-3">
         {(Object.keys(SAMPLES) as SampleName[]).map(name => (
           <SampleReceipt key={name} name={name} />

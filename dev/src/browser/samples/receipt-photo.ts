@@ -1,8 +1,9 @@
-import {weekdayOf, type Day} from '@tsumoreshi/core/dates';
-import type {Pen} from '../canvas';
+import {addDays, weekdayOf, type Day} from '@tsumoreshi/core/dates';
+import {createPen, type Pen} from '../canvas';
 import {today} from '../device/clock';
 import type {HeldReceipt} from '../stored-state';
-import {SAMPLES, type Printout} from './receipts';
+import type {Printout} from './printout';
+import {SAMPLES} from './receipts';
 import {createPaper, photographOnTable, printFont} from './table-top';
 
 const WIDTH = 640;
@@ -51,12 +52,35 @@ async function print({store, branch, phone, rows}: Printout, time: string) {
   return pen.canvas;
 }
 
+/** The band of the photo that holds these rows. The paper lies in the photo's middle. */
+function closeUp(
+  photo: OffscreenCanvas,
+  paper: OffscreenCanvas,
+  [from, to]: readonly [number, number],
+) {
+  const edgeAbove = (row: number) =>
+    (photo.height - paper.height) / 2 + HEAD + (row - 0.5) * ROW;
+  const top = from === 0 ? 0 : edgeAbove(from);
+  const pen = createPen(
+    photo.width,
+    Math.min(edgeAbove(to), photo.height) - top,
+  );
+  pen.drawImage(photo, 0, -top);
+  return pen.canvas;
+}
+
 export async function photographReceipt({
   name,
+  photo = 0,
   day = today(),
   seed,
 }: HeldReceipt): Promise<OffscreenCanvas> {
-  const {printout} = SAMPLES[name];
-  const paper = printout && (await print(printout, printedTime(day)));
-  return photographOnTable(paper, seed);
+  const printout: Printout | null | undefined = SAMPLES[name].photos[photo];
+  if (!printout) {
+    return photographOnTable(null, seed);
+  }
+  const {daysAgo = 0, inView} = printout;
+  const paper = await print(printout, printedTime(addDays(day, -daysAgo)));
+  const whole = photographOnTable(paper, seed);
+  return inView ? closeUp(whole, paper, inView) : whole;
 }

@@ -10,9 +10,8 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Icon} from '../../../components/icon';
-import type {Draft} from '../../../features/draft.slice';
+import type {Draft, DraftChange} from '../../../models/draft';
 import {LinesTotal, TotalBar} from '../../entry/lines/total-bar';
-import type {DraftChange} from '../use-draft';
 import {PrintedTotalModal} from './printed-total.modal';
 import {TotalStrip} from './total-strip';
 

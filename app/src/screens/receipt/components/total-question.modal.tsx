@@ -8,7 +8,7 @@ import {formatYen} from '@tsumoreshi/core/money';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../../components/dialog';
 import type {Action} from '../../../components/status';
-import type {Draft} from '../../../features/draft.slice';
+import type {Draft} from '../../../models/draft';
 
 interface Props {
   draft: Draft;

@@ -11,9 +11,8 @@ import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
 import {Icon} from '../../../components/icon';
 import type {Action} from '../../../components/status';
-import type {Draft} from '../../../features/draft.slice';
+import type {Draft, DraftChange} from '../../../models/draft';
 import {useAdjusting} from '../use-adjusting';
-import type {DraftChange} from '../use-draft';
 
 interface StripProps {
   warns: boolean;

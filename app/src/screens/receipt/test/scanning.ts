@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
 import {press, renderApp} from '../../../test/render-app';
 import releasedDraft from './draft-format-1.json';
@@ -63,6 +63,13 @@ export async function phoneWithDraft(change = _draft => ({})) {
   );
   return phone;
 }
+
+export const untilStored = ({storage}, text) =>
+  waitFor(async () =>
+    expect(
+      JSON.stringify(await storage.getMany(await storage.getAllKeys())),
+    ).toContain(text),
+  );
 
 export async function resumeDraft(phone) {
   renderApp(phone.services);

@@ -5,13 +5,7 @@ import {useEntryActions} from '../../../hooks/use-entry-actions';
 import {Waiting} from '../../entry/components/waiting';
 
 /** Waits a moment for the server's answer, then says that the receipt is queued. */
-export function QueueNotice({
-  entryId,
-  refund,
-}: {
-  entryId: string;
-  refund: boolean;
-}) {
+export function QueueNotice({entryId, note}: {entryId: string; note: string}) {
   const {t} = useTranslation();
   const actions = useEntryActions();
   const [waited, setWaited] = useState(false);
@@ -25,9 +19,7 @@ export function QueueNotice({
       icon="cloud-upload-outline"
       tone="warning"
       title={t('entry.result.queued')}
-      message={t(
-        refund ? 'entry.result.queuedRefundNote' : 'entry.result.queuedNote',
-      )}
+      message={note}
     />
   ) : (
     <Waiting title={t('entry.result.sending')} />

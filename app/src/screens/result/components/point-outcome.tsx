@@ -1,11 +1,13 @@
 import type {PointOutcome} from '@tsumoreshi/core/api/points';
 import {groupDigits, sumOf} from '@tsumoreshi/core/money';
+import type {ComponentProps, PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
 import {EmptyState} from '../../../components/empty-state';
 import {Figures} from '../../../components/figures';
+import {IconTile} from '../../../components/icon';
 import {useAppNavigation} from '../../../navigations/stack';
 import {Celebration} from './celebration';
 
@@ -45,22 +47,41 @@ function Earned({awards}: Pick<PointOutcome, 'awards'>) {
   );
 }
 
-/** What the server said a receipt came to. Null for a refund, or if it was accepted before this launch. */
-export function PointOutcomeView({
-  outcome,
-  refund,
-}: {
-  outcome: PointOutcome | null;
-  refund: boolean;
-}) {
+/** A message that is no longer news, as a row. */
+function Reminder({
+  icon,
+  tone,
+  title,
+  message,
+}: ComponentProps<typeof EmptyState>) {
+  return (
+    <View className="flex-row items-center gap-3 p-4">
+      <IconTile name={icon} tone={tone} size={32} />
+      <View className="flex-1">
+        <AppText role="heading" aria-level={2} variant="action">
+          {title}
+        </AppText>
+        <AppText variant="note" tone="muted">
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+type Props = PropsWithChildren<{outcome: PointOutcome; small: boolean}>;
+
+/** What the server said a receipt came to. Children go under the words for a duplicate. */
+export function PointOutcomeView({outcome, small, children}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  switch (outcome?.result) {
+  const Message = small ? Reminder : EmptyState;
+  switch (outcome.result) {
     case 'earned':
       return <Earned awards={outcome.awards} />;
     case 'before_first_day':
       return (
-        <EmptyState
+        <Message
           icon="calendar-outline"
           title={t('entry.result.notYet', {
             count: outcome.firstEarningDay,
@@ -71,7 +92,7 @@ export function PointOutcomeView({
       );
     case 'already_earned':
       return (
-        <EmptyState
+        <Message
           icon="checkmark-done"
           tone="success"
           title={t('entry.result.alreadyEarned')}
@@ -84,8 +105,9 @@ export function PointOutcomeView({
           icon="copy-outline"
           tone="warning"
           title={t('entry.result.duplicate')}
-          message={t('entry.result.duplicateNote')}
-        />
+          message={t('entry.result.duplicateNote')}>
+          {children}
+        </EmptyState>
       );
     case 'no_card':
       return (
@@ -102,21 +124,6 @@ export function PointOutcomeView({
             onPress={() => navigation.replace('CardLink')}
           />
         </EmptyState>
-      );
-    case undefined:
-      return refund ? (
-        <EmptyState
-          icon="arrow-undo"
-          tone="success"
-          title={t('entry.refund.saved')}
-          message={t('entry.result.refundNote')}
-        />
-      ) : (
-        <EmptyState
-          icon="checkmark"
-          tone="success"
-          message={t('entry.result.booked')}
-        />
       );
   }
 }

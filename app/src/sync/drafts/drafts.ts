@@ -1,0 +1,203 @@
+import type {EntryContent} from '@tsumoreshi/core/api/entries';
+import {correctionsOf} from '@tsumoreshi/core/receipt/corrections';
+import {v4 as uuid} from 'uuid';
+import {
+  isRead,
+  picturesOf,
+  type Draft,
+  type DraftChange,
+  type PileItem,
+  type UnreadDraft,
+} from '../../models/draft';
+import type {Picture} from '../../services/device/files';
+import type {Services} from '../../services/services';
+import {createMutex} from '../../utils/mutex';
+import {createObservable} from '../../utils/observable';
+import type {createEntryActions} from '../entries/entry-actions';
+import type {Outbox} from '../outbox/outbox';
+import {createDraftRecords} from './draft-records';
+
+interface DraftParts extends Pick<
+  Services,
+  'crashReporter' | 'files' | 'storage'
+> {
+  accountKey: string;
+  outbox: Outbox;
+  entries: ReturnType<typeof createEntryActions>;
+}
+
+export type Drafts = ReturnType<typeof createDrafts>;
+
+/**
+ * One account's receipts that are not registered yet. A record is written before its photo and removed after it, so
+ * a kill leaves no photo without an owner, and a record without its photo is known to be over.
+ */
+export function createDrafts(parts: DraftParts) {
+  const {accountKey, entries, files, outbox} = parts;
+  const records = createDraftRecords(parts, accountKey);
+  const runExclusive = createMutex();
+  const pile = createObservable<readonly PileItem[]>([]);
+  const unstored = createObservable(false);
+  const changed = new Set<string>();
+  let closed = false;
+
+  const whileOpen = (write: () => Promise<void>) =>
+    runExclusive(() =>
+      closed ? Promise.reject(new Error('The drafts are closed')) : write(),
+    );
+
+  const find = (id: string) => pile.get().find(({entryId}) => entryId === id);
+  const stemOf = (entryId: string) => `${accountKey}-${entryId}`;
+  const removeFiles = (names: string[]) =>
+    Promise.allSettled(names.map(name => files.remove(name)));
+
+  const show = (next: PileItem) =>
+    pile.set(
+      pile.get().map(item => (item.entryId === next.entryId ? next : item)),
+    );
+
+  /** What this misses, the next launch finds to be over. */
+  async function erase(item: PileItem) {
+    if (!outbox.get().entries.get(item.entryId)?.photoName) {
+      await removeFiles([...new Set([...picturesOf(item), item.photoName])]);
+    }
+    await records.remove(item.entryId).catch(() => {});
+  }
+
+  async function load() {
+    const stored = await records.readAll();
+    if (stored.length === 0) {
+      return;
+    }
+    // The outbox is asked first, because it lets go of an entry only after removing its photo.
+    await outbox.load();
+    const unregistered = stored.filter(({entryId}) => !outbox.find(entryId));
+    const names = await files.list();
+    const live = unregistered.filter(item =>
+      picturesOf(item).every(name => names.includes(name)),
+    );
+    pile.set(live);
+    const joinedShots = live
+      .filter(isRead)
+      .flatMap(({entryId}) =>
+        names.filter(name => name.startsWith(`${stemOf(entryId)}-`)),
+      );
+    await removeFiles(joinedShots);
+    await Promise.all(stored.filter(item => !live.includes(item)).map(erase));
+  }
+
+  async function storeChanges() {
+    for (const entryId of [...changed]) {
+      const item = find(entryId);
+      if (item) {
+        await records.write(item);
+      }
+      if (find(entryId) === item) {
+        changed.delete(entryId);
+      }
+    }
+  }
+
+  async function discard(entryId: string): Promise<void> {
+    const item = find(entryId);
+    if (item) {
+      pile.set(pile.get().filter(other => other !== item));
+      await whileOpen(() => erase(item)).catch(() => {});
+    }
+  }
+
+  // What cannot be read now stays stored for the next launch.
+  runExclusive(load).catch(() => {});
+
+  return {
+    pile,
+    /** Whether the last change failed to be written, so that a restart would lose it. */
+    unstored,
+    /** By entry id, for those whose reading has begun since launch: how far it is, from 0 to 1. */
+    progress: createObservable<Partial<Record<string, number | 'failed'>>>({}),
+    find,
+    discard,
+
+    /** Takes over the shots of one receipt, and resolves to its entry id once they would survive a kill. */
+    async add(pictures: readonly Picture[], isAwaited = false) {
+      const entryId = uuid();
+      const photoName = `${stemOf(entryId)}.jpg`;
+      const nameAt = (at: number) =>
+        pictures.length === 1 ? photoName : `${stemOf(entryId)}-${at}.jpg`;
+      const shots = pictures.map(({width, height}, at) => ({
+        name: nameAt(at),
+        width,
+        height,
+      }));
+      const item = {entryId, photoName, shots, isAwaited, attempts: 0};
+      await whileOpen(async () => {
+        try {
+          await records.write(item);
+          for (const [at, {uri}] of pictures.entries()) {
+            await files.keep(uri, nameAt(at));
+          }
+        } catch (error) {
+          await erase(item);
+          throw error;
+        }
+        pile.set([...pile.get(), item]);
+      }).finally(() =>
+        Promise.all(pictures.map(({uri}) => files.release(uri))),
+      );
+      return entryId;
+    },
+
+    countAttempt: (item: UnreadDraft) =>
+      whileOpen(async () => {
+        if (find(item.entryId)) {
+          await records.write({...item, attempts: item.attempts + 1});
+        }
+      }),
+
+    /** Puts a draft in the place of its shots, unless they were discarded meanwhile. */
+    finishReading: (draft: Draft, joined: Picture | null) =>
+      whileOpen(async () => {
+        const unread = find(draft.entryId);
+        if (!unread) {
+          return;
+        }
+        if (joined) {
+          await files.remove(draft.photoName);
+          await files.keep(joined.uri, draft.photoName);
+        }
+        await records.write(draft);
+        show(draft);
+        await removeFiles(joined ? picturesOf(unread) : []);
+      }).finally(() => joined && files.release(joined.uri)),
+
+    /** Shows at once, since it follows typing, and is stored behind it. */
+    change(entryId: string, changesTo: DraftChange) {
+      const current = find(entryId);
+      if (current && isRead(current)) {
+        show({...current, ...changesTo(current)});
+        changed.add(entryId);
+        whileOpen(storeChanges).then(
+          () => unstored.set(false),
+          () => unstored.set(true),
+        );
+      }
+    },
+
+    /** The one way from the pile into the book. */
+    async register(draft: Draft, content: EntryContent): Promise<void> {
+      await entries.add({
+        id: draft.entryId,
+        content,
+        photoName: draft.photoName,
+        corrections: correctionsOf(draft),
+      });
+      await discard(draft.entryId);
+    },
+
+    /** Once this resolves nothing more is written. */
+    close: () =>
+      runExclusive(() => {
+        closed = true;
+      }),
+  };
+}
