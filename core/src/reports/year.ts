@@ -1,0 +1,50 @@
+import type {EntryContent} from '../api/entries';
+import type {Day} from '../dates';
+import {shiftPeriod, type Period} from '../periods';
+import {comparisonOf, entriesIn, type Comparison} from './comparison';
+import {daysOfYear, periodsOfYear} from './spans';
+import {summaryOf, type Summary} from './summary';
+
+export interface YearPeriod extends Summary {
+  period: Period;
+  isEmpty: boolean;
+  /** Of the whole of the same period a year before. */
+  yenBefore: Summary['yen'];
+}
+
+export interface YearReport<Entry> extends Summary {
+  entries: Entry[];
+  comparison: Comparison<Entry> | null;
+  periods: YearPeriod[];
+}
+
+/** A year with its special entries. `known` holds its entries, and either all or none of the year before's. */
+export function yearReport<Entry extends EntryContent>(
+  known: readonly Entry[],
+  year: number,
+  monthStartDay: number,
+  today: Day,
+): YearReport<Entry> {
+  const days = daysOfYear(year, monthStartDay);
+  const entries = entriesIn(known, days);
+  const comparison = comparisonOf(known, days, today, 'year');
+  return {
+    ...summaryOf(entries, comparison, 'year'),
+    entries,
+    comparison,
+    periods: periodsOfYear(year, monthStartDay).map(period => {
+      const own = entriesIn(entries, period);
+      const before = entriesIn(known, shiftPeriod(period, -12));
+      return {
+        ...summaryOf(
+          own,
+          comparisonOf(known, period, today, 'period', 'year'),
+          'year',
+        ),
+        period,
+        isEmpty: own.length === 0,
+        yenBefore: summaryOf(before, null, 'year').yen,
+      };
+    }),
+  };
+}
