@@ -14,7 +14,7 @@ export function CategoryTile({
   category,
   size,
 }: {
-  category: ShownCategory;
+  category: Pick<ShownCategory, 'icon' | 'hex'>;
   size?: number;
 }) {
   return (

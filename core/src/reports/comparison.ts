@@ -1,10 +1,4 @@
-import {
-  addDays,
-  addMonths,
-  lastDayOf,
-  monthOf,
-  type Day,
-} from '../dates';
+import {addDays, addMonths, lastDayOf, monthOf, type Day} from '../dates';
 import {isInPeriod, type Period} from '../periods';
 
 interface Dated {
@@ -13,6 +7,9 @@ interface Dated {
 
 /** Like against like: the entries of the same days in two periods, or in two years. */
 export interface Comparison<Entry> {
+  span: Span;
+  /** Whether both are cut short, since the later has not ended. */
+  isRunning: boolean;
   /** The earlier of the two stretches of days. */
   days: Period;
   now: Entry[];
@@ -74,6 +71,6 @@ export function comparisonOf<Entry extends Dated>(
   const days = isRunning ? {...whole, to: monthsBefore(today, months)} : whole;
   const now = entriesIn(entries, {from, to: isRunning ? today : to});
   return now.length > 0 && wasKept(entries, whole, span)
-    ? {days, now, before: entriesIn(entries, days)}
+    ? {span, isRunning, days, now, before: entriesIn(entries, days)}
     : null;
 }

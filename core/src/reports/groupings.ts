@@ -41,7 +41,10 @@ export const byField = <Shown extends Group, Entry extends EntryContent>(
     for (const entry of entries) {
       if (entry.kind === kind && countsIn(entry, scope)) {
         const id = idOf(entry);
-        totals.set(id, (totals.get(id) ?? 0) + totalOfKind([entry], kind, scope));
+        totals.set(
+          id,
+          (totals.get(id) ?? 0) + totalOfKind([entry], kind, scope),
+        );
       }
     }
     return totals;

@@ -103,7 +103,8 @@ export const priceRises = (
 ): PriceRise[] =>
   purchasesByItem(
     entries.filter(
-      ({kind, refund, date}) => kind === 'expense' && !refund && date <= period.to,
+      ({kind, refund, date}) =>
+        kind === 'expense' && !refund && date <= period.to,
     ),
   )
     .flatMap(stores => {

@@ -8,8 +8,8 @@ import {byCategory, type Categories} from './groupings';
 import {priceRises} from './price-rises';
 import {summaryOf} from './summary';
 
-/** How many periods a recap reads, its own included. */
-export const RECAP_PERIODS = 4;
+/** How many periods before its own a recap reads. */
+export const EARLIER_PERIODS = 3;
 
 const MOST_CHANGES = 3;
 const MOST_RISES = 5;

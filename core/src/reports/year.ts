@@ -1,15 +1,14 @@
 import type {EntryContent} from '../api/entries';
 import type {Day} from '../dates';
-import {shiftPeriod, type Period} from '../periods';
+import type {Period} from '../periods';
 import {comparisonOf, entriesIn, type Comparison} from './comparison';
 import {daysOfYear, periodsOfYear} from './spans';
 import {summaryOf, type Summary} from './summary';
 
+/** Its change is from the same period a year before. */
 export interface YearPeriod extends Summary {
   period: Period;
   isEmpty: boolean;
-  /** Of the whole of the same period a year before. */
-  yenBefore: Summary['yen'];
 }
 
 export interface YearReport<Entry> extends Summary {
@@ -34,7 +33,6 @@ export function yearReport<Entry extends EntryContent>(
     comparison,
     periods: periodsOfYear(year, monthStartDay).map(period => {
       const own = entriesIn(entries, period);
-      const before = entriesIn(known, shiftPeriod(period, -12));
       return {
         ...summaryOf(
           own,
@@ -43,7 +41,6 @@ export function yearReport<Entry extends EntryContent>(
         ),
         period,
         isEmpty: own.length === 0,
-        yenBefore: summaryOf(before, null, 'year').yen,
       };
     }),
   };

@@ -17,24 +17,6 @@ export const history = {
     noEntries: 'No entries on this day.',
     add: 'Add an entry on {{day}}',
   },
-  graph: {
-    kind: 'Spending or income',
-    none: {
-      expense: 'No spending in this period.',
-      income: 'No income in this period.',
-    },
-    refunded: 'More refunded than spent',
-    trend: {
-      expense: 'Spending, last {{months}} months',
-      income: 'Income, last {{months}} months',
-    },
-    unavailable: 'Not saved on this phone',
-  },
-  category: {
-    entries_one: '{{count}} entry',
-    entries_other: '{{count}} entries',
-    whole: 'of {{yen}}',
-  },
   search: {
     title: 'Search',
     field: 'Store, item or memo',

@@ -8,6 +8,7 @@ import {icons} from './icons';
 import {medical} from './medical';
 import {pile} from './pile';
 import {points} from './points';
+import {reports} from './reports';
 import {settings} from './settings';
 import {transfer} from './transfer';
 import {unsent} from './unsent';
@@ -23,6 +24,7 @@ export const en = {
   medical,
   pile,
   points,
+  reports,
   settings,
   transfer,
   unsent,

@@ -20,23 +20,6 @@ export const history: Japanese<typeof english> = {
     noEntries: 'この日の記録はありません。',
     add: '{{day}}の記録を追加',
   },
-  graph: {
-    kind: '支出と収入の切り替え',
-    none: {
-      expense: 'この期間の支出はありません。',
-      income: 'この期間の収入はありません。',
-    },
-    refunded: '返金が支出を上回っています',
-    trend: {
-      expense: '支出の推移（{{months}}か月）',
-      income: '収入の推移（{{months}}か月）',
-    },
-    unavailable: '端末に保存されていない月',
-  },
-  category: {
-    entries_other: '{{count}}件の記録',
-    whole: '全体 {{yen}}',
-  },
   search: {
     title: '検索',
     field: 'お店・商品名・メモ',

@@ -3,6 +3,8 @@ import type {Period} from '@tsumoreshi/core/periods';
 
 export type HistoryRoutes = {
   CategoryEntries: {categoryId: string; kind: Kind; period: Period};
+  Year: {year: number};
+  Recap: {period: Period};
   Search: undefined;
   PriceHistory: {name: string; barcode?: string};
 };

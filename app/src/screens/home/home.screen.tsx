@@ -11,6 +11,7 @@ import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {UnavailablePeriod} from '../history/components/period-states';
 import {RestoreNotice} from '../unsent/components/restore-notice';
 import {PileNotice} from '../pile/components/pile-notice';
+import {RecapOffer} from '../reports/components/recap-offer';
 import {AddButtons} from './components/add-buttons';
 import {BudgetCard} from './components/budget-card';
 import {BudgetsToWatch} from './components/budgets-to-watch';
@@ -51,6 +52,7 @@ export function HomeScreen() {
           {state === 'ready' && <BudgetCard {...standing} />}
           <AddButtons />
         </View>
+        <RecapOffer />
         <PointTiles />
         {state === 'ready' && budgets && (
           <BudgetsToWatch period={period} entries={entries} budgets={budgets} />

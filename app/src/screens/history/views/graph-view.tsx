@@ -1,19 +1,27 @@
-import {kind as kindSchema, type Kind} from '@tsumoreshi/core/api/fields';
+import type {Kind} from '@tsumoreshi/core/api/fields';
 import type {MonthKey} from '@tsumoreshi/core/dates';
+import {periodMonth} from '@tsumoreshi/core/periods';
+import {hasRecap} from '@tsumoreshi/core/reports/recap';
+import {periodsUpTo, yearOfPeriod} from '@tsumoreshi/core/reports/spans';
+import {kindTrend} from '@tsumoreshi/core/reports/trend';
 import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
-import {Card} from '../../../components/card';
+import {Button} from '../../../components/button';
 import {PullToRefresh} from '../../../components/pull-to-refresh';
-import {Segments} from '../../../components/segments';
-import {useEntriesByPeriod} from '../../../hooks/use-entries';
-import {CategoryBreakdown} from '../components/category-breakdown';
-import {KIND_LOOKS} from '../components/kind-looks';
+import {GroupRow, RowGroup} from '../../../components/row-group';
+import {useDateText} from '../../../hooks/use-date-text';
+import {useToday} from '../../../hooks/use-today';
+import {useAppNavigation} from '../../../navigations/stack';
+import {BreakdownCard} from '../../reports/components/breakdown-card';
+import {TrendCard} from '../../reports/components/trend-card';
+import {useComparison} from '../../reports/use-comparison';
+import {useSpan} from '../../reports/use-span';
 import {EmptyPeriod} from '../components/period-states';
 import {PeriodTotals} from '../components/period-totals';
-import {TrendCard} from '../components/trend-card';
-import {trendBars, trendPeriods} from '../figures/trend';
 import type {HistoryViewProps} from './view-props';
+
+const PERIODS = 6;
 
 interface Props extends HistoryViewProps {
   onShowMonth: (month: MonthKey) => void;
@@ -25,41 +33,65 @@ export const GraphView = memo(function Graph({
   onShowMonth,
 }: Props) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const dateText = useDateText();
+  const today = useToday();
   const [kind, setKind] = useState<Kind>('expense');
-  const periods = useMemo(() => trendPeriods(period), [period]);
-  const loaded = useEntriesByPeriod(periods);
+  const span = useSpan(useMemo(() => periodsUpTo(period, PERIODS), [period]));
+  const comparison = useComparison(period);
   // The bars lie below the legend, so the ring is drawn without waiting for them.
   const trend = useDeferredValue(
     useMemo(
-      () => ({kind, bars: trendBars(periods, loaded, kind)}),
-      [kind, loaded, periods],
+      () => ({
+        title: t(`reports.trend.${kind}`, {months: PERIODS}),
+        kind,
+        shown: period,
+        bars: kindTrend(span.known, span.periods, kind),
+        states: span.states,
+      }),
+      [kind, period, span, t],
     ),
   );
-  const hasAnyEntry = loaded.some(one => one.entries.length > 0);
 
   return (
     <ScrollView
       refreshControl={<PullToRefresh />}
       contentContainerClassName="gap-3 px-4 pb-4 pt-3">
       <PeriodTotals entries={entries} />
-      {hasAnyEntry ? (
+      {span.known.length > 0 ? (
         <>
-          <Card hero className="px-3 pb-1 pt-3">
-            <Segments
-              label={t('history.graph.kind')}
-              options={kindSchema.options.map(value => ({
-                value,
-                label: t(KIND_LOOKS[value].name),
-              }))}
-              value={kind}
-              onChange={setKind}
+          <BreakdownCard
+            scope="period"
+            period={period}
+            entries={entries}
+            comparison={comparison}
+            kind={kind}
+            onKind={setKind}>
+            <Button
+              small
+              variant="outline"
+              icon="bar-chart-outline"
+              label={t('reports.year.open')}
+              onPress={() =>
+                navigation.navigate('Year', {year: yearOfPeriod(period)})
+              }
             />
-            <CategoryBreakdown period={period} entries={entries} kind={kind} />
-          </Card>
+          </BreakdownCard>
           <TrendCard {...trend} onShowMonth={onShowMonth} />
         </>
       ) : (
         <EmptyPeriod period={period} />
+      )}
+      {hasRecap(entries, period, today) && (
+        <RowGroup>
+          <GroupRow
+            icon="sparkles-outline"
+            title={t('reports.recap.title', {
+              month: dateText.month(periodMonth(period)),
+            })}
+            onPress={() => navigation.navigate('Recap', {period})}
+          />
+        </RowGroup>
       )}
     </ScrollView>
   );

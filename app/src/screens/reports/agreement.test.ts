@@ -8,13 +8,16 @@ import {totalsOf} from '@tsumoreshi/core/book/totals';
 import {addDays, daysBetween, weekdayOf} from '@tsumoreshi/core/dates';
 import {sumOf} from '@tsumoreshi/core/money';
 import {periodContaining} from '@tsumoreshi/core/periods';
+import {breakdownOf} from '@tsumoreshi/core/reports/breakdown';
+import {partsInCategory} from '@tsumoreshi/core/reports/category-parts';
+import {byCategory} from '@tsumoreshi/core/reports/groupings';
+import {periodsUpTo} from '@tsumoreshi/core/reports/spans';
+import {kindTrend} from '@tsumoreshi/core/reports/trend';
 import {item, manual} from '@tsumoreshi/dev/src/contract/test/samples';
 import fc from 'fast-check';
 import {randomUUID} from 'node:crypto';
-import {overlay} from '../../../sync/entries/overlay';
-import {categoryRing, partsInCategory} from './categories';
-import {bookDays, calendarWeeks, dayTotals} from './days';
-import {trendBars, trendPeriods} from './trend';
+import {overlay} from '../../sync/entries/overlay';
+import {bookDays, calendarWeeks, dayTotals} from '../history/figures/days';
 
 const categories = newBookCategories(randomUUID).reverse();
 const book = {
@@ -122,13 +125,12 @@ const forAnyBook = check =>
   );
 
 const barsUpTo = ({period, entriesIn, kind}) => {
-  const periods = trendPeriods(period);
-  return trendBars(
-    periods,
-    periods.map(one => ({state: 'ready', entries: entriesIn(one)})),
-    kind,
-  );
+  const periods = periodsUpTo(period, 6);
+  return kindTrend(periods.flatMap(entriesIn), periods, kind);
 };
+
+const categoryRing = (entries, kind) =>
+  breakdownOf(entries, byCategory(book, kind, 'period'), null);
 
 it('shows the same yen on Home, in the list, the calendar, the ring and the last bar', () =>
   forAnyBook(drawn => {
@@ -143,7 +145,7 @@ it('shows the same yen on Home, in the list, the calendar, the ring and the last
       calendar: sumOfDays(
         calendarWeeks(period, entries).flat().filter(Boolean),
       ),
-      ring: categoryRing(entries, kind, book).totalYen,
+      ring: categoryRing(entries, kind).totalYen,
       bar: barsUpTo(drawn).at(-1).yen,
     }).toEqual({list: home, calendar: home, ring: home, bar: home});
   }));
@@ -168,14 +170,14 @@ it('counts each entry in one bar, which shows what Home showed then', () =>
 
 it("gives each category the sum of its entries, in the member's order, and a slice only above zero", () =>
   forAnyBook(({kind, entries}) => {
-    const {legend, slices} = categoryRing(entries, kind, book);
-    const named = legend.map(({category}) => category);
+    const {legend, slices} = categoryRing(entries, kind);
+    const named = legend.map(({group}) => group);
     expect(named).toEqual(
       categories.filter(category => named.includes(category)),
     );
     for (const figure of legend) {
       expect(
-        sumOf(partsInCategory(entries, figure.category, book), ({yen}) => yen),
+        sumOf(partsInCategory(entries, figure.group, book), ({yen}) => yen),
       ).toBe(figure.yen);
       expect(slices.includes(figure)).toBe(figure.yen > 0);
     }

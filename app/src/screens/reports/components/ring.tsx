@@ -1,27 +1,37 @@
+import type {GroupFigure} from '@tsumoreshi/core/reports/breakdown';
 import {View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import {PieChart} from 'react-native-gifted-charts';
 import {AppText} from '../../../components/app-text';
 import {usePalette} from '../../../context/palette.context';
-import {sliceToward, type CategoryFigure} from '../figures/categories';
+import type {ShownGroup} from '../use-groupings';
 
 const RADIUS = 96;
 const HOLE_RADIUS = 66;
 // The most that fits inside the ring at full size: -¥999,999.
 const FULL_SIZE_LENGTH = 9;
 
+type Slice = GroupFigure<ShownGroup>;
+
+/** The slice in that direction from the ring's centre. Slices run clockwise from the top. */
+function sliceToward(slices: readonly Slice[], right: number, down: number) {
+  const turn = (Math.atan2(right, -down) / (2 * Math.PI) + 1) % 1;
+  let end = 0;
+  return slices.find(({share}) => turn < (end += share));
+}
+
 interface Props {
-  slices: CategoryFigure[];
+  slices: Slice[];
   label: string;
   total: string;
-  onOpen: (slice: CategoryFigure) => void;
+  onOpen: (group: ShownGroup) => void;
 }
 
 export function Ring({slices, label, total, onOpen}: Props) {
   const palette = usePalette();
-  const data = slices.map(({category, yen}) => ({
+  const data = slices.map(({group, yen}) => ({
     value: yen,
-    color: category.hex,
+    color: group.hex,
   }));
 
   // In a browser the chart's own `onPress` measures from where the chart lay before any scrolling.
@@ -33,7 +43,7 @@ export function Ring({slices, label, total, onOpen}: Props) {
       const distance = Math.hypot(right, down);
       const slice = sliceToward(slices, right, down);
       if (slice && distance >= HOLE_RADIUS && distance <= RADIUS) {
-        onOpen(slice);
+        onOpen(slice.group);
       }
     },
   });

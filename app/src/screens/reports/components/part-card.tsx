@@ -1,4 +1,5 @@
 import {formatYen} from '@tsumoreshi/core/money';
+import type {EntryPart} from '@tsumoreshi/core/reports/category-parts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
@@ -7,8 +8,8 @@ import {CategoryTile} from '../../../components/category-tile';
 import {ListCard} from '../../../components/list-card';
 import type {ShownCategory} from '../../../context/book.context';
 import {useDateText} from '../../../hooks/use-date-text';
+import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
-import type {EntryPart} from '../figures/categories';
 
 /** Leads with the category's part of the entry, so that the column adds up to the category's total. */
 export function PartCard({
@@ -16,7 +17,7 @@ export function PartCard({
   yen,
   itemNames,
   category,
-}: EntryPart & {category: ShownCategory}) {
+}: EntryPart<BookEntry> & {category: ShownCategory}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const dateText = useDateText();
@@ -44,7 +45,7 @@ export function PartCard({
             <AppText variant="strong">{formatYen(yen)}</AppText>
             {Math.abs(yen) !== entry.totalYen && (
               <AppText variant="note" tone="muted">
-                {t('history.category.whole', {yen: formatYen(entry.totalYen)})}
+                {t('reports.category.whole', {yen: formatYen(entry.totalYen)})}
               </AppText>
             )}
             {entry.refund && (

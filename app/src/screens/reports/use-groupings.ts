@@ -1,0 +1,73 @@
+import {payment, type Kind, type Payment} from '@tsumoreshi/core/api/fields';
+import type {Scope} from '@tsumoreshi/core/book/totals';
+import type {Period} from '@tsumoreshi/core/periods';
+import {
+  byCategory,
+  byField,
+  type Group,
+  type Grouping,
+} from '@tsumoreshi/core/reports/groupings';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBook, type ShownCategory} from '../../context/book.context';
+import {usePalette} from '../../context/palette.context';
+import type {BookEntry} from '../../models/book-entry';
+import {useAppNavigation} from '../../navigations/stack';
+
+export type ShownGroup = Group & Pick<ShownCategory, 'label' | 'icon' | 'hex'>;
+
+export interface ShownGrouping extends Grouping<ShownGroup, BookEntry> {
+  label: string;
+  /** Where a press on a group leads. */
+  open?: (id: string) => void;
+}
+
+/** Each colour is a place among the palette's category colours. */
+const PAYMENT_LOOKS: Record<Payment, {icon: string; colour: number}> = {
+  cash: {icon: 'cash', colour: 1},
+  card: {icon: 'card', colour: 3},
+  qr: {icon: 'qr-code', colour: 5},
+  emoney: {icon: 'phone-portrait', colour: 8},
+  bank: {icon: 'business', colour: 7},
+};
+
+/** The ways to break a total down, the default first. Each gets a tab above the legend. */
+export function useGroupings(
+  kind: Kind,
+  scope: Scope,
+  period: Period,
+): [ShownGrouping, ...ShownGrouping[]] {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const palette = usePalette();
+  const book = useBook();
+
+  return useMemo(() => {
+    const ways: ShownGroup[] = [
+      ...payment.options.map(id => ({
+        id,
+        label: t(`common.payments.${id}`),
+        icon: PAYMENT_LOOKS[id].icon,
+        hex: palette.categories[PAYMENT_LOOKS[id].colour] ?? palette.muted,
+      })),
+      {
+        id: null,
+        label: t('common.noPayment'),
+        icon: 'help',
+        hex: palette.muted,
+      },
+    ];
+    return [
+      {
+        ...byCategory(book, kind, scope),
+        label: t('common.category'),
+        open: categoryId =>
+          navigation.navigate('CategoryEntries', {categoryId, kind, period}),
+      },
+      {
+        ...byField(ways, entry => entry.payment, kind, scope),
+        label: t('common.payment'),
+      },
+    ];
+  }, [book, kind, navigation, palette, period, scope, t]);
+}

@@ -1,0 +1,113 @@
+import type {Kind} from '@tsumoreshi/core/api/fields';
+import {periodOfMonth} from '@tsumoreshi/core/periods';
+import {periodsOfYear, yearOfPeriod} from '@tsumoreshi/core/reports/spans';
+import {yearReport} from '@tsumoreshi/core/reports/year';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {Card} from '../../components/card';
+import {EmptyState} from '../../components/empty-state';
+import {PullToRefresh} from '../../components/pull-to-refresh';
+import {Screen} from '../../components/screen';
+import {SectionHeading} from '../../components/section-heading';
+import {Skeleton} from '../../components/skeleton';
+import {useBook} from '../../context/book.context';
+import {useCurrentPeriod} from '../../hooks/use-current-period';
+import {useToday} from '../../hooks/use-today';
+import type {ScreenProps} from '../../models/routes';
+import {BreakdownCard} from './components/breakdown-card';
+import {MissingNotice} from './components/missing-notice';
+import {SummaryCard} from './components/summary-card';
+import {YearChart} from './components/year-chart';
+import {YearStepper} from './components/year-stepper';
+import {YearTable} from './components/year-table';
+import {useSpan, useWithEarlier} from './use-span';
+
+function useYearSpan(year: number) {
+  const {monthStartDay} = useBook().profile;
+  return useSpan(
+    useMemo(() => periodsOfYear(year, monthStartDay), [year, monthStartDay]),
+  );
+}
+
+function YearFigures({year}: {year: number}) {
+  const {t} = useTranslation();
+  const {monthStartDay} = useBook().profile;
+  const today = useToday();
+  const present = useCurrentPeriod();
+  const [kind, setKind] = useState<Kind>('expense');
+  const span = useYearSpan(year);
+  const earlier = useYearSpan(year - 1);
+  const known = useWithEarlier(span, earlier);
+  const isLoading = span.state === 'loading';
+  const report = useMemo(
+    () => (isLoading ? null : yearReport(known, year, monthStartDay, today)),
+    [isLoading, known, year, monthStartDay, today],
+  );
+  const latest = useMemo(
+    () =>
+      yearOfPeriod(present) === year
+        ? present
+        : periodOfMonth(`${year}-12`, monthStartDay),
+    [present, year, monthStartDay],
+  );
+
+  if (!report) {
+    return <Skeleton hero />;
+  }
+  const isWhole = span.state === 'ready';
+  const missing = <MissingNotice span={span} costs="totals" />;
+  if (report.entries.length === 0) {
+    return isWhole ? (
+      <EmptyState icon="bar-chart-outline" message={t('reports.year.empty')} />
+    ) : (
+      missing
+    );
+  }
+  return (
+    <>
+      {missing}
+      {isWhole && (
+        <>
+          <SummaryCard summary={report} special="within" />
+          <MissingNotice span={earlier} costs="comparison" />
+        </>
+      )}
+      <Card hero className="gap-3 px-2.5 pb-1 pt-4">
+        <View className="px-1">
+          <SectionHeading title={t('reports.year.byMonth')} />
+        </View>
+        <YearChart periods={report.periods} states={span.states} />
+        <YearTable periods={report.periods} states={span.states} />
+      </Card>
+      {isWhole && (
+        <BreakdownCard
+          scope="year"
+          period={latest}
+          entries={report.entries}
+          comparison={report.comparison}
+          kind={kind}
+          onKind={setKind}
+        />
+      )}
+    </>
+  );
+}
+
+export function YearScreen({route}: ScreenProps<'Year'>) {
+  const {t} = useTranslation();
+  const [year, setYear] = useState(route.params.year);
+
+  return (
+    <Screen back title={t('reports.year.title')} scrolls={false}>
+      <View className="border-b border-rule bg-card px-4 py-2">
+        <YearStepper year={year} onShow={setYear} />
+      </View>
+      <ScrollView
+        refreshControl={<PullToRefresh />}
+        contentContainerClassName="gap-3 px-4 pb-6 pt-3">
+        <YearFigures year={year} />
+      </ScrollView>
+    </Screen>
+  );
+}
