@@ -27,6 +27,8 @@ test('a cash purchase needs no scrolling', async ({page, phone, member}) => {
   await button(page, 'Manual entry').click();
   for (const control of [
     choice(page, 'Expense'),
+    field(page, 'Store'),
+    button(page, /^Date: /),
     button(page, '00'),
     choice(page, 'Uncategorised'),
     button(page, 'Save'),

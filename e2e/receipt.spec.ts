@@ -115,7 +115,8 @@ test.describe('a receipt under review', () => {
   });
 
   test('Undo leaves the warning about the totals uncovered', async ({page}) => {
-    await button(page, 'Remove: 洗剤').click();
+    await button(page, /^洗剤/).click();
+    await button(page, 'Remove line').click();
     await button(page, 'Adjust').click({trial: true});
     await button(page, 'Undo').click();
     await expect(page.getByTestId('lines-total')).toHaveText('¥1,616');
@@ -229,12 +230,12 @@ test('a receipt of 500 lines draws only those in view, and registers whole', asy
   }));
   await phone.open(member);
   await resumeDraft(page);
-  await button(page, 'Remove: 牛乳 1').hover();
-  expect(await buttons(page, /^Remove: /).count()).toBeLessThan(50);
+  await button(page, 'Scan barcode: 牛乳 1').hover();
+  expect(await buttons(page, /^Scan barcode: /).count()).toBeLessThan(50);
 
   await expect(async () => {
     await page.mouse.wheel(0, 50_000);
-    await expect(button(page, 'Remove: 牛乳 500')).toBeInViewport({
+    await expect(button(page, 'Scan barcode: 牛乳 500')).toBeInViewport({
       timeout: 1_000,
     });
   }).toPass();

@@ -9,21 +9,25 @@ import {ChoiceField, type FieldProps} from './field';
 interface Props extends FieldProps {
   value: Day | null;
   latest?: Day;
+  /** Leaves out this year, for a narrow field. */
+  brief?: boolean;
   onChange: (day: Day) => void;
 }
 
-export function DateField({value, latest, onChange, ...field}: Props) {
+export function DateField({value, latest, brief, onChange, ...field}: Props) {
   const {t} = useTranslation();
   const {Prompt} = useServices().datePicker;
   const dateText = useDateText();
   const today = useToday();
   const [picking, setPicking] = useState(false);
+  const isBrief = brief && value?.startsWith(today.slice(0, 4));
+  const textOf = isBrief ? dateText.day : dateText.full;
   return (
     <>
       <ChoiceField
         {...field}
         icon="calendar-outline"
-        value={value ? dateText.full(value) : t('common.chooseDate')}
+        value={value ? textOf(value) : t('common.chooseDate')}
         onPress={() => setPicking(true)}
       />
       {picking && (

@@ -1,4 +1,4 @@
-import {useState, type PropsWithChildren} from 'react';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -13,6 +13,10 @@ import {Overlay} from './overlay';
 type Props = PropsWithChildren<{
   icon: IconName;
   title: string;
+  /** Icon buttons beside Close. */
+  actions?: ReactNode;
+  /** Stays in view above the content, also while the keyboard is open. */
+  pinned?: ReactNode;
   /** Adds Cancel and this button below the content. */
   confirm?: Confirmation;
   /** Why confirming failed. It stays in view beside the buttons. */
@@ -26,6 +30,8 @@ type Props = PropsWithChildren<{
 export function Sheet({
   icon,
   title,
+  actions,
+  pinned,
   confirm,
   error,
   unsaved,
@@ -56,6 +62,7 @@ export function Sheet({
             className="flex-1">
             {title}
           </AppText>
+          {actions}
           <IconButton
             icon="close"
             tone="muted"
@@ -63,6 +70,7 @@ export function Sheet({
             onPress={dismiss}
           />
         </View>
+        {!!pinned && <View className="px-5 pb-1">{pinned}</View>}
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-4 px-5 pb-4 pt-2">

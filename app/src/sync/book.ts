@@ -71,7 +71,11 @@ export function openBook(given: BookParts) {
   const behind = createObservable(false);
   const photos = createEntryPhotos(api, files);
   const parts = {...given, cache, categories, photos, pull, records};
-  const sendEntry = createEntrySender(parts);
+  const entries = createEntryActions(parts);
+  const sendEntry = createEntrySender({
+    ...parts,
+    removeReplaced: entries.removeReplaced,
+  });
   const sendSetting = createSettingSender({
     api,
     outbox,
@@ -86,7 +90,7 @@ export function openBook(given: BookParts) {
     entryOperations,
     /** The phone has a connection, and yet the last refresh failed. */
     behind,
-    entries: createEntryActions(parts),
+    entries,
     settings: createSettingActions(parts),
 
     /** The feed keeps these current, so none goes stale. */

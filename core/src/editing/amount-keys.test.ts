@@ -1,4 +1,4 @@
-import {ERASE, pressKey} from './amount-keys';
+import {ERASE, MINUS, PLUS, pressKey, typedYen} from './amount-keys';
 
 test.each([
   ['', '5', '5'],
@@ -11,6 +11,29 @@ test.each([
   ['9999999', '9', '99999999'],
   ['9999999', '00', null],
   ['9'.repeat(30), ERASE, ''],
+  ['', PLUS, ''],
+  ['1200', PLUS, '1200+'],
+  ['1200+', MINUS, '1200−'],
+  ['1200+3', '00', '1200+300'],
+  ['1200+300', MINUS, '1500−'],
+  ['100−300', PLUS, '-200+'],
+  ['-200+', '5', '-200+5'],
+  ['1200+3', ERASE, '1200+'],
+  ['1200+', ERASE, '1200'],
+  ['99999999+', '1', null],
 ])('%j then %s gives %j', (typed, key, next) => {
   expect(pressKey(typed, key)).toBe(next);
+});
+
+test.each([
+  ['1200+300', 1500],
+  ['１，２００円　－　３００円', 900],
+  ['1200−', 1200],
+  ['-200+500', 300],
+  ['-200', -200],
+  ['2027-03-10', null],
+  ['12+あ', null],
+  ['', null],
+])('%j comes to %j', (typed, yen) => {
+  expect(typedYen(typed)).toBe(yen);
 });

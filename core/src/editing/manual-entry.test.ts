@@ -1,13 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import {entryContentSchema} from '../api/entries';
+import {newBookCategories} from '../book/categories';
 import {newLine} from './lines';
 import {
   blankEntry,
+  copyOf,
   itemsOf,
   manualContent,
   manualFormSchema,
   typedEntryOf,
 } from './manual-entry';
+import {receiptContent} from './receipt-content';
+import {supermarketDraft} from './test/supermarket';
 
 const [food, household] = [randomUUID(), randomUUID()];
 const entryId = randomUUID();
@@ -104,4 +108,17 @@ test.each([
 ])('%j is the same after being opened and saved', (typed, items) => {
   const saved = save(typed, items);
   expect(save(typedEntryOf(saved), itemsOf(saved))).toEqual(saved);
+});
+
+test("a receipt's copy has lines of its own, each discount still with its item", () => {
+  const draft = supermarketDraft(newBookCategories(randomUUID), '2027-01-05');
+  const original = {...receiptContent(draft, 'receipt'), id: randomUUID()};
+  const {typed, items} = copyOf(original, '2027-03-10', randomUUID);
+  expect(typed).toMatchObject({
+    amount: '1616',
+    date: '2027-03-10',
+    categoryId: draft.lines[0].categoryId,
+  });
+  expect(new Set([...items, ...draft.lines].map(({id}) => id)).size).toBe(18);
+  expect(items[2].parentLineId).toBe(items[1].id);
 });

@@ -12,9 +12,11 @@ import {
   type Kind,
 } from '../api/fields';
 import type {Line} from '../api/lines';
+import {mainCategoryId} from '../book/main-category';
 import type {Language} from '../book/starter-categories';
 import type {Day} from '../dates';
 import {LIMITS} from '../limits';
+import {typedYen} from './amount-keys';
 import {linesYen, newLine} from './lines';
 
 /** The line that holds what the items don't cover of the amount. */
@@ -22,7 +24,10 @@ export const REST_NAMES: Record<Language, string> = {ja: 'その他', en: 'Other
 
 export const manualFormSchema = z.object({
   type: z.enum(['expense', 'income', 'refund']),
-  amount: typedNumber(positiveYen),
+  amount: z
+    .string()
+    .overwrite(typed => String(typedYen(typed) ?? typed))
+    .pipe(typedNumber(positiveYen)),
   categoryId: id.nullable(),
   date: day,
   storeName: text(LIMITS.nameLength),
@@ -62,6 +67,31 @@ export const typedEntryOf = (entry: EntryContent): TypedEntry => ({
 /** A saved entry's lines without the one for the rest, which is worked out again at each save. */
 export const itemsOf = (entry: {id: string; lines: readonly Line[]}): Line[] =>
   entry.lines.filter(line => line.id !== entry.id);
+
+/** The start of a new entry like this one, on another day. Its lines are its own, and none was read from a photo. */
+export function copyOf(
+  entry: EntryContent & {id: string},
+  date: Day,
+  newId: () => string,
+): {typed: TypedEntry; items: Line[]} {
+  const ids = new Map<string, string>();
+  const renewed = (old: string) => {
+    const own = ids.get(old) ?? newId();
+    ids.set(old, own);
+    return own;
+  };
+  const categoryId = entry.categoryId ?? mainCategoryId(entry);
+  return {
+    typed: typedEntryOf({...entry, date, categoryId}),
+    items: itemsOf(entry).map(line => ({
+      ...line,
+      id: renewed(line.id),
+      parentLineId: line.parentLineId && renewed(line.parentLineId),
+      ocrConfidence: null,
+      nameSource: line.nameSource === 'ocr' ? 'manual' : line.nameSource,
+    })),
+  };
+}
 
 /** What the items leave uncovered. An entry with no items needs no line for it. */
 export const restYen = (amountYen: number, items: readonly Line[]): number =>

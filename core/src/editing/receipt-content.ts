@@ -1,7 +1,6 @@
 import type {EntryContent} from '../api/entries';
 import type {Counting} from '../api/fields';
 import type {ReceiptDraft} from '../receipt/draft';
-import {foldText} from '../text';
 import {linesYen, reopenLines} from './lines';
 
 /** What a member can change of a receipt, before or after it is registered. */
@@ -42,19 +41,3 @@ export const receiptContent = (
   counting,
   lines,
 });
-
-/** Whether the book already holds a purchase, or for a refund a refund, of that store, date and total. */
-export function isAlreadyBooked(
-  {storeName, date, totalYen, refund}: EntryContent,
-  entries: readonly EntryContent[],
-): boolean {
-  const store = foldText(storeName ?? '');
-  return entries.some(
-    entry =>
-      entry.kind === 'expense' &&
-      entry.refund === refund &&
-      entry.date === date &&
-      entry.totalYen === totalYen &&
-      foldText(entry.storeName ?? '') === store,
-  );
-}

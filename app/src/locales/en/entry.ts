@@ -41,8 +41,6 @@ export const entry = {
     rounding: '{{yen}} apart, probably from rounding.',
     match: 'Adjust',
     correctPrinted: 'Corrects the printed total',
-    alreadyBooked:
-      'Your book already has an entry with this store, date and total. If this is another purchase, go ahead.',
     mayNotBeReceipt:
       'This may not be a receipt. Check the photo before you register it.',
     tooOld:
@@ -72,8 +70,6 @@ export const entry = {
     date: 'Date of the refund',
     items: 'Items returned (optional)',
     effect: 'A refund lowers your spending. It is not income.',
-    alreadyBooked:
-      'Your book already has a refund with this store, date and amount. If this is another one, go ahead.',
     saved: 'Refund recorded',
     isRefund: 'This is a refund',
     isRefundNote: 'Lowers spending, earns no points',
@@ -102,7 +98,6 @@ export const entry = {
     toCheck: '{{count}} to check',
     add: 'Add line',
     edit: 'Edit line',
-    remove: 'Remove',
     removed: 'Removed {{name}}',
     action: '{{action}}: {{name}}',
     allCategories: 'Category for all',

@@ -2,6 +2,7 @@ import {account} from './account';
 import {common} from './common';
 import {entry} from './entry';
 import {errors} from './errors';
+import {forms} from './forms';
 import {history} from './history';
 import {home} from './home';
 import {icons} from './icons';
@@ -18,6 +19,7 @@ export const en = {
   common,
   entry,
   errors,
+  forms,
   history,
   home,
   icons,

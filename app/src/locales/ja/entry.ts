@@ -45,8 +45,6 @@ export const entry: Japanese<typeof english> = {
     rounding: '{{yen}}の差は端数処理によるものかもしれません。',
     match: '差額を調整',
     correctPrinted: 'レシートの合計を修正します',
-    alreadyBooked:
-      '同じお店・日付・合計の記録がすでにあります。別のお買い物であれば、そのまま登録できます。',
     mayNotBeReceipt: 'レシートではないかもしれません。\n写真をご確認ください。',
     tooOld:
       '日付が正しければ、明細と写真ごと手入力の記録として残せます（ポイント対象外）。',
@@ -75,8 +73,6 @@ export const entry: Japanese<typeof english> = {
     date: '返金された日',
     items: '返品した商品（任意）',
     effect: '返金は収入にせず、支出から差し引きます。',
-    alreadyBooked:
-      '同じお店・日付・金額の返金がすでにあります。別の返金であれば、そのまま記録できます。',
     saved: '返金を記録しました',
     isRefund: '返品・返金のレシート',
     isRefundNote: '支出から差し引きます。\nポイントは付きません。',
@@ -105,7 +101,6 @@ export const entry: Japanese<typeof english> = {
     toCheck: '要確認 {{count}}',
     add: '明細を追加',
     edit: '明細を編集',
-    remove: '削除',
     removed: '「{{name}}」を削除しました',
     action: '{{action}}：{{name}}',
     allCategories: 'カテゴリを一括変更',

@@ -13,6 +13,8 @@ export type EntryRoutes = {
   ManualEntry: {date?: Day} | undefined;
   EntryDetail: {entryId: string};
   EntryEdit: {entryId: string};
+  /** The id is that of the original. */
+  EntryCopy: {entryId: string};
   /** The id is that of the purchase. */
   EntryRefund: {entryId: string};
 };

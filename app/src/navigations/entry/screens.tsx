@@ -1,3 +1,4 @@
+import {EntryCopyScreen} from '../../screens/entry/entry-copy.screen';
 import {EntryDetailScreen} from '../../screens/entry/entry-detail.screen';
 import {EntryEditScreen} from '../../screens/entry/entry-edit.screen';
 import {EntryRefundScreen} from '../../screens/entry/entry-refund.screen';
@@ -26,6 +27,7 @@ export const entryScreens = (
     <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
     <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
     <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
+    <Stack.Screen name="EntryCopy" component={EntryCopyScreen} />
     <Stack.Screen name="EntryRefund" component={EntryRefundScreen} />
   </>
 );

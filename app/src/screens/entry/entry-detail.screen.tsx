@@ -84,8 +84,14 @@ export function EntryDetailScreen({
           </>
         }
         below={
-          isRefundable && (
-            <RowGroup>
+          <RowGroup>
+            <GroupRow
+              icon="copy-outline"
+              title={t('forms.manual.copy')}
+              note={t('forms.manual.copyNote')}
+              onPress={() => navigation.navigate('EntryCopy', {entryId})}
+            />
+            {isRefundable && (
               <GroupRow
                 icon="arrow-undo-outline"
                 tone="success"
@@ -93,8 +99,8 @@ export function EntryDetailScreen({
                 note={t('entry.refund.note')}
                 onPress={() => navigation.navigate('EntryRefund', {entryId})}
               />
-            </RowGroup>
-          )
+            )}
+          </RowGroup>
         }
       />
     </Screen>

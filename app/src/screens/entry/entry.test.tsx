@@ -2,7 +2,12 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {failing} from '@tsumoreshi/dev/src/memory-device/memory-device';
 import {v4 as uuid} from 'uuid';
 import {fillIn, press, renderApp} from '../../test/render-app';
-import {openReview, phoneThatReads, takePhoto} from '../receipt/test/scanning';
+import {
+  openReview,
+  phoneThatReads,
+  removeLine,
+  takePhoto,
+} from '../receipt/test/scanning';
 
 const expectBook = (book, entries) =>
   waitFor(async () => expect(await book()).toMatchObject(entries));
@@ -19,7 +24,7 @@ async function addItem(name, price) {
   await fillIn('Name', name);
   await fillIn('Unit price', price);
   await press('Add');
-  await screen.findByLabelText(`Remove: ${name}`);
+  await screen.findByLabelText(`Scan barcode: ${name}`);
 }
 
 describe('a manual entry', () => {
@@ -72,7 +77,7 @@ describe('a manual entry', () => {
     await addItem('洗剤', '300');
     await addItem('お米', '2000');
     await screen.findAllByText('Raised to ¥2,300 to cover the items.');
-    await press('Remove: お米');
+    await removeLine('お米');
     await screen.findByText(/The remaining ¥700/);
     await press('Save');
     await expectBook(book, [
@@ -138,7 +143,7 @@ describe('a registered receipt', () => {
     phone.services.clock.setToday('2027-09-01');
     await press('Edit');
     await press(/This is a refund/, 'switch');
-    await press('Remove: 洗剤');
+    await removeLine('洗剤');
     await press('Save');
     await expectBook(phone.book, [{totalYen: 1000, refund: true}]);
     expect(await screen.findByTestId('entry-total')).toHaveTextContent(
@@ -151,14 +156,14 @@ describe('a registered receipt', () => {
     await press(/^洗剤/);
     await fillIn('Name', '台所用洗剤');
     await press('Done');
-    await screen.findByLabelText('Remove: 台所用洗剤');
+    await screen.findByLabelText('Scan barcode: 台所用洗剤');
     await press('Save');
     await screen.findByTestId('entry-total');
     await press('Back');
     await press('Scan receipt');
     await takePhoto();
     expect(
-      await screen.findByLabelText('Remove: 台所用洗剤'),
+      await screen.findByLabelText('Scan barcode: 台所用洗剤'),
     ).toBeOnTheScreen();
   });
 

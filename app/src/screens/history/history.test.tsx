@@ -4,6 +4,7 @@ import {item, manual, receipt} from '@tsumoreshi/dev/src/contract/test/samples';
 import {pictureFile} from '@tsumoreshi/dev/src/memory-device/memory-files';
 import {PieChart} from 'react-native-gifted-charts';
 import {press} from '../../test/render-app';
+import {removeLine} from '../receipt/test/scanning';
 import {actOnRow, openBook, openHistory} from './test/open-history';
 
 const expectLabel = async label =>
@@ -227,7 +228,7 @@ describe('a book whose entries are all old', () => {
     const {api} = await openBook(old);
     await press(/みどり商店/);
     await press('Edit');
-    await press('Remove: 洗剤');
+    await removeLine('洗剤');
     expect(screen.queryByLabelText(/photo/i)).toBeNull();
     await press('Save');
     await waitFor(async () =>

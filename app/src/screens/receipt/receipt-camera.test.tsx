@@ -94,7 +94,7 @@ test('a photo with no text can be retaken, or typed in and registered', async ()
   await fillIn('Unit price', '１５０円');
   await press('One more');
   await press('Add');
-  await screen.findByLabelText('Remove: だいこん');
+  await screen.findByLabelText('Scan barcode: だいこん');
   await press('Register');
 
   await screen.findByTestId('points-earned');

@@ -49,13 +49,15 @@ test('doubted names are looked up by their printed codes once online, but not on
   device.network.setOnline(false);
   await press(/^牛乳/);
   await fillIn('Name', '低脂肪乳');
-  await press('Done');
+  await press('Next');
+  await sees('1 left to check');
+  await press('Cancel');
   await sees('低脂肪乳');
 
   device.faults.backend = undefined;
   device.network.setOnline(true);
   await sees('台所用洗剤');
-  expect(screen.queryByText('The name may be misread')).toBeNull();
+  expect(screen.queryByText(/Check name/)).toBeNull();
   await register();
   expect((await phone.book())[0].lines).toMatchObject([
     {name: '低脂肪乳', nameSource: 'manual'},

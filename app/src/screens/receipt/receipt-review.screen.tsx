@@ -1,4 +1,3 @@
-import {receiptContent} from '@tsumoreshi/core/editing/receipt-content';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, IconButton} from '../../components/button';
@@ -9,11 +8,13 @@ import type {Draft} from '../../models/draft';
 import type {ScreenProps} from '../../models/routes';
 import {useAppNavigation} from '../../navigations/stack';
 import {ReceiptForm} from '../entry/forms/receipt-form';
+import {PaperProvider} from '../entry/photo/paper.context';
 import {PhotoThumbnail} from '../entry/photo/photo-thumbnail';
-import {AlreadyBooked} from '../entry/components/already-booked';
 import {DiscardDraftModal} from '../pile/components/discard-draft.modal';
 import {ReviewBar} from './components/review-bar';
+import {TotalOnly} from './components/total-only';
 import {TotalQuestionModal} from './components/total-question.modal';
+import {TwinChoice} from './components/twin-choice';
 import {useNameLookUps} from './use-name-look-ups';
 import {useRegistering} from './use-registering';
 
@@ -23,7 +24,7 @@ function Review({draft}: {draft: Draft}) {
   const {change, unstored} = useDraft(draft.entryId);
   const [discarding, setDiscarding] = useState(false);
   const {entryId, photoName, date} = draft;
-  const {check, saving, registerAs, question} = useRegistering(draft);
+  const {check, saving, registerAs, question, replacing} = useRegistering(draft);
   useNameLookUps(draft);
 
   return (
@@ -59,6 +60,12 @@ function Review({draft}: {draft: Draft}) {
         check={check}
         onChange={change}
         onKeepAsManual={() => registerAs('manual')}
+        tool={
+          <TotalOnly
+            draft={draft}
+            onChange={changes => change(() => changes)}
+          />
+        }
         notice={
           <>
             {draft.mayNotBeReceipt && (
@@ -76,9 +83,10 @@ function Review({draft}: {draft: Draft}) {
               />
             )}
             {date !== null && (
-              <AlreadyBooked
-                entryId={entryId}
-                content={receiptContent(draft, 'receipt')}
+              <TwinChoice
+                draft={{...draft, date}}
+                onChange={change}
+                {...replacing}
               />
             )}
           </>
@@ -117,5 +125,9 @@ export function ReceiptReviewScreen({route}: ScreenProps<'ReceiptReview'>) {
   if (draft && draft !== shown) {
     setShown(draft);
   }
-  return shown ? <Review draft={shown} /> : null;
+  return shown ? (
+    <PaperProvider draft={shown}>
+      <Review draft={shown} />
+    </PaperProvider>
+  ) : null;
 }

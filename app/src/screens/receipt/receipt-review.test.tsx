@@ -8,6 +8,7 @@ import {
   phoneThatReads,
   printed,
   register,
+  removeLine,
   takePhoto,
   untilStored,
 } from './test/scanning';
@@ -16,9 +17,9 @@ const BARCODE = '4599999000017';
 
 test('removed lines come back with Undo, the last one first', async () => {
   const {book} = await openReview();
-  await press('Remove: 牛乳');
+  await removeLine('牛乳');
   expect(screen.getByTestId('lines-total')).toHaveTextContent('¥616');
-  await press('Remove: 洗剤');
+  await removeLine('洗剤');
   await press('Undo');
   await screen.findByText('Removed 牛乳');
   await press('Undo');
@@ -31,7 +32,7 @@ test('removed lines come back with Undo, the last one first', async () => {
 
 test('Undo is no longer offered once the receipt is registered', async () => {
   await openReview();
-  await press('Remove: 牛乳');
+  await removeLine('牛乳');
   await register('Register ¥616');
   expect(screen.queryByText('Undo')).toBeNull();
 });
@@ -150,7 +151,8 @@ test('the same photo again is warned of, earns nothing, and can be taken out of 
   await register();
   await press('Scan another');
   await takePhoto();
-  await screen.findByText(/already has an entry with this store/);
+  await screen.findByText('This may already be in your book.');
+  expect(screen.queryByText('Replace it with this receipt')).toBeNull();
   await press('Register');
 
   await screen.findByText('No points: duplicate receipt');

@@ -7,6 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSync} from '../../context/sync.context';
 import {useToast} from '../../context/toast.context';
+import type {BookEntry} from '../../models/book-entry';
 import type {Draft} from '../../models/draft';
 import {useAppNavigation} from '../../navigations/stack';
 import {useReceiptCheck} from '../entry/forms/use-receipt-check';
@@ -23,11 +24,12 @@ export function useRegistering(draft: Draft) {
   const toast = useToast();
   const adjusted = useAdjusting();
   const check = useReceiptCheck(draft);
+  const [replaced, setReplaced] = useState<BookEntry>();
   const [askingFor, setAskingFor] = useState<Source | null>(null);
   const {entryId} = draft;
 
   const saving = useSaving(
-    content => drafts.register(draft, content),
+    content => drafts.register(draft, content, replaced),
     ({source}) => {
       if (source === 'receipt') {
         return navigation.replace('RegistrationResult', {entryId});
@@ -60,6 +62,7 @@ export function useRegistering(draft: Draft) {
     check,
     saving,
     registerAs,
+    replacing: {replaced, onReplace: setReplaced},
     question: askingFor && {
       onAnswer: (choice: TotalChoice) => registerAt(askingFor, choice),
       onClose: () => setAskingFor(null),

@@ -1,6 +1,7 @@
 import type {EntryContent} from '@tsumoreshi/core/api/entries';
 import {correctionsOf} from '@tsumoreshi/core/receipt/corrections';
 import {v4 as uuid} from 'uuid';
+import type {BookEntry} from '../../models/book-entry';
 import {
   isRead,
   picturesOf,
@@ -184,12 +185,13 @@ export function createDrafts(parts: DraftParts) {
     },
 
     /** The one way from the pile into the book. */
-    async register(draft: Draft, content: EntryContent): Promise<void> {
+    async register(draft: Draft, content: EntryContent, replaces?: BookEntry): Promise<void> {
       await entries.add({
         id: draft.entryId,
         content,
         photoName: draft.photoName,
         corrections: correctionsOf(draft),
+replaces,
       });
       await discard(draft.entryId);
     },

@@ -29,6 +29,7 @@ interface Addition {
   /** A file in the documents folder. The outbox removes it once the server has the entry. */
   photoName?: string;
   corrections?: Corrections;
+  replaces?: BookEntry;
 }
 
 interface ActionParts extends Pick<Services, 'clock'> {
@@ -79,6 +80,13 @@ export function createEntryActions(parts: ActionParts) {
     return settledAt(bookKey, isNewer ? cached : known);
   }
 
+  /** It builds on what the member saw, so that the server can tell if there is an edit that they did not. */
+  function deleteOf(seen: BookEntry, current: EntryOperation) {
+    const {base, value, version} =
+      current.version === seen.version ? current : settledAt(bookKey, seen);
+    return queued({...current, base, value, version, deleting: true});
+  }
+
   /** Takes the entry as it was when its form opened, and keeps the fields that the form leaves out. Also resends a failed entry. */
   async function change(
     opened: BookEntry,
@@ -107,7 +115,7 @@ export function createEntryActions(parts: ActionParts) {
     change,
 
     /** Adding the same id again makes no second entry. */
-    async add({id, photoName, corrections, ...addition}: Addition) {
+    async add({id, photoName, corrections, replaces, ...addition}: Addition) {
       const content = entryContentSchema.parse(addition.content);
       let earlier: BookEntry | undefined;
       await store(id, operation => {
@@ -125,6 +133,7 @@ export function createEntryActions(parts: ActionParts) {
           receiptImageKey: null,
           photoName,
           corrections,
+          replaces,
         };
       });
       if (earlier) {
@@ -159,12 +168,7 @@ export function createEntryActions(parts: ActionParts) {
       try {
         await outbox.update<EntryOperation>(id, operation => {
           before = latest(entry, operation);
-          // It builds on what the member saw, so that the server can tell if there is an edit that they did not.
-          const {base, value, version} =
-            before.version === entry.version
-              ? before
-              : settledAt(bookKey, entry);
-          return queued({...before, base, value, version, deleting: true});
+          return deleteOf(entry, before);
         });
       } catch (error) {
         hold.release();
@@ -185,6 +189,16 @@ export function createEntryActions(parts: ActionParts) {
           }
         },
       };
+    },
+
+    /** For an entry whose replacement the server has. There is no Undo. */
+    async removeReplaced(entry: BookEntry) {
+      await outbox.update<EntryOperation>(entry.id, operation =>
+        operation?.deleting
+          ? undefined
+          : deleteOf(entry, latest(entry, operation)),
+      );
+      void send(entry.id);
     },
 
     /** Resolves once the server has answered, or when it cannot within about three seconds. */

@@ -38,6 +38,12 @@ export function settledAt(book: string, entry: BookEntry): EntryOperation {
   };
 }
 
+/** An entry that is deleted or discarded before it arrives replaces nothing. */
+export const replacedBy = (
+  operation?: EntryOperation,
+): BookEntry | undefined =>
+  operation?.deleting ? undefined : operation?.replaces;
+
 /** What the member still wants, now building on that copy. */
 const movedOnto = (
   {book, value, deleting, restoring, corrections}: EntryOperation,

@@ -2,7 +2,12 @@ import type {Entry} from '@tsumoreshi/core/api/entries';
 import {isInPeriod, type Period} from '@tsumoreshi/core/periods';
 import type {BookEntry} from '../../models/book-entry';
 import {latestCopies} from '../cache/apply-changes';
-import {isChangedElsewhere, type EntryOperation} from '../outbox/operation';
+import {
+  isChangedElsewhere,
+  queued,
+  type EntryOperation,
+} from '../outbox/operation';
+import {replacedBy, settledAt} from './entry-steps';
 
 export type EntryOperations = ReadonlyMap<string, EntryOperation>;
 
@@ -50,11 +55,17 @@ export function shownEntry(
   return deleting && state !== 'failed' ? undefined : entryOf(operation);
 }
 
-export const operationsIn = (
+/** A book's operations, with a delete for each entry that one of them is going to replace. */
+export function operationsIn(
   bookKey: string,
   operations: EntryOperations,
-): EntryOperations =>
-  new Map([...operations].filter(([, {book}]) => book === bookKey));
+): EntryOperations {
+  const own = [...operations.values()].filter(({book}) => book === bookKey);
+  const deletes = own
+    .flatMap(operation => replacedBy(operation) ?? [])
+    .map(entry => queued({...settledAt(bookKey, entry), deleting: true}));
+  return new Map([...own, ...deletes].map(one => [one.id, one]));
+}
 
 const descending = (a: string, b: string) => Number(a < b) - Number(a > b);
 

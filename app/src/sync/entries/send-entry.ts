@@ -7,6 +7,7 @@ import {
   isRefusal,
   nullIfGone,
 } from '../../middleware/backend-errors';
+import type {BookEntry} from '../../models/book-entry';
 import type {MemberApi} from '../../services/backend';
 import {failed, failureOf, type EntryOperation} from '../outbox/operation';
 import type {Outbox} from '../outbox/outbox';
@@ -17,6 +18,7 @@ import {
   FIRST_VERSION,
   offered,
   overtaken,
+  replacedBy,
 } from './entry-steps';
 
 interface SendingParts {
@@ -26,6 +28,7 @@ interface SendingParts {
   pull: () => Promise<void>;
   categories: () => Promise<Category[]>;
   onPoints: (entryId: string, points: PointOutcome) => void;
+  removeReplaced: (entry: BookEntry) => Promise<void>;
 }
 
 /** Returns the function that takes an entry's operation one step on, and stores what came of it. */
@@ -46,7 +49,16 @@ export function createEntrySender(parts: SendingParts) {
       now.operationId === operationId ? failed(now, failure) : now,
     );
 
+  /** Comes before the operation moves on and forgets what it replaces, so a kill in between only repeats it. */
+  async function removeReplaced(id: string) {
+    const replaced = replacedBy(outbox.get().entries.get(id));
+    if (replaced) {
+      await parts.removeReplaced(replaced);
+    }
+  }
+
   async function accept(sent: EntryOperation, entry: Entry) {
+    await removeReplaced(sent.id);
     await photos.removeFile(sent);
     await advance(sent.id, (now, known) => accepted(now, sent, entry, known));
   }
@@ -54,6 +66,7 @@ export function createEntrySender(parts: SendingParts) {
   async function merge(theirs: Entry) {
     // For any category that their copy names.
     await pull();
+    await removeReplaced(theirs.id);
     await advance(theirs.id, (now, known) => overtaken(now, theirs, known));
   }
 

@@ -8,6 +8,7 @@ import type {RecurringChange} from '@tsumoreshi/core/api/recurring';
 import {differingFields} from '@tsumoreshi/core/book/merge';
 import {dequal} from 'dequal/lite';
 import {v4 as uuid} from 'uuid';
+import type {BookEntry} from '../../models/book-entry';
 
 /** Forgetting an older value can only mean that the member is asked. */
 export const EARLIER_KEPT = 8;
@@ -47,6 +48,8 @@ export interface EntryOperation
   restoring?: boolean;
   photoName?: string;
   corrections?: Corrections;
+  /** The entry of the same purchase, as the member saw it. It is hidden now, and deleted once the server has this one. */
+  replaces?: BookEntry;
 }
 
 export interface SettingValues {

@@ -1,4 +1,4 @@
-import {overlay} from '@tsumoreshi/app/src/sync/entries/overlay';
+import {operationsIn, overlay} from '@tsumoreshi/app/src/sync/entries/overlay';
 import {awaitsMember} from '@tsumoreshi/app/src/sync/outbox/operation';
 import {createSession} from '@tsumoreshi/app/src/sync/session';
 import {shownRecords} from '@tsumoreshi/app/src/sync/settings/shown-records';
@@ -97,7 +97,11 @@ export function createPhone(server) {
       );
       await Promise.all(months.map(book.cache.month));
       const cached = queries.flatMap(({state}) => state.data?.entries ?? []);
-      return overlay(cached, outbox.get().entries, period);
+      return overlay(
+        cached,
+        operationsIn(book.key, outbox.get().entries),
+        period,
+      );
     },
 
     /** The categories, budgets and so on as a screen would show them. */

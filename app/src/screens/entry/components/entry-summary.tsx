@@ -52,6 +52,18 @@ export function EntrySummary({entry}: {entry: BookEntry}) {
             ) : (
               <Badge icon="repeat" label={t('common.recurring')} />
             )}
+            {entry.payment && (
+              <Badge
+                icon="wallet-outline"
+                label={t(`common.payments.${entry.payment}`)}
+              />
+            )}
+            {entry.counting !== 'ordinary' && (
+              <Badge
+                status="warning"
+                label={t(`common.countings.${entry.counting}`)}
+              />
+            )}
             {status !== 'registered' && <UnsentBadge status={status} />}
           </View>
         </View>

@@ -1,17 +1,24 @@
-import {ERASE, pressKey} from '@tsumoreshi/core/editing/amount-keys';
+import {
+  ERASE,
+  MINUS,
+  parseSum,
+  PLUS,
+  pressKey,
+  typedYen,
+} from '@tsumoreshi/core/editing/amount-keys';
 import type {
   CheckedEntry,
   TypedEntry,
 } from '@tsumoreshi/core/editing/manual-entry';
 import {LIMITS} from '@tsumoreshi/core/limits';
-import {formatYen, parseWhole} from '@tsumoreshi/core/money';
+import {formatYen, groupDigits} from '@tsumoreshi/core/money';
 import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, TextInput, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {fieldBox} from '../../../components/field';
-import {Icon} from '../../../components/icon';
+import {Icon, type IconName} from '../../../components/icon';
 import {usePalette} from '../../../context/palette.context';
 import {useAnnouncement} from '../../../hooks/use-announcement';
 
@@ -22,6 +29,31 @@ const ROWS = [
   ['00', '0', ERASE],
 ];
 
+interface KeyProps {
+  name: string;
+  label?: string;
+  icon?: IconName;
+  onPress: (name: string) => void;
+  onLongPress?: () => void;
+}
+
+function Key({name, label = name, icon, onPress, onLongPress}: KeyProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress(name)}
+      onLongPress={onLongPress}
+      className="min-h-11 flex-1 items-center justify-center rounded-[10px] border border-edge bg-card active:bg-raised">
+      {icon ? (
+        <Icon name={icon} size={24} />
+      ) : (
+        <AppText variant="title">{name}</AppText>
+      )}
+    </Pressable>
+  );
+}
+
 interface Props {
   control: Control<TypedEntry, unknown, CheckedEntry>;
   warning?: string;
@@ -29,7 +61,7 @@ interface Props {
   onTyped: (text: string) => void;
 }
 
-/** A large amount over its own keys. It also takes a paste or a hardware keyboard. */
+/** A large amount over its own keys, which add and subtract. It also takes a paste or a hardware keyboard. */
 export function AmountPad({control, warning, hint, onTyped}: Props) {
   const {t} = useTranslation();
   const palette = usePalette();
@@ -37,7 +69,8 @@ export function AmountPad({control, warning, hint, onTyped}: Props) {
   const [lastInput, setLastInput] = useState<'key' | 'refusedKey' | 'text'>(
     'key',
   );
-  const yen = lastInput === 'text' ? null : parseWhole(field.value);
+  const yen = lastInput === 'text' ? null : typedYen(field.value);
+  const sum = yen === null ? null : parseSum(field.value);
   const look = {
     label: t('common.amount'),
     error: fieldState.error?.message,
@@ -84,6 +117,15 @@ export function AmountPad({control, warning, hint, onTyped}: Props) {
         </AppText>
       </View>
       <View className={fieldBox(look, true)}>
+        {!!sum?.sign && (
+          <AppText
+            testID="sum"
+            variant="action"
+            tone="muted"
+            className="max-w-[45%]">
+            {`${groupDigits(sum.first)} ${sum.sign} ${sum.second ? groupDigits(sum.second) : ''}`}
+          </AppText>
+        )}
         <TextInput
           ref={field.ref}
           aria-label={look.label}
@@ -100,25 +142,42 @@ export function AmountPad({control, warning, hint, onTyped}: Props) {
         />
       </View>
 
-      {ROWS.map(row => (
-        <View key={row[0]} className="flex-row gap-1.5">
-          {row.map(key => (
-            <Pressable
-              key={key}
-              role="button"
-              aria-label={key === ERASE ? t('entry.manual.erase') : key}
-              onPress={() => press(key)}
-              onLongPress={key === ERASE ? () => enter('') : undefined}
-              className="min-h-11 flex-1 items-center justify-center rounded-[10px] border border-edge bg-card active:bg-raised">
-              {key === ERASE ? (
-                <Icon name="backspace-outline" size={24} />
-              ) : (
-                <AppText variant="title">{key}</AppText>
+      <View className="flex-row gap-1.5">
+        <View className="flex-1 gap-1.5">
+          {ROWS.map(row => (
+            <View key={row[0]} className="flex-row gap-1.5">
+              {row.map(key =>
+                key === ERASE ? (
+                  <Key
+                    key={key}
+                    name={key}
+                    label={t('entry.manual.erase')}
+                    icon="backspace-outline"
+                    onPress={press}
+                    onLongPress={() => enter('')}
+                  />
+                ) : (
+                  <Key key={key} name={key} onPress={press} />
+                ),
               )}
-            </Pressable>
+            </View>
           ))}
         </View>
-      ))}
+        <View className="w-14 gap-1.5">
+          <Key
+            name={MINUS}
+            label={t('forms.manual.minus')}
+            icon="remove"
+            onPress={press}
+          />
+          <Key
+            name={PLUS}
+            label={t('forms.manual.plus')}
+            icon="add"
+            onPress={press}
+          />
+        </View>
+      </View>
     </View>
   );
 }

@@ -7,18 +7,21 @@ import {formatYen} from '@tsumoreshi/core/money';
 import type {ReactNode} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from '../../../components/button';
 import {DateField} from '../../../components/date-field';
 import {DiscardGuard} from '../../../components/discard-guard';
-import {Field} from '../../../components/field';
 import {ErrorNotice, Notice} from '../../../components/notice';
 import {Screen} from '../../../components/screen';
 import {Segments} from '../../../components/segments';
 import {FormField} from '../../../components/text-field';
 import {useLanguage} from '../../../context/language.context';
+import {TwinStrip} from '../components/twin-notice';
 import {LineEditor} from '../lines/line-editor';
 import {AmountPad} from './amount-pad';
+import {BookingFields} from './booking-fields';
 import {CategoryGrid} from './category-grid';
+import {Suggestions} from './suggestions';
 import {useManualForm, type ManualStart} from './use-manual-form';
 import type {Saving} from './use-saving';
 
@@ -28,9 +31,18 @@ interface Props {
   saveLabel: string;
   saving: Saving;
   notice?: ReactNode;
+  /** Only for a new entry. It hears, before each save, whether another entry is to follow. */
+  onAdding?: (another: boolean) => void;
 }
 
-export function ManualForm({title, start, saveLabel, saving, notice}: Props) {
+export function ManualForm({
+  title,
+  start,
+  saveLabel,
+  saving,
+  notice,
+  onAdding,
+}: Props) {
   const {t} = useTranslation();
   const language = useLanguage();
   const form = useManualForm(start, saving.save);
@@ -44,6 +56,11 @@ export function ManualForm({title, start, saveLabel, saving, notice}: Props) {
     : undefined;
   const rest = restYen(form.amountYen, lines);
 
+  function save(another: boolean) {
+    onAdding?.(another);
+    void form.submit();
+  }
+
   return (
     <Screen
       back
@@ -53,12 +70,26 @@ export function ManualForm({title, start, saveLabel, saving, notice}: Props) {
         <>
           {!!form.error && <Notice status="danger" message={form.error} />}
           <ErrorNotice error={saving.error} />
-          <Button
-            icon="checkmark"
-            label={saveLabel}
-            busy={saving.busy}
-            onPress={form.submit}
-          />
+          {onAdding && form.twin && <TwinStrip twin={form.twin} />}
+          <View className="flex-row gap-2">
+            {onAdding && (
+              <Button
+                small
+                variant="outline"
+                label={t('forms.manual.saveAndAdd')}
+                disabled={saving.busy}
+                className="flex-1"
+                onPress={() => save(true)}
+              />
+            )}
+            <Button
+              icon="checkmark"
+              label={saveLabel}
+              busy={saving.busy}
+              className="flex-1"
+              onPress={() => save(false)}
+            />
+          </View>
         </>
       }>
       <LineEditor
@@ -83,6 +114,37 @@ export function ManualForm({title, start, saveLabel, saving, notice}: Props) {
                 />
               )}
             />
+            <View className="flex-row gap-2">
+              <FormField
+                control={control}
+                name="storeName"
+                label={t(
+                  kind === 'income' ? 'entry.manual.payer' : 'common.store',
+                )}
+                autoComplete="off"
+                className="flex-1"
+              />
+              <Controller
+                control={control}
+                name="date"
+                render={({field, fieldState}) => (
+                  <DateField
+                    brief
+                    label={t('common.date')}
+                    value={field.value}
+                    error={fieldState.error?.message}
+                    className="w-[152px]"
+                    onChange={field.onChange}
+                  />
+                )}
+              />
+            </View>
+            <Suggestions
+              {...form.suggestions}
+              kind={kind}
+              onShop={form.chooseShop}
+              onPurchase={form.choosePurchase}
+            />
             <AmountPad
               control={control}
               warning={raised}
@@ -91,38 +153,29 @@ export function ManualForm({title, start, saveLabel, saving, notice}: Props) {
               }
               onTyped={form.noteTyped}
             />
-            <Field label={t('common.category')}>
-              <CategoryGrid
-                kind={kind}
-                value={categoryId}
-                onChange={form.chooseCategory}
-              />
-            </Field>
-            <Controller
-              control={control}
-              name="date"
-              render={({field, fieldState}) => (
-                <DateField
-                  label={t('common.date')}
-                  value={field.value}
-                  error={fieldState.error?.message}
-                  onChange={field.onChange}
-                />
-              )}
-            />
-            <FormField
-              control={control}
-              name="storeName"
-              label={t(
-                kind === 'income' ? 'entry.manual.payer' : 'common.store',
-              )}
-              autoComplete="off"
+            <CategoryGrid
+              kind={kind}
+              value={categoryId}
+              onChange={form.chooseCategory}
             />
             <FormField
               control={control}
               name="memo"
               label={t('common.memo')}
               autoComplete="off"
+            />
+            <Controller
+              control={control}
+              name="counting"
+              render={({field}) => (
+                <BookingFields
+                  kind={kind}
+                  payment={form.payment}
+                  counting={field.value}
+                  onPayment={form.choosePayment}
+                  onCounting={field.onChange}
+                />
+              )}
             />
           </>
         }

@@ -12,10 +12,12 @@ import {SwitchRow} from '../../../components/switch-row';
 import {TextField} from '../../../components/text-field';
 import {useToday} from '../../../hooks/use-today';
 import {LineEditor} from '../lines/line-editor';
+import {PaperCrop} from '../photo/paper-crop';
+import {BookingFields} from './booking-fields';
 import type {ReceiptCheck} from './use-receipt-check';
 
 type Fields = ReceiptFields &
-  Partial<Pick<ReceiptDraft, 'storeDoubt' | 'dateDoubt'>>;
+  Partial<Pick<ReceiptDraft, 'storeDoubt' | 'dateDoubt' | 'frames'>>;
 
 export type FieldsChange = (current: Fields) => Partial<Fields>;
 
@@ -24,6 +26,8 @@ interface Props {
   check: ReceiptCheck;
   photo: ReactNode;
   notice: ReactNode;
+  /** One more action on all the lines. */
+  tool?: ReactNode;
   onChange: (change: FieldsChange) => void;
   /** Left out once the server has the entry, which then stays a receipt. */
   onKeepAsManual?: () => void;
@@ -34,6 +38,7 @@ export function ReceiptForm({
   check,
   photo,
   notice,
+  tool,
   onChange,
   onKeepAsManual,
 }: Props) {
@@ -48,6 +53,11 @@ export function ReceiptForm({
       onChange(current => ({lines: change(current.lines)})),
     [onChange],
   );
+  // Typing ends a doubt, but the paper is wanted until the typing is done.
+  const [crops] = useState({
+    store: storeDoubt && fields.frames?.store,
+    date: (dateDoubt ?? dateFault) && fields.frames?.date,
+  });
   // Rarely wanted, so it comes last unless the form opens as a refund. It never moves under the thumb.
   const [openedAsRefund] = useState(refund);
   const refundSwitch = (
@@ -70,6 +80,7 @@ export function ReceiptForm({
       kind="expense"
       lines={lines}
       onChange={changeLines}
+      tool={tool}
       above={
         <>
           {notice}
@@ -88,6 +99,7 @@ export function ReceiptForm({
                   onChange(() => ({storeName, storeDoubt: null}))
                 }
               />
+              <PaperCrop frame={crops.store} />
               <DateField
                 label={t('common.date')}
                 value={fields.date}
@@ -102,6 +114,7 @@ export function ReceiptForm({
                 }
                 onChange={date => onChange(() => ({date, dateDoubt: null}))}
               />
+              <PaperCrop frame={crops.date} />
             </View>
             {!!photo && <View className="w-20 pt-[22px]">{photo}</View>}
           </View>
@@ -129,6 +142,13 @@ export function ReceiptForm({
             autoComplete="off"
             className="pt-2"
             onChangeText={memo => onChange(() => ({memo}))}
+          />
+          <BookingFields
+            kind="expense"
+            payment={fields.payment ?? null}
+            counting={fields.counting ?? 'ordinary'}
+            onPayment={payment => onChange(() => ({payment}))}
+            onCounting={counting => onChange(() => ({counting}))}
           />
           {!openedAsRefund && refundSwitch}
         </>

@@ -1,4 +1,5 @@
 import type {Line} from '@tsumoreshi/core/api/lines';
+import {contentOf} from '@tsumoreshi/core/book/merge';
 import {linesYen} from '@tsumoreshi/core/editing/lines';
 import {
   refundFormSchema,
@@ -26,12 +27,13 @@ import {useSchemaForm} from '../../../hooks/use-schema-form';
 import {useToday} from '../../../hooks/use-today';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
-import {AlreadyBooked} from '../components/already-booked';
+import {TwinNotice} from '../components/twin-notice';
 import {LineList} from '../lines/line-list';
 import type {LinePlace} from '../lines/line-parts';
 import {ReturnableLine} from '../lines/returnable-line';
 import {LinesTotal, TotalBar} from '../lines/total-bar';
 import {useSaving} from './use-saving';
+import {useTwins} from './use-twins';
 
 /** Records money that came back on a purchase as an entry of its own. The purchase is left as it is. */
 export function RefundForm({purchase}: {purchase: BookEntry}) {
@@ -49,6 +51,11 @@ export function RefundForm({purchase}: {purchase: BookEntry}) {
   );
   const date = useController({control, name: 'date'});
   const totalYen = parseWhole(useWatch({control, name: 'amount'})) ?? 0;
+  const [twin] = useTwins(
+    id,
+    {...contentOf(purchase), refund: true, date: date.field.value},
+    [totalYen],
+  );
   const itemsWith = (ids: string[]) =>
     items.filter(item => ids.includes(item.id));
 
@@ -129,15 +136,7 @@ export function RefundForm({purchase}: {purchase: BookEntry}) {
               error={date.fieldState.error?.message}
               onChange={date.field.onChange}
             />
-            <AlreadyBooked
-              entryId={id}
-              content={{
-                ...purchase,
-                refund: true,
-                date: date.field.value,
-                totalYen,
-              }}
-            />
+            {twin && <TwinNotice twin={twin} />}
             {items.length > 1 && (
               <View className="pb-1 pt-2">
                 <SectionHeading title={t('entry.refund.items')} />

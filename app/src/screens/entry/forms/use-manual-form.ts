@@ -1,5 +1,7 @@
 import type {EntryContent} from '@tsumoreshi/core/api/entries';
+import type {Payment} from '@tsumoreshi/core/api/fields';
 import type {Line} from '@tsumoreshi/core/api/lines';
+import {typedYen} from '@tsumoreshi/core/editing/amount-keys';
 import {fileUnder, linesYen, reopenLines} from '@tsumoreshi/core/editing/lines';
 import {
   kindOfType,
@@ -7,7 +9,7 @@ import {
   manualFormSchema,
   type TypedEntry,
 } from '@tsumoreshi/core/editing/manual-entry';
-import {parseWhole} from '@tsumoreshi/core/money';
+import type {UsualPurchase} from '@tsumoreshi/core/suggestions/usual-purchases';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +18,10 @@ import {useLanguage} from '../../../context/language.context';
 import {useSchemaForm} from '../../../hooks/use-schema-form';
 import type {LineEditorRef} from '../lines/line-editor';
 import {contentErrors} from './content-errors';
+import {useSuggestions} from './use-suggestions';
+import {useTwins} from './use-twins';
+
+const AS_TYPED = {shouldDirty: true};
 
 export interface ManualStart {
   entryId: string;
@@ -32,20 +38,32 @@ export function useManualForm(
   const {categoryOf} = useBook();
   const language = useLanguage();
   const editor = useRef<LineEditorRef>(null);
-  const {control, formState, handleSubmit, setError, setValue} = useSchemaForm(
-    manualFormSchema,
-    start.typed,
-  );
-  const [type, amount, chosenId] = useWatch({
+  const {control, formState, getValues, handleSubmit, setError, setValue} =
+    useSchemaForm(manualFormSchema, start.typed);
+  const [type, amount, chosenId, date, storeName, chosenPayment] = useWatch({
     control,
-    name: ['type', 'amount', 'categoryId'],
+    name: ['type', 'amount', 'categoryId', 'date', 'storeName', 'payment'],
   });
   const [openedLines] = useState(() => reopenLines(start.items));
   const [typedLines, setLines] = useState(openedLines);
 
+  // The shop's habit stands in for whatever the member has not chosen.
+  const {habit, ...suggestions} = useSuggestions(
+    {type, storeName},
+    start.typed,
+  );
+  const [isPaymentChosen, setPaymentChosen] = useState(false);
+  const payment = isPaymentChosen || !habit ? chosenPayment : habit.payment;
+  const suggestedMemo = useRef('');
+
   // Categories of the other kind are set aside, not forgotten, so switching the type back loses nothing.
   const kind = kindOfType(type);
-  const categoryId = categoryOf(chosenId, kind).kind === kind ? chosenId : null;
+  const ifOffered = (id: string | null = null) =>
+    categoryOf(id, kind).hidden ? null : id;
+  const categoryId =
+    chosenId && categoryOf(chosenId, kind).kind === kind
+      ? chosenId
+      : ifOffered(habit?.categoryId);
   const category = categoryOf(categoryId, kind);
   const lines = useMemo(
     () =>
@@ -59,15 +77,30 @@ export function useManualForm(
 
   // The amount follows the items up and down, but never below what the member typed.
   const itemsYen = linesYen(lines);
-  const amountYen = parseWhole(amount) ?? 0;
-  const typedYen = useRef(amountYen > itemsYen ? amountYen : 0);
+  const amountYen = typedYen(amount) ?? 0;
+  const leastYen = useRef(amountYen > itemsYen ? amountYen : 0);
   useEffect(() => {
-    const yen = Math.max(typedYen.current, itemsYen);
+    const yen = Math.max(leastYen.current, itemsYen);
     setValue('amount', yen > 0 ? String(yen) : '', {shouldValidate: yen > 0});
   }, [itemsYen, setValue]);
 
+  const [twin] = useTwins(
+    start.entryId,
+    {
+      kind,
+      refund: type === 'refund',
+      date,
+      storeName: storeName.trim(),
+      payment: chosenPayment,
+    },
+    amountYen > 0 ? [Math.max(amountYen, itemsYen)] : [],
+  );
+
   return {
     control,
+    suggestions,
+    twin,
+    payment,
     editor,
     type,
     kind,
@@ -78,27 +111,53 @@ export function useManualForm(
     amountYen,
     raisedToYen:
       itemsYen > amountYen ||
-      (typedYen.current > 0 && itemsYen > typedYen.current)
+      (leastYen.current > 0 && itemsYen > leastYen.current)
         ? itemsYen
         : null,
     unsaved: formState.isDirty || typedLines !== openedLines,
     error: formState.errors.root?.message,
 
     noteTyped(text: string) {
-      typedYen.current = parseWhole(text) ?? 0;
+      leastYen.current = typedYen(text) ?? 0;
     },
 
     chooseCategory(id: string) {
-      setValue('categoryId', id, {shouldDirty: true});
+      setValue('categoryId', id, AS_TYPED);
       setLines(now =>
         fileUnder(now, id, line => line.categoryId === category.id),
       );
     },
 
+    choosePayment(way: Payment | null) {
+      setValue('payment', way, AS_TYPED);
+      setPaymentChosen(true);
+    },
+
+    chooseShop: (name: string) => setValue('storeName', name, AS_TYPED),
+
+    choosePurchase(usual: UsualPurchase) {
+      setValue('storeName', usual.storeName ?? '', AS_TYPED);
+      setValue('categoryId', ifOffered(usual.categoryId), AS_TYPED);
+      if (!isPaymentChosen) {
+        setValue('payment', usual.payment);
+      }
+      if (['', suggestedMemo.current].includes(getValues('memo'))) {
+        setValue('memo', usual.memo);
+        suggestedMemo.current = usual.memo;
+      }
+      if (usual.totalYen !== null) {
+        leastYen.current = usual.totalYen;
+        setValue('amount', String(usual.totalYen), {
+          ...AS_TYPED,
+          shouldValidate: true,
+        });
+      }
+    },
+
     submit: handleSubmit(
       checked => {
         const content = manualContent(
-          {...checked, categoryId: category.id},
+          {...checked, categoryId: category.id, payment},
           lines,
           {entryId: start.entryId, language},
         );

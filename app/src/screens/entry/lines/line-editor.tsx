@@ -1,6 +1,8 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import type {Kind} from '@tsumoreshi/core/api/fields';
+import {doubtedLines} from '@tsumoreshi/core/editing/doubts';
 import {
+  isNameDoubted,
   newLine,
   removeLine,
   restoreLine,
@@ -12,9 +14,11 @@ import {useCallback, useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, View} from 'react-native';
 import {v4 as uuid} from 'uuid';
-import {Badge} from '../../../components/badge';
+import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
+import {Icon} from '../../../components/icon';
 import {SectionHeading} from '../../../components/section-heading';
+import {STATUS_LOOKS} from '../../../components/status';
 import {useBook} from '../../../context/book.context';
 import {useToast} from '../../../context/toast.context';
 import {LineList} from './line-list';
@@ -37,6 +41,8 @@ interface Props {
   /** Where a new line starts. Without one, it follows the last item. */
   categoryId?: string | null;
   onChange: (change: LinesChange) => void;
+  /** One more action on all the lines. */
+  tool?: ReactNode;
   /** The rest of the form, which scrolls with the lines. */
   above: ReactNode;
   below: ReactNode;
@@ -49,6 +55,7 @@ export function LineEditor({
   kind,
   categoryId,
   onChange,
+  tool,
   above,
   below,
   ref,
@@ -57,24 +64,28 @@ export function LineEditor({
   const {categoryOf} = useBook();
   const toast = useToast();
   const [task, setTask] = useState<LineTask | null>(null);
-  // Newest first. A double tap removes two lines, and both must be able to come back.
+  // Newest first.
   const [[removal, ...earlierRemovals], setRemovals] = useState<Removal[]>([]);
   const items = lines.filter(line => line.role === 'item');
-  const inDoubt = lines.filter(line => line.doubt);
+  const inDoubt = doubtedLines(lines);
   const [firstInDoubt] = inDoubt;
+  const doubtLook =
+    STATUS_LOOKS[inDoubt.every(isNameDoubted) ? 'info' : 'warning'];
 
-  const onAction = useCallback(
-    (action: LineAction, line: DraftLine) => {
-      Keyboard.dismiss();
-      if (action !== 'remove') {
-        setRemovals([]);
-        return setTask({action, line});
-      }
-      onChange(now => removeLine(now, line.id));
-      setRemovals(earlier => [{line, before: lines}, ...earlier]);
-    },
-    [lines, onChange],
-  );
+  const onAction = useCallback((action: LineAction, line: DraftLine) => {
+    Keyboard.dismiss();
+    setTask({action, line});
+  }, []);
+
+  function edit(change: LinesChange) {
+    setRemovals([]);
+    onChange(change);
+  }
+
+  function remove(line: DraftLine) {
+    onChange(now => removeLine(now, line.id));
+    setRemovals(earlier => [{line, before: lines}, ...earlier]);
+  }
 
   const rowOf = useCallback(
     (line: DraftLine, place: LinePlace) => (
@@ -111,33 +122,37 @@ export function LineEditor({
         above={
           <>
             {above}
-            <View className="min-h-9 flex-row flex-wrap items-center justify-between">
-              <View className="grow flex-row items-center gap-1">
-                <View className="min-w-16 flex-1">
-                  <SectionHeading title={title} />
-                </View>
-                {firstInDoubt && (
-                  <Pressable
-                    role="button"
-                    onPress={() => onAction('edit', firstInDoubt)}
-                    className="min-h-11 justify-center active:opacity-60">
-                    <Badge
-                      status="warning"
-                      icon="warning"
-                      label={t('entry.lines.toCheck', {count: inDoubt.length})}
-                    />
-                  </Pressable>
+            <View className="min-h-9 flex-row flex-wrap items-center justify-end">
+              <View className="min-w-16 grow">
+                <SectionHeading title={title}>
+                  {firstInDoubt && (
+                    <Pressable
+                      role="button"
+                      onPress={() => onAction('edit', firstInDoubt)}
+                      className={`min-h-11 flex-row items-center gap-1 rounded-full pl-4 pr-2.5 active:opacity-60 ${doubtLook.tint}`}>
+                      <AppText variant="action" tone={doubtLook.tone}>
+                        {t('entry.lines.toCheck', {count: inDoubt.length})}
+                      </AppText>
+                      <Icon
+                        name="chevron-forward"
+                        tone={doubtLook.tone}
+                        size={16}
+                      />
+                    </Pressable>
+                  )}
+                </SectionHeading>
+              </View>
+              <View className="-mr-3 max-w-full flex-row flex-wrap justify-end">
+                {tool}
+                {items.length > 1 && (
+                  <Button
+                    small
+                    variant="quiet"
+                    label={t('entry.lines.allCategories')}
+                    onPress={() => setTask({action: 'allCategories'})}
+                  />
                 )}
               </View>
-              {items.length > 1 && (
-                <Button
-                  small
-                  variant="quiet"
-                  label={t('entry.lines.allCategories')}
-                  className="-mr-3"
-                  onPress={() => setTask({action: 'allCategories'})}
-                />
-              )}
             </View>
           </>
         }
@@ -169,7 +184,8 @@ export function LineEditor({
           task={task}
           lines={lines}
           kind={kind}
-          onChange={onChange}
+          onChange={edit}
+          onRemove={remove}
           onTask={setTask}
         />
       )}

@@ -55,7 +55,13 @@ export function LineMark({line: {role, parentLineId}, category}: Props) {
   );
 }
 
-export function LineText({line, category}: Props) {
+/** `note` follows the line's details, and children go below them. */
+export function LineText({
+  line,
+  category,
+  note,
+  children,
+}: PropsWithChildren<Props & {note?: string}>) {
   const {t} = useTranslation();
   const {role, name, quantity, unitPriceYen, taxRate} = line;
   const yen = lineYen(line);
@@ -66,6 +72,7 @@ export function LineText({line, category}: Props) {
       !name.includes(`${taxRate}%`) &&
       `${taxRate}%`,
     quantity > 1 && `${formatYen(unitPriceYen)}×${quantity}`,
+    note,
   ].filter(detail => detail && detail !== name);
   return (
     // A very large amount takes a row of its own, instead of the name's width.
@@ -77,6 +84,7 @@ export function LineText({line, category}: Props) {
             {details.join(' · ')}
           </AppText>
         )}
+        {children}
       </View>
       <AppText variant="strong" tone={yen < 0 ? 'success' : 'ink'}>
         {formatYen(yen)}

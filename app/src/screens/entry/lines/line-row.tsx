@@ -1,3 +1,4 @@
+import {isNameDoubted} from '@tsumoreshi/core/editing/lines';
 import type {DraftLine} from '@tsumoreshi/core/receipt/draft';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +9,7 @@ import {Icon} from '../../../components/icon';
 import type {ShownCategory} from '../../../context/book.context';
 import {CardSlice, LineMark, LineText, type LinePlace} from './line-parts';
 
-export type LineAction = 'edit' | 'category' | 'scan' | 'remove';
+export type LineAction = 'edit' | 'category' | 'scan';
 
 interface Props extends LinePlace {
   line: DraftLine;
@@ -16,6 +17,7 @@ interface Props extends LinePlace {
   onAction: (action: LineAction, line: DraftLine) => void;
 }
 
+/** Any doubt marks the row's edge. Only a doubted amount, which would make the book wrong, tints it. */
 export const LineRow = memo(function Row({
   line,
   category,
@@ -26,9 +28,14 @@ export const LineRow = memo(function Row({
   const {role, name, doubt, barcode} = line;
   const labelOf = (action: string) => t('entry.lines.action', {action, name});
   const mark = <LineMark line={line} category={category} />;
+  const nameDoubted = isNameDoubted(line);
+  const amountDoubt = nameDoubted ? null : doubt;
   return (
     <CardSlice {...place}>
-      <View className={doubt ? 'bg-amber/10' : 'bg-card'}>
+      <View className={amountDoubt ? 'bg-amber/10' : 'bg-card'}>
+        {doubt && (
+          <View className="absolute inset-y-2 left-0 w-[3px] rounded-r-full bg-amber" />
+        )}
         <View className="flex-row items-center">
           {role === 'item' ? (
             <Pressable
@@ -46,33 +53,31 @@ export const LineRow = memo(function Row({
             accessibilityHint={t('entry.lines.edit')}
             onPress={() => onAction('edit', line)}
             className="min-h-12 flex-1 justify-center py-1.5 active:opacity-60">
-            <LineText line={line} category={category} />
+            <LineText
+              line={line}
+              category={category}
+              note={nameDoubted ? t('forms.paper.checkName') : undefined}>
+              {amountDoubt && (
+                <View className="flex-row items-center gap-1">
+                  <Icon name="warning" tone="warning" size={14} />
+                  <AppText variant="tag" tone="warning" className="flex-1">
+                    {t(`entry.doubts.line.${amountDoubt}`)}
+                  </AppText>
+                </View>
+              )}
+            </LineText>
           </Pressable>
-          <View className="w-11">
+          <View className="w-12 pl-1">
             {role === 'item' && (
               <IconButton
                 icon={barcode ? 'barcode' : 'barcode-outline'}
+                tone={nameDoubted ? 'link' : 'muted'}
                 label={labelOf(t('entry.barcode.scan'))}
-                className="pl-2"
                 onPress={() => onAction('scan', line)}
               />
             )}
           </View>
-          <IconButton
-            icon="close-outline"
-            tone="muted"
-            label={labelOf(t('entry.lines.remove'))}
-            onPress={() => onAction('remove', line)}
-          />
         </View>
-        {doubt && (
-          <View className="flex-row items-center gap-1 pb-2 pl-12 pr-3">
-            <Icon name="warning" tone="warning" size={14} />
-            <AppText variant="tag" tone="warning" className="flex-1">
-              {t(`entry.doubts.line.${doubt}`)}
-            </AppText>
-          </View>
-        )}
       </View>
     </CardSlice>
   );

@@ -1,7 +1,9 @@
 import type {Kind} from '@tsumoreshi/core/api/fields';
+import {doubtedLines} from '@tsumoreshi/core/editing/doubts';
 import {
   fileUnder,
   putLine,
+  removeLine,
   withScan,
   type LinesChange,
 } from '@tsumoreshi/core/editing/lines';
@@ -12,22 +14,30 @@ import {CategoryChips} from '../../../components/category-picker';
 import {Sheet} from '../../../components/sheet';
 import {useToast} from '../../../context/toast.context';
 import {BarcodeScannerModal} from '../lens/barcode-scanner.modal';
+import type {LineAction} from './line-row';
 import {LineModal} from './line.modal';
 
 export type LineTask =
-  | {action: 'edit' | 'category' | 'scan'; line: DraftLine}
-  | {action: 'allCategories'};
+  {action: LineAction; line: DraftLine} | {action: 'allCategories'};
 
 interface Props {
   task: LineTask;
   lines: readonly DraftLine[];
   kind: Kind;
   onChange: (change: LinesChange) => void;
+  onRemove: (line: DraftLine) => void;
   onTask: (next: LineTask | null) => void;
 }
 
 /** The sheet or the scanner that a tap in the line editor opens. */
-export function LineTaskModal({task, lines, kind, onChange, onTask}: Props) {
+export function LineTaskModal({
+  task,
+  lines,
+  kind,
+  onChange,
+  onRemove,
+  onTask,
+}: Props) {
   const {t} = useTranslation();
   const toast = useToast();
   const [naming, setNaming] = useState(false);
@@ -67,12 +77,26 @@ export function LineTaskModal({task, lines, kind, onChange, onTask}: Props) {
       </Sheet>
     );
   }
+  // From a doubted line, the editor goes on to the next doubt.
+  const walks = action === 'edit' && line.doubt !== null;
+  function goOn(rest: readonly DraftLine[]) {
+    const [next] = walks ? doubtedLines(rest) : [];
+    onTask(next ? {action, line: next} : null);
+  }
   const editor = (
     <LineModal
       line={line}
       lines={lines}
       kind={kind}
-      onDone={edited => finish(all => putLine(all, edited))}
+      doubtsLeft={walks ? doubtedLines(putLine(lines, line)).length : 0}
+      onDone={edited => {
+        onChange(all => putLine(all, edited));
+        goOn(putLine(lines, edited));
+      }}
+      onRemove={() => {
+        onRemove(line);
+        goOn(removeLine(lines, line.id));
+      }}
       onClose={close}
     />
   );

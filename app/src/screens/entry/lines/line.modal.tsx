@@ -5,10 +5,10 @@ import {
   lineFormSchema,
   typedLineOf,
 } from '@tsumoreshi/core/editing/line-form';
-import type {Scan} from '@tsumoreshi/core/editing/lines';
+import {isNameDoubted, type Scan} from '@tsumoreshi/core/editing/lines';
 import {formatYen, parseWhole} from '@tsumoreshi/core/money';
 import type {DraftLine} from '@tsumoreshi/core/receipt/draft';
-import {useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -19,6 +19,7 @@ import {Sheet} from '../../../components/sheet';
 import {FormField} from '../../../components/text-field';
 import {useSchemaForm} from '../../../hooks/use-schema-form';
 import {BarcodeScannerModal} from '../lens/barcode-scanner.modal';
+import {PaperCrop} from '../photo/paper-crop';
 import {Chips, LineChoices} from './line-choices';
 import {QuantityField} from './quantity-field';
 
@@ -27,16 +28,28 @@ interface Props {
   /** All of the entry's lines. A line that is not among them is being added. */
   lines: readonly DraftLine[];
   kind: Kind;
+  /** With this line's own. */
+  doubtsLeft: number;
   onDone: (line: DraftLine) => void;
+  onRemove: () => void;
   onClose: () => void;
 }
 
 const AS_TYPED = {shouldDirty: true};
 
-export function LineModal({line, lines, kind, onDone, onClose}: Props) {
+/** It stays open from one line to the next, and so does the keyboard. */
+export function LineModal({
+  line,
+  lines,
+  kind,
+  doubtsLeft,
+  onDone,
+  onRemove,
+  onClose,
+}: Props) {
   const {t} = useTranslation();
-  const {control, formState, getValues, setValue, clearErrors, handleSubmit} =
-    useSchemaForm(lineFormSchema, typedLineOf(line));
+  const form = useSchemaForm(lineFormSchema, typedLineOf(line));
+  const {control, formState, getValues, setValue, clearErrors, reset} = form;
   const [role, price, quantity, barcode] = useWatch({
     control,
     name: ['role', 'price', 'quantity', 'barcode'],
@@ -44,7 +57,22 @@ export function LineModal({line, lines, kind, onDone, onClose}: Props) {
   const [scanning, setScanning] = useState(false);
   const others = lines.filter(({id}) => id !== line.id);
   const isNew = others.length === lines.length;
-  const submit = handleSubmit(checked => onDone(editedLine(line, checked)));
+  const submit = form.handleSubmit(checked =>
+    onDone(editedLine(line, checked)),
+  );
+  const {doubt} = line;
+  const doubtText = doubt ? t(`entry.doubts.line.${doubt}`) : undefined;
+  const nameDoubted = isNameDoubted(line);
+  const priceDoubted = !!doubt && !nameDoubted && doubt !== 'maybe_extra';
+
+  // The fields are made again once they hold the next line, so that the doubted one takes the focus.
+  const [filledId, setFilledId] = useState(line.id);
+  useLayoutEffect(() => {
+    if (filledId !== line.id) {
+      reset(typedLineOf(line));
+      setFilledId(line.id);
+    }
+  }, [filledId, line, reset]);
 
   const isCounted = (as: Line['role']) =>
     as === 'item' || (as === line.role && line.quantity > 1);
@@ -79,32 +107,54 @@ export function LineModal({line, lines, kind, onDone, onClose}: Props) {
     }
   }
 
+  const roles = (
+    <Chips
+      label={t('entry.lines.role')}
+      options={lineSchema.shape.role.options.map(value => ({
+        value,
+        label: t(`entry.lines.roles.${value}`),
+      }))}
+      value={role}
+      onChange={changeRole}
+    />
+  );
+
   return (
     <Sheet
       icon={isNew ? 'add' : 'create-outline'}
-      title={t(isNew ? 'entry.lines.add' : 'entry.lines.edit')}
+      title={
+        doubtsLeft > 0
+          ? t('forms.paper.left', {count: doubtsLeft})
+          : t(isNew ? 'entry.lines.add' : 'entry.lines.edit')
+      }
+      actions={
+        !isNew && (
+          <IconButton
+            icon="trash-outline"
+            tone="danger"
+            label={t('forms.paper.removeLine')}
+            className="-mx-2"
+            onPress={onRemove}
+          />
+        )
+      }
+      pinned={line.frame && <PaperCrop frame={line.frame} />}
       confirm={{
-        label: t(isNew ? 'common.add' : 'common.done'),
+        label:
+          doubtsLeft > 1
+            ? t('forms.paper.next')
+            : t(isNew ? 'common.add' : 'common.done'),
         onPress: submit,
       }}
       unsaved={formState.isDirty}
       onClose={onClose}>
-      {line.doubt && (
-        <Notice
-          status="warning"
-          message={t(`entry.doubts.line.${line.doubt}`)}
-        />
+      {doubt === 'maybe_extra' && (
+        <Notice status="warning" message={t(`entry.doubts.line.${doubt}`)} />
       )}
-      <Chips
-        label={t('entry.lines.role')}
-        options={lineSchema.shape.role.options.map(value => ({
-          value,
-          label: t(`entry.lines.roles.${value}`),
-        }))}
-        value={role}
-        onChange={changeRole}
-      />
+      {isNew && roles}
       <FormField
+        key={filledId}
+        selectTextOnFocus={doubt === 'name_missing'}
         control={control}
         name="name"
         label={t(
@@ -112,7 +162,8 @@ export function LineModal({line, lines, kind, onDone, onClose}: Props) {
             ? 'entry.lines.productName'
             : 'entry.lines.name',
         )}
-        autoFocus={isNew}
+        warning={nameDoubted ? doubtText : undefined}
+        autoFocus={isNew || nameDoubted}
         autoComplete="off"
         onSubmitEditing={submit}
         trailing={
@@ -141,6 +192,7 @@ export function LineModal({line, lines, kind, onDone, onClose}: Props) {
       )}
       <View className="flex-row gap-3">
         <FormField
+          key={filledId}
           selectTextOnFocus
           control={control}
           name="price"
@@ -150,6 +202,8 @@ export function LineModal({line, lines, kind, onDone, onClose}: Props) {
               ? t('entry.lines.comesTo', {yen: formatYen(yen)})
               : undefined
           }
+          warning={priceDoubted ? doubtText : undefined}
+          autoFocus={priceDoubted}
           inputMode="numeric"
           autoComplete="off"
           className="flex-1"
@@ -169,6 +223,7 @@ export function LineModal({line, lines, kind, onDone, onClose}: Props) {
         role={role}
         kind={kind}
       />
+      {!isNew && roles}
       {scanning && (
         <BarcodeScannerModal
           lineName={getValues('name')}

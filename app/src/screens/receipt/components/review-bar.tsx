@@ -53,7 +53,11 @@ export function ReviewBar({draft, busy, onChange, onRegister}: Props) {
       </Pressable>
       {correcting && (
         <PrintedTotalModal
+          title={t('entry.review.printedTitle')}
+          hint={t('entry.review.printedHint')}
+          confirmLabel={t('common.done')}
           yen={printedYen}
+          frame={draft.frames?.total}
           onClose={() => setCorrecting(false)}
           onDone={yen => {
             setCorrecting(false);

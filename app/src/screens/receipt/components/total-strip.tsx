@@ -12,6 +12,7 @@ import {Button} from '../../../components/button';
 import {Icon} from '../../../components/icon';
 import type {Action} from '../../../components/status';
 import type {Draft, DraftChange} from '../../../models/draft';
+import {PaperCrop} from '../../entry/photo/paper-crop';
 import {useAdjusting} from '../use-adjusting';
 
 interface StripProps {
@@ -65,15 +66,23 @@ export function TotalStrip({draft, onChange}: Props) {
   }
   if (readings.length > 1 || (draft.totalDoubted && !isMismatch(draft))) {
     const isChoice = readings.length > 1;
+    const frame = draft.frames?.total;
     return (
-      <Strip
-        warns
-        message={t(isChoice ? 'entry.total.which' : 'entry.total.doubted')}
-        actions={readings.map(yen => ({
-          label: isChoice ? formatYen(yen) : t('entry.total.confirm'),
-          onPress: () => onChange(current => withPrintedTotal(current, yen)),
-        }))}
-      />
+      <>
+        {frame && (
+          <View className="bg-amber/10 px-2 pt-2">
+            <PaperCrop slim frame={frame} />
+          </View>
+        )}
+        <Strip
+          warns
+          message={t(isChoice ? 'entry.total.which' : 'entry.total.doubted')}
+          actions={readings.map(yen => ({
+            label: isChoice ? formatYen(yen) : t('entry.total.confirm'),
+            onPress: () => onChange(current => withPrintedTotal(current, yen)),
+          }))}
+        />
+      </>
     );
   }
   const mismatch = missing > 0 ? 'linesShort' : 'linesOver';

@@ -85,3 +85,8 @@ export async function register(answer?) {
   }
   await screen.findByTestId('points-earned');
 }
+
+export async function removeLine(name) {
+  await press(new RegExp(`^${name}`));
+  await press('Remove line');
+}
