@@ -47,7 +47,9 @@ test('a shop brings its category and payment, the pad adds, and another entry ca
   for (const key of ['1', '6', '00', 'Plus', '1', '6']) {
     await press(key);
   }
-  expect(await screen.findByTestId('twin')).toHaveTextContent(/10 Mar · ひだまり · ¥1,616/);
+  expect(await screen.findByTestId('twin')).toHaveTextContent(
+    /10 Mar · ひだまり · ¥1,616/,
+  );
   await press('Minus');
   await press('6');
   expect(screen.queryByTestId('twin')).toBeNull();
@@ -68,6 +70,8 @@ test('a copy is a new entry of today', async () => {
   const {book, categoryId, own} = await openWithEntry('2027-03-02');
   await press(/ひだまり/);
   await sees('Card');
+  await sees('Special');
+  await sees('Gifts & social');
   await press(/Starts a new entry/);
   await press('0');
   await press('Save');

@@ -24,7 +24,8 @@ function Review({draft}: {draft: Draft}) {
   const {change, unstored} = useDraft(draft.entryId);
   const [discarding, setDiscarding] = useState(false);
   const {entryId, photoName, date} = draft;
-  const {check, saving, registerAs, question, replacing} = useRegistering(draft);
+  const {check, saving, registerAs, question, replacing} =
+    useRegistering(draft);
   useNameLookUps(draft);
 
   return (

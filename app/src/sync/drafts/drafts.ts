@@ -185,13 +185,17 @@ export function createDrafts(parts: DraftParts) {
     },
 
     /** The one way from the pile into the book. */
-    async register(draft: Draft, content: EntryContent, replaces?: BookEntry): Promise<void> {
+    async register(
+      draft: Draft,
+      content: EntryContent,
+      replaces?: BookEntry,
+    ): Promise<void> {
       await entries.add({
         id: draft.entryId,
         content,
         photoName: draft.photoName,
         corrections: correctionsOf(draft),
-replaces,
+        replaces,
       });
       await discard(draft.entryId);
     },

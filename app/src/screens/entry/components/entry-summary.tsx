@@ -5,6 +5,7 @@ import {AppText} from '../../../components/app-text';
 import {Badge} from '../../../components/badge';
 import {Card} from '../../../components/card';
 import {CategoryTile} from '../../../components/category-tile';
+import {CountingBadge} from '../../../components/counting-badge';
 import {UnsentBadge} from '../../../components/unsent-badge';
 import {useBook} from '../../../context/book.context';
 import {useDateText} from '../../../hooks/use-date-text';
@@ -21,7 +22,11 @@ export function EntrySummary({entry}: {entry: BookEntry}) {
   const dateText = useDateText();
   const {kind, refund, status, totalYen, storeName, memo} = entry;
   const comesIn = kind === 'income' || refund;
-  const shares = yenByCategory([{...entry, refund: false}], kind, categoryOf);
+  const shares = yenByCategory(
+    [{...entry, refund: false, counting: 'ordinary'}],
+    kind,
+    categoryOf,
+  );
   const used = categories.filter(({id}) => shares.has(id));
 
   return (
@@ -58,12 +63,7 @@ export function EntrySummary({entry}: {entry: BookEntry}) {
                 label={t(`common.payments.${entry.payment}`)}
               />
             )}
-            {entry.counting !== 'ordinary' && (
-              <Badge
-                status="warning"
-                label={t(`common.countings.${entry.counting}`)}
-              />
-            )}
+            <CountingBadge counting={entry.counting} />
             {status !== 'registered' && <UnsentBadge status={status} />}
           </View>
         </View>

@@ -26,9 +26,7 @@ export function TwinNotice({twin, replacing, children}: Props) {
   const message = t(replacing ? 'forms.twin.replacing' : 'forms.twin.warning');
   useAnnouncement(message);
   return (
-    <View
-      aria-live="polite"
-      className={`gap-1.5 rounded-card p-2 ${tint}`}>
+    <View aria-live="polite" className={`gap-1.5 rounded-card p-2 ${tint}`}>
       <View className="flex-row items-center gap-2 px-1">
         <Icon
           name={replacing ? 'swap-horizontal' : 'copy-outline'}
@@ -56,12 +54,19 @@ export function TwinStrip({twin}: Pick<Props, 'twin'>) {
   const message = t('forms.twin.warning');
   useAnnouncement(message);
   return (
-    <View testID="twin" aria-live="polite" className="-my-1 flex-row items-center gap-2 rounded-card bg-amber/10 px-3 py-1">
+    <View
+      testID="twin"
+      aria-live="polite"
+      className="-my-1 flex-row items-center gap-2 rounded-card bg-amber/10 px-3 py-1">
       <Icon name="copy-outline" tone="warning" size={18} />
       <View className="flex-1">
         <AppText variant="action">{message}</AppText>
         <AppText variant="note">
-          {[dateText.short(date), storeName ?? (memo || category.label), formatYen(totalYen)].join(' · ')}
+          {[
+            dateText.short(date),
+            storeName ?? (memo || category.label),
+            formatYen(totalYen),
+          ].join(' · ')}
         </AppText>
       </View>
     </View>
