@@ -106,14 +106,18 @@ export function useFieldTexts(
     const value: Fields[Field] | undefined = version[field];
     const isPlain =
       !value || dequal(value, []) || field === 'kind' || value === 'ordinary';
-    if (
-      value === undefined ||
-      (other ? dequal(value, other[field]) : isPlain)
-    ) {
+    const rival: Fields[Field] | undefined = other?.[field];
+    if (value === undefined || (other ? dequal(value, rival) : isPlain)) {
       return [];
     }
     const [label, textOf] = texts[field];
-    return [{label, text: textOf(value) || t('unsent.fields.empty')}];
+    const text = textOf(value);
+    // Having no category reads the same as Uncategorised.
+    return field === 'categoryId' &&
+      rival !== undefined &&
+      text === textOf(rival)
+      ? []
+      : [{label, text: text || t('unsent.fields.empty')}];
   }
 
   return (Object.keys(texts) as (keyof Fields)[]).flatMap(rowOf);
