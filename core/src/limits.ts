@@ -8,6 +8,7 @@ export const LIMITS = {
   categoryNameLength: 20,
   patientNameLength: 10,
   categories: 200,
+  budgetsPerCategory: 600,
   recurringEntries: 200,
   searchLength: 100,
   searchExclusions: 200,

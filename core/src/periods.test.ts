@@ -4,6 +4,8 @@ import {
   isInPeriod,
   monthsCovering,
   periodContaining,
+  periodMonth,
+  periodOfMonth,
   shiftPeriod,
 } from './periods';
 
@@ -39,6 +41,7 @@ it('puts every day in exactly one period, with no gaps', () => {
           [-1, 0, 1].map(step => isInPeriod(day, shiftPeriod(period, step))),
         ).toEqual([false, true, false]);
         expect(shiftPeriod(period, 1).from).toBe(addDays(period.to, 1));
+        expect(periodOfMonth(periodMonth(period), startDay)).toEqual(period);
       },
     ),
   );
@@ -51,3 +54,12 @@ it('names every month that a range touches', () => {
     '2027-01',
   ]);
 });
+
+it.each([
+  ['2027-05-18', 25, '2027-05'],
+  ['2027-05-18', 15, '2027-05'],
+  ['2027-05-18', 16, '2027-06'],
+  ['2027-12-25', 25, '2028-01'],
+])('heads %s, with a start on day %i, as %s', (day, startDay, month) =>
+  expect(periodMonth(periodContaining(day, startDay))).toBe(month),
+);

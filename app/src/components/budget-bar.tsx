@@ -1,4 +1,4 @@
-import {budgetLevel} from '@tsumoreshi/core/book/budget-status';
+import {budgetLevel, type BudgetUse} from '@tsumoreshi/core/book/budget-status';
 import {formatYen} from '@tsumoreshi/core/money';
 import type {TFunction} from 'i18next';
 import {ProgressBar} from './progress-bar';
@@ -9,13 +9,7 @@ const LOOKS = {
   over: {fill: 'alarm', status: 'danger', tone: 'danger', icon: 'alert-circle'},
 } as const;
 
-export interface BudgetUse {
-  spentYen: number;
-  budgetYen: number;
-}
-
-export const budgetLook = ({spentYen, budgetYen}: BudgetUse) =>
-  LOOKS[budgetLevel(spentYen, budgetYen)];
+export const budgetLook = (use: BudgetUse) => LOOKS[budgetLevel(use)];
 
 /** "¥9,000 left" or "¥500 over". */
 export const remainderText = (

@@ -8,6 +8,7 @@ import type {BookEntry} from '../models/book-entry';
 import {AppText} from './app-text';
 import {Badge} from './badge';
 import {CategoryTile} from './category-tile';
+import {COUNTING_ICONS} from './counting-icons';
 import {ListRow} from './list-card';
 import {UnsentBadge} from './unsent-badge';
 
@@ -51,7 +52,7 @@ export const EntryRow = memo(function Row({entry, dateText}: Props) {
           )}
           {entry.counting !== 'ordinary' && (
             <Badge
-              icon={entry.counting === 'special' ? 'diamond' : 'eye-off'}
+              icon={COUNTING_ICONS[entry.counting]}
               label={t(`common.countings.${entry.counting}`)}
             />
           )}

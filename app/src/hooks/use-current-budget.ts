@@ -1,4 +1,3 @@
-import {totalsOf} from '@tsumoreshi/core/book/totals';
 import {useBudgets} from './use-budgets';
 import {useCurrentPeriod} from './use-current-period';
 import {useEntries} from './use-entries';
@@ -12,6 +11,6 @@ export function useCurrentBudget() {
   const budgets = useBudgets(period).data;
   return {
     loaded,
-    standing: {period, today, totals: totalsOf(loaded.entries), budgets},
+    standing: {period, today, entries: loaded.entries, budgets},
   };
 }

@@ -18,12 +18,8 @@ export const useProfile = () => useRecords(profileOf);
 export function useChangeProfile() {
   const {settings} = useSync().book;
   return useMutation({
-    async mutationFn({monthStartDay, ...own}: ProfileChange) {
-      await settings.save('profile', ONLY, own);
-      if (monthStartDay) {
-        await settings.save('book', ONLY, {monthStartDay});
-      }
-    },
+    mutationFn: (change: Omit<ProfileChange, 'monthStartDay'>) =>
+      settings.save('profile', ONLY, change),
   });
 }
 

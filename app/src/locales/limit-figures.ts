@@ -10,6 +10,7 @@ export const LIMIT_FIGURES = {
   last: LIMITS.lastDate.slice(0, 4),
   days: LIMITS.receiptAgeDays,
   categories: LIMITS.categories,
+  budgets: LIMITS.budgetsPerCategory,
   recurring: LIMITS.recurringEntries,
   rows: groupDigits(LIMITS.importRows),
   bodyMegabytes: LIMITS.jsonBytes / MEGABYTE,

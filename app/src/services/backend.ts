@@ -8,7 +8,7 @@ import type {Book, BookChange} from '@tsumoreshi/core/api/books';
 import type {
   Budget,
   BudgetChange,
-  BudgetKey,
+  BudgetClearing,
 } from '@tsumoreshi/core/api/budgets';
 import type {
   Category,
@@ -50,6 +50,7 @@ import type {
   SearchQuery,
 } from '@tsumoreshi/core/api/search';
 import type {Language} from '@tsumoreshi/core/book/starter-categories';
+import type {MonthKey} from '@tsumoreshi/core/dates';
 import type {TokenSource} from '../middleware/bearer.middleware';
 import type {FilePart} from './device/files';
 
@@ -95,13 +96,13 @@ export interface MemberApi {
   /** DELETE /categories/:id */
   deleteCategory(id: string): Promise<void>;
 
-  /** GET /budgets */
-  listBudgets(): Promise<Budget[]>;
+  /** GET /budgets: those that hold in the period named for `month`, or else in the present one. */
+  listBudgets(month?: MonthKey): Promise<Budget[]>;
   /** PUT /budgets */
   setBudget(change: Repeatable<BudgetChange>): Promise<Budget>;
   /** POST /budgets/clear. Succeeds also when there is no such budget. */
-  clearBudget(key: Repeatable<BudgetKey>): Promise<void>;
-  /** DELETE /budgets/:id */
+  clearBudget(key: Repeatable<BudgetClearing>): Promise<void>;
+  /** DELETE /budgets/:id. Removes that category's budget from every period. */
   deleteBudget(id: string): Promise<void>;
 
   /** GET /entries */

@@ -73,7 +73,7 @@ export function createMemberApi(send: Send): MemberApi {
       put('/categories/order', categorySchema.array(), order),
     deleteCategory: id => remove(`/categories/${id}`, SLOW),
 
-    listBudgets: () => get('/budgets', budgetSchema.array()),
+    listBudgets: month => get('/budgets', budgetSchema.array(), {month}),
     setBudget: change => put('/budgets', budgetSchema, change),
     clearBudget: json => send('POST', '/budgets/clear', asNothing, {json}),
     deleteBudget: id => remove(`/budgets/${id}`),

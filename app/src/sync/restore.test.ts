@@ -66,7 +66,7 @@ describe('a server that goes back to a backup', () => {
       icon: 'paw',
       hidden: false,
     });
-    await phone.saveSetting('budget', categoryId, {categoryId, amountYen: 900});
+    await phone.saveBudget({categoryId, amountYen: 900});
     await phone.saveSetting('profile', ONLY, {reviewSharing: false});
     await api.deleteEntry(kept.id);
     await phone.add(manual({categoryId}));
@@ -108,7 +108,7 @@ describe('a server that goes back to a backup', () => {
 
   test("does not let a queued setting replace another phone's unasked", async () => {
     phone.network.setOnline(false);
-    await phone.saveSetting('budget', 'overall', {
+    await phone.saveBudget({
       categoryId: null,
       amountYen: 1,
     });

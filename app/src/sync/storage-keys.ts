@@ -14,6 +14,9 @@ export const outboxPrefix = (accountKey: string) => `outbox/${accountKey}/`;
 /** Likewise for the receipts that are not registered yet. */
 export const draftPrefix = (accountKey: string) => `draft/${accountKey}/`;
 
+export const firstRunKey = (accountKey: string, bookKey: string) =>
+  `first-run/1/${accountKey}/${bookKey}`;
+
 /** What follows the prefix, for the keys that have it. */
 export const namesUnder = (prefix: string, keys: string[]): string[] =>
   keys

@@ -22,6 +22,7 @@ export const ERROR_STATUS = {
   card_rejected: 422,
   category_protected: 422,
   too_many_categories: 422,
+  too_many_budgets: 422,
   too_many_recurring: 422,
   too_many_rows: 422,
   receipt_in_future: 422,

@@ -6,6 +6,7 @@ import {
   memo,
   monthKey,
   name,
+  payment,
   positiveYen,
   revision,
 } from './fields';
@@ -20,10 +21,16 @@ export const recurringFields = z.object({
   categoryId: id,
   storeName: name.nullable(),
   memo,
+  payment: payment.nullable(),
   dayOfMonth: z.int().min(1).max(MONTH_END),
+  /** On a bank holiday it keeps its date, or moves to the working day before or after. */
+  onHoliday: z.enum(['keep', 'before', 'after']),
   startMonth: monthKey,
   endMonth: monthKey.nullable(),
 });
+
+/** The fields that a new rule may leave out. */
+export const RULE_DEFAULTS = {payment: null, onHoliday: 'keep'} as const;
 
 export const recurringChangeSchema = recurringFields.refine(
   rule => rule.endMonth === null || rule.endMonth >= rule.startMonth,
@@ -33,6 +40,8 @@ export const recurringChangeSchema = recurringFields.refine(
 /** `nextDate` is null once the last occurrence has been made. */
 export const recurringSchema = recurringFields.extend({
   id,
+  payment: recurringFields.shape.payment.default(RULE_DEFAULTS.payment),
+  onHoliday: recurringFields.shape.onHoliday.default(RULE_DEFAULTS.onHoliday),
   nextDate: day.nullable(),
   /** The months whose entries it has made, including any that were deleted since. */
   madeMonths: z.array(monthKey).default([]),

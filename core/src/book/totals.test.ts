@@ -33,3 +33,20 @@ it("takes category figures from an entry's lines", () => {
     clothes: -2_550,
   });
 });
+
+it.each([
+  [undefined, 1],
+  ['special', 20],
+  ['year', 21],
+  ['all', 321],
+])('takes in what counts in the scope %s', (scope, yen) => {
+  const entries = [
+    entry(1, {counting: 'ordinary'}),
+    entry(20, {counting: 'special'}),
+    entry(300, {counting: 'excluded'}),
+  ];
+  expect([
+    totalsOf(entries, scope).expenseYen,
+    totalsByCategory(entries, 'expense', scope).get(null),
+  ]).toEqual([yen, yen]);
+});

@@ -1,11 +1,15 @@
+import {v5 as uuidFrom} from 'uuid';
 import type {EntryContent} from '../api/entries';
-import type {RecurringChange} from '../api/recurring';
-import type {Day} from '../dates';
+import type {Recurring} from '../api/recurring';
+import type {Occurrence} from './occurrences';
 
+/** Its id follows from the rule and the month, so one that a restored server makes again is the one that phones hold. */
 export const occurrenceEntry = (
-  rule: RecurringChange,
-  date: Day,
-): EntryContent => ({
+  rule: Recurring,
+  {month, date}: Occurrence,
+): EntryContent & {id: string; recurringId: string} => ({
+  id: uuidFrom(month, rule.id),
+  recurringId: rule.id,
   kind: rule.kind,
   source: 'manual',
   date,
@@ -14,7 +18,7 @@ export const occurrenceEntry = (
   categoryId: rule.categoryId,
   memo: rule.memo,
   refund: false,
-  payment: null,
+  payment: rule.payment,
   counting: 'ordinary',
   lines: [],
 });

@@ -1,17 +1,47 @@
 import type {RecurringChange} from '../api/recurring';
-import {addMonths, lastDayOf, monthOf, type Day, type MonthKey} from '../dates';
+import {
+  addDays,
+  addMonths,
+  lastDayOf,
+  monthOf,
+  type Day,
+  type MonthKey,
+} from '../dates';
+import {isBankHoliday} from '../holidays';
 import {LIMITS} from '../limits';
 
 export type Schedule = Pick<
   RecurringChange,
-  'dayOfMonth' | 'startMonth' | 'endMonth'
+  'dayOfMonth' | 'onHoliday' | 'startMonth' | 'endMonth'
 >;
 
+export type Timing = Pick<Schedule, 'dayOfMonth' | 'onHoliday'>;
+
+/** A bank holiday can move the date out of the month that it is for. */
+export interface Occurrence {
+  month: MonthKey;
+  date: Day;
+}
+
+function movedOffHoliday(day: Day, step: number): Day {
+  let moved = day;
+  while (isBankHoliday(moved)) {
+    moved = addDays(moved, step);
+  }
+  return moved < LIMITS.firstDate || moved > LIMITS.lastDate ? day : moved;
+}
+
 /** Worked out afresh for each month, so that February does not pull March back to the 28th. */
-export function occurrenceIn(month: MonthKey, dayOfMonth: number): Day {
+export function occurrenceDate(
+  month: MonthKey,
+  {dayOfMonth, onHoliday}: Timing,
+): Day {
   const wanted = `${month}-${String(dayOfMonth).padStart(2, '0')}`;
   const last = lastDayOf(month);
-  return wanted < last ? wanted : last;
+  const day = wanted < last ? wanted : last;
+  return onHoliday === 'keep'
+    ? day
+    : movedOffHoliday(day, onHoliday === 'before' ? -1 : 1);
 }
 
 /**
@@ -22,16 +52,16 @@ export function planOccurrences(
   rule: Schedule,
   today: Day,
   madeMonths: ReadonlySet<MonthKey>,
-): {due: Day[]; nextDate: Day | null} {
-  const due: Day[] = [];
+): {due: Occurrence[]; nextDate: Day | null} {
+  const due: Occurrence[] = [];
   const end = rule.endMonth ?? monthOf(LIMITS.lastDate);
   for (let month = rule.startMonth; month <= end; month = addMonths(month, 1)) {
     if (!madeMonths.has(month)) {
-      const date = occurrenceIn(month, rule.dayOfMonth);
+      const date = occurrenceDate(month, rule);
       if (date > today) {
         return {due, nextDate: date};
       }
-      due.push(date);
+      due.push({month, date});
     }
   }
   return {due, nextDate: null};

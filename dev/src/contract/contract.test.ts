@@ -1,4 +1,5 @@
 import {accountContract} from './test/accounts';
+import {budgetContract} from './test/budgets';
 import {categoryContract} from './test/categories';
 import {changeContract} from './test/changes';
 import {entryContract} from './test/entries';
@@ -22,7 +23,8 @@ describe.each([
   afterAll(() => server.stop());
 
   describe('accounts', () => accountContract(server));
-  describe('categories and budgets', () => categoryContract(server));
+  describe('budgets', () => budgetContract(server));
+  describe('categories', () => categoryContract(server));
   describe('entries and photos', () => entryContract(server));
   describe('points', () => pointContract(server));
   describe('look-ups', () => lookUpContract(server));

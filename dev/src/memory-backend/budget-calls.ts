@@ -1,9 +1,15 @@
 import {
   budgetChangeSchema,
   budgetKeySchema,
+  budgetQuerySchema,
+  type Budget,
   type BudgetKey,
 } from '@tsumoreshi/core/api/budgets';
+import {budgetKeyText, budgetsIn} from '@tsumoreshi/core/book/budgets';
+import {planBudgetWrite} from '@tsumoreshi/core/book/writes/budgets';
 import {checkBudgetCategory} from '@tsumoreshi/core/book/writes/categories';
+import {dayInJapan} from '@tsumoreshi/core/dates';
+import {periodContaining, periodMonth} from '@tsumoreshi/core/periods';
 import {v4 as uuid} from 'uuid';
 import {
   allOf,
@@ -17,41 +23,53 @@ import {checked, refuse} from './refusals';
 
 export const budgetCalls: Calls<
   'listBudgets' | 'setBudget' | 'clearBudget' | 'deleteBudget'
-> = ({book}) => {
+> = ({book}, {clock}) => {
+  const all = () => allOf(book, 'budget');
   const find = (key: BudgetKey) =>
-    allOf(book, 'budget').find(({categoryId}) => categoryId === key.categoryId);
+    all().find(budget => budgetKeyText(budget) === budgetKeyText(key));
+  const drop = ({id}: Budget) => deleteRecord(book, 'budget', id);
 
   return {
-    listBudgets: async () => allOf(book, 'budget'),
+    listBudgets: async month =>
+      budgetsIn(
+        all(),
+        checked(budgetQuerySchema, {month}).month ??
+          periodMonth(
+            periodContaining(
+              dayInJapan(clock.now()),
+              book.settings.monthStartDay,
+            ),
+          ),
+      ),
 
     async setBudget({operationId, ...input}) {
       const change = checked(budgetChangeSchema, input);
       checkBudgetCategory(allOf(book, 'category'), change.categoryId);
-      changeBookOnce(book, operationId, () =>
+      const {fields, current, replaced} = planBudgetWrite(all(), change);
+      changeBookOnce(book, operationId, () => {
+        replaced.forEach(drop);
         putRecord(book, 'budget', {
           id: uuid(),
           revision: 0,
-          ...find(change),
-          ...change,
-        }),
-      );
-      return find(change) ?? refuse('not_found');
+          ...current,
+          ...fields,
+        });
+      });
+      return find(fields) ?? refuse('not_found');
     },
 
     async clearBudget({operationId, ...input}) {
       const budget = find(checked(budgetKeySchema, input));
-      changeBookOnce(
-        book,
-        operationId,
-        () => budget && deleteRecord(book, 'budget', budget.id),
-      );
+      changeBookOnce(book, operationId, () => budget && drop(budget));
     },
 
     async deleteBudget(id) {
-      if (!book.records.budget.has(id)) {
-        refuse('not_found');
-      }
-      changeBook(book, () => deleteRecord(book, 'budget', id));
+      const {categoryId} = book.records.budget.get(id) ?? refuse('not_found');
+      changeBook(book, () =>
+        all()
+          .filter(budget => budget.categoryId === categoryId)
+          .forEach(drop),
+      );
     },
   };
 };

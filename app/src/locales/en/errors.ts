@@ -36,6 +36,7 @@ export const errors = {
     card_rejected: '{{reason}}',
     category_protected: 'Uncategorised cannot be deleted or hidden.',
     too_many_categories: 'A book can have up to {{categories}} categories.',
+    too_many_budgets: 'A budget can be set for up to {{budgets}} periods.',
     too_many_recurring:
       'A book can have up to {{recurring}} recurring entries.',
     too_many_rows: 'A file can have up to {{rows}} rows.',

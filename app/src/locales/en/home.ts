@@ -12,6 +12,28 @@ export const home = {
     daysLeft_other: '{{count}} days to go',
     used: '{{percent}}% used',
     set: 'Set a budget',
+    setAside: '{{yen}} set aside for bills still due',
+    short: '{{yen}} of bills still due will leave you {{short}} over',
+  },
+  special: {
+    expense: 'Special spending, kept apart',
+    income: 'Special income, kept apart',
+  },
+  firstSteps: {
+    title: 'Set up your book',
+    dismiss: 'Close these suggestions',
+    payday: {
+      title: 'Start your month on payday',
+      note: 'Totals then run from pay to pay',
+    },
+    budget: {
+      title: 'Decide on a budget',
+      note: 'See what you can spend each day',
+    },
+    import: {
+      title: 'Bring in your records',
+      note: 'From another app, a card or PayPay',
+    },
   },
   unlinked: 'Receipts earn no points without one.',
   watch: 'Budgets to watch',

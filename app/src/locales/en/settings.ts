@@ -8,19 +8,29 @@ export const settings = {
   budgets: {
     title: 'Budget',
     note: 'Overall and by category',
-    intro: 'The same budget applies to each period. This one is {{period}}.',
     overall: 'Overall budget',
     byCategory: 'By category (optional)',
     exceeds:
       'The category budgets come to {{yen}}, which is more than the overall budget.',
     spent: '{{yen}} spent',
     set: 'Set',
+    none: 'No budget',
     amount: 'Amount per period',
+    suggestion_one: 'Use a recent month’s: {{yen}}',
+    suggestion_other: 'Use the {{count}}-month average: {{yen}}',
+    span: 'When it holds',
+    spans: {onward: 'From {{month}} on', once: '{{month}} only'},
+    spanNotes: {
+      onward: 'Earlier months keep the budget that they had.',
+      once: 'Other months keep their usual budget.',
+    },
+    changesIn: 'It holds until your change for {{month}} takes over.',
+    backToUsual: 'Go back to the usual budget',
     remove: 'Remove this budget',
   },
   monthStart: {
     title: 'Month start day',
-    period: 'This period',
+    period: 'This period ({{month}})',
     points: 'Points always follow the calendar month.',
   },
   categories: {

@@ -160,6 +160,12 @@ export const transfer = {
     day: 'Repeats on',
     onDay: 'Day {{day}}',
     monthEnd: 'Month end',
+    onHoliday: 'On a weekend or bank holiday',
+    holidayMoves: {
+      keep: 'Keep the date',
+      before: 'The working day before',
+      after: 'The working day after',
+    },
     shortMonths: 'In a month without this day, it falls on the last day.',
     start: 'Starts',
     end: 'Ends',

@@ -41,6 +41,7 @@ export const errors: Japanese<typeof english> = {
     card_rejected: '{{reason}}',
     category_protected: '「未分類」は削除も非表示もできません。',
     too_many_categories: 'カテゴリは{{categories}}個までです。',
+    too_many_budgets: '1つの予算に設定できる月は{{budgets}}件までです。',
     too_many_recurring: '毎月の記録は{{recurring}}件までです。',
     too_many_rows: '取り込めるのは{{rows}}行までです。',
     receipt_in_future: '未来の日付のレシートは登録できません。',

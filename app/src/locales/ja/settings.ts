@@ -11,19 +11,27 @@ export const settings: Japanese<typeof english> = {
   budgets: {
     title: '予算',
     note: '全体とカテゴリ別',
-    intro:
-      '設定した予算は、毎月そのまま使われます。\n今の期間は{{period}}です。',
     overall: '全体の予算',
     byCategory: 'カテゴリ別（任意）',
     exceeds: 'カテゴリ別予算の合計（{{yen}}）が全体の予算を超えています。',
     spent: '支出 {{yen}}',
     set: '設定',
+    none: '予算なし',
     amount: '1か月の予算',
+    suggestion_other: '過去{{count}}か月の平均 {{yen}} にする',
+    span: '予算を使う期間',
+    spans: {onward: '{{month}}から毎月', once: '{{month}}のみ'},
+    spanNotes: {
+      onward: 'それより前の月の予算は変わりません。',
+      once: 'ほかの月は、いつもの予算のままです。',
+    },
+    changesIn: '{{month}}からは、設定済みの内容に切り替わります。',
+    backToUsual: 'いつもの予算に戻す',
     remove: 'この予算を削除',
   },
   monthStart: {
     title: '月の開始日',
-    period: '今の期間',
+    period: '今の期間（{{month}}）',
     points: 'ポイントは常に1日〜末日で数えます。',
   },
   categories: {

@@ -151,6 +151,12 @@ export const transfer: Japanese<typeof english> = {
     day: '毎月の記録日',
     onDay: '{{day}}日',
     monthEnd: '月末',
+    onHoliday: '土日・祝日・年末年始のとき',
+    holidayMoves: {
+      keep: '日付を変えない',
+      before: '前の営業日',
+      after: '次の営業日',
+    },
     shortMonths: 'この日がない月は、末日に記録します。',
     start: '開始月',
     end: '終了月',

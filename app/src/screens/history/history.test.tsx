@@ -40,9 +40,9 @@ it('starts the month on the 25th on Home and in every view', async () => {
   expect(screen.queryByLabelText(/24 Mar/)).toBeNull();
   await press('Graph', 'radio');
   await expectRing('Spending ¥2,000');
-  await expectLabel('Mar 2027, ¥2,000');
+  await expectLabel('Apr 2027, ¥2,000');
 
-  await press('Feb 2027, ¥1,000');
+  await press('Mar 2027, ¥1,000');
   await expectText('25 Feb–24 Mar');
   await expectRing('Spending ¥1,000');
 });
@@ -65,7 +65,7 @@ it("keeps an entry made in a period's last minute in that period alone", async (
   await expectText('25 Apr–24 May');
   await expectText('No entries in this period.');
   await press('Graph', 'radio');
-  for (const bar of ['Feb 2027, ¥0', 'Mar 2027, ¥500', 'Apr 2027, ¥0']) {
+  for (const bar of ['Mar 2027, ¥0', 'Apr 2027, ¥500', 'May 2027, ¥0']) {
     await expectLabel(bar);
   }
 });

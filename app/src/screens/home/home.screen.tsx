@@ -16,6 +16,7 @@ import {AddButtons} from './components/add-buttons';
 import {BudgetCard} from './components/budget-card';
 import {BudgetsToWatch} from './components/budgets-to-watch';
 import {FailedNotice} from './components/failed-notice';
+import {FirstSteps} from './components/first-steps';
 import {PointTiles} from './components/point-tiles';
 import {RecentEntries} from './components/recent-entries';
 import {useWallpaperRoom} from './use-wallpaper-room';
@@ -60,6 +61,7 @@ export function HomeScreen() {
         {state === 'ready' && (
           <RecentEntries period={period} entries={entries} />
         )}
+        <FirstSteps />
       </ScrollView>
     </Screen>
   );

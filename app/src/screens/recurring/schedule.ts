@@ -4,11 +4,17 @@ import {
   type Day,
   type MonthKey,
 } from '@tsumoreshi/core/dates';
-import {occurrenceIn} from '@tsumoreshi/core/recurring/occurrences';
+import {
+  occurrenceDate,
+  type Timing,
+} from '@tsumoreshi/core/recurring/occurrences';
 
-/** A day that has passed starts next month, since the member has probably entered this month's by hand. */
-export const firstMonthAhead = (dayOfMonth: number, today: Day): MonthKey =>
-  addMonths(
-    monthOf(today),
-    occurrenceIn(monthOf(today), dayOfMonth) < today ? 1 : 0,
-  );
+/** The first month whose date has not passed, since the member has probably entered the others by hand. */
+export function firstMonthAhead(timing: Timing, today: Day): MonthKey {
+  // A holiday may have moved last month's into this one.
+  let month = addMonths(monthOf(today), -1);
+  while (occurrenceDate(month, timing) < today) {
+    month = addMonths(month, 1);
+  }
+  return month;
+}

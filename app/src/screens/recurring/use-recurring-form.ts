@@ -3,10 +3,12 @@ import {
   text,
   typedNumber,
   type Kind,
+  type Payment,
 } from '@tsumoreshi/core/api/fields';
 import {
   recurringChangeSchema,
   recurringFields,
+  RULE_DEFAULTS,
   type Recurring,
 } from '@tsumoreshi/core/api/recurring';
 import {dayOfMonth, monthOf, type MonthKey} from '@tsumoreshi/core/dates';
@@ -46,12 +48,19 @@ export function useRecurringForm(rule?: Recurring) {
     storeName: rule?.storeName ?? '',
     memo: rule?.memo ?? '',
     dayOfMonth: rule?.dayOfMonth ?? dayOfMonth(today),
+    payment: rule?.payment ?? RULE_DEFAULTS.payment,
+    onHoliday: rule?.onHoliday ?? RULE_DEFAULTS.onHoliday,
     startMonth: rule?.startMonth ?? monthOf(today),
     endMonth: rule?.endMonth ?? null,
   });
   const {setValue} = form;
   // Until the member chooses a first month, it follows the day.
   const startChosen = useRef(rule !== undefined);
+  function followDay() {
+    if (!startChosen.current) {
+      setValue('startMonth', firstMonthAhead(form.getValues(), today), EDIT);
+    }
+  }
 
   return {
     form,
@@ -64,10 +73,13 @@ export function useRecurringForm(rule?: Recurring) {
     setCategory: (id: string) => setValue('categoryId', id, EDIT),
     setDay(day: number) {
       setValue('dayOfMonth', day, EDIT);
-      if (!startChosen.current) {
-        setValue('startMonth', firstMonthAhead(day, today), EDIT);
-      }
+      followDay();
     },
+    setOnHoliday(move: Recurring['onHoliday']) {
+      setValue('onHoliday', move, EDIT);
+      followDay();
+    },
+    setPayment: (way: Payment | null) => setValue('payment', way, EDIT),
     setStart(month: MonthKey) {
       startChosen.current = true;
       setValue('startMonth', month, EDIT);

@@ -1,9 +1,9 @@
-import type {Budget} from '@tsumoreshi/core/api/budgets';
-import {totalOfKind} from '@tsumoreshi/core/book/totals';
+import {categoryBudgetUse} from '@tsumoreshi/core/book/budget-status';
+import type {PeriodBudget} from '@tsumoreshi/core/book/budgets';
 import {formatYen, sumOf} from '@tsumoreshi/core/money';
+import type {Period} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/app-text';
 import {CategoryTile} from '../../components/category-tile';
 import {IconTile} from '../../components/icon';
 import {Loaded} from '../../components/loaded';
@@ -12,34 +12,43 @@ import {RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
 import {useBook} from '../../context/book.context';
 import {useBudgets} from '../../hooks/use-budgets';
-import {useCurrentPeriod} from '../../hooks/use-current-period';
-import {useDateText} from '../../hooks/use-date-text';
-import {useEntries} from '../../hooks/use-entries';
-import {yenByCategory} from '../../utils/yen-by-category';
+import {usePeriodChoice} from '../../hooks/use-period-choice';
+import {PeriodStepper} from '../history/components/period-stepper';
 import {BudgetModal, type BudgetTarget} from './budget.modal';
 import {BudgetRow} from './components/budget-row';
+import {useBudgetSpending} from './use-budget-spending';
 
-function BudgetList({budgets}: {budgets: Budget[]}) {
+function BudgetList({
+  period,
+  budgets,
+}: {
+  period: Period;
+  budgets: PeriodBudget[];
+}) {
   const {t} = useTranslation();
-  const dateText = useDateText();
-  const {categories, categoryOf} = useBook();
-  const period = useCurrentPeriod();
-  const {entries, state} = useEntries(period);
+  const {categories} = useBook();
+  const spending = useBudgetSpending([period])?.[0];
   const [editing, setEditing] = useState<BudgetTarget | null>(null);
 
   const budgetOf = (categoryId: string | null) =>
     budgets.find(budget => budget.categoryId === categoryId);
-  const spent = new Map<string | null, number>([
-    [null, totalOfKind(entries, 'expense')],
-    ...yenByCategory(entries, 'expense', categoryOf),
-  ]);
-  const rowFor = (categoryId: string | null, title: string) => ({
-    title,
-    budgetYen: budgetOf(categoryId)?.amountYen,
-    spentYen: state === 'ready' ? (spent.get(categoryId) ?? 0) : undefined,
-    onPress: () =>
-      setEditing({title, categoryId, budget: budgetOf(categoryId)}),
-  });
+
+  function rowFor(categoryId: string | null, title: string) {
+    const budget = budgetOf(categoryId);
+    const spentYen = spending?.spent.get(categoryId) ?? 0;
+    const use = budget && spending && {spentYen, budgetYen: budget.amountYen};
+    return {
+      title,
+      budget,
+      spentYen,
+      use:
+        use && categoryId
+          ? categoryBudgetUse(categoryId, use, spending.entries)
+          : use,
+      onPress: () => setEditing({title, categoryId, period, budget}),
+    };
+  }
+
   const overallYen = budgetOf(null)?.amountYen ?? Infinity;
   const sharedOutYen = sumOf(budgets, budget =>
     budget.categoryId === null ? 0 : budget.amountYen,
@@ -47,9 +56,6 @@ function BudgetList({budgets}: {budgets: Budget[]}) {
 
   return (
     <>
-      <AppText tone="muted">
-        {t('settings.budgets.intro', {period: dateText.period(period)})}
-      </AppText>
       <RowGroup>
         <BudgetRow
           tile={<IconTile name="wallet-outline" />}
@@ -85,10 +91,13 @@ function BudgetList({budgets}: {budgets: Budget[]}) {
 
 export function BudgetsScreen() {
   const {t} = useTranslation();
+  const choice = usePeriodChoice();
+  const {period} = choice;
   return (
     <Screen back title={t('settings.budgets.title')}>
-      <Loaded query={useBudgets(useCurrentPeriod())}>
-        {budgets => <BudgetList budgets={budgets} />}
+      <PeriodStepper {...choice} />
+      <Loaded query={useBudgets(period)}>
+        {budgets => <BudgetList period={period} budgets={budgets} />}
       </Loaded>
     </Screen>
   );

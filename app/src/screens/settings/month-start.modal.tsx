@@ -1,5 +1,5 @@
 import {LIMITS} from '@tsumoreshi/core/limits';
-import {periodContaining} from '@tsumoreshi/core/periods';
+import {periodContaining, periodMonth} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,19 +8,26 @@ import {GridChoice} from '../../components/grid-choice';
 import {Sheet} from '../../components/sheet';
 import {useBook} from '../../context/book.context';
 import {useDateText} from '../../hooks/use-date-text';
-import {useChangeProfile} from '../../hooks/use-profile';
 import {useToday} from '../../hooks/use-today';
+import {useChangeMonthStart} from './use-change-month-start';
 
 const DAYS = Array.from({length: LIMITS.lastMonthStartDay}, (_, at) => at + 1);
 
-export function MonthStartModal({onClose}: {onClose: () => void}) {
+interface Props {
+  onClose: () => void;
+  /** In place of `onClose`. */
+  onSaved?: () => void;
+}
+
+export function MonthStartModal({onClose, onSaved = onClose}: Props) {
   const {t} = useTranslation();
   const dateText = useDateText();
   const today = useToday();
-  const change = useChangeProfile();
+  const change = useChangeMonthStart();
   const [monthStartDay, setMonthStartDay] = useState(
     useBook().profile.monthStartDay,
   );
+  const period = periodContaining(today, monthStartDay);
   const title = t('settings.monthStart.title');
 
   return (
@@ -31,7 +38,7 @@ export function MonthStartModal({onClose}: {onClose: () => void}) {
       confirm={{
         label: t('common.save'),
         busy: change.isPending,
-        onPress: () => change.mutate({monthStartDay}, {onSuccess: onClose}),
+        onPress: () => change.mutate(monthStartDay, {onSuccess: onSaved}),
       }}
       onClose={onClose}>
       <View
@@ -39,11 +46,11 @@ export function MonthStartModal({onClose}: {onClose: () => void}) {
         aria-live="polite"
         className="items-center rounded-card bg-raised p-3">
         <AppText variant="label" tone="muted">
-          {t('settings.monthStart.period')}
+          {t('settings.monthStart.period', {
+            month: dateText.monthName(periodMonth(period)),
+          })}
         </AppText>
-        <AppText variant="title">
-          {dateText.period(periodContaining(today, monthStartDay))}
-        </AppText>
+        <AppText variant="title">{dateText.period(period)}</AppText>
         <AppText variant="note" tone="muted" className="text-center">
           {t('settings.monthStart.points')}
         </AppText>

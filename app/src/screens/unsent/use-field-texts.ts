@@ -13,9 +13,9 @@ const LINES_SHOWN = 6;
 /** Every field that two phones can disagree about. */
 type Fields = Required<Omit<EntryContent, 'source'>> &
   SettingValues['category'] &
-  SettingValues['budget'] &
+  Pick<SettingValues['budget'], 'amountYen'> &
   SettingValues['book'] &
-  Omit<SettingValues['recurring'], 'categoryId'>;
+  Omit<SettingValues['recurring'], 'amountYen' | 'categoryId'>;
 
 type Texts = {
   [Field in keyof Fields]: [
@@ -77,7 +77,10 @@ export function useFieldTexts(
   const texts: Texts = {
     name: [t('settings.categories.name'), asIs],
     totalYen: [t('common.amount'), formatYen],
-    amountYen: [t('common.amount'), formatYen],
+    amountYen: [
+      t('common.amount'),
+      yen => (yen ? formatYen(yen) : t('settings.budgets.none')),
+    ],
     date: [t('common.date'), dateText.full],
     storeName: [t('common.store'), asIs],
     kind: [t('transfer.recurring.kind'), kind => t(`common.${kind}`)],
@@ -94,6 +97,10 @@ export function useFieldTexts(
     ],
     hidden: [t('settings.categories.hide'), yesOrNo],
     dayOfMonth: [t('transfer.recurring.day'), day],
+    onHoliday: [
+      t('transfer.recurring.onHoliday'),
+      move => t(`transfer.recurring.holidayMoves.${move}`),
+    ],
     startMonth: [t('transfer.recurring.start'), dateText.month],
     endMonth: [
       t('transfer.recurring.end'),
@@ -105,7 +112,11 @@ export function useFieldTexts(
   function rowOf<Field extends keyof Fields>(field: Field) {
     const value: Fields[Field] | undefined = version[field];
     const isPlain =
-      !value || dequal(value, []) || field === 'kind' || value === 'ordinary';
+      !value ||
+      dequal(value, []) ||
+      field === 'kind' ||
+      value === 'ordinary' ||
+      value === 'keep';
     const rival: Fields[Field] | undefined = other?.[field];
     if (value === undefined || (other ? dequal(value, rival) : isPlain)) {
       return [];

@@ -1,4 +1,4 @@
-import type {BudgetChange} from '@tsumoreshi/core/api/budgets';
+import type {BudgetFields} from '@tsumoreshi/core/api/budgets';
 import type {Category, CategoryOrder} from '@tsumoreshi/core/api/categories';
 import type {Corrections} from '@tsumoreshi/core/api/corrections';
 import type {Entry, EntryContent} from '@tsumoreshi/core/api/entries';
@@ -56,7 +56,7 @@ export interface SettingValues {
   /** A starter category has no name while it follows the app's language. */
   category: Pick<Category, 'kind' | 'icon' | 'hidden'> & {name: string | null};
   order: Pick<CategoryOrder, 'kind' | 'ids'>;
-  budget: Omit<BudgetChange, 'operationId'>;
+  budget: BudgetFields;
   recurring: RecurringChange;
   book: Pick<Profile, 'monthStartDay'>;
   profile: Pick<Profile, 'wallpaperKey' | 'reviewSharing'>;

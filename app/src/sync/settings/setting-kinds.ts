@@ -1,7 +1,7 @@
 import {
-  budgetChangeSchema,
+  budgetFields,
   budgetKeySchema,
-  type BudgetChange,
+  type BudgetFields,
   type BudgetKey,
 } from '@tsumoreshi/core/api/budgets';
 import type {Category} from '@tsumoreshi/core/api/categories';
@@ -9,7 +9,9 @@ import {
   recurringFields,
   type RecurringChange,
 } from '@tsumoreshi/core/api/recurring';
+import {budgetKeyText} from '@tsumoreshi/core/book/budgets';
 import {differingFields, fieldsOf} from '@tsumoreshi/core/book/merge';
+import {planBudgetWrite} from '@tsumoreshi/core/book/writes/budgets';
 import {
   addedCategory,
   checkBudgetCategory,
@@ -73,9 +75,6 @@ const categoryChange = ({
 
 export const ruleValue = (rule: RecurringChange) =>
   fieldsOf<RecurringChange>(recurringFields, rule);
-
-/** A budget's own id is the server's, which a phone that set it offline does not know. */
-export const budgetId = ({categoryId}: BudgetKey) => categoryId ?? 'overall';
 
 export const SETTING_KINDS: {
   [Kind in SettingKind]: SettingRules<SettingValues[Kind]>;
@@ -160,19 +159,19 @@ export const SETTING_KINDS: {
     list: ({budgets}) =>
       new Map(
         budgets.map(budget => [
-          budgetId(budget),
-          fieldsOf<BudgetChange>(budgetChangeSchema, budget),
+          budgetKeyText(budget),
+          fieldsOf<BudgetFields>(budgetFields, budget),
         ]),
       ),
     put({budgets, categories}, id, value) {
       checkBudgetCategory(categories, value.categoryId);
-      const before = budgets.find(budget => budgetId(budget) === id);
+      const {current} = planBudgetWrite(budgets, value);
       return {
-        budgets: including(budgets, {id, revision: 0, ...before, ...value}),
+        budgets: including(budgets, {id, revision: 0, ...current, ...value}),
       };
     },
     drop: ({budgets}, id) => ({
-      budgets: budgets.filter(budget => budgetId(budget) !== id),
+      budgets: budgets.filter(budget => budgetKeyText(budget) !== id),
     }),
     send: (api, {value, operationId}) => api.setBudget({...value, operationId}),
     sendDelete: (api, {value, operationId}) =>

@@ -40,7 +40,7 @@ test('every kind is changed offline, survives a restart, and goes after what it 
   phone.network.setOnline(false);
   await phone.saveSetting('category', id, {...travel, name: 'Trip'});
   await phone.add(manual({categoryId: id}));
-  await phone.saveSetting('budget', id, {categoryId: id, amountYen: 9_000});
+  await phone.saveBudget({categoryId: id, amountYen: 9_000});
   await phone.saveSetting('recurring', uuid(), rent(id));
   await phone.saveSetting('order', 'expense', {kind: 'expense', ids: [id]});
   await phone.saveSetting('book', ONLY, {monthStartDay: 25});
@@ -88,7 +88,7 @@ test('a category and a rule that are corrected after a lost reply arrive as corr
 test('two phones that each make a category of one name share it', async () => {
   phone.network.setOnline(false);
   await phone.saveSetting('category', id, travel);
-  await phone.saveSetting('budget', id, {categoryId: id, amountYen: 9_000});
+  await phone.saveBudget({categoryId: id, amountYen: 9_000});
   await phone.add(manual({categoryId: id}));
   const {id: categoryId} = await api.addCategory({...travel, id: uuid()});
   await phone.reconnect();
@@ -103,7 +103,7 @@ test('changes to different fields merge, and the same field or a delete asks', a
   const other = (await api.listCategories())[1];
   phone.network.setOnline(false);
   await phone.saveSetting('category', food.id, {icon: 'pizza'});
-  await phone.saveSetting('budget', 'overall', {
+  await phone.saveBudget({
     categoryId: null,
     amountYen: 1,
   });

@@ -1,12 +1,12 @@
-import {v5 as uuidFrom} from 'uuid';
 import {ApiError, validated} from '../../api/api-error';
 import type {EntryContent} from '../../api/entries';
 import {
   recurringChangeSchema,
+  RULE_DEFAULTS,
   type Recurring,
   type RecurringChange,
 } from '../../api/recurring';
-import {monthOf, type Day} from '../../dates';
+import type {Day} from '../../dates';
 import {LIMITS} from '../../limits';
 import {occurrenceEntry} from '../../recurring/occurrence-entry';
 import {planOccurrences} from '../../recurring/occurrences';
@@ -21,13 +21,17 @@ export function checkRoomForRule(ruleCount: number): void {
   }
 }
 
-/** A field that is left out keeps its value, so a new rule, of which only the id is known, needs them all. */
+/** A field that is left out keeps its value, so a new rule, of which only the id is known, needs all that have no default. */
 export function savedRule(
   categories: KnownCategories,
   before: Recurring | Pick<Recurring, 'id'>,
   change: Partial<RecurringChange>,
 ): Recurring {
-  const fields = validated(recurringChangeSchema, {...before, ...change});
+  const fields = validated(recurringChangeSchema, {
+    ...RULE_DEFAULTS,
+    ...before,
+    ...change,
+  });
   return {
     nextDate: null,
     madeMonths: [],
@@ -38,10 +42,7 @@ export function savedRule(
   };
 }
 
-/**
- * The entries that a rule owes today, and the rule once it has made them. An entry's id follows from
- * its rule and month, so one that a restored server makes again is the one that phones already hold.
- */
+/** The entries that a rule owes today, and the rule once it has made them. */
 export function dueOccurrences(
   rule: Recurring,
   today: Day,
@@ -58,12 +59,8 @@ export function dueOccurrences(
     rule: {
       ...rule,
       nextDate,
-      madeMonths: [...rule.madeMonths, ...due.map(monthOf)].sort(),
+      madeMonths: [...rule.madeMonths, ...due.map(({month}) => month)].sort(),
     },
-    entries: due.map(date => ({
-      ...occurrenceEntry(rule, date),
-      id: uuidFrom(monthOf(date), rule.id),
-      recurringId: rule.id,
-    })),
+    entries: due.map(occurrence => occurrenceEntry(rule, occurrence)),
   };
 }

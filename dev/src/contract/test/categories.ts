@@ -81,28 +81,4 @@ export function categoryContract(server) {
       'category_protected',
     );
   });
-
-  test('there is one overall budget, and one for each expense category', async () => {
-    const {api, starter} = await newMember(server);
-    const overall = await api.setBudget({categoryId: null, amountYen: 50_000});
-    const food = await api.setBudget({
-      categoryId: starter('food'),
-      amountYen: 20_000,
-    });
-    const {revision} = await api.setBudget({
-      categoryId: null,
-      amountYen: 60_000,
-    });
-    expect(await api.listBudgets()).toEqual([
-      {...overall, amountYen: 60_000, revision},
-      food,
-    ]);
-    await api.deleteBudget(overall.id);
-    expect(await api.listBudgets()).toEqual([food]);
-    await expectRefusal(api.deleteBudget(overall.id), 'not_found');
-    await expectRefusal(
-      api.setBudget({categoryId: starter('salary'), amountYen: 1}),
-      'not_found',
-    );
-  });
 }

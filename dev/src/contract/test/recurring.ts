@@ -1,5 +1,6 @@
 import {v4 as uuid} from 'uuid';
 import {expectRefusal, newMember} from './members';
+import {rentRule} from './samples';
 
 export function recurringContract(server) {
   test('each occurrence is made once, stays deleted, and outlives its rule', async () => {
@@ -21,6 +22,8 @@ export function recurringContract(server) {
     expect(await api.saveRecurring(id, rent)).toEqual({
       ...rent,
       id,
+      payment: null,
+      onHoliday: 'keep',
       nextDate: '2027-03-31',
       madeMonths: ['2027-01', '2027-02'],
       revision: 2,
@@ -41,6 +44,34 @@ export function recurringContract(server) {
     expect(await made()).toMatchObject([
       {date: '2027-03-31', totalYen: 85_000},
       {date: '2027-01-31', totalYen: 80_000},
+    ]);
+  });
+
+  test('an occurrence that a holiday moves into another month is made once, also when the rule changes', async () => {
+    const {api, starter} = await newMember(server);
+    const id = uuid();
+    await api.saveRecurring(
+      id,
+      rentRule(starter('housing'), {
+        dayOfMonth: 1,
+        onHoliday: 'before',
+        startMonth: '2027-04',
+        payment: 'bank',
+      }),
+    );
+    expect(await api.saveRecurring(id, {memo: ''})).toMatchObject({
+      onHoliday: 'before',
+      payment: 'bank',
+    });
+    server.clock.setToday('2027-04-30');
+    await api.saveRecurring(id, {onHoliday: 'after'});
+    server.clock.setToday('2027-05-31');
+
+    expect(
+      (await api.listEntries({from: '2027-01-01', to: '2027-12-31'})).entries,
+    ).toMatchObject([
+      {date: '2027-04-30', payment: 'bank'},
+      {date: '2027-04-01'},
     ]);
   });
 }

@@ -2,6 +2,8 @@ import {operationsIn, overlay} from '@tsumoreshi/app/src/sync/entries/overlay';
 import {awaitsMember} from '@tsumoreshi/app/src/sync/outbox/operation';
 import {createSession} from '@tsumoreshi/app/src/sync/session';
 import {shownRecords} from '@tsumoreshi/app/src/sync/settings/shown-records';
+import {budgetFields} from '@tsumoreshi/core/api/budgets';
+import {budgetKeyText} from '@tsumoreshi/core/book/budgets';
 import {monthsCovering} from '@tsumoreshi/core/periods';
 import {setImmediate} from 'node:timers/promises';
 import {v4 as uuid} from 'uuid';
@@ -114,6 +116,11 @@ export function createPhone(server) {
     async saveSetting(...args) {
       await phone.client.book.settings.save(...args);
       await quiet();
+    },
+
+    saveBudget(change) {
+      const budget = budgetFields.parse(change);
+      return phone.saveSetting('budget', budgetKeyText(budget), budget);
     },
 
     unsent: () =>

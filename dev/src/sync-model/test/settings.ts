@@ -2,16 +2,29 @@ import {
   ONLY,
   SETTING_KINDS,
 } from '@tsumoreshi/app/src/sync/settings/setting-kinds';
+import {budgetKeyText} from '@tsumoreshi/core/book/budgets';
 import assert from 'node:assert/strict';
 import {v5 as uuidFrom} from 'uuid';
 
 const number = mark => parseInt(mark, 36);
 
+const BUDGET_SPANS = [
+  {month: '2027-01', once: false},
+  {month: '2027-03', once: false},
+  {month: '2027-03', once: true},
+];
+
 /** For each kind, one of a few ids, so that phones meet, and a value made from a mark. */
 const CHANGES = {
   profile: ({chance}) => [ONLY, {reviewSharing: chance.oneIn(2)}],
   book: ({mark}) => [ONLY, {monthStartDay: 1 + (number(mark) % 28)}],
-  budget: ({mark}) => ['overall', {categoryId: null, amountYen: number(mark)}],
+  budget({chance, mark}) {
+    const key = {categoryId: null, ...chance.oneOf(BUDGET_SPANS)};
+    return [
+      budgetKeyText(key),
+      {...key, amountYen: chance.oneIn(5) ? null : number(mark)},
+    ];
+  },
   category: ({id, mark}) => [
     id,
     {kind: 'expense', name: `c${mark}`, icon: 'paw', hidden: false},
@@ -29,7 +42,9 @@ const CHANGES = {
         .id,
       storeName: null,
       memo: '',
+      payment: 'bank',
       dayOfMonth: 1,
+      onHoliday: 'after',
       startMonth: '2028-01',
       endMonth: null,
     },

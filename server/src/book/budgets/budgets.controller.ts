@@ -7,11 +7,13 @@ import {
   Param,
   Post,
   Put,
+  Query,
 } from '@nestjs/common';
 import {ApiOkResponse} from '@nestjs/swagger';
 import {
   budgetChangeSchema,
   budgetKeySchema,
+  budgetQuerySchema,
   budgetSchema,
   type Budget,
 } from '@tsumoreshi/core/api/budgets';
@@ -22,6 +24,7 @@ import {RequestedBook, type BookAccess} from '../book-access';
 import {BudgetsService} from './budgets.service';
 
 class BudgetDto extends createZodDto(budgetSchema) {}
+class BudgetQueryDto extends createZodDto(budgetQuerySchema) {}
 class BudgetChangeDto extends createZodDto(
   budgetChangeSchema.extend(repeatable),
 ) {}
@@ -33,8 +36,11 @@ export class BudgetsController {
 
   @Get()
   @ApiOkResponse({type: [BudgetDto]})
-  list(@RequestedBook() access: BookAccess): Promise<Budget[]> {
-    return this.budgets.list(access);
+  list(
+    @RequestedBook() access: BookAccess,
+    @Query() {month}: BudgetQueryDto,
+  ): Promise<Budget[]> {
+    return this.budgets.list(access, month);
   }
 
   @Put()

@@ -23,8 +23,14 @@ export class RecurringRule extends BookRecord implements Recurring {
   @Column('text')
   memo!: string;
 
+  @Column('text', {nullable: true})
+  payment!: Recurring['payment'];
+
   @Column('smallint')
   dayOfMonth!: number;
+
+  @Column('text')
+  onHoliday!: Recurring['onHoliday'];
 
   @Column('text')
   startMonth!: string;

@@ -56,8 +56,12 @@ test('the session of release 1.0.0 reads all that it read then', async () => {
   }).toEqual({
     ...answers,
     categories: stamped(answers.categories),
-    budgets: stamped(answers.budgets),
-    recurring: stamped(answers.recurring, {madeMonths: ['2027-02', '2027-03']}),
+    budgets: stamped(answers.budgets, {month: '1970-01', once: false}),
+    recurring: stamped(answers.recurring, {
+      payment: null,
+      onHoliday: 'keep',
+      madeMonths: ['2027-02', '2027-03'],
+    }),
     imports: stamped(answers.imports, {fileKey: null}),
     entries: stamped(answers.entries, {
       payment: null,

@@ -1,16 +1,19 @@
 import {dayOfMonth, weekdayOf, type Day} from '@tsumoreshi/core/dates';
+import {holidayName} from '@tsumoreshi/core/holidays';
 import {formatYen} from '@tsumoreshi/core/money';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText, type Tone} from '../../../components/app-text';
 import {Card} from '../../../components/card';
+import {COUNTING_ICONS} from '../../../components/counting-icons';
+import {Icon} from '../../../components/icon';
 import {useLanguage} from '../../../context/language.context';
 import {useDateText} from '../../../hooks/use-date-text';
 import {compactYen} from '../figures/compact-yen';
-import {dayTotals, type BookDay} from '../figures/days';
+import {countingsApart, dayTotals, type BookDay} from '../figures/days';
 import {KIND_LOOKS} from './kind-looks';
 
-// Japanese calendars print Sunday in red and Saturday in blue.
+// Japanese calendars print Sundays and holidays in red and Saturdays in blue.
 const WEEKEND_TONES: Record<number, Tone> = {0: 'danger', 6: 'link'};
 
 interface Props {
@@ -39,12 +42,19 @@ export function CalendarGrid({weeks, today, chosen, onChoose}: Props) {
     const {day} = bookDay;
     const totals = dayTotals(bookDay);
     const isToday = day === today;
+    const holiday = holidayName(day, language);
+    const tone = holiday
+      ? 'danger'
+      : (WEEKEND_TONES[weekdayOf(day)] ?? 'muted');
+    const apart = countingsApart(bookDay);
     const label = [
       dateText.day(day),
+      ...(holiday ? [holiday] : []),
       ...(isToday ? [t('history.calendar.today')] : []),
       ...totals.map(
         ({kind, yen}) => `${t(KIND_LOOKS[kind].name)} ${formatYen(yen)}`,
       ),
+      ...apart.map(way => t(`common.countings.${way}`)),
     ];
     return (
       <Pressable
@@ -58,12 +68,10 @@ export function CalendarGrid({weeks, today, chosen, onChoose}: Props) {
           <View className="absolute inset-0 rounded-lg border border-link bg-link/10" />
         )}
         <View
-          className={`min-w-5 items-center rounded-full px-0.5 ${isToday ? 'bg-accent' : 'bg-transparent'}`}>
+          className={`min-w-5 items-center rounded-full border px-0.5 ${holiday ? 'border-danger' : 'border-transparent'} ${isToday ? 'bg-accent' : 'bg-transparent'}`}>
           <AppText
             variant="note"
-            tone={
-              isToday ? 'white' : (WEEKEND_TONES[weekdayOf(day)] ?? 'muted')
-            }
+            tone={isToday ? 'white' : tone}
             maxFontSizeMultiplier={1.3}>
             {numberOf(day)}
           </AppText>
@@ -79,6 +87,18 @@ export function CalendarGrid({weeks, today, chosen, onChoose}: Props) {
             {compactYen(yen, language, KIND_LOOKS[kind].plus)}
           </AppText>
         ))}
+        {apart.length > 0 && (
+          <View className="flex-row gap-0.5 pt-0.5">
+            {apart.map(way => (
+              <Icon
+                key={way}
+                name={COUNTING_ICONS[way]}
+                size={11}
+                tone="link"
+              />
+            ))}
+          </View>
+        )}
       </Pressable>
     );
   }

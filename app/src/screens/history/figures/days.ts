@@ -1,4 +1,4 @@
-import {totalsOf, type Totals} from '@tsumoreshi/core/book/totals';
+import {countsIn, totalsOf, type Totals} from '@tsumoreshi/core/book/totals';
 import {
   addDays,
   daysBetween,
@@ -73,11 +73,19 @@ export function calendarWeeks(
   );
 }
 
-/** The totals of the kinds that the day has entries of. A purchase refunded that day leaves a real ¥0. */
+/** The totals of the kinds that the day has ordinary entries of. A purchase refunded that day leaves a real ¥0. */
 export const dayTotals = ({entries, expenseYen, incomeYen}: BookDay) =>
   (
     [
       {kind: 'expense', yen: expenseYen},
       {kind: 'income', yen: incomeYen},
     ] as const
-  ).filter(({kind}) => entries.some(entry => entry.kind === kind));
+  ).filter(({kind}) =>
+    entries.some(entry => entry.kind === kind && countsIn(entry, 'period')),
+  );
+
+/** The ways in which that day's entries are kept out of its totals. */
+export const countingsApart = ({entries}: BookDay) =>
+  (['special', 'excluded'] as const).filter(way =>
+    entries.some(({counting}) => counting === way),
+  );

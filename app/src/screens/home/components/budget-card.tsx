@@ -1,9 +1,14 @@
-import type {Budget} from '@tsumoreshi/core/api/budgets';
-import {allowancePerDay, daysLeft} from '@tsumoreshi/core/book/budget-status';
-import type {Totals} from '@tsumoreshi/core/book/totals';
+import {
+  allowancePerDay,
+  daysLeft,
+  type BudgetUse,
+} from '@tsumoreshi/core/book/budget-status';
+import type {PeriodBudget} from '@tsumoreshi/core/book/budgets';
+import {totalsOf} from '@tsumoreshi/core/book/totals';
 import type {Day} from '@tsumoreshi/core/dates';
 import {formatYen, groupDigits} from '@tsumoreshi/core/money';
 import type {Period} from '@tsumoreshi/core/periods';
+import {stillDueYen} from '@tsumoreshi/core/recurring/still-due';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
@@ -12,15 +17,26 @@ import {
   BudgetBar,
   budgetLook,
   remainderText,
-  type BudgetUse,
 } from '../../../components/budget-bar';
 import {Button} from '../../../components/button';
 import {Card} from '../../../components/card';
 import {Figures} from '../../../components/figures';
+import {SpecialTotals} from '../../../components/special-totals';
 import {useDateText} from '../../../hooks/use-date-text';
+import {useRecurring} from '../../../hooks/use-recurring';
+import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
+import {SetAside} from './set-aside';
 
-function Remainder({use, days}: {use: BudgetUse; days: number}) {
+function Remainder({
+  use,
+  days,
+  dueYen,
+}: {
+  use: BudgetUse;
+  days: number;
+  dueYen: number;
+}) {
   const {t} = useTranslation();
   const {status, icon} = budgetLook(use);
   const leftYen = use.budgetYen - use.spentYen;
@@ -44,12 +60,13 @@ function Remainder({use, days}: {use: BudgetUse; days: number}) {
           label={t('home.budget.used', {percent: groupDigits(percent)})}
         />
         <AppText variant="note" tone="muted">
-          {t(leftYen > 0 ? 'home.budget.perDay' : 'home.budget.daysLeft', {
+          {t(leftYen > dueYen ? 'home.budget.perDay' : 'home.budget.daysLeft', {
             count: days,
-            yen: formatYen(allowancePerDay(leftYen, days)),
+            yen: formatYen(allowancePerDay(leftYen - dueYen, days)),
           })}
         </AppText>
       </View>
+      {dueYen > 0 && <SetAside dueYen={dueYen} leftYen={leftYen} />}
     </>
   );
 }
@@ -57,15 +74,17 @@ function Remainder({use, days}: {use: BudgetUse; days: number}) {
 interface Props {
   period: Period;
   today: Day;
-  totals: Totals;
+  entries: readonly BookEntry[];
   /** Undefined while it is not known whether there is a budget. */
-  budgets: Budget[] | undefined;
+  budgets: PeriodBudget[] | undefined;
 }
 
-export function BudgetCard({period, today, totals, budgets}: Props) {
+export function BudgetCard({period, today, entries, budgets}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const dateText = useDateText();
+  const rules = useRecurring().data ?? [];
+  const totals = totalsOf(entries);
   const budgetYen = budgets?.find(
     budget => budget.categoryId === null,
   )?.amountYen;
@@ -112,6 +131,7 @@ export function BudgetCard({period, today, totals, budgets}: Props) {
           <Remainder
             use={{spentYen: totals.expenseYen, budgetYen}}
             days={daysLeft(period, today)}
+            dueYen={stillDueYen(rules, period, entries)}
           />
           <Figures
             figures={[
@@ -125,6 +145,7 @@ export function BudgetCard({period, today, totals, budgets}: Props) {
           />
         </>
       )}
+      <SpecialTotals entries={entries} />
     </Card>
   );
 }

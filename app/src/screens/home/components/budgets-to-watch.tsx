@@ -1,5 +1,9 @@
-import type {Budget} from '@tsumoreshi/core/api/budgets';
-import {budgetLevel} from '@tsumoreshi/core/book/budget-status';
+import {
+  budgetLevel,
+  categoryBudgetUse,
+} from '@tsumoreshi/core/book/budget-status';
+import type {PeriodBudget} from '@tsumoreshi/core/book/budgets';
+import {yenByCategory} from '@tsumoreshi/core/book/yen-by-category';
 import type {Period} from '@tsumoreshi/core/periods';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
@@ -15,7 +19,6 @@ import {SectionHeading} from '../../../components/section-heading';
 import {useBook} from '../../../context/book.context';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
-import {yenByCategory} from '../../../utils/yen-by-category';
 
 /** The categories that are near or over their budgets, worst first. */
 export function BudgetsToWatch({
@@ -25,7 +28,7 @@ export function BudgetsToWatch({
 }: {
   period: Period;
   entries: readonly BookEntry[];
-  budgets: Budget[];
+  budgets: PeriodBudget[];
 }) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -37,13 +40,14 @@ export function BudgetsToWatch({
         ? []
         : {
             category: categoryOf(categoryId, 'expense'),
-            spentYen: spent.get(categoryId) ?? 0,
-            budgetYen: amountYen,
+            ...categoryBudgetUse(
+              categoryId,
+              {spentYen: spent.get(categoryId) ?? 0, budgetYen: amountYen},
+              entries,
+            ),
           },
     )
-    .filter(
-      ({spentYen, budgetYen}) => budgetLevel(spentYen, budgetYen) !== 'fine',
-    )
+    .filter(use => budgetLevel(use) !== 'fine')
     .sort((a, b) => b.spentYen / b.budgetYen - a.spentYen / a.budgetYen);
 
   if (watched.length === 0) {

@@ -1,4 +1,5 @@
 import {shiftPeriod, type Period} from '@tsumoreshi/core/periods';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/button';
@@ -10,6 +11,7 @@ import {useToday} from '../../../hooks/use-today';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
 import {useEarlierEntries} from '../../history/use-earlier-entries';
+import {useFirstRun} from '../use-first-run';
 import {EntryLink} from './entry-link';
 
 const SHOWN = 5;
@@ -44,6 +46,13 @@ function EntryCard({entries}: {entries: readonly BookEntry[]}) {
 function EarlierEntries({period}: {period: Period}) {
   const {t} = useTranslation();
   const {entries, isPending, isNewBook} = useEarlierEntries(period.from);
+  const {stage, setStage} = useFirstRun();
+  useEffect(() => {
+    if (isNewBook && stage === 'none') {
+      setStage('begun');
+    }
+  }, [isNewBook, stage, setStage]);
+
   if (entries.length > 0) {
     return <EntryCard entries={entries} />;
   }

@@ -28,8 +28,8 @@ export function SavingNotice({schedule, saved}: Props) {
 
   if (first && last) {
     const range = t('common.dates.range', {
-      from: month(first),
-      to: month(last),
+      from: month(first.month),
+      to: month(last.month),
     });
     return (
       <Notice
@@ -37,7 +37,7 @@ export function SavingNotice({schedule, saved}: Props) {
         icon="flash-outline"
         message={
           first === last
-            ? t('transfer.recurring.dueOne', {date: full(first)})
+            ? t('transfer.recurring.dueOne', {date: full(first.date)})
             : t('transfer.recurring.dueMany', {entries: due.length, range})
         }
       />

@@ -1,3 +1,4 @@
+import type {BudgetUse} from '@tsumoreshi/core/book/budget-status';
 import {formatYen} from '@tsumoreshi/core/money';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,7 +7,6 @@ import {
   BudgetBar,
   budgetLook,
   remainderText,
-  type BudgetUse,
 } from '../../../components/budget-bar';
 
 /** A budget's bar, with its amount and what is left of it. */

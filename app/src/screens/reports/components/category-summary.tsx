@@ -1,3 +1,4 @@
+import {categoryBudgetUse} from '@tsumoreshi/core/book/budget-status';
 import {yenByCategory} from '@tsumoreshi/core/book/yen-by-category';
 import {formatYen} from '@tsumoreshi/core/money';
 import type {Period} from '@tsumoreshi/core/periods';
@@ -52,7 +53,13 @@ export function CategorySummary({category, period, entries}: Props) {
       <ComparedWith comparison={comparison} />
       <SpecialNote kind={kind} yen={specialYen} counted="apart" />
       {budget && (
-        <BudgetResult use={{spentYen: yen, budgetYen: budget.amountYen}} />
+        <BudgetResult
+          use={categoryBudgetUse(
+            id,
+            {spentYen: yen, budgetYen: budget.amountYen},
+            entries,
+          )}
+        />
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import {categoryBudgetUse} from '@tsumoreshi/core/book/budget-status';
 import type {Period} from '@tsumoreshi/core/periods';
 import type {GroupFigure} from '@tsumoreshi/core/reports/breakdown';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +9,7 @@ import {CategoryTile} from '../../../components/category-tile';
 import {IconTile} from '../../../components/icon';
 import {useBook, type ShownCategory} from '../../../context/book.context';
 import {useBudgets} from '../../../hooks/use-budgets';
+import {useEntries} from '../../../hooks/use-entries';
 import {BudgetResult} from './budget-result';
 
 const VERDICTS = {
@@ -25,6 +27,7 @@ interface Props {
 export function RecapBudgets({period, spentYen, spending}: Props) {
   const {t} = useTranslation();
   const {categories} = useBook();
+  const {entries} = useEntries(period);
   const budgets = new Map(
     useBudgets(period).data?.map(one => [one.categoryId, one.amountYen]),
   );
@@ -40,7 +43,14 @@ export function RecapBudgets({period, spentYen, spending}: Props) {
           <CategoryTile category={category} size={36} />
           <View className="flex-1 gap-1">
             <AppText variant="action">{category.label}</AppText>
-            <BudgetResult thin use={{spentYen: yen, budgetYen}} />
+            <BudgetResult
+              thin
+              use={categoryBudgetUse(
+                category.id,
+                {spentYen: yen, budgetYen},
+                entries,
+              )}
+            />
           </View>
         </View>
       )

@@ -22,7 +22,7 @@ const ICONS = {
 function useWords(operation: Operation): [string, ...string[]] {
   const {t} = useTranslation();
   const {categoryOf} = useBook();
-  const {short} = useDateText();
+  const {month: monthText, short} = useDateText();
   switch (operation.kind) {
     case 'entry': {
       const {categoryId, date, kind, memo, storeName, totalYen} =
@@ -40,11 +40,18 @@ function useWords(operation: Operation): [string, ...string[]] {
     case 'order':
       return [t('unsent.order'), t(`common.${operation.value.kind}`)];
     case 'budget': {
-      const {amountYen, categoryId} = operation.value;
+      const {amountYen, categoryId, month, once} = operation.value;
       const title = categoryId
         ? categoryOf(categoryId, 'expense').label
         : t('settings.budgets.overall');
-      return [title, t('settings.budgets.title'), formatYen(amountYen)];
+      return [
+        title,
+        t('settings.budgets.title'),
+        t(`settings.budgets.spans.${once ? 'once' : 'onward'}`, {
+          month: monthText(month),
+        }),
+        amountYen ? formatYen(amountYen) : t('settings.budgets.none'),
+      ];
     }
     case 'recurring': {
       const {amountYen, categoryId, kind, storeName} = operation.value;

@@ -4,6 +4,7 @@ import {Points1799280000003} from './1799280000003-points';
 import {Revisions1799280000004} from './1799280000004-revisions';
 import {SearchDashes1799280000005} from './1799280000005-search-dashes';
 import {EditedReceipts1799280000006} from './1799280000006-edited-receipts';
+import {PeriodBudgets1799280000007} from './1799280000007-period-budgets';
 import {ImportPairs1799280000008} from './1799280000008-import-pairs';
 import {MedicalAndFilters1799280000009} from './1799280000009-medical-and-filters';
 
@@ -15,6 +16,7 @@ export const migrations = [
   Revisions1799280000004,
   SearchDashes1799280000005,
   EditedReceipts1799280000006,
+  PeriodBudgets1799280000007,
   ImportPairs1799280000008,
   MedicalAndFilters1799280000009,
 ];

@@ -1,0 +1,4 @@
+export const COUNTING_ICONS = {
+  special: 'diamond',
+  excluded: 'eye-off',
+} as const;
