@@ -6,6 +6,7 @@ import type {Period} from '../periods';
 import {foldForSearch} from '../search/fold';
 import {newestFirst} from '../search/newest-first';
 import {itemKey} from '../search/purchases';
+import {entriesIn} from './comparison';
 
 /** An item's usual price is the middle one of this many purchases, so that one sale moves nothing. */
 const PURCHASES_WEIGHED = 3;
@@ -51,6 +52,7 @@ function purchasesByItem(entries: readonly EntryContent[]): Bought[][][] {
   return [...items.values()].map(stores => [...stores.values()]);
 }
 
+/** 0 where there is no purchase. */
 function usual(bought: readonly Bought[], yenOf: (one: Bought) => number) {
   const prices = bought.slice(0, PURCHASES_WEIGHED).map(yenOf);
   return prices.sort((a, b) => a - b)[Math.floor(prices.length / 2)] ?? 0;
@@ -59,8 +61,8 @@ function usual(bought: readonly Bought[], yenOf: (one: Bought) => number) {
 const paid = ({eachYen}: Bought) => eachYen;
 const printed = ({line}: Bought) => line.unitPriceYen;
 
-function riseAtStore(bought: readonly Bought[], {from}: Period) {
-  const now = bought.filter(({date}) => date >= from);
+function riseAtStore(bought: readonly Bought[], period: Period) {
+  const now = entriesIn(bought, period);
   const before = bought.slice(now.length);
   const [latest] = now;
   const [yen, beforeYen] = [usual(now, paid), usual(before, paid)];
@@ -77,11 +79,14 @@ function riseAtStore(bought: readonly Bought[], {from}: Period) {
   return {name, barcode, storeName: latest.storeName, yen, beforeYen};
 }
 
-function cheapestOf(stores: readonly Bought[][]): StorePrice | null {
+function cheapestOf(
+  stores: readonly Bought[][],
+  period: Period,
+): StorePrice | null {
   const [cheapest, next] = stores
     .map(bought => ({
       storeName: bought[0]?.storeName ?? null,
-      yen: usual(bought, paid),
+      yen: usual(entriesIn(bought, period), paid) || usual(bought, paid),
     }))
     .filter(({storeName}) => storeName)
     .sort((a, b) => a.yen - b.yen);
@@ -111,6 +116,6 @@ export const priceRises = (
       const [rise] = stores
         .flatMap(bought => riseAtStore(bought, period))
         .sort(steepestFirst);
-      return rise ? {...rise, cheapest: cheapestOf(stores)} : [];
+      return rise ? {...rise, cheapest: cheapestOf(stores, period)} : [];
     })
     .sort(steepestFirst);

@@ -62,6 +62,10 @@ function Breakdown({entries, comparison, kind, scope, period}: BreakdownProps) {
         chosen={groupings.indexOf(grouping)}
         onChoose={setChosen}
       />
+      <ComparedWith
+        comparison={comparison}
+        className="border-t border-rule py-1.5 text-right"
+      />
       <View role="group" aria-label={grouping.label}>
         {legend.map(figure => (
           <LegendRow
@@ -72,10 +76,6 @@ function Breakdown({entries, comparison, kind, scope, period}: BreakdownProps) {
           />
         ))}
       </View>
-      <ComparedWith
-        comparison={comparison}
-        className="border-t border-rule py-2 text-center"
-      />
     </>
   );
 }

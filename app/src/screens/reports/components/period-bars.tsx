@@ -1,12 +1,16 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
-import {ChartFrame} from '../../../components/chart-frame';
+import {CHART_HEIGHT, ChartFrame} from '../../../components/chart-frame';
 
 const WIDEST_COLUMN = 24;
 
+/** In whole points, since a fraction blurs the bar's foot. None is drawn below zero. */
+export const barHeight = (yen: number, tallestYen: number) =>
+  Math.round((Math.max(yen, 0) / tallestYen) * CHART_HEIGHT);
+
 type Props = PropsWithChildren<{
-  /** Each period's bars, which stand side by side. None is drawn below zero. */
+  /** Each period's bars, which stand side by side. */
   columns: {yen: number; hex: string}[][];
   tallestYen: number;
 }>;
@@ -26,12 +30,12 @@ export function PeriodBars({columns, tallestYen, children}: Props) {
               {...look}
               data={columns.flatMap(bars =>
                 bars.map(({yen, hex}, at) => ({
-                  value: Math.max(yen, 0),
+                  value: barHeight(yen, tallestYen),
                   frontColor: hex,
                   spacing: at === bars.length - 1 ? gap : 0,
                 })),
               )}
-              maxValue={tallestYen}
+              maxValue={CHART_HEIGHT}
               noOfSections={3}
               barWidth={barWidth}
               // A browser applies `initialSpacing` twice, so the axis makes the indent.

@@ -1,10 +1,11 @@
 import {formatYen} from '@tsumoreshi/core/money';
 import type {PriceRise} from '@tsumoreshi/core/reports/price-rises';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
+import {Card} from '../../../components/card';
 import {IconTile} from '../../../components/icon';
-import {ListCard} from '../../../components/list-card';
+import {ListRow} from '../../../components/list-card';
 import {useAppNavigation} from '../../../navigations/stack';
 import {Change} from './change';
 import {RecapSection} from './recap-section';
@@ -28,23 +29,37 @@ function RiseCard({
         })
       : t('reports.recap.stillCheapest'));
   return (
-    <ListCard
-      tile={<IconTile name="trending-up" tone="warning" />}
-      title={name}
-      subtitle={[storeName, advice].filter(Boolean).join('\n')}
-      trailing={
-        <View className="items-end">
-          <AppText variant="strong">{formatYen(yen)}</AppText>
-          <Change yen={yen - beforeYen} measure="expense" />
-        </View>
-      }
-      onPress={() =>
-        navigation.navigate('PriceHistory', {
-          name,
-          barcode: barcode ?? undefined,
-        })
-      }
-    />
+    <Card>
+      <Pressable
+        role="button"
+        className="active:opacity-60"
+        onPress={() =>
+          navigation.navigate('PriceHistory', {
+            name,
+            barcode: barcode ?? undefined,
+          })
+        }>
+        <ListRow
+          tile={<IconTile name="trending-up" tone="warning" />}
+          title={name}
+          subtitle={storeName ?? undefined}
+          trailing={
+            <View className="items-end">
+              <AppText variant="strong">{formatYen(yen)}</AppText>
+              <Change yen={yen - beforeYen} measure="expense" />
+            </View>
+          }
+        />
+        {!!advice && (
+          <AppText
+            variant="note"
+            tone="link"
+            className="mx-3 border-t border-rule py-2">
+            {advice}
+          </AppText>
+        )}
+      </Pressable>
+    </Card>
   );
 }
 

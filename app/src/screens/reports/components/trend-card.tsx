@@ -8,7 +8,6 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Card} from '../../../components/card';
-import {CHART_HEIGHT} from '../../../components/chart-frame';
 import {Icon} from '../../../components/icon';
 import {SectionHeading} from '../../../components/section-heading';
 import {useLanguage} from '../../../context/language.context';
@@ -17,9 +16,9 @@ import {useDateText} from '../../../hooks/use-date-text';
 import {compactYen} from '../../history/figures/compact-yen';
 import type {PeriodState} from '../use-span';
 import {BAR_COLOURS} from './measure-looks';
-import {PeriodBars} from './period-bars';
+import {barHeight, PeriodBars} from './period-bars';
 
-/** Past this many columns there is room only for each month's number, and for one amount. */
+/** Past this many columns there is room only for each month's number, and the tallest bar's amount. */
 const MOST_LABELLED = 6;
 
 type Props = PropsWithChildren<{
@@ -47,13 +46,13 @@ export const TrendCard = memo(function Trend({
   const dateText = useDateText();
   const colour = usePalette()[BAR_COLOURS[kind]];
   const tallestYen = Math.max(1, ...bars.map(({yen}) => yen));
+  const tallestAt = bars.findIndex(({yen}) => yen === tallestYen);
   const isRoomy = bars.length <= MOST_LABELLED;
 
   function renderColumn({period, yen, specialYen}: TrendBar, at: number) {
     const state = states[at] ?? 'loading';
     const month = periodMonth(period);
-    const isShown = period.from === shown.from;
-    const tone = isShown ? 'ink' : 'muted';
+    const tone = period.from === shown.from ? 'ink' : 'muted';
     const label = [
       dateText.month(month),
       {
@@ -75,7 +74,7 @@ export const TrendCard = memo(function Trend({
           <Icon name="cloud-offline-outline" tone="muted" size={16} />
         )}
         {specialYen !== 0 && <Icon name="diamond" size={10} />}
-        {state === 'ready' && (isRoomy || isShown) && (
+        {state === 'ready' && (isRoomy || at === tallestAt) && (
           <View pointerEvents="none" className="mb-0.5 w-16 items-center">
             <AppText
               variant="tag"
@@ -86,10 +85,7 @@ export const TrendCard = memo(function Trend({
             </AppText>
           </View>
         )}
-        <View
-          className="mb-1.5"
-          style={{height: (Math.max(yen, 0) / tallestYen) * CHART_HEIGHT}}
-        />
+        <View className="mb-1.5" style={{height: barHeight(yen, tallestYen)}} />
         <AppText variant="tag" tone={tone} maxFontSizeMultiplier={1.2}>
           {isRoomy ? dateText.monthName(month) : Number(month.slice(5))}
         </AppText>
