@@ -1,3 +1,4 @@
+import {yenByCategory} from '@tsumoreshi/core/book/yen-by-category';
 import {formatYen} from '@tsumoreshi/core/money';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,7 +11,6 @@ import {UnsentBadge} from '../../../components/unsent-badge';
 import {useBook} from '../../../context/book.context';
 import {useDateText} from '../../../hooks/use-date-text';
 import type {BookEntry} from '../../../models/book-entry';
-import {yenByCategory} from '../../../utils/yen-by-category';
 import {hasPhoto, PhotoThumbnail} from '../photo/photo-thumbnail';
 
 // The most that fits beside the photo on a small phone at full size.
@@ -23,9 +23,10 @@ export function EntrySummary({entry}: {entry: BookEntry}) {
   const {kind, refund, status, totalYen, storeName, memo} = entry;
   const comesIn = kind === 'income' || refund;
   const shares = yenByCategory(
-    [{...entry, refund: false, counting: 'ordinary'}],
+    [{...entry, refund: false}],
     kind,
     categoryOf,
+    'all',
   );
   const used = categories.filter(({id}) => shares.has(id));
 
