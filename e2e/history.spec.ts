@@ -154,7 +154,7 @@ test('a tap on a slice of the ring opens its category', async ({
   ]);
 });
 
-inEachLook(({common, history}) => {
+inEachLook(({common, history, search}) => {
   test('History and Search are sound', async ({page, phone, member}) => {
     const longest = await member.api.addCategory({
       id: randomUUID(),
@@ -202,8 +202,8 @@ inEachLook(({common, history}) => {
     await check(button(page, common.manualEntry));
     await button(page, common.close).click();
 
-    await button(page, history.search.title).click();
-    await check(history.search.intro);
+    await button(page, search.title).click();
+    await check(search.intro);
     await page.getByRole('textbox').fill('牛乳');
     await check(buttons(page, /^牛乳/).first());
     await buttons(page, /^牛乳/).first().click();

@@ -77,8 +77,8 @@ test('the keyboard leaves room for Search and the forms in Settings', async ({
   await phone.open(member);
   await openTab(page, 'History');
   await button(page, 'Search').click();
-  await field(page, 'Store, item or memo').fill('牛乳');
-  await expectUsable(page, ['Store, item or memo'], 'Clear');
+  await field(page, 'Store, item, category or memo').fill('牛乳');
+  await expectUsable(page, ['Store, item, category or memo'], 'Clear');
   await button(page, 'Back').click();
 
   await openFromSettings(page, 'Budget');

@@ -1,8 +1,9 @@
 import {addDays} from '@tsumoreshi/core/dates';
 import {seedBook} from '@tsumoreshi/dev/src/books/invented-book';
-import {button, field, openTab} from './support/controls';
+import {button, choice, field, openTab, shown} from './support/controls';
 import {entryOf} from './support/entries';
 import {expect, test} from './support/fixtures';
+import {expectSound} from './support/looks';
 
 test('search', async ({page, phone, member}) => {
   await seedBook(member.api, [
@@ -15,7 +16,7 @@ test('search', async ({page, phone, member}) => {
     ),
   ]);
   const figure = (name: string) => page.getByRole('group', {name, exact: true});
-  const box = field(page, 'Store, item or memo');
+  const box = field(page, 'Store, item, category or memo');
   await phone.open(member);
   await openTab(page, 'History');
   await button(page, 'Search').click();
@@ -76,5 +77,74 @@ test('search', async ({page, phone, member}) => {
       ),
     ).toBeInViewport();
     await expect(figure('Spending ¥178')).toBeVisible();
+  });
+});
+
+test('filtered search and recategorising', async ({page, phone, member}) => {
+  test.slow();
+  await seedBook(member.api, [
+    ...Array.from({length: 55}, (_, at) =>
+      entryOf(addDays('2021-01-01', at), '薬局', {目薬: 600, 洗剤: 300}),
+    ),
+    {...entryOf('2027-03-08', '青葉歯科', {治療: 12_000}), payment: 'card'},
+    {
+      ...entryOf('2027-03-07', '家電の森', {冷蔵庫: 98_000}),
+      counting: 'special',
+    },
+  ]);
+  const figure = (name: string) => page.getByRole('group', {name, exact: true});
+  const box = field(page, 'Store, item, category or memo');
+  const expectInHealth = (yen: number) =>
+    expect
+      .poll(async () => (await member.api.search({q: '医療'})).expenseYen, {
+        timeout: 60_000,
+      })
+      .toBe(yen);
+  async function selectAll() {
+    await button(page, 'Change categories').click();
+    await button(page, 'Select all').click();
+  }
+  async function moveToHealth(entries: string) {
+    await button(page, 'Choose a category').click();
+    await choice(page, 'Health').click();
+    await button(page, `Move ${entries}`).click();
+  }
+  await phone.open(member);
+  await openTab(page, 'History');
+  await button(page, 'Search').click();
+
+  await test.step('filters need no word', async () => {
+    await button(page, 'Amount').click();
+    await field(page, 'At least').fill('１０，０００');
+    await button(page, 'Apply').click();
+    await expect(figure('Spending ¥12,000')).toBeVisible();
+    await expect(shown(page, /Special.*Spending ¥98,000/)).toBeVisible();
+    await button(page, 'Dates').click();
+    await choice(page, 'Mar 2027').click();
+  });
+
+  await test.step('a change made offline is found at once, and sent later', async () => {
+    await phone.setNetwork('offline');
+    await button(page, 'Paid by').click();
+    await choice(page, 'Card').click();
+    await selectAll();
+    await expectSound(page, '1 selected');
+    await moveToHealth('1 entry');
+    for (const name of ['Amount', 'Dates', 'Paid by']) {
+      await button(page, `Remove the filter ${name}`).click();
+    }
+    await box.fill('医療');
+    await expect(figure('Spending ¥12,000')).toBeVisible();
+    await phone.setNetwork('online');
+    await expectInHealth(12_000);
+  });
+
+  await test.step('all but one, past the first page, and only the matched lines', async () => {
+    await box.fill('目薬');
+    await expect(figure('Found 55 entries')).toBeVisible();
+    await selectAll();
+    await page.getByRole('checkbox').first().click();
+    await moveToHealth('54 entries');
+    await expectInHealth(12_000 + 54 * 600);
   });
 });

@@ -1,10 +1,9 @@
 import type {Kind} from '@tsumoreshi/core/api/fields';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useBook} from '../context/book.context';
 import {categoryIcon, CategoryTile} from './category-tile';
-import {Chip} from './chip';
+import {Chip, ChipGroup} from './chip';
 import {ChoiceField} from './field';
 import {Sheet} from './sheet';
 
@@ -25,10 +24,7 @@ export function CategoryChips({kind, value, onChange}: Props) {
   const {t} = useTranslation();
   const offered = useOfferedCategories(kind, value);
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('common.category')}
-      className="flex-row flex-wrap gap-2">
+    <ChipGroup label={t('common.category')}>
       {offered.map(({id, label, icon, hex}) => (
         <Chip
           key={id}
@@ -39,7 +35,7 @@ export function CategoryChips({kind, value, onChange}: Props) {
           onPress={() => onChange(id)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
 

@@ -1,4 +1,5 @@
-import {Pressable} from 'react-native';
+import type {PropsWithChildren} from 'react';
+import {Pressable, View} from 'react-native';
 import {AppText} from './app-text';
 import {Icon, type IconName} from './icon';
 
@@ -32,5 +33,20 @@ export function Chip({label, selected, onPress, icon, hex}: Props) {
         {label}
       </AppText>
     </Pressable>
+  );
+}
+
+/** The label says what is being chosen, for screen readers. */
+export function ChipGroup({
+  label,
+  children,
+}: PropsWithChildren<{label: string}>) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap gap-2">
+      {children}
+    </View>
   );
 }

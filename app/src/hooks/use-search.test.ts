@@ -26,7 +26,7 @@ beforeEach(async () => {
 });
 
 const useMilk = () => ({
-  found: useSearchResults('牛乳').data,
+  found: useSearchResults({q: '牛乳'}).data,
   prices: usePurchases({name: '牛乳'}).data,
   actions: useEntryActions(),
 });
@@ -80,7 +80,7 @@ test('an unsent edit of a match past the first page counts once', async () => {
   services.restart();
 
   const {result, becomes} = await renderForMember(services, () =>
-    useSearchResults('牛乳'),
+    useSearchResults({q: '牛乳'}),
   );
   const sums = {count: 63, expenseYen: 510};
   await becomes({data: sums, hasNextPage: true});

@@ -1,9 +1,10 @@
 import {
   keepPreviousData,
+  skipToken,
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import type {PriceQuery} from '@tsumoreshi/core/api/search';
+import type {PriceQuery, SearchCriteria} from '@tsumoreshi/core/api/search';
 import {useCallback} from 'react';
 import {useSync} from '../context/sync.context';
 import {
@@ -12,24 +13,35 @@ import {
   searchResults,
   type Page,
 } from '../sync/entries/search';
+import {useCategories} from './use-categories';
 import {useEntryOperations} from './use-outbox';
 
+export type Search = ReturnType<typeof useSearchResults>;
+
+export const hasCriteria = (criteria: SearchCriteria) =>
+  Object.values(criteria).some(one => one !== undefined);
+
 /** `data` has the matches of every page so far. It is the last search's until this one is answered, and undefined for an empty one. */
-export function useSearchResults(typed: string) {
+export function useSearchResults(criteria: SearchCriteria) {
   const {book} = useSync();
   const operations = useEntryOperations();
-  const q = typed.trim();
+  const categories = useCategories().data;
+  const isAsked = hasCriteria(criteria);
   return useInfiniteQuery({
-    queryKey: ['search', 'entries', q],
-    queryFn: ({pageParam}) => fetchSearchPage(book, q, pageParam),
+    queryKey: ['search', 'entries', criteria],
+    queryFn:
+      isAsked && categories
+        ? ({pageParam}) =>
+            fetchSearchPage(book, criteria, categories, pageParam)
+        : skipToken,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     select: useCallback(
-      ({pages}: {pages: Page[]}) => searchResults(pages, operations, q),
-      [operations, q],
+      ({pages}: {pages: Page[]}) =>
+        categories && searchResults(pages, operations, criteria, categories),
+      [operations, criteria, categories],
     ),
-    enabled: q !== '',
-    placeholderData: q === '' ? undefined : keepPreviousData,
+    placeholderData: isAsked ? keepPreviousData : undefined,
     staleTime: 0,
     gcTime: 0,
   });

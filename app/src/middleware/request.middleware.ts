@@ -10,7 +10,7 @@ export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 export type Reader<Reply> = (response: Response) => Promise<Reply>;
 
 export interface RequestOptions {
-  query?: Record<string, string | undefined>;
+  query?: Record<string, string | number | undefined>;
   json?: unknown;
   form?: FormData;
   headers?: Record<string, string>;

@@ -7,6 +7,7 @@ const PROBLEMS = {
   not_a_number: 'Must be a whole number',
   date_out_of_range: `Must be between ${LIMITS.firstDate} and ${LIMITS.lastDate}`,
   ends_before_start: 'Must not be before the start',
+  below_minimum: 'Must not be less than the minimum',
   card_digits: 'Must be 16 digits',
   barcode: 'Must be an EAN-13, EAN-8 or UPC-A code with a valid check digit',
   store_required: 'A receipt needs a store name',

@@ -1,10 +1,50 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {entrySchema} from './entries';
-import {barcode, cursor, day, id, name, text} from './fields';
+import {
+  barcode,
+  cursor,
+  day,
+  id,
+  name,
+  payment,
+  text,
+  typedNumber,
+} from './fields';
+import {problem} from './problems';
 
-export const searchQuerySchema = z.object({
-  q: text(LIMITS.searchLength).min(1),
+/** As typed in a form or an address. An empty one is no bound. */
+const amountBound = z.preprocess(
+  (bound?: string | number) => String(bound ?? '').trim() || undefined,
+  typedNumber(z.int().min(0).max(LIMITS.entryYen)).optional(),
+);
+
+/** Of what matched: the entry's total, or the items that were found. */
+export const amountRangeSchema = z
+  .object({minYen: amountBound, maxYen: amountBound})
+  .partial()
+  .refine(
+    ({minYen = 0, maxYen = Infinity}) => minYen <= maxYen,
+    problem('below_minimum', 'maxYen'),
+  );
+
+export const searchTextSchema = text(LIMITS.searchLength).min(1);
+
+/** An entry must pass all that are given. */
+const criteriaSchema = amountRangeSchema
+  .safeExtend({
+    q: searchTextSchema.optional(),
+    from: day.optional(),
+    to: day.optional(),
+    categoryId: id.optional(),
+    payment: z.enum([...payment.options, 'none']).optional(),
+  })
+  .refine(
+    ({from, to}) => !from || !to || from <= to,
+    problem('ends_before_start', 'to'),
+  );
+
+export const searchQuerySchema = criteriaSchema.safeExtend({
   cursor: cursor.optional(),
   /** Entries to leave out of the matches and the sums, as the phone has unsent changes to them. */
   exclude: z
@@ -17,18 +57,25 @@ export const searchQuerySchema = z.object({
 
 const matchSchema = z.object({
   entry: entrySchema,
-  /** The items that matched. Empty when the whole entry did, by its store or its memo. */
+  /** The items that matched. Empty when the whole entry did. */
   lineIds: z.array(id),
   /** The entry's total, or what those items cost after their discounts and tax. */
   matchedYen: z.int(),
 });
 
-/** Newest first. The count and the sums cover every page; `expenseYen` is net of refunds. */
-export const searchPageSchema = z.object({
-  matches: z.array(matchSchema),
+/** `expenseYen` is net of refunds. */
+const totalsSchema = z.object({expenseYen: z.int(), incomeYen: z.int()});
+
+/** The count is of every match. The sums are of ordinary entries, with the others apart. */
+const figuresSchema = totalsSchema.extend({
   count: z.int(),
-  expenseYen: z.int(),
-  incomeYen: z.int(),
+  special: totalsSchema,
+  excluded: totalsSchema,
+});
+
+/** Newest first. The figures cover every page. */
+export const searchPageSchema = figuresSchema.extend({
+  matches: z.array(matchSchema),
   nextCursor: cursor.nullable(),
 });
 
@@ -47,6 +94,9 @@ export const purchaseSchema = z.object({
   paidYen: z.int(),
 });
 
+export type SearchCriteria = z.infer<typeof criteriaSchema>;
+export type SearchFilters = Omit<SearchCriteria, 'q'>;
+export type SearchFigures = z.infer<typeof figuresSchema>;
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 export type SearchPage = z.infer<typeof searchPageSchema>;
 export type PriceQuery = z.infer<typeof priceQuerySchema>;

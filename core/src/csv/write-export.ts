@@ -12,7 +12,7 @@ type Row = Partial<Record<OwnColumn, string | number | null>>;
 type Labels = Map<string | null, {name: string; icon: string | null}>;
 
 // Without it, Japanese Excel reads the file as Shift-JIS.
-const BYTE_ORDER_MARK = '\ufeff';
+export const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 
 function rowsOf(entry: Exported, labels: Labels, words: OwnWords): Row[] {
@@ -50,7 +50,7 @@ function rowsOf(entry: Exported, labels: Labels, words: OwnWords): Row[] {
   );
 }
 
-const unparse = (rows: unknown[][]) =>
+export const unparse = (rows: unknown[][]) =>
   rows.length === 0
     ? ''
     : Papa.unparse(rows, {

@@ -1,13 +1,16 @@
+import type {Category} from '../api/categories';
 import type {EntryContent} from '../api/entries';
-import {bookedAmounts} from '../book/booked-amounts';
-import {totalsOf, type Totals} from '../book/totals';
+import type {SearchCriteria, SearchFigures} from '../api/search';
+import {bookedParts, type BookedPart} from '../book/booked-parts';
 import {sumOf} from '../money';
+import {figuresOf} from './figures';
 import {foldForSearch} from './fold';
 import {newestFirst} from './newest-first';
+import {searchRule, type SearchRule, type SearchWord} from './search-rule';
 
 export type Searchable = EntryContent & {id: string};
 
-interface Match<E> {
+export interface Match<E = Searchable> {
   entry: E;
   lineIds: string[];
   matchedYen: number;
@@ -16,9 +19,6 @@ interface Match<E> {
 /** Folding removes white space, so no word can match across this. */
 export const FIELD_BREAK = '\n';
 
-export const searchWords = (q: string): string[] =>
-  q.split(/\s+/).map(foldForSearch).filter(Boolean);
-
 export const foldedHeading = (
   entry: Pick<EntryContent, 'storeName' | 'memo'>,
 ): string =>
@@ -26,53 +26,68 @@ export const foldedHeading = (
   FIELD_BREAK +
   foldForSearch(entry.memo);
 
+const isWithin = <Value>(value: Value, least = value, most = value) =>
+  value >= least && value <= most;
+
+/** The filters that look at the entry as a whole. */
+const passesFilters = (entry: Searchable, {from, to, payment}: SearchRule) =>
+  isWithin(entry.date, from, to) &&
+  (!payment || payment === (entry.payment ?? 'none'));
+
 /**
- * A store's name finds the whole entry. Other words find the items that hold them, where the store or
- * the memo may supply all but one. A memo finds the whole entry only if no item is found.
+ * A store's name finds the whole entry. Other words find the items that hold them in their name or their
+ * category's, where the store or the memo may supply all but one. A memo finds the whole entry only if no
+ * item is found. With a category filter, "the whole entry" is what it has in that category.
  */
-export function matchEntry<E extends Searchable>(
-  entry: E,
-  words: readonly string[],
-): Match<E> | null {
+function matchedParts(
+  entry: Searchable,
+  {words, categoryId, uncategorised}: SearchRule,
+): Pick<BookedPart, 'line' | 'yen'>[] {
   const store = foldForSearch(entry.storeName ?? '');
   const memo = foldForSearch(entry.memo);
-  const wanted = words.filter(word => !store.includes(word));
-  const missing = wanted.filter(word => !memo.includes(word));
-  const found = entry.lines.flatMap(({id, role, name}, at) => {
-    const folded = foldForSearch(name);
-    const holds = (word: string) => folded.includes(word);
-    return role === 'item' && wanted.some(holds) && missing.every(holds)
-      ? {id, at}
-      : [];
-  });
-  if (found.length === 0) {
-    return missing.length === 0
-      ? {entry, lineIds: [], matchedYen: entry.totalYen}
-      : null;
+  const wanted = words.filter(({folded}) => !store.includes(folded));
+  const missing = wanted.filter(({folded}) => !memo.includes(folded));
+  const categoryOf = (part: BookedPart) =>
+    part.categoryId ?? uncategorised[entry.kind];
+
+  function holdsWords(part: BookedPart) {
+    const name =
+      part.line?.role === 'item' ? foldForSearch(part.line.name) : '';
+    const holds = ({folded, categoryIds}: SearchWord) =>
+      name.includes(folded) || categoryIds.includes(categoryOf(part));
+    return wanted.some(holds) && missing.every(holds);
   }
-  const booked = bookedAmounts(entry.lines);
-  return {
-    entry,
-    lineIds: found.map(({id}) => id),
-    matchedYen: sumOf(found, ({at}) => booked[at] ?? 0),
-  };
+
+  const parts = bookedParts(entry).filter(
+    part => !categoryId || categoryOf(part) === categoryId,
+  );
+  const found = wanted.length > 0 ? parts.filter(holdsWords) : [];
+  if (found.length > 0 || missing.length > 0) {
+    return found;
+  }
+  return categoryId ? parts : [{line: null, yen: entry.totalYen}];
+}
+
+export function matchEntry<E extends Searchable>(
+  entry: E,
+  rule: SearchRule,
+): Match<E> | null {
+  const parts = passesFilters(entry, rule) ? matchedParts(entry, rule) : [];
+  const matchedYen = sumOf(parts, ({yen}) => yen);
+  return parts.length > 0 && isWithin(matchedYen, rule.minYen, rule.maxYen)
+    ? {entry, lineIds: parts.flatMap(({line}) => line?.id ?? []), matchedYen}
+    : null;
 }
 
 /** Every match, newest first, with the count and sums that the server gives. */
 export function searchEntries<E extends Searchable>(
   entries: readonly E[],
-  q: string,
-): Totals & {matches: Match<E>[]; count: number} {
-  const words = searchWords(q);
-  const matches = (words.length === 0 ? [] : entries)
-    .flatMap(entry => matchEntry(entry, words) ?? [])
+  criteria: SearchCriteria,
+  categories: readonly Category[],
+): SearchFigures & {matches: Match<E>[]} {
+  const rule = searchRule(criteria, categories);
+  const matches = entries
+    .flatMap(entry => matchEntry(entry, rule) ?? [])
     .sort((a, b) => newestFirst(a.entry, b.entry));
-  const totals = totalsOf(
-    matches.map(({entry: {kind, refund}, matchedYen}) => ({
-      kind,
-      refund,
-      totalYen: matchedYen,
-    })),
-  );
-  return {matches, count: matches.length, ...totals};
+  return {matches, ...figuresOf(matches)};
 }

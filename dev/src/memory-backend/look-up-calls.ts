@@ -3,7 +3,7 @@ import {barcode as barcodeSchema} from '@tsumoreshi/core/api/fields';
 import {priceQuerySchema, searchQuerySchema} from '@tsumoreshi/core/api/search';
 import {purchasesOf} from '@tsumoreshi/core/search/purchases';
 import {searchEntries} from '@tsumoreshi/core/search/search-entries';
-import {entriesOf} from './book';
+import {allOf, entriesOf} from './book';
 import {pageOf} from './pages';
 import {POINT_RULES} from './point-calls';
 import type {Calls} from './records';
@@ -47,10 +47,15 @@ export const lookUpCalls: Calls<
   },
 
   async search(query) {
-    const {q, cursor, exclude = []} = checked(searchQuerySchema, query);
+    const {
+      cursor,
+      exclude = [],
+      ...criteria
+    } = checked(searchQuerySchema, query);
     const found = searchEntries(
       entriesOf(book).filter(({id}) => !exclude.includes(id)),
-      q,
+      criteria,
+      allOf(book, 'category'),
     );
     const {items, nextCursor} = pageOf(found.matches, cursor);
     return {...found, matches: items, nextCursor};

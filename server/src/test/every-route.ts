@@ -106,7 +106,19 @@ export function samplesFor(own) {
     'GET /points/summary': {},
     'GET /points/awards': {query: {cursor: undefined}},
     'GET /corrections': {},
-    'GET /search': {query: {q: word, cursor: undefined, exclude: undefined}},
+    'GET /search': {
+      query: {
+        q: word,
+        from: '2020-01-01',
+        to: '2099-01-01',
+        categoryId: undefined,
+        payment: undefined,
+        minYen: 1,
+        maxYen: 99_999,
+        cursor: undefined,
+        exclude: undefined,
+      },
+    },
     'GET /search/prices': {query: {name: word, barcode: BARCODE}},
     'GET /imports': {},
     'POST /imports': {

@@ -64,6 +64,7 @@ export const errors = {
     not_a_number: 'Enter a whole number, in digits only.',
     date_out_of_range: 'Choose a date from {{first}} to {{last}}.',
     ends_before_start: 'The end cannot be before the start.',
+    below_minimum: 'This is less than the lowest amount.',
     card_digits: 'Enter the 16 digits on your card.',
     barcode: 'This is not a product barcode.',
     store_required: 'Enter the store name.',

@@ -17,23 +17,6 @@ export const history = {
     noEntries: 'No entries on this day.',
     add: 'Add an entry on {{day}}',
   },
-  search: {
-    title: 'Search',
-    field: 'Store, item or memo',
-    example: 'For example, 牛乳',
-    clear: 'Clear',
-    introTitle: 'Find any purchase',
-    intro:
-      'Search every year of your book. Tap an item in the results to see where it was cheapest.',
-    found: 'Found',
-    count_one: '{{digits}} entry',
-    count_other: '{{digits}} entries',
-    noneTitle: 'Nothing found',
-    none: 'Try a shorter word, or the name as the receipt prints it.',
-    offline: 'Offline: only the months saved on this phone were searched.',
-    partial: 'Only the months saved on this phone were searched. {{cause}}',
-    more: 'Show more',
-  },
   prices: {
     title: 'Price history',
     lowest: 'Lowest price',

@@ -10,6 +10,7 @@ import {medical} from './medical';
 import {pile} from './pile';
 import {points} from './points';
 import {reports} from './reports';
+import {search} from './search';
 import {settings} from './settings';
 import {transfer} from './transfer';
 import {unsent} from './unsent';
@@ -27,6 +28,7 @@ export const en = {
   pile,
   points,
   reports,
+  search,
   settings,
   transfer,
   unsent,

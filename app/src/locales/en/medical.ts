@@ -1,10 +1,6 @@
 export const medical = {
   title: 'Medical costs',
   note: 'A year’s total, for your tax return',
-  year: '{{year}}',
-  wholeYear: '1 Jan–31 Dec',
-  earlier: 'Previous year',
-  later: 'Next year',
   net: 'Your own costs',
   paid: 'Paid',
   reimbursed: 'Paid back',
@@ -17,7 +13,7 @@ export const medical = {
   emptyTitle: 'No medical costs in {{year}}',
   empty: 'Whatever you file under {{category}} is gathered here.',
   noCategory:
-    'This book no longer has the Health category that medical costs are gathered from.',
+    'Medical costs are gathered from the Health category, which was deleted. Add a category named Health in Settings, and file them there.',
   view: 'View',
   views: {people: 'By person', costs: 'Each cost'},
   noPerson: 'Person not set',
@@ -42,7 +38,12 @@ export const medical = {
     other: 'Other',
   },
   reimbursedField: 'Paid back by insurance',
-  openEntry: 'Open the entry',
+  reimbursedHint: 'No more than this cost is taken off the total.',
+  leftOutNote:
+    'The same thing from this payee is left out too, unless you have set it yourself.',
+  everyPayee: 'Show all',
+  lacksEarlier:
+    'Part of {{year}} is not on this phone. What you set then is not carried over yet, so this total may change.',
   export: 'Export for the tax form',
   exportNote:
     'A CSV in the columns of the tax agency’s 医療費集計フォーム. Paste its rows into the form as values.',

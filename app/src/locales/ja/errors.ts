@@ -68,6 +68,7 @@ export const errors: Japanese<typeof english> = {
     not_a_number: '整数を数字だけで入力してください。',
     date_out_of_range: '{{first}}年から{{last}}年までの日付を選んでください。',
     ends_before_start: '終了は開始以降にしてください。',
+    below_minimum: '下限以上の金額を入力してください。',
     card_digits: 'カードに記載の16桁の番号を入力してください。',
     barcode: '商品のバーコードではありません。',
     store_required: '店名を入力してください。',

@@ -4,10 +4,6 @@ import type {Japanese} from '../japanese';
 export const medical: Japanese<typeof english> = {
   title: '医療費',
   note: '確定申告に向けて1年分を集計',
-  year: '{{year}}年',
-  wholeYear: '1月1日〜12月31日',
-  earlier: '前の年',
-  later: '次の年',
   net: '自己負担の合計',
   paid: '支払った金額',
   reimbursed: '補填される金額',
@@ -20,7 +16,7 @@ export const medical: Japanese<typeof english> = {
   emptyTitle: '{{year}}年の医療費はありません',
   empty: '「{{category}}」に記録した支出がここに集まります。',
   noCategory:
-    'この家計簿には、医療費の集計に使う「健康・医療」カテゴリがありません。',
+    '集計に使うカテゴリが削除されています。設定で「健康・医療」という名前のカテゴリを追加し、医療費を記録してください。',
   view: '表示',
   views: {people: '人・支払先別', costs: '明細'},
   noPerson: '受けた人が未設定',
@@ -43,7 +39,12 @@ export const medical: Japanese<typeof english> = {
     other: 'その他の医療費',
   },
   reimbursedField: '保険などで補填される金額',
-  openEntry: '記録を開く',
+  reimbursedHint: '合計から差し引くのは、この支払いの金額までです。',
+  leftOutNote:
+    'この支払先の同じ内容も、個別に設定したもの以外は対象外になります。',
+  everyPayee: 'すべて表示',
+  lacksEarlier:
+    '{{year}}年の一部が端末にありません。当時の設定を引き継げていないため、合計が変わることがあります。',
   export: '申告用のCSVを書き出す',
   exportNote:
     '国税庁の「医療費集計フォーム」と同じ列のCSVです。行をコピーし、フォームに値として貼り付けてください。',

@@ -1,3 +1,4 @@
+import {MedicalCostsScreen} from '../../screens/medical/medical-costs.screen';
 import {CategoryEntriesScreen} from '../../screens/reports/category-entries.screen';
 import {RecapScreen} from '../../screens/reports/recap.screen';
 import {YearScreen} from '../../screens/reports/year.screen';
@@ -12,5 +13,6 @@ export const historyScreens = (
     <Stack.Screen name="Recap" component={RecapScreen} />
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="PriceHistory" component={PriceHistoryScreen} />
+    <Stack.Screen name="MedicalCosts" component={MedicalCostsScreen} />
   </>
 );

@@ -78,7 +78,7 @@ export function HistoryScreen() {
         <IconButton
           icon="search"
           tone="white"
-          label={t('history.search.title')}
+          label={t('search.title')}
           onPress={() => navigation.navigate('Search')}
         />
       }>

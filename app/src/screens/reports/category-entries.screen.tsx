@@ -1,11 +1,15 @@
 import {FlashList} from '@shopify/flash-list';
 import {counting} from '@tsumoreshi/core/api/fields';
+import {healthCategoryOf} from '@tsumoreshi/core/medical/costs';
 import {periodMonth} from '@tsumoreshi/core/periods';
 import {partsInCategory} from '@tsumoreshi/core/reports/category-parts';
+import {yearOfPeriod} from '@tsumoreshi/core/reports/spans';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyState} from '../../components/empty-state';
+import {MedicalLink} from '../../components/medical-link';
+import {RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
 import {SectionHeading} from '../../components/section-heading';
 import {useBook} from '../../context/book.context';
@@ -71,6 +75,11 @@ export function CategoryEntriesScreen({route}: ScreenProps<'CategoryEntries'>) {
                 period={period}
                 entries={loaded.entries}
               />
+              {category === healthCategoryOf(book.categories) && (
+                <RowGroup>
+                  <MedicalLink year={yearOfPeriod(period)} />
+                </RowGroup>
+              )}
               <CategoryTrend
                 category={category}
                 shown={period}

@@ -7,10 +7,13 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Card} from '../../components/card';
 import {EmptyState} from '../../components/empty-state';
+import {MedicalLink} from '../../components/medical-link';
 import {PullToRefresh} from '../../components/pull-to-refresh';
+import {RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
 import {SectionHeading} from '../../components/section-heading';
 import {Skeleton} from '../../components/skeleton';
+import {YearStepper} from '../../components/year-stepper';
 import {useBook} from '../../context/book.context';
 import {useCurrentPeriod} from '../../hooks/use-current-period';
 import {useToday} from '../../hooks/use-today';
@@ -19,7 +22,6 @@ import {BreakdownCard} from './components/breakdown-card';
 import {MissingNotice} from './components/missing-notice';
 import {SummaryCard} from './components/summary-card';
 import {YearChart} from './components/year-chart';
-import {YearStepper} from './components/year-stepper';
 import {YearTable} from './components/year-table';
 import {useSpan, useWithEarlier} from './use-span';
 
@@ -96,17 +98,25 @@ function YearFigures({year}: {year: number}) {
 
 export function YearScreen({route}: ScreenProps<'Year'>) {
   const {t} = useTranslation();
+  const {monthStartDay} = useBook().profile;
   const [year, setYear] = useState(route.params.year);
 
   return (
     <Screen back title={t('reports.year.title')} scrolls={false}>
       <View className="border-b border-rule bg-card px-4 py-2">
-        <YearStepper year={year} onShow={setYear} />
+        <YearStepper
+          year={year}
+          monthStartDay={monthStartDay}
+          onShow={setYear}
+        />
       </View>
       <ScrollView
         refreshControl={<PullToRefresh />}
         contentContainerClassName="gap-3 px-4 pb-6 pt-3">
         <YearFigures year={year} />
+        <RowGroup>
+          <MedicalLink year={year} />
+        </RowGroup>
       </ScrollView>
     </Screen>
   );

@@ -1,28 +1,49 @@
-import {useState} from 'react';
+import type {SearchFilters} from '@tsumoreshi/core/api/search';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {EmptyState} from '../../components/empty-state';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {Skeleton} from '../../components/skeleton';
-import {useSearchResults} from '../../hooks/use-search';
+import {hasCriteria, useSearchResults} from '../../hooks/use-search';
+import type {ScreenProps} from '../../models/routes';
 import {MatchList} from './components/match-list';
 import {SearchBox} from './components/search-box';
+import {SelectionBar} from './components/selection-bar';
+import {FilterBar} from './filters/filter-bar';
+import {useSelection} from './use-selection';
 
-export function SearchScreen() {
+export function SearchScreen({route}: ScreenProps<'Search'>) {
   const {t} = useTranslation();
   const [q, setQ] = useState('');
-  const search = useSearchResults(q);
+  const [filters, setFilters] = useState<SearchFilters>(route.params ?? {});
+  const criteria = useMemo(
+    () => ({...filters, q: q || undefined}),
+    [filters, q],
+  );
+  const search = useSearchResults(criteria);
+  const selection = useSelection(search.data?.count ?? 0);
+  const {end: endSelection} = selection;
+
+  useEffect(endSelection, [criteria, endSelection]);
 
   return (
-    <Screen back title={t('history.search.title')} scrolls={false}>
+    <Screen
+      back
+      title={t('search.title')}
+      scrolls={false}
+      footer={
+        selection.isOn && <SelectionBar search={search} selection={selection} />
+      }>
       <SearchBox busy={search.isFetching} onSearch={setQ} />
-      {q === '' ? (
+      <FilterBar filters={filters} onChange={setFilters} />
+      {!hasCriteria(criteria) ? (
         <ScrollView contentContainerClassName="px-4">
           <EmptyState
             icon="search-outline"
-            title={t('history.search.introTitle')}
-            message={t('history.search.intro')}
+            title={t('search.introTitle')}
+            message={t('search.intro')}
           />
         </ScrollView>
       ) : (
@@ -33,7 +54,14 @@ export function SearchScreen() {
               <Skeleton />
             </View>
           }>
-          {results => <MatchList q={q} search={search} results={results} />}
+          {results => (
+            <MatchList
+              criteria={criteria}
+              selection={selection}
+              search={search}
+              results={results}
+            />
+          )}
         </Loaded>
       )}
     </Screen>

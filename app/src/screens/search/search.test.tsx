@@ -1,9 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {item, manual, receipt} from '@tsumoreshi/dev/src/contract/test/samples';
 import {fillIn, press} from '../../test/render-app';
 import {openHistory} from '../history/test/open-history';
 
-const FIELD = 'Store, item or memo';
+const FIELD = 'Store, item, category or memo';
 
 async function openSearch(entries) {
   const opened = await openHistory(() => entries);
@@ -88,4 +88,31 @@ it('calls no one store the cheapest in a tie', async () => {
   await press('牛乳, ¥198. Price history');
   await screen.findByText('3 purchases');
   expect(screen.getByText('The same at 3 stores')).toBeOnTheScreen();
+});
+
+it('recategorises a chosen entry of a month that the phone lacks, and undoes that beside another edit', async () => {
+  const {api} = await openSearch([
+    receipt({date: '2019-05-05', storeName: '甲'}),
+    receipt({storeName: '乙'}),
+  ]);
+  const inHealth = async () => (await api.search({q: '医療'})).matches;
+  await fillIn(FIELD, '牛乳');
+  await press('Change categories');
+  await press(/^甲/, 'checkbox');
+  await press('Choose a category');
+  await press('Health', 'radio');
+  await press('Move 1 entry');
+  await waitFor(async () =>
+    expect(await inHealth()).toMatchObject([{matchedYen: 198}]),
+  );
+
+  const [{entry}] = await inHealth();
+  await api.changeEntry(entry.id, {
+    operationId: entry.id,
+    baseVersion: entry.version,
+    memo: '別の端末',
+  });
+  await press('Undo');
+  await waitFor(async () => expect(await inHealth()).toEqual([]));
+  expect((await api.readEntry(entry.id)).memo).toBe('別の端末');
 });

@@ -2,6 +2,7 @@ import {formatYen} from '@tsumoreshi/core/money';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {presetOf} from '../../assets/wallpapers';
+import {MedicalLink} from '../../components/medical-link';
 import {GroupRow, RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
 import {useBook} from '../../context/book.context';
@@ -105,6 +106,7 @@ export function SettingsMenuScreen() {
           note={t('settings.export.note')}
           onPress={() => navigate('Export')}
         />
+        <MedicalLink />
         <SharingRow />
       </RowGroup>
       <RowGroup title={t('settings.groups.account')}>

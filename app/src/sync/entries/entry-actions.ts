@@ -32,6 +32,11 @@ interface Addition {
   replaces?: BookEntry;
 }
 
+export interface EntryEdit {
+  before: BookEntry;
+  after: BookEntry;
+}
+
 interface ActionParts extends Pick<Services, 'clock'> {
   bookKey: string;
   cache: BookCache;
@@ -87,8 +92,7 @@ export function createEntryActions(parts: ActionParts) {
     return queued({...current, base, value, version, deleting: true});
   }
 
-  /** Takes the entry as it was when its form opened, and keeps the fields that the form leaves out. Also resends a failed entry. */
-  async function change(
+  async function storeChange(
     opened: BookEntry,
     typed: EntryContent,
     corrections?: Corrections,
@@ -108,11 +112,25 @@ export function createEntryActions(parts: ActionParts) {
           }
         : {...next, corrections: corrections ?? next.corrections};
     });
-    void send(opened.id);
   }
+
+  /** Takes the entry as it was when its form opened, and keeps the fields that the form leaves out. Also resends a failed entry. */
+  const change: typeof storeChange = async (opened, ...typed) => {
+    await storeChange(opened, ...typed);
+    void send(opened.id);
+  };
 
   return {
     change,
+
+    /** Leaves the sending to the caller. These edits settle no conflict, and bring back nothing that is being deleted. */
+    async storeEdits(edits: readonly EntryEdit[]) {
+      for (const {before, after} of edits) {
+        if (!outbox.get().entries.get(before.id)?.deleting) {
+          await storeChange({...before, failure: undefined}, after);
+        }
+      }
+    },
 
     /** Adding the same id again makes no second entry. */
     async add({id, photoName, corrections, replaces, ...addition}: Addition) {

@@ -1,18 +1,25 @@
-import type {PriceQuery, SearchPage} from '@tsumoreshi/core/api/search';
+import type {Category} from '@tsumoreshi/core/api/categories';
+import type {
+  PriceQuery,
+  SearchCriteria,
+  SearchFigures,
+  SearchPage,
+} from '@tsumoreshi/core/api/search';
 import {LIMITS} from '@tsumoreshi/core/limits';
+import {figuresOf, withReplaced} from '@tsumoreshi/core/search/figures';
 import {newestFirst} from '@tsumoreshi/core/search/newest-first';
 import {purchasesOf} from '@tsumoreshi/core/search/purchases';
-import {searchEntries} from '@tsumoreshi/core/search/search-entries';
+import {
+  searchEntries,
+  type Match,
+} from '@tsumoreshi/core/search/search-entries';
 import {isFinalRefusal} from '../../middleware/backend-errors';
 import type {BookEntry} from '../../models/book-entry';
 import type {OpenBook} from '../book';
 import {overlay, type EntryOperations} from './overlay';
 
-export interface SearchResults {
-  matches: {entry: BookEntry; lineIds: string[]; matchedYen: number}[];
-  count: number;
-  expenseYen: number;
-  incomeYen: number;
+export interface SearchResults extends SearchFigures {
+  matches: Match<BookEntry>[];
   /** Why only the months cached on this phone were searched, if so. */
   failure?: unknown;
 }
@@ -20,7 +27,7 @@ export interface SearchResults {
 export interface Page extends SearchPage {
   failure?: unknown;
   /** The operations whose entries were left out of the matches and the sums. */
-  excluded: EntryOperations;
+  leftOut: EntryOperations;
 }
 
 async function cachedInstead({cache}: OpenBook, error: unknown) {
@@ -35,24 +42,32 @@ async function cachedInstead({cache}: OpenBook, error: unknown) {
 /** The first page has the sums. They leave out entries with unsent changes, which may be on any page. */
 export async function fetchSearchPage(
   book: OpenBook,
-  q: string,
+  criteria: SearchCriteria,
+  categories: readonly Category[],
   cursor?: string,
 ): Promise<Page> {
   const none: EntryOperations = new Map();
   if (cursor) {
-    return {...(await book.api.search({q, cursor})), excluded: none};
+    return {...(await book.api.search({...criteria, cursor})), leftOut: none};
   }
-  const excluded = new Map(
+  const leftOut = new Map(
     [...(await book.entryOperations())]
       .sort(([, a], [, b]) => (b.version ?? 0) - (a.version ?? 0))
       .slice(0, LIMITS.searchExclusions),
   );
   try {
-    const page = await book.api.search({q, exclude: [...excluded.keys()]});
-    return {...page, excluded};
+    const page = await book.api.search({
+      ...criteria,
+      exclude: [...leftOut.keys()],
+    });
+    return {...page, leftOut};
   } catch (failure) {
-    const found = searchEntries(await cachedInstead(book, failure), q);
-    return {...found, nextCursor: null, excluded: none, failure};
+    const found = searchEntries(
+      await cachedInstead(book, failure),
+      criteria,
+      categories,
+    );
+    return {...found, nextCursor: null, leftOut: none, failure};
   }
 }
 
@@ -60,29 +75,23 @@ export async function fetchSearchPage(
 export function searchResults(
   pages: Page[],
   current: EntryOperations,
-  q: string,
+  criteria: SearchCriteria,
+  categories: readonly Category[],
 ): SearchResults {
   const [first] = pages;
   // An operation that has left the outbox stands in for its entry until the search is made again.
-  const operations = new Map([...(first?.excluded ?? []), ...current]);
+  const operations = new Map([...(first?.leftOut ?? []), ...current]);
   const found = pages.flatMap(page => page.matches);
-  const replaced = searchEntries(
-    found
-      .map(({entry}) => entry)
-      .filter(({id}) => operations.has(id) && !first?.excluded.has(id)),
-    q,
+  const replaced = found.filter(
+    ({entry: {id}}) => operations.has(id) && !first?.leftOut.has(id),
   );
-  const unsent = searchEntries(overlay([], operations), q);
-  const total = (figure: 'count' | 'expenseYen' | 'incomeYen') =>
-    (first?.[figure] ?? 0) - replaced[figure] + unsent[figure];
+  const unsent = searchEntries(overlay([], operations), criteria, categories);
   return {
     matches: [
       ...unsent.matches,
       ...found.filter(({entry}) => !operations.has(entry.id)),
     ].sort((a, b) => newestFirst(a.entry, b.entry)),
-    count: total('count'),
-    expenseYen: total('expenseYen'),
-    incomeYen: total('incomeYen'),
+    ...withReplaced(first ?? figuresOf([]), figuresOf(replaced), unsent),
     failure: first?.failure,
   };
 }

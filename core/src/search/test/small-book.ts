@@ -1,3 +1,11 @@
+import {newBookCategories} from '../../book/categories';
+
+/** The starters, with their keys for ids. */
+export const categories = newBookCategories(() => '').map(category => ({
+  ...category,
+  id: category.starterKey,
+}));
+
 export const line = (id, name, unitPriceYen, more = {}) => ({
   id,
   role: 'item',

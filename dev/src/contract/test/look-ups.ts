@@ -1,5 +1,5 @@
 import {expectRefusal, newMember} from './members';
-import {addManual, item} from './samples';
+import {addManual, item, newCategory} from './samples';
 
 export function lookUpContract(server) {
   test('the FAQ has the same questions in both languages', async () => {
@@ -32,9 +32,41 @@ export function lookUpContract(server) {
       count: 2,
       expenseYen: 1_500,
       incomeYen: 0,
+      special: {expenseYen: 0, incomeYen: 0},
+      excluded: {expenseYen: 0, incomeYen: 0},
       nextCursor: null,
     });
     expect((await api.search({q: '%&1+1'})).count).toBe(1);
+  });
+
+  test('search filters with or without a word, and follows a category until it is deleted', async () => {
+    const {api} = await newMember(server);
+    const {id: categoryId} = await api.addCategory(newCategory('ねこ'));
+    const lines = [item('缶詰', 300, {categoryId}), item('パン', 200)];
+    await addManual(api, {date: '2020-01-05', lines, payment: 'qr'});
+    await addManual(api, {categoryId, totalYen: 12_000, counting: 'special'});
+    const found = async criteria =>
+      (await api.search(criteria)).matches.map(({matchedYen}) => matchedYen);
+
+    expect(await api.search({categoryId})).toMatchObject({
+      count: 2,
+      expenseYen: 300,
+      special: {expenseYen: 12_000},
+    });
+    expect(await found({q: 'ネコ', to: '2020-01-05'})).toEqual([300]);
+    expect(await found({payment: 'qr'})).toEqual([500]);
+    expect(await found({minYen: '１２，０００'})).toEqual([12_000]);
+    for (const bad of [
+      {minYen: 2, maxYen: 1},
+      {minYen: '1.5'},
+      {from: '2020-01-02', to: '2020-01-01'},
+    ]) {
+      await expectRefusal(api.search(bad), 'invalid_input');
+    }
+
+    await api.deleteCategory(categoryId);
+    expect(await found({categoryId})).toEqual([]);
+    expect(await found({q: 'uncategorised'})).toEqual([12_000, 500]);
   });
 
   test("an item's purchases come newest first, without refunds", async () => {

@@ -26,8 +26,11 @@ export async function moveToCategory(
   await manager
     .createQueryBuilder()
     .update(EntryEntity)
-    .set({revision})
-    .where(`id IN (${entriesOfLines.getQuery()})`, {from})
+    .set({
+      revision,
+      bookedCategories: () => 'array_replace(booked_categories, :from, :to)',
+    })
+    .where(`id IN (${entriesOfLines.getQuery()})`, {from, to})
     .execute();
   await manager.update(LineItem, {categoryId: from}, {categoryId: to});
   for (const entity of MOVED) {

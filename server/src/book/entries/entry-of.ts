@@ -16,6 +16,7 @@ export const entryOf = ({
   foldedHeading,
   foldedItems,
   bookedYen,
+  bookedCategories,
   ...row
 }: EntryEntity): Entry => ({
   ...row,

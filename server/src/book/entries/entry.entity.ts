@@ -91,7 +91,7 @@ export class EntryEntity extends BookRecord implements EntryContent {
   @Column('timestamp with time zone', {precision: 3})
   updatedAt!: Date;
 
-  // These four come from `searchColumns`.
+  // These five come from `searchColumns`.
   @Column('text', {select: false})
   foldedText!: string;
 
@@ -103,4 +103,7 @@ export class EntryEntity extends BookRecord implements EntryContent {
 
   @Column('bigint', {array: true, select: false})
   bookedYen!: number[];
+
+  @Column('uuid', {array: true, select: false})
+  bookedCategories!: (string | null)[];
 }

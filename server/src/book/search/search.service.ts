@@ -6,16 +6,20 @@ import type {
   SearchQuery,
 } from '@tsumoreshi/core/api/search';
 import {itemKey} from '@tsumoreshi/core/search/purchases';
-import {matchEntry, searchWords} from '@tsumoreshi/core/search/search-entries';
+import {
+  figuresOfGroups,
+  type MatchGroup,
+} from '@tsumoreshi/core/search/figures';
+import {matchEntry} from '@tsumoreshi/core/search/search-entries';
+import {searchRule} from '@tsumoreshi/core/search/search-rule';
 import {Brackets, DataSource} from 'typeorm';
 import type {BookAccess} from '../book-access';
+import {readCategories} from '../categories/read-categories';
 import {pageOfEntries} from '../entries/read-entries';
 import {OccurrencesService} from '../recurring/occurrences.service';
-import {FIND_PURCHASES, MATCH_TOTALS, matchRule} from './search.sql';
+import {FIND_PURCHASES, matchSql} from './search.sql';
 
 const MATCHES_PER_PAGE = 50;
-
-type Totals = Pick<SearchPage, 'count' | 'expenseYen' | 'incomeYen'>;
 
 @Injectable()
 export class SearchService {
@@ -26,29 +30,33 @@ export class SearchService {
 
   async search(
     {bookId}: BookAccess,
-    {q, cursor, exclude = []}: SearchQuery,
+    {cursor, exclude = [], ...criteria}: SearchQuery,
   ): Promise<SearchPage> {
-    await this.occurrences.catchUp(bookId);
-    const words = searchWords(q);
-    const {amounts, isMatch, parameters} = matchRule(bookId, words, exclude);
-    // The page ends its scan early, and is read while the totals go through the whole book.
-    const [totals, {entries, nextCursor}] = await Promise.all([
-      this.database
+    const {manager} = this.database;
+    const [categories] = await Promise.all([
+      readCategories({manager, bookId}),
+      this.occurrences.catchUp(bookId),
+    ]);
+    const rule = searchRule(criteria, categories);
+    const {sums, isMatch, parameters} = matchSql(bookId, rule, exclude);
+    // The page ends its scan early, and is read while the sums go through the whole book.
+    const [groups, {entries, nextCursor}] = await Promise.all([
+      manager
         .createQueryBuilder()
-        .select(MATCH_TOTALS)
-        .from(amounts, 'amounts')
+        .select('*')
+        .from(sums, 'sums')
         .setParameters(parameters)
-        .getRawOne() as Promise<Totals>,
+        .getRawMany<MatchGroup>(),
       pageOfEntries(
-        this.database.manager,
+        manager,
         new Brackets(query => query.where(isMatch, parameters)),
         MATCHES_PER_PAGE,
         cursor,
       ),
     ]);
     return {
-      matches: entries.flatMap(entry => matchEntry(entry, words) ?? []),
-      ...totals,
+      matches: entries.flatMap(entry => matchEntry(entry, rule) ?? []),
+      ...figuresOfGroups(groups),
       nextCursor,
     };
   }

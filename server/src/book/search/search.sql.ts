@@ -1,53 +1,108 @@
 import {FIELD_BREAK} from '@tsumoreshi/core/search/search-entries';
+import type {SearchRule} from '@tsumoreshi/core/search/search-rule';
 
 const STORE = `split_part(folded_heading, '${FIELD_BREAK}', 1)`;
+
+/** One for each line, or the entry's own if it has no lines. */
+const CATEGORIES = `
+  CASE WHEN booked_categories <> '{}' THEN booked_categories ELSE ARRAY[coalesce(
+    category_id, CAST(CASE kind WHEN 'income' THEN :income ELSE :expense END AS uuid)
+  )] END`;
+
+/** Each is named for the filter that switches it on, and takes that as its parameter. */
+type Conditions = Partial<Record<keyof SearchRule, string>>;
+
+const ENTRY_FILTERS: Conditions = {
+  from: 'date >= :from',
+  to: 'date <= :to',
+  payment: "coalesce(payment, 'none') = :payment",
+  categoryId: `:categoryId = ANY(${CATEGORIES})`,
+};
+
+const switchedOn = (conditions: Conditions, rule: SearchRule) =>
+  Object.entries(conditions).flatMap(([filter, condition]) =>
+    rule[filter as keyof SearchRule] === undefined ? [] : condition,
+  );
+
+const allOf = (conditions: string[]) => conditions.join(' AND ') || 'true';
 
 /**
  * The rule of core's `matchEntry`, over a whole book. Its queries scan that book's own entries, since
  * no text index helps with two-character Japanese words.
  */
-export function matchRule(
-  bookId: string,
-  foldedWords: string[],
-  exclude: string[],
-) {
-  const patterns = foldedWords.map((word, at) => [
-    `word${at}`,
-    `%${word.replace(/[\\%_]/g, '\\$&')}%`,
-  ]);
-  const everyWordIn = (...columns: string[]) =>
-    patterns
-      .map(([name]) => columns.map(column => `${column} LIKE :${name}`))
-      .map(tests => `(${tests.join(' OR ')})`)
-      .join(' AND ');
-  const nameAddsWord = patterns
-    .map(([word]) => `name LIKE :${word} AND ${STORE} NOT LIKE :${word}`)
-    .join(' OR ');
+export function matchSql(bookId: string, rule: SearchRule, exclude: string[]) {
+  const {words: searched, uncategorised, ...filters} = rule;
+  const words = searched.map(({folded, categoryIds}, at) => {
+    const isIn = (column: string) => `${column} LIKE :word${at}`;
+    const or = (inText: string, inCategory: string) =>
+      categoryIds.length > 0 ? `(${inText} OR ${inCategory})` : inText;
+    return {
+      inStore: isIn(STORE),
+      inHeading: isIn('folded_heading'),
+      inEntry: or(isIn('folded_text'), `${CATEGORIES} && :named${at}`),
+      inPart: or(isIn('name'), `category = ANY(:named${at})`),
+      parameters: [
+        [`word${at}`, `%${folded.replace(/[\\%_]/g, '\\$&')}%`],
+        [`named${at}`, categoryIds],
+      ],
+    };
+  });
 
-  const mayMatch = `book_id = :bookId AND id <> ALL(:exclude) AND ${everyWordIn('folded_text')}`;
+  // Opening an array takes most of a search's time, so only those that it needs are opened.
+  const usesCategories =
+    rule.categoryId || searched.some(word => word.categoryIds.length > 0);
+  const partColumns = [
+    'unnest(booked_yen) AS yen',
+    ...(words.length > 0 ? ['unnest(folded_items) AS name'] : []),
+    ...(usesCategories ? [`unnest(${CATEGORIES}) AS category`] : []),
+  ];
+  const inCategory = switchedOn({categoryId: 'category = :categoryId'}, rule);
+  const sumOfParts = (...conditions: string[]) => `(
+    SELECT sum(coalesce(yen, total_yen)::float8) FROM (SELECT ${partColumns.join()}) part
+    WHERE ${allOf([...inCategory, ...conditions])}
+  )`;
+
+  const whole = rule.categoryId ? sumOfParts() : 'total_yen::float8';
+  const found = sumOfParts(
+    `(${words.map(word => `${word.inPart} AND NOT ${word.inStore}`).join(' OR ')})`,
+    ...words.map(word => `(${word.inPart} OR ${word.inHeading})`),
+  );
   // Null when no single item holds the words.
-  const matchedYen = `
-    CASE WHEN ${everyWordIn(STORE)} THEN total_yen ELSE coalesce(
-      (
-        SELECT sum(yen::float8) FROM (SELECT unnest(folded_items) AS name, unnest(booked_yen) AS yen) item
-        WHERE (${nameAddsWord}) AND ${everyWordIn('name', 'folded_heading')}
-      ),
-      CASE WHEN ${everyWordIn('folded_heading')} THEN total_yen END
-    ) END`;
+  const matchedYen =
+    words.length === 0
+      ? whole
+      : `CASE WHEN ${allOf(words.map(word => word.inStore))} THEN ${whole} ELSE coalesce(
+          ${found}, CASE WHEN ${allOf(words.map(word => word.inHeading))} THEN ${whole} END
+        ) END`;
+
+  const mayMatch = allOf([
+    'book_id = :bookId AND id <> ALL(:exclude)',
+    ...switchedOn(ENTRY_FILTERS, rule),
+    ...words.map(word => word.inEntry),
+  ]);
+  const isWanted = (yen: string) =>
+    switchedOn(
+      {minYen: `${yen} >= :minYen`, maxYen: `${yen} <= :maxYen`},
+      rule,
+    ).join(' AND ') || `${yen} IS NOT NULL`;
 
   return {
-    parameters: {bookId, exclude, ...Object.fromEntries(patterns)},
-    isMatch: `${mayMatch} AND ${matchedYen} IS NOT NULL`,
+    parameters: {
+      bookId,
+      exclude,
+      ...filters,
+      ...uncategorised,
+      ...Object.fromEntries(words.flatMap(word => word.parameters)),
+    },
+    isMatch: `${mayMatch} AND ${isWanted(matchedYen)}`,
     // Without the OFFSET, each use of `yen` would work it out again.
-    amounts: `(SELECT kind, refund, ${matchedYen} AS yen FROM entries WHERE ${mayMatch} OFFSET 0)`,
+    sums: `(
+      SELECT kind, refund, counting, count(*)::integer AS count, sum(yen) AS "totalYen"
+      FROM (SELECT kind, refund, counting, ${matchedYen} AS yen FROM entries WHERE ${mayMatch} OFFSET 0) matched
+      WHERE ${isWanted('yen')} GROUP BY kind, refund, counting
+    )`,
   };
 }
-
-/** Selected from a rule's `amounts`. */
-export const MATCH_TOTALS = `
-  count(yen)::integer AS count,
-  coalesce(sum(CASE WHEN refund THEN 0 - yen ELSE yen END) FILTER (WHERE kind = 'expense'), 0) AS "expenseYen",
-  coalesce(sum(yen) FILTER (WHERE kind = 'income'), 0) AS "incomeYen"`;
 
 /**
  * The rule of core's `purchasesOf`, over a whole book.

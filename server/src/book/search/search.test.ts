@@ -25,13 +25,18 @@ const NAMES = [
   '"NULL"',
   'ライフのパン',
 ];
+const category = fc.constantFrom('food', 'health', 'uncategorised');
 const outline = fc.record({
   daysAgo: fc.nat(2000),
   storeName: fc.constantFrom('ライフ', 'ＡＥＯＮ 中野', '牛乳屋', null),
   memo: fc.constantFrom('', '', '朝ごはん', '牛乳が安かった'),
   sort: fc.constantFrom({}, {}, {refund: true}, {kind: 'income'}),
+  payment: fc.constantFrom(null, 'cash', 'card'),
+  counting: fc.constantFrom('ordinary', 'ordinary', 'special', 'excluded'),
+  key: fc.option(category),
   items: fc.array(
     fc.record({
+      itemKey: category,
       name: fc.constantFrom(...NAMES),
       yen: fc.integer({min: 100, max: 900}),
       quantity: fc.integer({min: 1, max: 3}),
@@ -47,9 +52,9 @@ async function memberWithBook(seed) {
   const member = await newMember(stack);
   const entries = fc
     .sample(outline, {seed, numRuns: 300})
-    .map(({daysAgo, sort, items, ...heading}, at) => {
-      const lines = items.map(({name, yen, ...more}) =>
-        member.line(name, yen, more),
+    .map(({daysAgo, sort, items, key, ...heading}, at) => {
+      const lines = items.map(({name, yen, itemKey, ...more}) =>
+        member.line(name, yen, {...more, categoryId: member.category(itemKey)}),
       );
       if (lines.length > 1) {
         lines.splice(
@@ -67,6 +72,7 @@ async function memberWithBook(seed) {
         ...heading,
         ...sort,
         lines,
+        categoryId: key && member.category(key),
         date: addDays(TODAY, -daysAgo),
         rowKeys: [`row${at}`],
       });
@@ -83,10 +89,12 @@ async function memberWithBook(seed) {
 describe('beside another member, the server finds what the phone would find in the same book', () => {
   let me;
   let book;
+  let categories;
   beforeAll(async () => {
     await memberWithBook(1);
     me = await memberWithBook(2);
     book = await me.entries();
+    categories = await me.api.listCategories();
   });
 
   test.each([
@@ -104,9 +112,27 @@ describe('beside another member, the server finds what the phone would find in t
     'a_b',
     '\\',
     '"null"',
-  ])('for %s', async q => {
-    const {matches, ...totals} = searchEntries(book, q);
-    const pages = await everyPage(cursor => me.api.search({q, cursor}));
+    '医療',
+    'health 牛乳',
+    'ライフ 未分類',
+    '朝ごはん 食費',
+    {key: 'health'},
+    {key: 'uncategorised'},
+    {key: 'uncategorised', kind: 'income'},
+    {key: 'health', q: 'ライフ'},
+    {key: 'food', q: '牛乳', minYen: 500},
+    {key: 'health', q: '医療 安かった'},
+    {from: addDays(TODAY, -900), to: addDays(TODAY, -10)},
+    {minYen: 1_000, maxYen: 3_000},
+    {q: '牛乳', maxYen: 600, payment: 'card'},
+    {payment: 'none'},
+  ])('for %j', async asked => {
+    const {key, kind, ...rest} = typeof asked === 'string' ? {q: asked} : asked;
+    const criteria = {...rest, categoryId: key && me.category(key, kind)};
+    const {matches, ...totals} = searchEntries(book, criteria, categories);
+    const pages = await everyPage(cursor =>
+      me.api.search({...criteria, cursor}),
+    );
 
     expect(totals.count).toBeGreaterThan(0);
     expect(pages.flatMap(page => page.matches)).toEqual(matches);
@@ -123,6 +149,8 @@ describe('beside another member, the server finds what the phone would find in t
         count: 0,
         expenseYen: 0,
         incomeYen: 0,
+        special: {expenseYen: 0, incomeYen: 0},
+        excluded: {expenseYen: 0, incomeYen: 0},
         nextCursor: null,
       });
     },

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {createHttpBackend} from '@tsumoreshi/app/src/services/http-backend.service';
+import {searchEntries} from '@tsumoreshi/core/search/search-entries';
 import {pictureFile} from '@tsumoreshi/dev/src/memory-device/memory-files';
 import {DataSource} from 'typeorm';
 import {TokensService} from '../../members/tokens.service';
@@ -77,6 +78,15 @@ test('the session of release 1.0.0 reads all that it read then', async () => {
   expect(
     await sql(stack, 'SELECT member_id, status FROM review_shares'),
   ).toEqual([{member_id: answers.profile.id, status: 'pending'}]);
+});
+
+test('search finds its entries by category', async () => {
+  const {entries} = await api.listEntries(ALL_YEARS);
+  for (const {id: categoryId} of answers.categories) {
+    expect(await api.search({categoryId})).toMatchObject(
+      searchEntries(entries, {categoryId}, answers.categories),
+    );
+  }
 });
 
 test('what its phones send again is answered, and applied no second time', async () => {

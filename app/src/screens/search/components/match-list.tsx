@@ -1,50 +1,29 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {SearchCriteria} from '@tsumoreshi/core/api/search';
 import {monthOf} from '@tsumoreshi/core/dates';
-import {formatYen, groupDigits} from '@tsumoreshi/core/money';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
 import {EmptyState} from '../../../components/empty-state';
-import {FigureStrip} from '../../../components/figure-strip';
 import {ErrorNotice} from '../../../components/notice';
 import {useDateText} from '../../../hooks/use-date-text';
-import type {useSearchResults} from '../../../hooks/use-search';
+import type {Search} from '../../../hooks/use-search';
 import type {SearchResults} from '../../../sync/entries/search';
+import type {Selection} from '../use-selection';
 import {MatchCard, type Match} from './match-card';
+import {MatchTotals} from './match-totals';
 import {PartialNotice} from './partial-notice';
 
-function MatchTotals({count, expenseYen, incomeYen}: SearchResults) {
-  const {t} = useTranslation();
-  const found = {
-    label: t('history.search.found'),
-    value: t('history.search.count', {count, digits: groupDigits(count)}),
-  };
-  const spending = {label: t('common.spending'), value: formatYen(expenseYen)};
-  const income = {
-    label: t('common.income'),
-    value: formatYen(incomeYen),
-    tone: 'success',
-  } as const;
-  return (
-    <FigureStrip
-      figures={[
-        found,
-        ...(expenseYen !== 0 || incomeYen === 0 ? [spending] : []),
-        ...(incomeYen !== 0 ? [income] : []),
-      ]}
-    />
-  );
-}
-
 interface Props {
-  q: string;
-  search: ReturnType<typeof useSearchResults>;
+  criteria: SearchCriteria;
+  search: Search;
+  selection: Selection;
   results: SearchResults;
 }
 
-export function MatchList({q, search, results}: Props) {
+export function MatchList({criteria, search, selection, results}: Props) {
   const {t} = useTranslation();
   const dateText = useDateText();
   const list = useRef<FlashListRef<Match>>(null);
@@ -52,7 +31,7 @@ export function MatchList({q, search, results}: Props) {
 
   useEffect(
     () => list.current?.scrollToOffset({offset: 0, animated: false}),
-    [q],
+    [criteria],
   );
 
   function renderMatch({item, index}: {item: Match; index: number}) {
@@ -69,7 +48,7 @@ export function MatchList({q, search, results}: Props) {
             {dateText.month(month)}
           </AppText>
         )}
-        <MatchCard {...item} />
+        <MatchCard {...item} selection={selection} />
       </>
     );
   }
@@ -92,14 +71,28 @@ export function MatchList({q, search, results}: Props) {
         <View aria-live="polite" className="gap-3 px-4 pb-1">
           <PartialNotice failure={results.failure} onRetry={search.refetch} />
           {results.count > 0 && <MatchTotals {...results} />}
+          {results.count > 0 && !selection.isOn && (
+            <Button
+              small
+              variant="quiet"
+              icon="pricetags-outline"
+              label={t('search.refile.start')}
+              disabled={search.isPlaceholderData}
+              className="-mb-3 -mr-2 -mt-2 self-end"
+              onPress={() => {
+                Keyboard.dismiss();
+                selection.selectNone();
+              }}
+            />
+          )}
         </View>
       }
       ListEmptyComponent={
         <EmptyState
           icon="search-outline"
           tone="muted"
-          title={t('history.search.noneTitle')}
-          message={t('history.search.none')}
+          title={t('search.noneTitle')}
+          message={t('search.none')}
         />
       }
       ListFooterComponent={
@@ -109,7 +102,7 @@ export function MatchList({q, search, results}: Props) {
             <Button
               small
               variant="quiet"
-              label={t('history.search.more')}
+              label={t('search.more')}
               busy={isFetching}
               onPress={fetchNextPage}
             />

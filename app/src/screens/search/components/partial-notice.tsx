@@ -22,8 +22,8 @@ export function PartialNotice({failure, onRetry}: Props) {
       status="warning"
       message={
         failure instanceof Offline
-          ? t('history.search.offline')
-          : t('history.search.partial', {cause: errorText(failure)})
+          ? t('search.offline')
+          : t('search.partial', {cause: errorText(failure)})
       }
       action={online ? {label: t('common.retry'), onPress: onRetry} : undefined}
     />

@@ -36,8 +36,8 @@ export function SearchBox({busy, onSearch}: Props) {
       autoFocus
       autoCapitalize="none"
       enterKeyHint="search"
-      label={t('history.search.field')}
-      placeholder={t('history.search.example')}
+      label={t('search.field')}
+      placeholder={t('search.example')}
       value={typed}
       onChangeText={setTyped}
       error={issue && issueText(issue, t)}
@@ -54,7 +54,7 @@ export function SearchBox({busy, onSearch}: Props) {
           <IconButton
             icon="close-circle"
             tone="muted"
-            label={t('history.search.clear')}
+            label={t('search.clear')}
             className="-mr-2.5"
             onPress={() => {
               setTyped('');

@@ -1,21 +1,22 @@
 import {LIMITS} from '@tsumoreshi/core/limits';
+import {periodContaining} from '@tsumoreshi/core/periods';
 import {daysOfYear, yearOfPeriod} from '@tsumoreshi/core/reports/spans';
 import {useTranslation} from 'react-i18next';
-import {SpanStepper} from '../../../components/span-stepper';
-import {useBook} from '../../../context/book.context';
-import {useCurrentPeriod} from '../../../hooks/use-current-period';
-import {useDateText} from '../../../hooks/use-date-text';
+import {SpanStepper} from './span-stepper';
+import {useDateText} from '../hooks/use-date-text';
+import {useToday} from '../hooks/use-today';
 
 interface Props {
   year: number;
+  monthStartDay: number;
   onShow: (year: number) => void;
 }
 
-export function YearStepper({year, onShow}: Props) {
+export function YearStepper({year, monthStartDay, onShow}: Props) {
   const {t} = useTranslation();
   const dateText = useDateText();
-  const days = daysOfYear(year, useBook().profile.monthStartDay);
-  const present = yearOfPeriod(useCurrentPeriod());
+  const days = daysOfYear(year, monthStartDay);
+  const present = yearOfPeriod(periodContaining(useToday(), monthStartDay));
 
   return (
     <SpanStepper

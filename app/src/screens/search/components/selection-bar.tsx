@@ -1,0 +1,68 @@
+import {LIMITS} from '@tsumoreshi/core/limits';
+import {groupDigits} from '@tsumoreshi/core/money';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/app-text';
+import {Button} from '../../../components/button';
+import {Notice} from '../../../components/notice';
+import type {Search} from '../../../hooks/use-search';
+import {RecategoriseModal} from '../recategorise.modal';
+import type {Selection} from '../use-selection';
+
+interface Props {
+  search: Search;
+  selection: Selection;
+}
+
+export function SelectionBar({search, selection}: Props) {
+  const {t} = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  const {all, count} = selection;
+  const isTooMany = count > LIMITS.recategorisedAtOnce;
+
+  return (
+    <>
+      <View className="-my-1 flex-row items-center pl-1">
+        <AppText variant="strong" aria-live="polite" className="flex-1">
+          {t('search.refile.selected', {digits: groupDigits(count)})}
+        </AppText>
+        <Button
+          small
+          variant="quiet"
+          label={t(all ? 'search.refile.none' : 'search.refile.all')}
+          onPress={all ? selection.selectNone : selection.selectAll}
+        />
+      </View>
+      {isTooMany && (
+        <Notice
+          status="warning"
+          message={t('search.refile.tooMany', {
+            limit: groupDigits(LIMITS.recategorisedAtOnce),
+          })}
+        />
+      )}
+      <View className="flex-row gap-3">
+        <Button
+          variant="outline"
+          label={t('common.cancel')}
+          onPress={selection.end}
+          className="min-w-[32%]"
+        />
+        <Button
+          label={t('search.refile.choose')}
+          disabled={count === 0 || isTooMany}
+          onPress={() => setChoosing(true)}
+          className="flex-1"
+        />
+      </View>
+      {choosing && (
+        <RecategoriseModal
+          search={search}
+          selection={selection}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
