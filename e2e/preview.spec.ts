@@ -5,7 +5,10 @@ import {expect, test, WHILE_READING} from './support/fixtures';
 test.describe('beside the dev panel', () => {
   test.use({viewport: {width: 1440, height: 900}, today: '2027-03-02'});
 
-  test('the first steps lead from Welcome to points', async ({page, stack}) => {
+  test('the first steps lead from Welcome to points, and on to a full book', async ({
+    page,
+    stack,
+  }) => {
     await page.goto('/');
     const app = page.frameLocator('iframe');
     const partner = app.frameLocator('iframe');
@@ -40,6 +43,11 @@ test.describe('beside the dev panel', () => {
     await expect(app.getByText('Printed ¥810')).toBeVisible(WHILE_READING);
     await press(/^Register$/);
     await expect(app.getByText('Points earned today')).toBeVisible();
+
+    await press('Fill the book with three years', page);
+    await expect(
+      app.getByText('¥99,500 set aside for bills still due').last(),
+    ).toBeVisible(WHILE_READING);
   });
 });
 

@@ -1,6 +1,7 @@
 import type {Counting} from '@tsumoreshi/core/api/fields';
 import {useTranslation} from 'react-i18next';
 import {Badge} from './badge';
+import {COUNTING_ICONS} from './counting-icons';
 
 /** Marks an entry that is outside the month's totals. */
 export function CountingBadge({counting}: {counting: Counting}) {
@@ -8,7 +9,7 @@ export function CountingBadge({counting}: {counting: Counting}) {
   return (
     counting !== 'ordinary' && (
       <Badge
-        icon={counting === 'special' ? 'diamond' : 'eye-off'}
+        icon={COUNTING_ICONS[counting]}
         label={t(`common.countings.${counting}`)}
       />
     )

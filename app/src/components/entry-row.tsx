@@ -8,18 +8,21 @@ import type {BookEntry} from '../models/book-entry';
 import {AppText} from './app-text';
 import {Badge} from './badge';
 import {CategoryTile} from './category-tile';
-import {COUNTING_ICONS} from './counting-icons';
+import {CountingBadge} from './counting-badge';
 import {ListRow} from './list-card';
+import {TwinBadge} from './twin-badge';
 import {UnsentBadge} from './unsent-badge';
 
 interface Props {
   entry: BookEntry;
   /** The date, for lists that are not grouped by day. */
   dateText?: string;
+  /** Flags a recurring entry that has a twin, for which it loads the days around it. */
+  flagsTwin?: boolean;
 }
 
 /** An entry as every list shows it. The list supplies the card and what a press does. */
-export const EntryRow = memo(function Row({entry, dateText}: Props) {
+export const EntryRow = memo(function Row({entry, dateText, flagsTwin}: Props) {
   const {t} = useTranslation();
   const category = useBook().categoryOf(mainCategoryId(entry), entry.kind);
   const items = entry.lines.filter(line => line.role === 'item');
@@ -50,14 +53,12 @@ export const EntryRow = memo(function Row({entry, dateText}: Props) {
               label={t('common.refund')}
             />
           )}
-          {entry.counting !== 'ordinary' && (
-            <Badge
-              icon={COUNTING_ICONS[entry.counting]}
-              label={t(`common.countings.${entry.counting}`)}
-            />
-          )}
+          <CountingBadge counting={entry.counting} />
           {entry.recurringId !== null && (
             <Badge icon="repeat" label={t('common.recurring')} />
+          )}
+          {flagsTwin && entry.recurringId !== null && (
+            <TwinBadge entry={entry} />
           )}
           {entry.status !== 'registered' && (
             <UnsentBadge status={entry.status} />

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {categorySchema} from '../api/categories';
 import {
+  categoryForStarter,
   categoryName,
   changedCategory,
   freeColour,
@@ -58,4 +59,16 @@ describe('the starter category Food', () => {
       namesakeOf(starters, {id: randomUUID(), kind: 'expense', ...other}),
     ).toBe(taken ? food : undefined);
   });
+});
+
+it("finds a starter's goods a place in a book that lacks it", () => {
+  const older = [
+    {name: '日用品', starterKey: 'household'},
+    {name: '保険', starterKey: null},
+  ];
+  expect(
+    ['children', 'insurance', 'taxes'].map(
+      key => categoryForStarter(older, key)?.name,
+    ),
+  ).toEqual(['日用品', '保険', undefined]);
 });

@@ -7,9 +7,11 @@ import type {Kind} from '../api/fields';
 import {foldText} from '../text';
 import {FIRST_REVISION} from './feed';
 import {
+  broaderStarter,
   STARTER_CATEGORIES,
   STARTER_KEYS,
   type Language,
+  type StarterKey,
 } from './starter-categories';
 
 const GREY = 0;
@@ -59,6 +61,21 @@ export function uncategorisedOf<
   }
   return found;
 }
+
+/** The category for a starter's goods: itself, or else the member's own of that name, or else the broader one. */
+export const categoryForStarter = <
+  C extends Pick<Category, 'name' | 'starterKey'>,
+>(
+  categories: readonly C[],
+  key: StarterKey,
+): C | undefined => {
+  const {ja, en} = STARTER_CATEGORIES[key];
+  return (
+    categories.find(({starterKey}) => starterKey === key) ??
+    categories.find(({name}) => name === ja || name === en) ??
+    categories.find(({starterKey}) => starterKey === broaderStarter(key))
+  );
+};
 
 /** The least used colour among the categories of one kind. Grey is kept for Uncategorised. */
 export function freeColour(

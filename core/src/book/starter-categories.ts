@@ -81,3 +81,7 @@ export const STARTER_CATEGORIES = {
 export type StarterKey = keyof typeof STARTER_CATEGORIES;
 
 export const STARTER_KEYS = Object.keys(STARTER_CATEGORIES) as StarterKey[];
+
+/** Goods for children stand among household goods, in a shop and in a book that has no category for them. */
+export const broaderStarter = (key: StarterKey): StarterKey =>
+  key === 'children' ? 'household' : key;

@@ -23,6 +23,13 @@ test.each([
   ['ﾏｲﾙﾄﾞｸﾚﾝｼﾞﾝ', 'drugstore', 'clothing'],
   ['コ-ヒ-', 'drugstore', 'food'],
   ['おにぎりケース', 'homeGoods', 'household'],
+  ['ﾊﾟﾝﾊﾟｰｽ ﾊﾟﾝﾂ M', 'drugstore', 'children'],
+  ['ﾒﾘｰｽﾞ ｵﾑﾂ M', 'drugstore', 'children'],
+  ['大人用おむつ', 'drugstore', 'household'],
+  ['固定資産税', 'convenience', 'taxes'],
+  ['国民健康保険料', 'convenience', 'taxes'],
+  ['自動車保険料', 'convenience', 'insurance'],
+  ['国民健康保険 一部負担金', 'clinic', 'health'],
   ['コミック', 'books', 'leisure'],
 ])('%s at a shop of kind %s is %s', (name, shopKind, category) => {
   expect(categorise(name, shopKind)).toBe(category);

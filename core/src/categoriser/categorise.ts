@@ -1,4 +1,4 @@
-import type {StarterKey} from '../book/starter-categories';
+import {broaderStarter, type StarterKey} from '../book/starter-categories';
 import {sumOf} from '../money';
 import {bestOf} from '../receipt/ranking';
 import {isFoodTaxedInFull, kindByGoods, type WordedItem} from './basket';
@@ -107,7 +107,7 @@ export function categoriseItems(
       : worded;
   const goods = rated.map(item => goodsAt(shopKind, item));
   const guides = goods.map(own =>
-    own && own !== 'bag' ? categoryOf(own) : undefined,
+    own && own !== 'bag' ? broaderStarter(categoryOf(own)) : undefined,
   );
   const standardGuides = guides.map((key, at) =>
     goods[at] === 'food' ? undefined : key,

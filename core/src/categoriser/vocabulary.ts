@@ -32,4 +32,7 @@ export const vocabulary = (): [Goods, string[]][] => [
   ['housing', [other.HOUSING]],
   ['utilities', [other.UTILITIES]],
   ['phone', [other.POST_AND_PHONE]],
+  ['insurance', [other.INSURANCE]],
+  ['children', [other.CHILDREN]],
+  ['taxes', [other.TAXES]],
 ];

@@ -1,5 +1,6 @@
 import type {Category} from '../api/categories';
 import type {Corrections} from '../api/corrections';
+import {categoryForStarter} from '../book/categories';
 import {categoriseItems} from '../categoriser/categorise';
 import type {TaxClass} from '../categoriser/goods';
 import type {DraftLine} from './draft';
@@ -78,7 +79,7 @@ export function filledInLines(
   items.forEach(({line, recalled}, at) => {
     const category =
       shown.find(({id}) => id === recalled?.correction.categoryId) ??
-      shown.find(({starterKey}) => starterKey === starterKeys[at]);
+      categoryForStarter(shown, starterKeys[at] ?? 'uncategorised');
     const categoryId = category?.id ?? line.categoryId;
     filled.set(line.id, {
       ...line,

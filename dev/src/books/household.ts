@@ -1,3 +1,4 @@
+import type {Payment} from '@tsumoreshi/core/api/fields';
 import type {StarterKey} from '@tsumoreshi/core/book/starter-categories';
 
 type Some<T> = readonly [T, ...T[]];
@@ -7,6 +8,7 @@ export type Good = readonly [name: string, yen: number, category: StarterKey];
 
 export interface Shop {
   name: string;
+  payment: Payment;
   goods: Some<Good>;
   priceLevel: number;
   /** Adds tax at the till (外税), where other shops include it in each price. */
@@ -14,10 +16,11 @@ export interface Shop {
   mostItems: number;
 }
 
-export interface Payment {
+export interface Transaction {
   category: StarterKey;
   storeName: string | null;
   memo: string;
+  payment: Payment;
   yen: readonly [least: number, most: number];
 }
 
@@ -48,41 +51,41 @@ const GROCERIES: Some<Good> = [...SNACKS, ...FRESH, ...SUPPLIES];
 
 // prettier-ignore
 export const SHOPS: Some<Shop> = [
-  {name: 'スーパーひだまり', goods: GROCERIES, priceLevel: 1, addsTax: true, mostItems: 12},
-  {name: 'やまびこストア', goods: GROCERIES, priceLevel: 0.92, addsTax: true, mostItems: 14},
-  {name: 'こもれびマート', goods: SNACKS, priceLevel: 1.18, addsTax: false, mostItems: 3},
-  {name: 'くすりのあおば堂', goods: [...SNACKS, ...SUPPLIES, ...TOILETRIES], priceLevel: 0.95, addsTax: true, mostItems: 5},
+  {name: 'スーパーひだまり', payment: 'card', goods: GROCERIES, priceLevel: 1, addsTax: true, mostItems: 12},
+  {name: 'やまびこストア', payment: 'cash', goods: GROCERIES, priceLevel: 0.92, addsTax: true, mostItems: 14},
+  {name: 'こもれびマート', payment: 'emoney', goods: SNACKS, priceLevel: 1.18, addsTax: false, mostItems: 3},
+  {name: 'くすりのあおば堂', payment: 'qr', goods: [...SNACKS, ...SUPPLIES, ...TOILETRIES], priceLevel: 0.95, addsTax: true, mostItems: 5},
 ];
 
 // prettier-ignore
-export const ERRANDS: Some<Payment> = [
-  {category: 'dining', storeName: '食堂まんぷく亭', memo: 'ランチ', yen: [780, 1_280]},
-  {category: 'dining', storeName: 'Cafe Komichi', memo: '', yen: [480, 1_100]},
-  {category: 'dining', storeName: '回転寿司しおさい', memo: '家族で夕食', yen: [2_600, 4_400]},
-  {category: 'transport', storeName: null, memo: '電車', yen: [180, 620]},
-  {category: 'transport', storeName: null, memo: 'バス', yen: [230, 230]},
+export const ERRANDS: Some<Transaction> = [
+  {category: 'dining', storeName: '食堂まんぷく亭', memo: 'ランチ', payment: 'cash', yen: [780, 1_280]},
+  {category: 'dining', storeName: 'Cafe Komichi', memo: '', payment: 'qr', yen: [480, 1_100]},
+  {category: 'dining', storeName: '回転寿司しおさい', memo: '家族で夕食', payment: 'card', yen: [2_600, 4_400]},
+  {category: 'transport', storeName: null, memo: '電車', payment: 'emoney', yen: [180, 620]},
+  {category: 'transport', storeName: null, memo: 'バス', payment: 'emoney', yen: [230, 230]},
 ];
 
 // prettier-ignore
-export const CLOTHES: Payment = {category: 'clothing', storeName: '衣料のつむぎ屋', memo: '', yen: [1_990, 6_990]};
+export const CLOTHES: Transaction = {category: 'clothing', storeName: '衣料のつむぎ屋', memo: '', payment: 'card', yen: [1_990, 6_990]};
 
 // prettier-ignore
-export const OCCASIONS: Some<Payment> = [
+export const OCCASIONS: Some<Transaction> = [
   CLOTHES,
-  {category: 'health', storeName: 'わかば台クリニック', memo: '診察', yen: [900, 2_800]},
-  {category: 'leisure', storeName: 'シネマほしぞら', memo: '映画', yen: [2_000, 4_000]},
-  {category: 'social', storeName: '菓子処こはる', memo: '手みやげ', yen: [1_600, 3_800]},
-  {category: 'education', storeName: 'しおり坂書店', memo: '', yen: [700, 2_600]},
+  {category: 'health', storeName: 'わかば台クリニック', memo: '診察', payment: 'cash', yen: [900, 2_800]},
+  {category: 'leisure', storeName: 'シネマほしぞら', memo: '映画', payment: 'card', yen: [2_000, 4_000]},
+  {category: 'social', storeName: '菓子処こはる', memo: '手みやげ', payment: 'qr', yen: [1_600, 3_800]},
+  {category: 'education', storeName: 'しおり坂書店', memo: '', payment: 'qr', yen: [700, 2_600]},
 ];
 
 /** Paid on that day of every month, or only of the months named. */
 // prettier-ignore
-export const BILLS_AND_PAY: readonly (Payment & {day: number; months?: readonly number[]})[] = [
-  {day: 1, category: 'housing', storeName: null, memo: '家賃', yen: [82_000, 82_000]},
-  {day: 6, category: 'utilities', storeName: 'あかつき電力', memo: '電気代', yen: [6_200, 12_800]},
-  {day: 8, category: 'otherIncome', storeName: null, memo: 'フリマの売上', yen: [800, 6_000]},
-  {day: 10, months: [6, 12], category: 'bonus', storeName: null, memo: 'ボーナス', yen: [380_000, 460_000]},
-  {day: 12, category: 'utilities', storeName: 'ともしびガス', memo: 'ガス代', yen: [3_400, 7_600]},
-  {day: 20, category: 'phone', storeName: 'そよかぜモバイル', memo: '', yen: [6_980, 7_480]},
-  {day: 25, category: 'salary', storeName: null, memo: 'お給料', yen: [286_000, 312_000]},
+export const BILLS_AND_PAY: readonly (Transaction & {day: number; months?: readonly number[]})[] = [
+  {day: 1, category: 'housing', storeName: null, memo: '家賃', payment: 'bank', yen: [82_000, 82_000]},
+  {day: 6, category: 'utilities', storeName: 'あかつき電力', memo: '電気代', payment: 'bank', yen: [6_200, 12_800]},
+  {day: 8, category: 'otherIncome', storeName: null, memo: 'フリマの売上', payment: 'qr', yen: [800, 6_000]},
+  {day: 10, months: [6, 12], category: 'bonus', storeName: null, memo: 'ボーナス', payment: 'bank', yen: [380_000, 460_000]},
+  {day: 12, category: 'utilities', storeName: 'ともしびガス', memo: 'ガス代', payment: 'bank', yen: [3_400, 7_600]},
+  {day: 20, category: 'phone', storeName: 'そよかぜモバイル', memo: '', payment: 'card', yen: [6_980, 7_480]},
+  {day: 25, category: 'salary', storeName: null, memo: 'お給料', payment: 'bank', yen: [286_000, 312_000]},
 ];

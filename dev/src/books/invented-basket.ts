@@ -5,10 +5,18 @@ import {sumOf} from '@tsumoreshi/core/money';
 import type {Random} from '../random';
 import type {Good, Shop} from './household';
 
+/** From that day on, every shop asks that many times as much for a good. */
+export interface PriceRise {
+  name: string;
+  from: Day;
+  factor: number;
+}
+
 export interface Inventor {
   random: Random;
   newId: () => string;
   categoryId: (key: StarterKey) => string;
+  priceRises?: readonly PriceRise[];
 }
 
 const YEARLY_RISE = 1.03;
@@ -30,10 +38,19 @@ export const inventLine = (
   ...line,
 });
 
-function shelfPrice(random: Random, good: Good, shop: Shop, date: Day) {
+function shelfPrice(
+  {random, priceRises}: Inventor,
+  good: Good,
+  shop: Shop,
+  date: Day,
+) {
   const drift = YEARLY_RISE ** (daysBetween('2027-01-01', date) / 365);
   const tax = shop.addsTax ? 1 : 1 + taxRateOf(good) / 100;
-  const yen = good[1] * shop.priceLevel * drift * random.between(0.94, 1.06);
+  const rise =
+    priceRises?.find(({name, from}) => name === good[0] && from <= date)
+      ?.factor ?? 1;
+  const yen =
+    good[1] * shop.priceLevel * drift * rise * random.between(0.94, 1.06);
   return Math.round(yen * tax);
 }
 
@@ -62,7 +79,7 @@ export function inventBasket(
     const item = add({
       name: good[0],
       quantity: random.chance(0.15) ? 2 : 1,
-      unitPriceYen: shelfPrice(random, good, shop, date),
+      unitPriceYen: shelfPrice(inventor, good, shop, date),
     });
     lines.push(item);
     if (shop.addsTax && !taxes.has(taxRate) && hasRoom()) {

@@ -9,7 +9,7 @@ import {LIMITS} from '@tsumoreshi/core/limits';
 import {newestFirst} from '@tsumoreshi/core/search/newest-first';
 import {v4, v5} from 'uuid';
 import {seededRandom} from '../random';
-import type {Inventor} from './invented-basket';
+import type {Inventor, PriceRise} from './invented-basket';
 import {billsAndPayOn, everydayEntry} from './invented-entries';
 
 type InventedEntry = EntryContent & {id: string};
@@ -24,6 +24,9 @@ interface BookPlan {
   entries?: number;
   /** Exactly this many in every entry, discounts and tax included. */
   linesPerEntry?: number;
+  priceRises?: readonly PriceRise[];
+  /** Entries for that day, besides its bills and pay. */
+  eventsOn?: (inventor: Inventor, date: Day) => EntryContent[];
 }
 
 const EVERYDAY_ENTRIES_A_DAY = 2;
@@ -36,12 +39,15 @@ export function inventBook({
   seed,
   entries,
   linesPerEntry,
+  priceRises,
+  eventsOn = () => [],
 }: BookPlan): InventedEntry[] {
   // Ids derive from one of the member's own, so that members with the same seed can share a server.
   const namespace = uncategorisedOf(categories, 'expense').id;
   let ids = 0;
   const inventor: Inventor = {
     random: seededRandom(seed),
+    priceRises,
     newId: () => v5(`${seed}:${from}:${ids++}`, namespace),
     categoryId: key =>
       (
@@ -51,10 +57,11 @@ export function inventBook({
   };
 
   const days = daysBetween(from, to) + 1;
-  const monthly = Array.from({length: days}, (_, at) =>
-    billsAndPayOn(inventor, addDays(from, at), linesPerEntry),
-  )
-    .flat()
+  const monthly = Array.from({length: days}, (_, at) => addDays(from, at))
+    .flatMap(date => [
+      ...billsAndPayOn(inventor, date, linesPerEntry),
+      ...eventsOn(inventor, date),
+    ])
     .slice(0, entries);
   const count =
     entries === undefined
@@ -72,6 +79,8 @@ export function inventBook({
     .map(entry => ({...entry, id: inventor.newId()}));
 }
 
+export const SEED_FILE_NAME = 'household.csv';
+
 const EMPTY_BATCH_BYTES = JSON.stringify({entries: []}).length;
 
 /** Loads entries as one import, so they earn no points and may be of any age. */
@@ -81,7 +90,7 @@ export async function seedBook(
 ): Promise<void> {
   const {id} = await api.startImport({
     id: v4(),
-    fileName: 'household.csv',
+    fileName: SEED_FILE_NAME,
     categories: [],
   });
   let batch: ImportedEntry[] = [];

@@ -9,13 +9,13 @@ import {
   ERRANDS,
   OCCASIONS,
   SHOPS,
-  type Payment,
+  type Transaction,
 } from './household';
 import {inventBasket, inventLine, type Inventor} from './invented-basket';
 
-function payment(
+export function transaction(
   inventor: Inventor,
-  {category, storeName, memo, yen: [least, most]}: Payment,
+  {category, storeName, memo, payment, yen: [least, most]}: Transaction,
   date: Day,
   lineCount = 0,
 ): EntryContent {
@@ -31,7 +31,7 @@ function payment(
     categoryId,
     memo,
     refund: false,
-    payment: null,
+    payment,
     counting: 'ordinary',
     lines: spreadYen(totalYen, Array<number>(lineCount).fill(1)).map(
       (unitPriceYen, at) =>
@@ -60,7 +60,7 @@ function shopping(
     categoryId: null,
     memo: '',
     refund: false,
-    payment: null,
+    payment: shop.payment,
     counting: 'ordinary',
     lines,
   };
@@ -75,7 +75,7 @@ export const billsAndPayOn = (
     ({day, months}) =>
       day === dayOfMonth(date) &&
       (months?.includes(Number(date.slice(5, 7))) ?? true),
-  ).map(bill => payment(inventor, bill, date, lineCount));
+  ).map(bill => transaction(inventor, bill, date, lineCount));
 
 export function everydayEntry(
   inventor: Inventor,
@@ -87,9 +87,13 @@ export function everydayEntry(
     return shopping(inventor, date, lineCount);
   }
   if (random.chance(0.03)) {
-    return {...payment(inventor, CLOTHES, date), memo: '返品', refund: true};
+    return {
+      ...transaction(inventor, CLOTHES, date),
+      memo: '返品',
+      refund: true,
+    };
   }
-  return payment(
+  return transaction(
     inventor,
     random.pick(random.chance(0.25) ? OCCASIONS : ERRANDS),
     date,

@@ -1,5 +1,8 @@
+import {createHttpBackend} from '@tsumoreshi/app/src/services/http-backend.service';
+import {dayInJapan} from '@tsumoreshi/core/dates';
 import type {FastifyPluginAsync} from 'fastify';
 import {z} from 'zod';
+import {fillSampleBook} from '../books/sample-book';
 import {TEST_CARDS} from '../partners/test-cards';
 import type {Stack} from '../stack/start-stack';
 import {SAMPLE_PRODUCTS} from './sample-products';
@@ -7,6 +10,7 @@ import {SAMPLE_PRODUCTS} from './sample-products';
 const MAILS_SHOWN = 30;
 
 const todaySchema = z.object({today: z.iso.date().nullable()});
+const memberSchema = z.object({accessToken: z.string()});
 
 const readState = ({clock, mailbox}: Stack) => ({
   nowMs: clock.now().getTime(),
@@ -28,6 +32,19 @@ export const panelRoutes: FastifyPluginAsync<{stack: Stack}> = async (
   {stack},
 ) => {
   server.get('/dev/state', async () => readState(stack));
+
+  server.post('/dev/sample-book', async ({body}, reply) => {
+    const {data} = memberSchema.safeParse(body);
+    if (!data) {
+      return reply.code(400).send("Give the member's accessToken.");
+    }
+    const current = async () => data.accessToken;
+    const api = createHttpBackend({baseUrl: stack.url}).forMember({
+      current,
+      renew: current,
+    });
+    return {filled: await fillSampleBook(api, dayInJapan(stack.clock.now()))};
+  });
 
   server.put('/dev/today', async ({body}, reply) => {
     const {data} = todaySchema.safeParse(body);

@@ -45,6 +45,7 @@ export const common = {
   income: 'Income',
   balance: 'Balance',
   refund: 'Refund',
+  twin: 'Entered twice?',
   recurring: 'Monthly',
   items_one: '{{count}} item',
   items_other: '{{count}} items',

@@ -39,6 +39,7 @@ export const common: Japanese<typeof english> = {
   income: '収入',
   balance: '収支',
   refund: '返金',
+  twin: '重複かも',
   recurring: '毎月',
   items_other: '{{count}}点',
   days_other: '{{count}}日分',

@@ -13,6 +13,7 @@ import type {ScreenProps} from '../../models/routes';
 import {EntryMissing} from './components/entry-missing';
 import {EntrySummary} from './components/entry-summary';
 import {FailedActions} from './components/failed-actions';
+import {RecurringTwin} from './components/recurring-twin';
 import {LineList} from './lines/line-list';
 import type {LinePlace} from './lines/line-parts';
 import {SavedLine} from './lines/saved-line';
@@ -70,6 +71,7 @@ export function EntryDetailScreen({
         above={
           <>
             <FailedActions entryId={entryId} />
+            {entry.recurringId !== null && <RecurringTwin entry={entry} />}
             <EntrySummary entry={entry} />
             {lines.length > 0 && (
               <View className="gap-0.5 pb-1 pt-2">

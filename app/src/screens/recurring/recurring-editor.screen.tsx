@@ -1,3 +1,4 @@
+import {recurringFields} from '@tsumoreshi/core/api/recurring';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,6 +8,8 @@ import {Button} from '../../components/button';
 import {CategoryField} from '../../components/category-picker';
 import {DiscardGuard} from '../../components/discard-guard';
 import {ErrorNotice} from '../../components/notice';
+import {OptionField} from '../../components/option-field';
+import {PaymentField} from '../../components/payment-field';
 import {Screen} from '../../components/screen';
 import {Segments} from '../../components/segments';
 import {FormField, YenField} from '../../components/text-field';
@@ -28,8 +31,16 @@ export function RecurringEditorScreen({
   const {rule} = route.params;
   // Made once, so that a double tap adds no second rule.
   const [id] = useState(() => rule?.id ?? uuid());
-  const {form, setKind, setCategory, setDay, setStart, setEnd} =
-    useRecurringForm(rule);
+  const {
+    form,
+    setKind,
+    setCategory,
+    setPayment,
+    setDay,
+    setOnHoliday,
+    setStart,
+    setEnd,
+  } = useRecurringForm(rule);
   const {control, formState} = form;
   const values = form.watch();
   const save = useSaveRecurring(rule);
@@ -93,6 +104,16 @@ export function RecurringEditorScreen({
         onChange={setCategory}
       />
       <DayField value={values.dayOfMonth} onChange={setDay} />
+      <OptionField
+        icon="calendar-outline"
+        label={t('transfer.recurring.onHoliday')}
+        options={recurringFields.shape.onHoliday.options.map(value => ({
+          value,
+          label: t(`transfer.recurring.holidayMoves.${value}`),
+        }))}
+        value={values.onHoliday}
+        onChange={setOnHoliday}
+      />
       <View className="flex-row gap-2">
         <MonthField
           label={t('transfer.recurring.start')}
@@ -109,6 +130,11 @@ export function RecurringEditorScreen({
           className="flex-1"
         />
       </View>
+      <PaymentField
+        kind={values.kind}
+        value={values.payment}
+        onChange={setPayment}
+      />
       <FormField control={control} name="memo" label={t('common.memo')} />
       {rule && (
         <View className="gap-2">

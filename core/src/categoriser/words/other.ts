@@ -36,3 +36,10 @@ export const UTILITIES = `電気料金 電気代 電力 ガス料金 ガス代 �
 
 export const POST_AND_PHONE = `
 切手 はがき 葉書 年賀状 郵便 定形 書留 速達 特定記録 レターパック スマートレター ゆうパック ゆうパケット ゆうメール クリックポスト 宅急便 宅配便 ネコポス 送料 携帯料金 電話料金 通信料 SIMカード`;
+
+// Nappies and wipes are also for adults, so only the brands for babies are here.
+export const CHILDREN = `パンパース メリーズ ムーニー マミーポコ オヤスミマン 哺乳 抱っこひも チャイルドシート ランドセル 保育料 給食費`;
+
+export const INSURANCE = `生命保険 損害保険 火災保険 地震保険 傷害保険 学資保険 自動車保険 自賠責 共済掛金`;
+
+export const TAXES = `住民税 市民税 区民税 県民税 都民税 府民税 所得税 固定資産税 自動車税 国民年金 国民健康保険 介護保険料`;

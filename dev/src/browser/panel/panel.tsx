@@ -3,6 +3,7 @@ import type {PanelState} from '../../preview/panel-routes';
 import {syncWithServer} from '../dev-api';
 import {FirstSteps} from './first-steps';
 import {Mailbox} from './mailbox';
+import {SampleBook} from './sample-book';
 import {SampleBarcodes, SampleReceipts} from './samples';
 import {CameraState, NetworkMode, Today} from './surroundings';
 import {TestCards} from './test-cards';
@@ -57,6 +58,7 @@ export function Panel() {
             <FirstSteps />
             <Mailbox mails={state.mails} />
             <TestCards cards={state.cards} />
+            <SampleBook />
           </div>
           <div className="flex flex-col gap-3">
             <SampleReceipts />

@@ -1,7 +1,8 @@
 import * as fields from '@tsumoreshi/core/api/fields';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {OptionField} from './option-field';
+import {OptionField} from '../../../components/option-field';
+import {PaymentField} from '../../../components/payment-field';
 
 interface Props {
   kind: fields.Kind;
@@ -22,16 +23,8 @@ export function BookingFields({
   const {t} = useTranslation();
   return (
     <View className="flex-row gap-2">
-      <OptionField
-        icon="wallet-outline"
-        label={t(kind === 'income' ? 'forms.receivedBy' : 'common.payment')}
-        options={[
-          ...fields.payment.options.map(value => ({
-            value,
-            label: t(`common.payments.${value}`),
-          })),
-          {value: null, label: t('common.noPayment')},
-        ]}
+      <PaymentField
+        kind={kind}
         value={payment}
         className="flex-1"
         onChange={onPayment}

@@ -25,6 +25,7 @@ import {useDateText} from '../../../hooks/use-date-text';
 import {useEntryActions} from '../../../hooks/use-entry-actions';
 import {useSchemaForm} from '../../../hooks/use-schema-form';
 import {useToday} from '../../../hooks/use-today';
+import {useTwins} from '../../../hooks/use-twins';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
 import {TwinNotice} from '../components/twin-notice';
@@ -33,7 +34,6 @@ import type {LinePlace} from '../lines/line-parts';
 import {ReturnableLine} from '../lines/returnable-line';
 import {LinesTotal, TotalBar} from '../lines/total-bar';
 import {useSaving} from './use-saving';
-import {useTwins} from './use-twins';
 
 /** Records money that came back on a purchase as an entry of its own. The purchase is left as it is. */
 export function RefundForm({purchase}: {purchase: BookEntry}) {

@@ -16,10 +16,10 @@ import {useTranslation} from 'react-i18next';
 import {useBook} from '../../../context/book.context';
 import {useLanguage} from '../../../context/language.context';
 import {useSchemaForm} from '../../../hooks/use-schema-form';
+import {useTwins} from '../../../hooks/use-twins';
 import type {LineEditorRef} from '../lines/line-editor';
 import {contentErrors} from './content-errors';
 import {useSuggestions} from './use-suggestions';
-import {useTwins} from './use-twins';
 
 const AS_TYPED = {shouldDirty: true};
 

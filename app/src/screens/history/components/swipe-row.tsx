@@ -76,7 +76,7 @@ export const SwipeRow = memo(function Row({
               }
               onPress={openEntry}
               className="active:opacity-60">
-              <EntryRow entry={entry} />
+              <EntryRow flagsTwin entry={entry} />
             </Pressable>
             {open && (
               <Pressable

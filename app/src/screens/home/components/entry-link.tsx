@@ -14,7 +14,7 @@ export function EntryLink({entry}: {entry: BookEntry}) {
       role="button"
       onPress={() => navigation.navigate('EntryDetail', {entryId: entry.id})}
       className="active:opacity-60">
-      <EntryRow entry={entry} dateText={dateText(entry.date)} />
+      <EntryRow flagsTwin entry={entry} dateText={dateText(entry.date)} />
     </Pressable>
   );
 }

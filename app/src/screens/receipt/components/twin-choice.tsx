@@ -6,10 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
 import {useBook} from '../../../context/book.context';
+import {useTwins} from '../../../hooks/use-twins';
 import type {BookEntry} from '../../../models/book-entry';
 import type {Draft, DraftChange} from '../../../models/draft';
 import {TwinNotice} from '../../entry/components/twin-notice';
-import {useTwins} from '../../entry/forms/use-twins';
 import {hasPhoto} from '../../entry/photo/photo-thumbnail';
 
 interface Props {

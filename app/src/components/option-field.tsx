@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {Keyboard, Pressable, View} from 'react-native';
-import {AppText} from '../../../components/app-text';
-import {ChoiceField} from '../../../components/field';
-import {Icon, type IconName} from '../../../components/icon';
-import {Sheet} from '../../../components/sheet';
+import {AppText} from './app-text';
+import {ChoiceField} from './field';
+import {Icon, type IconName} from './icon';
+import {Sheet} from './sheet';
 
 interface Props<Value> {
   icon: IconName;

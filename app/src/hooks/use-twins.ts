@@ -4,10 +4,10 @@ import {
   TWIN_DAYS,
   type TwinCandidate,
 } from '@tsumoreshi/core/twins/are-twins';
-import {useEntries} from '../../../hooks/use-entries';
-import type {BookEntry} from '../../../models/book-entry';
+import {useEntries} from './use-entries';
+import type {BookEntry} from '../models/book-entry';
 
-/** The book's other entries that are probably the purchase in a form, at any of the totals that it may have. */
+/** The book's other entries that are probably that purchase, at any of the totals that it may have. */
 export function useTwins(
   entryId: string,
   purchase: Omit<TwinCandidate, 'totalYen'>,
