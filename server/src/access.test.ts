@@ -3,7 +3,6 @@ import {BOOK_HEADER} from '@tsumoreshi/core/api/books';
 import {decodeJwt, SignJWT, UnsecuredJWT} from 'jose';
 import {call} from './test/call';
 import {
-  everyRow,
   fieldsOf,
   furnishedMember,
   ROUTES,
@@ -11,7 +10,7 @@ import {
   send,
   withField,
 } from './test/every-route';
-import {stackForTests} from './test/harness';
+import {everyRow, stackForTests} from './test/harness';
 
 const PUBLIC = [
   'GET /health',
@@ -171,7 +170,8 @@ test("another member's ids, in any field of any route, read nothing and change n
   }
 });
 
-const ABOUT_THE_MEMBER = /^\w+ \/(account|card|faq|points|products|profile)\b/;
+const ABOUT_THE_MEMBER =
+  /^\w+ \/(account|card|faq|households|points|products|profile)\b/;
 
 test("every route about a book refuses another member's as it does one that is not there", async () => {
   const other = await furnishedMember(stack);

@@ -2,7 +2,6 @@ import {errorSchema} from '@tsumoreshi/core/api/errors';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import fc from 'fast-check';
 import {
-  everyRow,
   fieldsOf,
   furnishedMember,
   OUTLINES,
@@ -11,7 +10,7 @@ import {
   send,
   withField,
 } from './test/every-route';
-import {stackForTests, TODAY} from './test/harness';
+import {everyRow, stackForTests, TODAY} from './test/harness';
 
 const NEVER_VALID = ['a\0b', 'あ'.repeat(2001)];
 const NEVER_VALID_IN_JSON = ['\ud83d', 2 ** 31, -(2 ** 31) - 1, 1e308, [[[]]]];
@@ -98,6 +97,7 @@ async function tryField(route, at, value) {
 
 const inputsOf = route =>
   fieldsOf(OUTLINES[route])
+    .filter(({at}) => at[0] !== 'headers')
     .filter(({at}) => at.length > 1 || at[0] === 'body')
     .map(({at}) => [at.join('.'), at]);
 

@@ -12,6 +12,7 @@ export const LIMIT_FIGURES = {
   categories: LIMITS.categories,
   budgets: LIMITS.budgetsPerCategory,
   recurring: LIMITS.recurringEntries,
+  people: LIMITS.householdPeople,
   rows: groupDigits(LIMITS.importRows),
   bodyMegabytes: LIMITS.jsonBytes / MEGABYTE,
   photoMegabytes: LIMITS.photoBytes / MEGABYTE,

@@ -29,6 +29,15 @@ import type {
 import type {FaqItem} from '@tsumoreshi/core/api/faq';
 import type {Repeatable} from '@tsumoreshi/core/api/fields';
 import type {
+  EntryMove,
+  Household,
+  Invitation,
+  InvitationPreview,
+  IssuedInvitation,
+  Joining,
+  NewHousehold,
+} from '@tsumoreshi/core/api/households';
+import type {
   BookedPurchase,
   Import,
   ImportedEntry,
@@ -82,6 +91,28 @@ export interface MemberApi {
   /** PUT /book */
   changeBook(change: Repeatable<BookChange>): Promise<Book>;
 
+  /** POST /households */
+  startHousehold(start: NewHousehold): Promise<Household>;
+  /** POST /households/preview. It does not use the code up. */
+  previewInvitation(code: string): Promise<InvitationPreview>;
+  /** POST /households/join */
+  joinHousehold(joining: Joining): Promise<Household>;
+
+  /** POST /household/invitations. Like every call under /household, it must go to the household's book. */
+  createInvitation(): Promise<IssuedInvitation>;
+  /** GET /household/invitations. Those that can still be used, oldest first. */
+  listInvitations(): Promise<Invitation[]>;
+  /** DELETE /household/invitations/:id. Succeeds also when there is no such invitation. */
+  revokeInvitation(id: string): Promise<void>;
+  /** PUT /household/me */
+  changeDisplayName(name: string): Promise<Household>;
+  /** POST /household/people/:id/remove. It also revokes every open invitation. */
+  removePerson(id: string, operationId?: string): Promise<Household>;
+  /** POST /household/leave */
+  leaveHousehold(operationId?: string): Promise<void>;
+  /** DELETE /household */
+  deleteHousehold(): Promise<void>;
+
   /** GET /categories, by kind and then in the member's order. */
   listCategories(): Promise<Category[]>;
   /** POST /categories */
@@ -115,6 +146,8 @@ export interface MemberApi {
   changeEntry(id: string, change: EntryChange): Promise<Entry>;
   /** DELETE /entries/:id. Succeeds again for an entry that is already deleted. */
   deleteEntry(id: string, baseVersion?: number): Promise<void>;
+  /** POST /entries/:id/move. Answers with the entry as it is in the other book. */
+  moveEntry(id: string, move: EntryMove): Promise<Entry>;
 
   /** POST /media, as the multipart field `file`. */
   uploadPhoto(photo: FilePart, uploadId?: string): Promise<Upload>;

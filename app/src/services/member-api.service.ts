@@ -6,6 +6,12 @@ import {entrySchema, registrationSchema} from '@tsumoreshi/core/api/entries';
 import type {ErrorCode} from '@tsumoreshi/core/api/errors';
 import {faqItemSchema} from '@tsumoreshi/core/api/faq';
 import {
+  householdSchema,
+  invitationPreviewSchema,
+  invitationSchema,
+  issuedInvitationSchema,
+} from '@tsumoreshi/core/api/households';
+import {
   bookedPurchaseSchema,
   importProgressSchema,
   importSchema,
@@ -65,6 +71,26 @@ export function createMemberApi(send: Send): MemberApi {
     readChanges: since => get('/changes', readableChanges, {since}),
     changeBook: change => put('/book', bookSchema, change),
 
+    startHousehold: json =>
+      post('/households', householdSchema, {json, ...SLOW}),
+    previewInvitation: code =>
+      post('/households/preview', invitationPreviewSchema, {json: {code}}),
+    joinHousehold: json => post('/households/join', householdSchema, {json}),
+
+    createInvitation: () =>
+      post('/household/invitations', issuedInvitationSchema, {json: {}}),
+    listInvitations: () =>
+      get('/household/invitations', invitationSchema.array()),
+    revokeInvitation: id => remove(`/household/invitations/${id}`),
+    changeDisplayName: name => put('/household/me', householdSchema, {name}),
+    removePerson: (id, operationId) =>
+      post(`/household/people/${id}/remove`, householdSchema, {
+        json: {operationId},
+      }),
+    leaveHousehold: operationId =>
+      send('POST', '/household/leave', asNothing, {json: {operationId}}),
+    deleteHousehold: () => remove('/household', SLOW),
+
     listCategories: () => get('/categories', categorySchema.array()),
     addCategory: json => post('/categories', categorySchema, {json}),
     changeCategory: (id, change) =>
@@ -84,6 +110,7 @@ export function createMemberApi(send: Send): MemberApi {
     changeEntry: (id, change) => put(`/entries/${id}`, entrySchema, change),
     deleteEntry: (id, baseVersion) =>
       remove(`/entries/${id}`, {query: {baseVersion: baseVersion?.toString()}}),
+    moveEntry: (id, json) => post(`/entries/${id}/move`, entrySchema, {json}),
 
     uploadPhoto(photo, uploadId) {
       const form = new FormData();

@@ -5,6 +5,7 @@ import {categorySchema} from './categories';
 import {correctionsSchema} from './corrections';
 import {entrySchema} from './entries';
 import {cursor, id, revision} from './fields';
+import {householdSchema} from './households';
 import {importSchema} from './imports';
 import {profileSchema} from './profile';
 import {recurringSchema} from './recurring';
@@ -36,6 +37,8 @@ export const changesSchema = z.object({
   /** Another page is waiting. */
   more: z.boolean(),
   profile: profileSchema,
+  /** The member's, whichever book is asked. */
+  household: householdSchema.nullable(),
   /** Differs from the last one when the member's points need reading again. */
   pointsMark: z.string(),
 });

@@ -36,6 +36,8 @@ const contentFields = z.object({
   counting,
   lines: linesSchema,
   medical: medicalSchema.optional(),
+  /** Who paid. Absent in a member's own book, and once that person has deleted their account. */
+  payerId: id.optional(),
 });
 
 const content = contentFields.extend({
@@ -80,6 +82,7 @@ const restorationSchema = z.object({
     problem('date_out_of_range'),
   ),
   recurringId: id.nullable(),
+  authorId: id.optional(),
 });
 
 /** The entry's id also names its creation: sending it again returns the first answer. */
@@ -125,6 +128,8 @@ export const entrySchema = content.extend({
   revision,
   status: z.literal('registered'),
   receiptImageKey: id.nullable(),
+  /** Who added it. Absent where `payerId` would be. */
+  authorId: id.optional(),
   /** The recurring entry that made this one. */
   recurringId: id.nullable(),
   /** The card or wallet whose statement it was imported from. */

@@ -55,6 +55,7 @@ export const bookedPurchaseSchema = entrySchema
     totalYen: true,
     storeName: true,
     payment: true,
+    payerId: true,
     recurringId: true,
     statement: true,
   })

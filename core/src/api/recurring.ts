@@ -27,6 +27,8 @@ export const recurringFields = z.object({
   onHoliday: z.enum(['keep', 'before', 'after']),
   startMonth: monthKey,
   endMonth: monthKey.nullable(),
+  /** In a household, the author and payer of its entries. */
+  payerId: id.optional(),
 });
 
 /** The fields that a new rule may leave out. */

@@ -21,4 +21,5 @@ export const occurrenceEntry = (
   payment: rule.payment,
   counting: 'ordinary',
   lines: [],
+  ...(rule.payerId && {authorId: rule.payerId, payerId: rule.payerId}),
 });

@@ -3,9 +3,11 @@ import {budgetContract} from './test/budgets';
 import {categoryContract} from './test/categories';
 import {changeContract} from './test/changes';
 import {entryContract} from './test/entries';
+import {householdContract} from './test/households';
 import {importContract} from './test/imports';
 import {lookUpContract} from './test/look-ups';
 import {startMemoryServer} from './test/memory-server';
+import {moveContract} from './test/moves';
 import {pointContract} from './test/points';
 import {startRealServer} from './test/real-server';
 import {recurringContract} from './test/recurring';
@@ -33,4 +35,6 @@ describe.each([
   describe('the change feed', () => changeContract(server));
   describe('repeated writes', () => repeatContract(server));
   describe('restores', () => restoreContract(server));
+  describe('households', () => householdContract(server));
+  describe('moving between books', () => moveContract(server));
 });

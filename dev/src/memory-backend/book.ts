@@ -8,6 +8,7 @@ import type {
   EntryContent,
   Registration,
 } from '@tsumoreshi/core/api/entries';
+import type {IssuedInvitation, Person} from '@tsumoreshi/core/api/households';
 import type {Import} from '@tsumoreshi/core/api/imports';
 import type {Upload} from '@tsumoreshi/core/api/media';
 import type {Recurring} from '@tsumoreshi/core/api/recurring';
@@ -36,6 +37,9 @@ interface Records {
 
 export interface MemoryBook {
   settings: Book;
+  /** None in a member's own book. */
+  people: Person[];
+  invitations: IssuedInvitation[];
   records: {[Kind in RecordKind]: Map<string, Records[Kind]>};
   tombstones: Map<string, Deletion & {version?: number}>;
   head: RevisionMark;
@@ -45,7 +49,10 @@ export interface MemoryBook {
   /** First answers, by entry id and by operation id. */
   registrations: Map<string, Registration>;
   edits: Map<string, Entry>;
-  photos: Map<string, Upload & {file: Blob; uploadId?: string}>;
+  photos: Map<
+    string,
+    Upload & {file: Blob; memberId: string; uploadId?: string}
+  >;
   importedRows: Map<string, StoredRow & {importId: string}>;
   /** As each write brought them, oldest first. */
   corrections: (Corrections & {revision: number})[];
@@ -57,6 +64,8 @@ export function newBook(id: string): MemoryBook {
   const head = newMark(FIRST_REVISION);
   return {
     settings: {id, monthStartDay: 1, revision: head.revision},
+    people: [],
+    invitations: [],
     records: {
       entry: new Map(),
       category: new Map(newBookCategories(uuid).map(one => [one.id, one])),

@@ -10,7 +10,7 @@ import {
 import {allOf, changeBookOnce, correctionsOf, type MemoryBook} from './book';
 import {importOf} from './import-calls';
 import {pointsMarkOf} from './point-calls';
-import {profileOf, type Calls} from './records';
+import {profileOf, readHousehold, type Calls} from './records';
 import {checked} from './refusals';
 
 export function saveSettings(book: MemoryBook, change: BookChange): void {
@@ -32,7 +32,7 @@ function recordsAfter(book: MemoryBook, since: number) {
 function changesSince(
   book: MemoryBook,
   since?: string,
-): Omit<Changes, 'profile' | 'pointsMark'> {
+): Omit<Changes, 'profile' | 'household' | 'pointsMark'> {
   if (since === undefined) {
     return {...recordsAfter(book, 0), ...pageOfChanges(book.head, [], [])};
   }
@@ -61,18 +61,18 @@ function changesSince(
 }
 
 export const changeCalls: Calls<'readChanges' | 'changeBook'> = (
-  account,
+  {account, book, memberId},
   shared,
 ) => ({
   readChanges: async since => ({
-    ...changesSince(account.book, since),
+    ...changesSince(book, since),
     profile: profileOf(account),
+    household: readHousehold(memberId, shared),
     pointsMark: pointsMarkOf(account, shared),
     unreadable: [],
   }),
 
   async changeBook({operationId, ...input}) {
-    const {book} = account;
     const change = checked(bookChangeSchema, input);
     changeBookOnce(book, operationId, () => saveSettings(book, change));
     return book.settings;

@@ -17,6 +17,10 @@ import {
   restoredVersion,
 } from '@tsumoreshi/core/book/writes/entries';
 import {correctionsWithKnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
+import {
+  withKnownPayer,
+  withKnownPeople,
+} from '@tsumoreshi/core/book/writes/known-people';
 import {dayInJapan} from '@tsumoreshi/core/dates';
 import {isInPeriod} from '@tsumoreshi/core/periods';
 import {isPurchaseReceipt} from '@tsumoreshi/core/points/earning';
@@ -30,6 +34,7 @@ import {
   putEntry,
   tombstoneOf,
 } from './book';
+import {entryFinder} from './entry-finder';
 import {pageOf} from './pages';
 import {recordReceipt, settlePoints} from './point-calls';
 import type {Calls} from './records';
@@ -44,30 +49,20 @@ export const entryCalls: Calls<
   | 'changeEntry'
   | 'deleteEntry'
   | 'listCorrections'
-> = (account, shared) => {
-  const {book} = account;
+> = (caller, shared) => {
+  const {account, book, memberId, people} = caller;
   const {edits, photos, records, registrations} = book;
+  const {checkIdIsFree, checkNotMoved, findEntry} = entryFinder(caller, shared);
   const today = dayInJapan(shared.clock.now());
-  const findEntry = (id: string) =>
-    records.entry.get(id) ??
-    refuse(tombstoneOf(book, 'entry', id) ? 'entry_deleted' : 'not_found');
   const photoOf = ({receiptImageKey}: Addition) =>
     photos.get(receiptImageKey ?? '');
+  const ownPhotoOf = (entry: Addition) =>
+    photoOf(entry)?.memberId === memberId ? photoOf(entry) : undefined;
 
   /** A write that is sent again gets its first answer, unless nobody has edited the entry since. */
   function asAnswered(first: Entry): Entry {
     const current = findEntry(first.id);
     return current.version === first.version ? current : first;
-  }
-
-  function checkIdIsFree(id: string) {
-    if (
-      [...shared.accounts.values()].some(other =>
-        other.book.records.entry.has(id),
-      )
-    ) {
-      refuse('id_taken');
-    }
   }
 
   function remember(corrections?: Corrections) {
@@ -81,7 +76,7 @@ export const entryCalls: Calls<
 
   function restore(copy: Addition, restored: Restoration): Entry {
     const {id} = copy;
-    const {operationId, registeredAt, recurringId} = restored;
+    const {authorId, operationId, registeredAt, recurringId} = restored;
     const first = edits.get(operationId);
     if (first) {
       return asAnswered(first);
@@ -89,15 +84,16 @@ export const entryCalls: Calls<
     if (records.entry.has(id)) {
       refuse('entry_overtaken');
     }
+    checkNotMoved(id);
     checkIdIsFree(id);
     const entry = insertEntry(book, shared.clock, {
-      ...copy,
+      ...withKnownPeople(caller, {...copy, authorId}),
       version: restoredVersion(
         restored,
         tombstoneOf(book, 'entry', id)?.version,
       ),
       registeredAt,
-      receiptImageKey: photoOf(copy)?.key ?? null,
+      receiptImageKey: ownPhotoOf(copy)?.key ?? null,
       recurringId: records.recurring.get(recurringId ?? '')?.id ?? null,
     });
     edits.set(operationId, entry);
@@ -119,16 +115,25 @@ export const entryCalls: Calls<
         entry: {...findEntry(id), ...addition, version: 1, revision: 0},
         points: null,
       };
-      return {...first, entry: asAnswered(first.entry)};
+      const isAuthor =
+        (findEntry(id).authorId ?? book.settings.id) === memberId;
+      return {
+        entry: asAnswered(first.entry),
+        points: isAuthor ? first.points : null,
+      };
     }
     checkNewEntry(
       {...addition, imageHash},
-      photoOf(addition)?.imageHash,
+      ownPhotoOf(addition)?.imageHash,
       today,
     );
     checkIdIsFree(id);
     remember(corrections);
-    const entry = insertEntry(book, shared.clock, addition);
+    const entry = insertEntry(
+      book,
+      shared.clock,
+      withKnownPeople(caller, addition),
+    );
     const points = isPurchaseReceipt(entry)
       ? settlePoints(account, shared, {...entry, imageHash})
       : null;
@@ -144,13 +149,18 @@ export const entryCalls: Calls<
     }
     const entry = putEntry(book, {
       ...before,
-      ...editedContent(before, change, today),
+      ...withKnownPayer(
+        people,
+        editedContent(before, change, today),
+        before.payerId,
+      ),
       version: before.version + 1,
       updatedAt: shared.clock.now().toISOString(),
     });
     const photo = photoOf(entry);
     if (photo && isPurchaseReceipt(entry)) {
-      recordReceipt(account, shared, {...entry, imageHash: photo.imageHash});
+      const author = shared.accounts.get(entry.authorId ?? '') ?? account;
+      recordReceipt(author, shared, {...entry, imageHash: photo.imageHash});
     }
     remember(change.corrections);
     edits.set(change.operationId, entry);
@@ -159,7 +169,7 @@ export const entryCalls: Calls<
 
   function remove(id: string, baseVersion?: number) {
     if (tombstoneOf(book, 'entry', id)) {
-      return;
+      return checkNotMoved(id);
     }
     const entry = baseVersion ? records.entry.get(id) : findEntry(id);
     if (entry) {

@@ -12,6 +12,7 @@ import {
   rowKeysOfBatch,
   withPairs,
 } from '@tsumoreshi/core/book/writes/imports';
+import {withKnownPeople} from '@tsumoreshi/core/book/writes/known-people';
 import {
   allOf,
   changeBook,
@@ -48,7 +49,8 @@ export const importCalls: Calls<
   | 'startImport'
   | 'addImportedEntries'
   | 'undoImport'
-> = ({book}, {clock}) => {
+> = (caller, {clock}) => {
+  const {book} = caller;
   const {records, importedRows} = book;
   const findImport = (id: string) =>
     records.import.get(id) ?? refuse('not_found');
@@ -113,7 +115,11 @@ export const importCalls: Calls<
       changeBook(book, () => {
         const ids = entries.map(
           ({rowKeys: _keys, letIn: _letIn, statement = null, ...entry}) =>
-            insertEntry(book, clock, {...entry, statement}).id,
+            insertEntry(
+              book,
+              clock,
+              withKnownPeople(caller, {...entry, statement}),
+            ).id,
         );
         const entryIds = [...before.entryIds, ...ids];
         rows.forEach(row => importedRows.set(row.rowKey, {...row, importId}));

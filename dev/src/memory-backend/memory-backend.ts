@@ -7,16 +7,25 @@ import {budgetCalls} from './budget-calls';
 import {categoryCalls} from './category-calls';
 import {changeCalls} from './change-calls';
 import {entryCalls} from './entry-calls';
+import {householdCalls} from './household-calls';
 import {importCalls} from './import-calls';
 import {intercept, interceptBackend} from './intercept';
+import {invitationCalls} from './invitation-calls';
 import {lookUpCalls} from './look-up-calls';
 import {createModes} from './modes';
+import {moveCalls} from './move-calls';
 import {photoCalls} from './photo-calls';
 import {pointCalls} from './point-calls';
 import {profileCalls} from './profile-calls';
-import {newAccount, newShared, type Account, type Shared} from './records';
+import {
+  callerOf,
+  newAccount,
+  newShared,
+  type Caller,
+  type Shared,
+} from './records';
 import {makeDueOccurrences, recurringCalls} from './recurring-calls';
-import {asRefusal, refuse} from './refusals';
+import {asRefusal} from './refusals';
 import {createSessions} from './sessions';
 
 const PARTNERS: Partners = {
@@ -31,12 +40,15 @@ const PARTNERS: Partners = {
   reviewServiceName: 'Kaimono Review',
 };
 
-const callsOf = (...parts: [Account, Shared]): MemberApi => ({
+const callsOf = (...parts: [Caller, Shared]): MemberApi => ({
   ...profileCalls(...parts),
   ...changeCalls(...parts),
+  ...householdCalls(...parts),
+  ...invitationCalls(...parts),
   ...categoryCalls(...parts),
   ...budgetCalls(...parts),
   ...entryCalls(...parts),
+  ...moveCalls(...parts),
   ...photoCalls(...parts),
   ...pointCalls(...parts),
   ...lookUpCalls(...parts),
@@ -49,7 +61,7 @@ export function createMemoryBackend(clock: Clock) {
   const shared = newShared(clock);
   const sessions = createSessions(shared);
   const {around, setMode} = createModes();
-  const everyCall = callsOf(newAccount('', clock), shared);
+  const everyCall = callsOf(callerOf(newAccount('', clock), shared), shared);
 
   const backend: Backend = {
     ...intercept(sessions.calls, (_name, proceed) =>
@@ -60,13 +72,10 @@ export function createMemoryBackend(clock: Clock) {
     forMember: (tokens, bookId) =>
       intercept(everyCall, (name, _proceed, args) =>
         withBearer(tokens, async token => {
-          const account = sessions.accountOf(token);
-          if (bookId && bookId !== account.profile.id) {
-            refuse('book_not_found');
-          }
-          makeDueOccurrences(account.book, clock);
+          const caller = callerOf(sessions.accountOf(token), shared, bookId);
+          makeDueOccurrences(caller.book, clock);
           return Reflect.apply(
-            callsOf(account, shared)[name as keyof MemberApi],
+            callsOf(caller, shared)[name as keyof MemberApi],
             null,
             args,
           );

@@ -19,7 +19,8 @@ interface ModeOptions {
   reason?: string;
 }
 
-const NEVER_REFUSED = /^(read|list|find|search|lookUp|download|refresh)/;
+const NEVER_REFUSED =
+  /^(read|list|find|search|lookUp|preview|download|refresh)/;
 
 // As over a network, so that a caller never holds the backend's own objects.
 const copyOf = (reply: unknown): unknown =>

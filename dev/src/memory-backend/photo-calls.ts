@@ -12,7 +12,7 @@ const digestOf = (bytes: Uint8Array) =>
 
 export const photoCalls: Calls<
   'uploadPhoto' | 'findUpload' | 'downloadPhoto' | 'deletePhoto'
-> = ({book: {photos, records}}) => ({
+> = ({book: {photos, records}, memberId}) => ({
   async uploadPhoto(file, uploadId) {
     if ('uri' in file) {
       return refuse('photo_unreadable');
@@ -27,14 +27,16 @@ export const photoCalls: Calls<
       refuse('photo_unreadable');
     }
     const upload = {key: uuid(), imageHash: digestOf(bytes)};
-    photos.set(upload.key, {...upload, file, uploadId});
+    photos.set(upload.key, {...upload, file, memberId, uploadId});
     return upload;
   },
 
   async findUpload(uploadId) {
     const found = [...photos.values()]
       .reverse()
-      .find(photo => photo.uploadId === uploadId);
+      .find(
+        photo => photo.memberId === memberId && photo.uploadId === uploadId,
+      );
     return found ? {key: found.key, imageHash: found.imageHash} : null;
   },
 
@@ -42,6 +44,7 @@ export const photoCalls: Calls<
 
   async deletePhoto(key) {
     if (
+      photos.get(key)?.memberId === memberId &&
       ![...records.entry.values()].some(entry => entry.receiptImageKey === key)
     ) {
       photos.delete(key);

@@ -86,7 +86,7 @@ export function settlePoints(
 }
 
 export const pointCalls: Calls<'readPointSummary' | 'listAwards'> = (
-  account,
+  {account},
   shared,
 ) => ({
   async readPointSummary() {

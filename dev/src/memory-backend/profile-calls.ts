@@ -5,12 +5,13 @@ import {
 import {rejectionOf} from '../partners/test-cards';
 import {changeBookOnce} from './book';
 import {saveSettings} from './change-calls';
+import {forgetMember} from './household-calls';
 import {profileOf, type Calls} from './records';
 import {checked, refuse} from './refusals';
 
 export const profileCalls: Calls<
   'readProfile' | 'changeProfile' | 'deleteAccount' | 'linkCard' | 'unlinkCard'
-> = (account, {accounts, clock}) => ({
+> = ({account}, shared) => ({
   readProfile: async () => profileOf(account),
 
   async changeProfile({operationId, ...input}) {
@@ -24,7 +25,10 @@ export const profileCalls: Calls<
     return profileOf(account);
   },
 
-  deleteAccount: async () => void accounts.delete(account.profile.id),
+  async deleteAccount() {
+    forgetMember(account.profile.id, shared);
+    shared.accounts.delete(account.profile.id);
+  },
 
   async linkCard(typed, language) {
     const {cardNumber} = checked(cardLinkSchema, {cardNumber: typed});
@@ -33,7 +37,7 @@ export const profileCalls: Calls<
       refuse('card_rejected', rejection[language]);
     }
     if (
-      [...accounts.values()].some(
+      [...shared.accounts.values()].some(
         other => other !== account && other.card === cardNumber,
       )
     ) {
@@ -42,7 +46,7 @@ export const profileCalls: Calls<
     account.card = cardNumber;
     Object.assign(account.profile, {
       cardNumberMasked: `**** **** **** ${cardNumber.slice(-4)}`,
-      cardLinkedAt: clock.now().toISOString(),
+      cardLinkedAt: shared.clock.now().toISOString(),
     });
     return profileOf(account);
   },

@@ -1,6 +1,13 @@
 import type {MemberApi} from '@tsumoreshi/app/src/services/backend';
+import type {Household} from '@tsumoreshi/core/api/households';
 import type {PointAward} from '@tsumoreshi/core/api/points';
 import type {Profile} from '@tsumoreshi/core/api/profile';
+import {
+  checkMayOpen,
+  householdOf,
+  mayOpen,
+  type Membership,
+} from '@tsumoreshi/core/book/writes/households';
 import type {Clock, Day} from '@tsumoreshi/core/dates';
 import {v4 as uuid} from 'uuid';
 import {newBook, type MemoryBook} from './book';
@@ -12,12 +19,15 @@ export interface Account {
   /** Newest first. */
   awards: PointAward[];
   book: MemoryBook;
+  /** The code by which they came into their household. */
+  invitationCode?: string;
 }
 
 /** What members share, and what outlives an account. */
 export interface Shared {
   clock: Clock;
   accounts: Map<string, Account>;
+  households: Map<string, MemoryBook>;
   products: Map<string, string>;
   fingerprints: Set<string>;
   countedDays: {
@@ -28,15 +38,22 @@ export interface Shared {
   }[];
 }
 
+/** A member, and the book that their call names. */
+export interface Caller extends Membership {
+  account: Account;
+  book: MemoryBook;
+}
+
 /** Some of one member's calls. */
 export type Calls<Name extends keyof MemberApi> = (
-  account: Account,
+  caller: Caller,
   shared: Shared,
 ) => Pick<MemberApi, Name>;
 
 export const newShared = (clock: Clock): Shared => ({
   clock,
   accounts: new Map(),
+  households: new Map(),
   products: new Map(),
   fingerprints: new Set(),
   countedDays: [],
@@ -64,3 +81,30 @@ export const profileOf = ({profile, book}: Account): Profile => ({
   ...profile,
   monthStartDay: book.settings.monthStartDay,
 });
+
+export function callerOf(
+  account: Account,
+  {households}: Shared,
+  bookId = account.profile.id,
+): Caller {
+  const book = households.get(bookId) ?? account.book;
+  const membership = {memberId: account.profile.id, people: book.people};
+  checkMayOpen(bookId, membership);
+  return {...membership, account, book};
+}
+
+export const householdBookOf = (
+  memberId: string,
+  {households}: Shared,
+): MemoryBook | undefined =>
+  [...households.values()].find(({settings, people}) =>
+    mayOpen(settings.id, {memberId, people}),
+  );
+
+export function readHousehold(
+  memberId: string,
+  shared: Shared,
+): Household | null {
+  const book = householdBookOf(memberId, shared);
+  return book ? householdOf(book.settings.id, book.people) : null;
+}

@@ -1,4 +1,5 @@
 import {recurringFields, type Recurring} from '@tsumoreshi/core/api/recurring';
+import {withCurrentPayer} from '@tsumoreshi/core/book/writes/known-people';
 import {
   checkRoomForRule,
   dueOccurrences,
@@ -39,7 +40,8 @@ export function makeDueOccurrences(book: MemoryBook, clock: Clock): void {
 
 export const recurringCalls: Calls<
   'listRecurring' | 'saveRecurring' | 'deleteRecurring'
-> = ({book}, {clock}) => {
+> = (caller, {clock}) => {
+  const {book} = caller;
   const rules = book.records.recurring;
   const findRule = (id: string) => rules.get(id) ?? refuse('not_found');
 
@@ -61,7 +63,11 @@ export const recurringCalls: Calls<
         if (!rules.has(id)) {
           checkRoomForRule(rules.size);
         }
-        makeOccurrences(book, clock, rule);
+        makeOccurrences(
+          book,
+          clock,
+          withCurrentPayer(caller, rule, rules.get(id)),
+        );
       });
       return findRule(id);
     },

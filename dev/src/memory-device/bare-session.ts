@@ -9,8 +9,7 @@ export async function openBareSession(backend: Backend, signIn: SignIn) {
   const {profile, ...tokens} = await backend.openSession(signIn);
   const vault = createTokenVault(createMemoryKeychain(), profile.id);
   await vault.keep(tokens);
-  return {
-    profile,
-    api: backend.forMember(createTokenSource(backend, vault, () => {})),
-  };
+  const source = createTokenSource(backend, vault, () => {});
+  const apiOf = (bookId?: string) => backend.forMember(source, bookId);
+  return {profile, api: apiOf(), apiOf};
 }

@@ -48,6 +48,7 @@ const SIZES: Environment = {
   RATE_LIMIT_CARD_LINK: '1000000',
   RATE_LIMIT_LOOK_UP: '1000000',
   RATE_LIMIT_UPLOAD: '1000000',
+  RATE_LIMIT_INVITATION: '1000000',
 };
 
 async function startParts(

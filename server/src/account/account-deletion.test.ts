@@ -1,6 +1,6 @@
 import {readdir} from 'node:fs/promises';
-import {everyRow, furnishedMember, samplesFor, send} from '../test/every-route';
-import {jobsDone, raceAt, stackForTests} from '../test/harness';
+import {furnishedMember, samplesFor, send} from '../test/every-route';
+import {everyRow, jobsDone, raceAt, stackForTests} from '../test/harness';
 
 const stack = stackForTests();
 

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {EntityManager} from 'typeorm';
-import {createOwnBook} from '../book/create-own-book';
+import {addStarterCategories, createBook} from '../book/create-book';
 import {Member} from '../members/member.entity';
 import type {PartnerAccount} from '../platform/partners/sign-in.client';
 
@@ -19,7 +19,7 @@ export async function enrolMember(
     .execute();
   const member = await manager.findOneByOrFail(Member, {authUserId});
   if (member.id === newId) {
-    await createOwnBook(manager, newId);
+    await addStarterCategories(await createBook(manager, newId));
   }
   return member;
 }

@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import {
   Body,
   Controller,
@@ -18,10 +17,8 @@ import {
   type Profile,
 } from '@tsumoreshi/core/api/profile';
 import {createZodDto} from 'nestjs-zod';
-import {findMember} from '../members/find-member';
+import {byPartnerAccount} from '../members/by-partner-account';
 import {MemberId} from '../members/member-id.decorator';
-import {callerOf} from '../platform/http/caller';
-import type {RateLimitKey} from '../platform/rate-limits/rate-limit-keys';
 import {RateLimit} from '../platform/rate-limits/rate-limit.decorator';
 import {CardsService} from './cards.service';
 import {ProfileService} from './profile.service';
@@ -31,12 +28,6 @@ class ProfileChangeDto extends createZodDto(
   profileChangeSchema.extend(repeatable),
 ) {}
 class CardLinkDto extends createZodDto(cardLinkSchema) {}
-
-/** A member who deletes the account and signs in again has a new id, but the same partner account. */
-const byPartnerAccount: RateLimitKey = async (request, manager) => {
-  const {authUserId} = await findMember(manager, callerOf(request).memberId);
-  return createHash('sha256').update(authUserId).digest('hex');
-};
 
 @Controller()
 export class ProfileController {

@@ -4,6 +4,7 @@ import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
 import {DataSource} from 'typeorm';
 import {isNewOperation, lockBook} from '../book/change-book';
 import {deleteBook} from '../book/delete-book';
+import {forgetMember} from '../book/households/departures';
 import {readProfile} from '../book/read-profile';
 import {saveBookSettings} from '../book/settings/book-settings.service';
 import {changeMember} from '../members/change-member';
@@ -42,6 +43,7 @@ export class ProfileService {
   deleteAccount(id: string): Promise<void> {
     return changeMember(this.database, id, async (manager, member) => {
       await deleteBook(manager, id);
+      await forgetMember(manager, id);
       await queueNotice(manager, member.email, {kind: 'account_deleted'});
       await manager.delete(Member, {id});
     });

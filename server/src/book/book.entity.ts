@@ -17,10 +17,10 @@ export class BookEntity implements Book {
   @PrimaryColumn('uuid')
   id!: string;
 
-  /** The member whose own book it is, and with whose account it is deleted. */
-  @Column('uuid', {select: false})
+  /** The member whose own book it is, and with whose account it is deleted. Null for a household's. */
+  @Column('uuid', {nullable: true, select: false})
   @ForeignKey(() => Member, {onDelete: 'CASCADE'})
-  ownerId!: string;
+  ownerId!: string | null;
 
   @Column('smallint', {default: 1})
   monthStartDay!: number;

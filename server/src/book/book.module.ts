@@ -6,6 +6,7 @@ import {CategoriesModule} from './categories/categories.module';
 import {ChangesModule} from './changes/changes.module';
 import {CorrectionsModule} from './corrections/corrections.module';
 import {EntriesModule} from './entries/entries.module';
+import {HouseholdsModule} from './households/households.module';
 import {ImportsModule} from './imports/imports.module';
 import {MediaModule} from './media/media.module';
 import {ProductsModule} from './products/products.module';
@@ -24,6 +25,7 @@ import {BookSettingsService} from './settings/book-settings.service';
     ChangesModule,
     CorrectionsModule,
     EntriesModule,
+    HouseholdsModule,
     ImportsModule,
     MediaModule,
     ProductsModule,

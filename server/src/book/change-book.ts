@@ -1,8 +1,8 @@
 import {randomBytes} from 'node:crypto';
+import type {Membership} from '@tsumoreshi/core/book/writes/households';
 import type {DataSource, EntityManager} from 'typeorm';
 import {changeMember} from '../members/change-member';
 import type {Member} from '../members/member.entity';
-import {notSignedIn} from '../platform/http/caller';
 import {checkAccess, type BookAccess} from './book-access';
 import {BookRevision} from './changes/book-revision.entity';
 
@@ -16,6 +16,9 @@ export interface BookWrite extends BookRead {
   revision: number;
 }
 
+/** A write that a member asked for, and may make. */
+export type MemberWrite = BookWrite & Membership;
+
 /** $1 book, $2 token */
 const TAKE_REVISION = `
   WITH book AS (
@@ -28,32 +31,43 @@ const TAKE_REVISION = `
  * Locks the book's row until the transaction ends, and takes its next revision. Writes to one book thus
  * take turns across all processes and commit in the order of their revisions, which the feed relies on.
  */
-export async function lockBook(
+export async function lockBookIfAny(
   manager: EntityManager,
   bookId: string,
-): Promise<BookWrite> {
+): Promise<BookWrite | undefined> {
   const [taken] = await manager.query<{revision: number}[]>(TAKE_REVISION, [
     bookId,
     randomBytes(8).toString('hex'),
   ]);
-  // A book goes only with its owner's account.
-  if (!taken) {
-    throw notSignedIn();
-  }
-  return {manager, bookId, revision: taken.revision};
+  return taken && {manager, bookId, revision: taken.revision};
 }
 
-async function lockWithAccess(manager: EntityManager, access: BookAccess) {
-  const write = await lockBook(manager, access.bookId);
-  checkAccess(access);
-  return write;
+/** A book that went in mid-request took the session or the access with it, and that is what the caller is told. */
+function bookDeleted(): never {
+  throw new Error('The book has been deleted');
+}
+
+export const lockBook = async (
+  manager: EntityManager,
+  bookId: string,
+): Promise<BookWrite> =>
+  (await lockBookIfAny(manager, bookId)) ?? bookDeleted();
+
+export async function lockWithAccess(
+  manager: EntityManager,
+  access: BookAccess,
+): Promise<MemberWrite> {
+  const write = await lockBookIfAny(manager, access.bookId);
+  const membership = await checkAccess(manager, access);
+  access.heldUnderLock = true;
+  return {...(write ?? bookDeleted()), ...membership};
 }
 
 /** A member's write to a book, as one transaction. What `work` reads stays true until it commits. */
 export const changeBook = <Result>(
   database: DataSource,
   access: BookAccess,
-  work: (write: BookWrite) => Promise<Result>,
+  work: (write: MemberWrite) => Promise<Result>,
 ): Promise<Result> =>
   database.transaction(async manager =>
     work(await lockWithAccess(manager, access)),
@@ -63,7 +77,7 @@ export const changeBook = <Result>(
 export const changeMemberAndBook = <Result>(
   database: DataSource,
   access: BookAccess,
-  work: (write: BookWrite, member: Member) => Promise<Result>,
+  work: (write: MemberWrite, member: Member) => Promise<Result>,
 ): Promise<Result> =>
   changeMember(database, access.memberId, async (manager, member) =>
     work(await lockWithAccess(manager, access), member),

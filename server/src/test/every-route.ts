@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
+import {BOOK_HEADER} from '@tsumoreshi/core/api/books';
 import {dayInJapan, monthOf} from '@tsumoreshi/core/dates';
 import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
 import {call} from './call';
-import {sql} from './harness';
+import {householdSamplesFor} from './household-routes';
 import {newPicture} from './members';
 
 export const BARCODE = '4901234567894';
@@ -171,6 +172,7 @@ export function samplesFor(own) {
     'DELETE /budgets/{id}': {path: {id: own.budgetId}},
     'POST /budgets/clear': {body: {categoryId, month: '2027-01', once: false}},
     'DELETE /categories/{id}': {path: {id: categoryId}},
+    ...householdSamplesFor(own),
     'DELETE /card/link': {},
     'DELETE /account': {},
     'POST /auth/sign-out': {body: {refreshToken}},
@@ -194,8 +196,8 @@ export function send(stack, token, route, {path, query = {}, body, headers}) {
   return call(stack, `${address}?${search.join('&')}`, {token, body, headers});
 }
 
-/** A member with one of everything, in each of which `word` appears. */
-export async function furnishedMember(stack) {
+/** A member with one of everything, in each of which `word` appears, in their own book or their household's. */
+export async function furnishedMember(stack, {inHousehold = false} = {}) {
   await stack.loadProducts([{barcode: BARCODE, name: '牛乳'}]);
   const word = `w${randomUUID().slice(0, 8)}`;
   const email = `${word}@example.com`;
@@ -217,6 +219,7 @@ export async function furnishedMember(stack) {
     version: 1,
     async make(route, more) {
       const {status, body} = await send(stack, own.accessToken, route, {
+        headers: own.headers,
         ...samplesFor(own)[route],
         ...more,
       });
@@ -224,10 +227,12 @@ export async function furnishedMember(stack) {
         route,
         refusal: null,
       });
+      own.householdId = body.founderId ? body.id : own.householdId;
       return body;
     },
     async makeEveryCall() {
       own.signIn = await stack.authorise(email);
+      own.code = (await furnishedMember(stack)).issuedCode;
       for (const route of ROUTES) {
         await own.make(route);
       }
@@ -239,6 +244,11 @@ export async function furnishedMember(stack) {
       ));
     },
   };
+  await own.make('POST /households');
+  own.headers = inHousehold ? {[BOOK_HEADER]: own.householdId} : {};
+  ({id: own.invitationId, code: own.issuedCode} = await own.make(
+    'POST /household/invitations',
+  ));
   own.firstCursor = (await own.make('GET /changes')).cursor;
   await own.make('POST /card/link');
   await own.make('PUT /profile');
@@ -249,6 +259,12 @@ export async function furnishedMember(stack) {
   await own.make('PUT /recurring/{id}');
   await own.upload();
   own.entryId = (await own.make('POST /entries')).entry.id;
+  const {body} = samplesFor(own)['POST /entries'];
+  const plain = {source: 'manual', categoryId: null, lines: []};
+  await own.make('POST /entries', {
+    body: {...body, ...plain, receiptImageKey: null},
+  });
+  own.movableId = body.id;
   await own.upload();
   return own;
 }
@@ -268,18 +284,3 @@ export const withField = (whole, [key, ...rest], value) =>
     : Object.assign(Array.isArray(whole) ? [...whole] : {...whole}, {
         [key]: withField(whole[key], rest, value),
       });
-
-/** Every stored row and queued job as text, apart from the counts of calls. */
-export async function everyRow(stack) {
-  const tables = await sql(
-    stack,
-    "select tablename from pg_tables where schemaname = 'public' and tablename <> 'rate_limits'",
-  );
-  const selects = [
-    ...tables.map(({tablename}) => tablename),
-    'graphile_worker.jobs',
-  ].map(table => `select '${table} ' || t::text as row from ${table} t`);
-  return (await sql(stack, selects.join(' union all ')))
-    .map(({row}) => row)
-    .sort();
-}

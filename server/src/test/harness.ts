@@ -90,3 +90,18 @@ export async function creditedTo(stack, card) {
     credit.cardReference === reference ? credit.points : 0,
   );
 }
+
+/** Every stored row and queued job as text, apart from the counts of calls. */
+export async function everyRow(stack) {
+  const tables = await sql(
+    stack,
+    "select tablename from pg_tables where schemaname = 'public' and tablename <> 'rate_limits'",
+  );
+  const selects = [
+    ...tables.map(({tablename}) => tablename),
+    'graphile_worker.jobs',
+  ].map(table => `select '${table} ' || t::text as row from ${table} t`);
+  return (await sql(stack, selects.join(' union all ')))
+    .map(({row}) => row)
+    .sort();
+}

@@ -1,5 +1,6 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import {createHttpBackend} from '@tsumoreshi/app/src/services/http-backend.service';
+import {BOOK_HEADER} from '@tsumoreshi/core/api/books';
 import {lineYen} from '@tsumoreshi/core/api/lines';
 import {dayInJapan} from '@tsumoreshi/core/dates';
 import {LIMITS} from '@tsumoreshi/core/limits';
@@ -25,12 +26,18 @@ export const editOf = (entry, change = {}) => ({
   ...change,
 });
 
-/** A signed-in member who calls through the app's own client, with makers of valid bodies. */
-export async function newMember(stack, card = newTestCard()) {
+/** A signed-in member who calls through the app's own client, with makers of valid bodies. With `enterHousehold`, for that book. */
+export async function newMember(stack, card = newTestCard(), enterHousehold) {
   const {accessToken, profile} = await stack.signIn();
   const token = async () => accessToken;
-  const apiAt = baseUrl =>
-    createHttpBackend({baseUrl}).forMember({current: token, renew: token});
+  const apiOf = (baseUrl, bookId) =>
+    createHttpBackend({baseUrl}).forMember(
+      {current: token, renew: token},
+      bookId,
+    );
+  const ownApi = apiOf(stack.url);
+  const bookId = (await enterHousehold?.(ownApi))?.id;
+  const apiAt = baseUrl => apiOf(baseUrl, bookId);
   const api = apiAt(stack.url);
   if (card) {
     await api.linkCard(card, 'en');
@@ -85,6 +92,9 @@ export async function newMember(stack, card = newTestCard()) {
     card,
     api,
     apiAt,
+    ownApi,
+    bookId,
+    accessToken,
     category,
     line,
     manual,
@@ -106,7 +116,31 @@ export async function newMember(stack, card = newTestCard()) {
     fetch: (path, init = {}) =>
       fetch(stack.url + path, {
         ...init,
-        headers: {...init.headers, authorization: `Bearer ${accessToken}`},
+        headers: {
+          ...init.headers,
+          ...(bookId && {[BOOK_HEADER]: bookId}),
+          authorization: `Bearer ${accessToken}`,
+        },
       }),
   };
+}
+
+export const newFounder = stack =>
+  newMember(stack, newTestCard(), api =>
+    api.startHousehold({
+      operationId: randomUUID(),
+      name: 'あや',
+      withContents: false,
+    }),
+  );
+
+export async function newPartner(
+  stack,
+  inviter,
+  name = randomUUID().slice(0, 8),
+) {
+  const {code} = await inviter.api.createInvitation();
+  return newMember(stack, newTestCard(), api =>
+    api.joinHousehold({code, name}),
+  );
 }

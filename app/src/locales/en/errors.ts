@@ -19,6 +19,20 @@ export const errors = {
     not_found: 'This is no longer in your book.',
     book_not_found: 'This book can’t be opened.',
     book_restored: 'The server was restored from a backup. Please try again.',
+    invitation_invalid:
+      'This code is not valid. Check it, or ask for a new invitation.',
+    already_in_household:
+      'You are already in a household. Leave it first to start or join another.',
+    household_full: 'A household can have up to {{people}} people.',
+    display_name_taken: 'Someone in this household already has this name.',
+    founder_only: 'Only the household’s founder can remove people.',
+    last_person:
+      'You are the last person in this household. You can keep its book or delete it.',
+    others_remain: 'A household can’t be deleted while others are in it.',
+    author_only: 'Only the person who added an entry can move it.',
+    entry_moved: 'This entry is now in your other book.',
+    category_unmatched:
+      'The other book has no matching category. Try again and choose one.',
     product_unknown: "This product can't be looked up — edit the name by hand.",
     id_taken: 'This could not be saved as it is. Open it and save it again.',
     card_in_use:

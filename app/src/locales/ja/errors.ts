@@ -24,6 +24,20 @@ export const errors: Japanese<typeof english> = {
     book_not_found: 'この家計簿は開けません。',
     book_restored:
       'サーバーがバックアップから復元されました。もう一度お試しください。',
+    invitation_invalid:
+      'この招待コードは使えません。入力内容を確認するか、新しい招待を送ってもらってください。',
+    already_in_household:
+      'すでに世帯に参加しています。先に今の世帯から退出してください。',
+    household_full: '世帯に参加できるのは{{people}}人までです。',
+    display_name_taken: 'この世帯には同じ名前の人がすでにいます。',
+    founder_only: 'メンバーを外せるのは世帯の管理者だけです。',
+    last_person:
+      'この世帯のメンバーはあなただけです。家計簿はそのまま使うか、削除できます。',
+    others_remain: 'ほかのメンバーがいる世帯は削除できません。',
+    author_only: '記録を移動できるのは、登録した本人だけです。',
+    entry_moved: 'この記録は、もう一方の家計簿に移動されています。',
+    category_unmatched:
+      '移動先に同じカテゴリがありません。もう一度操作して、カテゴリを選んでください。',
     product_unknown:
       'この商品は検索できません。\n商品名を直接入力してください。',
     id_taken: 'このままでは保存できませんでした。開いて保存し直してください。',

@@ -11,11 +11,11 @@ import type {SettingValues} from '../../sync/outbox/operation';
 const LINES_SHOWN = 6;
 
 /** Every field that two phones can disagree about. */
-type Fields = Required<Omit<EntryContent, 'source'>> &
+type Fields = Required<Omit<EntryContent, 'source' | 'payerId'>> &
   SettingValues['category'] &
   Pick<SettingValues['budget'], 'amountYen'> &
   SettingValues['book'] &
-  Omit<SettingValues['recurring'], 'amountYen' | 'categoryId'>;
+  Omit<SettingValues['recurring'], 'amountYen' | 'categoryId' | 'payerId'>;
 
 type Texts = {
   [Field in keyof Fields]: [

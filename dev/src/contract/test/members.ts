@@ -11,14 +11,7 @@ export const expectRefusal = (call, code) =>
     body: {code, reason: expect.stringMatching(/./)},
   });
 
-export async function newMember(server, {card = true} = {}) {
-  const {api, profile} = await openBareSession(
-    server.backend,
-    await server.authorise(),
-  );
-  if (card) {
-    await api.linkCard(newTestCard(), 'en');
-  }
+export async function bookHelpers(api) {
   const categories = await api.listCategories();
   const starter = key =>
     categories.find(({starterKey}) => starterKey === key).id;
@@ -30,5 +23,16 @@ export async function newMember(server, {card = true} = {}) {
   }
 
   const register = async (...args) => api.addEntry(await newReceipt(...args));
-  return {api, profile, categories, starter, newReceipt, register};
+  return {categories, starter, newReceipt, register};
+}
+
+export async function newMember(server, {card = true} = {}) {
+  const {api, apiOf, profile} = await openBareSession(
+    server.backend,
+    await server.authorise(),
+  );
+  if (card) {
+    await api.linkCard(newTestCard(), 'en');
+  }
+  return {api, apiOf, profile, ...(await bookHelpers(api))};
 }

@@ -20,6 +20,7 @@ import {readCorrections} from '../corrections/corrections';
 import {entryOf} from '../entries/entry-of';
 import {EntryEntity} from '../entries/entry.entity';
 import {withLines} from '../entries/read-entries';
+import {readHousehold} from '../households/read-people';
 import {importOf} from '../imports/import-of';
 import {ImportEntity} from '../imports/import.entity';
 import {readProfile} from '../read-profile';
@@ -29,7 +30,7 @@ import {BookRevision} from './book-revision.entity';
 import {latestRevision} from './latest-revision';
 import {Tombstone} from './tombstone.entity';
 
-type BookChanges = Omit<Changes, 'profile' | 'pointsMark'>;
+type BookChanges = Omit<Changes, 'profile' | 'household' | 'pointsMark'>;
 
 const NO_RECORDS = {
   book: null,
@@ -125,6 +126,7 @@ export class ChangesService {
     return this.database.transaction('REPEATABLE READ', async manager => ({
       ...(await changesSince({manager, bookId}, since)),
       profile: await readProfile(manager, memberId),
+      household: await readHousehold(manager, memberId),
       pointsMark: await this.points.mark(manager, memberId),
     }));
   }

@@ -9,7 +9,7 @@ import {ImportEntity} from '../imports/import.entity';
 import {RecurringRule} from '../recurring/recurring-rule.entity';
 import {Tombstone} from './tombstone.entity';
 
-const ENTITIES = {
+export const ENTITIES = {
   entry: EntryEntity,
   category: CategoryEntity,
   budget: BudgetEntity,

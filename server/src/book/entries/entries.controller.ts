@@ -22,16 +22,19 @@ import {
   type EntryPage,
   type Registration,
 } from '@tsumoreshi/core/api/entries';
+import {entryMoveSchema} from '@tsumoreshi/core/api/households';
 import {createZodDto} from 'nestjs-zod';
 import {IdParam} from '../../platform/http/id-param';
 import {RequestedBook, type BookAccess} from '../book-access';
 import {EntriesService} from './entries.service';
+import {MovesService} from './moves.service';
 import {RegistrationService} from './registration.service';
 
 class EntryDto extends createZodDto(entrySchema) {}
 class NewEntryDto extends createZodDto(newEntrySchema) {}
 class EntryChangeDto extends createZodDto(entryChangeSchema) {}
 class EntryDeletionDto extends createZodDto(entryDeletionSchema) {}
+class EntryMoveDto extends createZodDto(entryMoveSchema) {}
 class EntryQueryDto extends createZodDto(entryQuerySchema) {}
 class EntryPageDto extends createZodDto(entryPageSchema) {}
 class RegistrationDto extends createZodDto(registrationSchema) {}
@@ -40,6 +43,7 @@ class RegistrationDto extends createZodDto(registrationSchema) {}
 export class EntriesController {
   constructor(
     private readonly entries: EntriesService,
+    private readonly moves: MovesService,
     private readonly registration: RegistrationService,
   ) {}
 
@@ -78,6 +82,17 @@ export class EntriesController {
     @Body() change: EntryChangeDto,
   ): Promise<Entry> {
     return this.entries.change(access, id, change);
+  }
+
+  @Post(':id/move')
+  @HttpCode(200)
+  @ApiOkResponse({type: EntryDto})
+  move(
+    @RequestedBook() access: BookAccess,
+    @Param() {id}: IdParam,
+    @Body() move: EntryMoveDto,
+  ): Promise<Entry> {
+    return this.moves.move(access, id, move);
   }
 
   @Delete(':id')

@@ -8,6 +8,7 @@ import {EntriesService} from './entries.service';
 import {EntryEdit} from './entry-edit.entity';
 import {EntryEntity} from './entry.entity';
 import {LineItem} from './line-item.entity';
+import {MovesService} from './moves.service';
 import {RegistrationService} from './registration.service';
 
 @Module({
@@ -18,6 +19,6 @@ import {RegistrationService} from './registration.service';
     ReviewSharesModule,
   ],
   controllers: [EntriesController],
-  providers: [EntriesService, RegistrationService],
+  providers: [EntriesService, MovesService, RegistrationService],
 })
 export class EntriesModule {}

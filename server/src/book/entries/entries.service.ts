@@ -3,6 +3,7 @@ import {notFound} from '@tsumoreshi/core/api/api-error';
 import type {
   Entry,
   EntryChange,
+  EntryContent,
   EntryPage,
   EntryQuery,
 } from '@tsumoreshi/core/api/entries';
@@ -13,6 +14,7 @@ import {
   withEdit,
 } from '@tsumoreshi/core/book/writes/entries';
 import {withKnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
+import {withKnownPayer} from '@tsumoreshi/core/book/writes/known-people';
 import {dayInJapan, type Clock} from '@tsumoreshi/core/dates';
 import {isPurchaseReceipt} from '@tsumoreshi/core/points/earning';
 import {Between, DataSource, type EntityManager} from 'typeorm';
@@ -35,7 +37,7 @@ import {OccurrencesService} from '../recurring/occurrences.service';
 import {EntryEdit} from './entry-edit.entity';
 import {entryAsAnswered, entryOf} from './entry-of';
 import {EntryEntity} from './entry.entity';
-import {findEntry, pageOfEntries} from './read-entries';
+import {checkNotMoved, findEntry, pageOfEntries} from './read-entries';
 import {recordEdit, updateEntry} from './write-entries';
 
 /** A busy household's month fits on one page. */
@@ -50,7 +52,7 @@ async function recordEditedReceipt(
   const key = entry.receiptImageKey;
   if (key && isPurchaseReceipt(entry)) {
     const {imageHash} = await manager.findOneByOrFail(Photo, {key});
-    const member = await findMember(manager, memberId);
+    const member = await findMember(manager, entry.authorId ?? memberId);
     await recordReceipt(manager, member, {...entry, imageHash});
   }
 }
@@ -80,9 +82,9 @@ export class EntriesService {
     return {...page, revision: head.revision, changesCursor: feedCursor(head)};
   }
 
-  async read({bookId}: BookAccess, id: string): Promise<Entry> {
+  async read(access: BookAccess, id: string): Promise<Entry> {
     const {manager} = this.database;
-    return entryOf(await findEntry({manager, bookId}, id));
+    return entryOf(await findEntry({manager, ...access}, id));
   }
 
   change(access: BookAccess, id: string, change: EntryChange): Promise<Entry> {
@@ -92,23 +94,23 @@ export class EntriesService {
       const row = await findEntry(write, id);
       const before = entryOf(row);
       const categories = await knownCategories(write);
+      const known = <Content extends EntryContent>(content: Content) =>
+        withKnownPayer(
+          write.people,
+          withKnownCategories(categories, content),
+          before.payerId,
+        );
       const accepted = await manager.findOneBy(EntryEdit, {
         entryId: id,
         operationId,
       });
       if (accepted) {
-        const resent = withKnownCategories(
-          categories,
-          withEdit(before, change),
-        );
+        const resent = known(withEdit(before, change));
         return entryAsAnswered(before, resent, accepted);
       }
 
       const now = this.clock.now();
-      const content = withKnownCategories(
-        categories,
-        editedContent(before, change, dayInJapan(now)),
-      );
+      const content = known(editedContent(before, change, dayInJapan(now)));
       const updated = await updateEntry(write, now, row, content);
       const entry = entryOf(updated);
       await recordEdit(write, operationId, updated);
@@ -125,7 +127,7 @@ export class EntriesService {
     return changeBook(this.database, access, async write => {
       const {manager} = write;
       if (await wasDeleted(write, 'entry', id)) {
-        return;
+        return checkNotMoved(write, id);
       }
       const row = await manager.findOneBy(EntryEntity, {
         id,

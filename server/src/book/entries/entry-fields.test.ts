@@ -2,14 +2,14 @@ import {randomUUID} from 'node:crypto';
 import {entryContentSchema, entrySchema} from '@tsumoreshi/core/api/entries';
 import {lineSchema} from '@tsumoreshi/core/api/lines';
 import {stackForTests} from '../../test/harness';
-import {editOf, newMember} from '../../test/members';
+import {editOf, newFounder, newPartner} from '../../test/members';
 
 const stack = stackForTests({ROLE: 'api'});
 const keysOf = object => Object.keys(object).sort();
 
 // A field that is added to a schema fails this test until it is in the sample, and then until it is stored.
 test('every field of an entry and its lines is stored by each way of writing it, and no other is answered', async () => {
-  const me = await newMember(stack);
+  const me = await newFounder(stack);
   const item = me.line('牛乳', 198, {
     barcode: '4901234567894',
     quantity: 2,
@@ -23,6 +23,7 @@ test('every field of an entry and its lines is stored by each way of writing it,
     memo: '返品',
     refund: true,
     payment: 'emoney',
+    payerId: (await newPartner(stack, me)).id,
     counting: 'excluded',
     lines: [
       item,

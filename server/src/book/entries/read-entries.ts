@@ -1,6 +1,7 @@
 import {alreadyDeleted, notFound} from '@tsumoreshi/core/api/api-error';
 import type {EntryPage} from '@tsumoreshi/core/api/entries';
 import {day, id as uuid} from '@tsumoreshi/core/api/fields';
+import {entryMoved} from '@tsumoreshi/core/book/writes/moves';
 import type {
   Brackets,
   EntityManager,
@@ -9,6 +10,7 @@ import type {
 } from 'typeorm';
 import {z} from 'zod';
 import {cutPage, readCursor} from '../../platform/database/pages';
+import {hasAccess} from '../book-access';
 import type {BookRead} from '../change-book';
 import {wasDeleted} from '../changes/tombstones';
 import {entryOf} from './entry-of';
@@ -41,8 +43,24 @@ export const withLines = (
     .orderBy({...picked.expressionMap.orderBys, 'line.position': 'ASC'})
     .getMany();
 
+type MemberRead = BookRead & {memberId: string};
+
+/** For an entry that has left the book. To anyone who cannot follow it, it is simply deleted. */
+export async function checkNotMoved(
+  {manager, memberId}: MemberRead,
+  id: string,
+): Promise<void> {
+  const moved = await manager.findOne(EntryEntity, {
+    select: {id: true, bookId: true},
+    where: {id},
+  });
+  if (moved && (await hasAccess(manager, {memberId, bookId: moved.bookId}))) {
+    throw entryMoved();
+  }
+}
+
 export async function findEntry(
-  book: BookRead,
+  book: MemberRead,
   id: string,
 ): Promise<EntryEntity> {
   const {manager, bookId} = book;
@@ -50,9 +68,11 @@ export async function findEntry(
   if (row) {
     return row;
   }
-  throw (await wasDeleted(book, 'entry', id))
-    ? alreadyDeleted('entry')
-    : notFound('entry');
+  if (!(await wasDeleted(book, 'entry', id))) {
+    throw notFound('entry');
+  }
+  await checkNotMoved(book, id);
+  throw alreadyDeleted('entry');
 }
 
 /** Newest first. */

@@ -7,24 +7,25 @@ import type {
 } from '@tsumoreshi/core/api/entries';
 import {checkNewEntry} from '@tsumoreshi/core/book/writes/entries';
 import {withKnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
+import {withKnownPeople} from '@tsumoreshi/core/book/writes/known-people';
 import {dayInJapan, type Clock} from '@tsumoreshi/core/dates';
 import {isPurchaseReceipt} from '@tsumoreshi/core/points/earning';
 import {DataSource} from 'typeorm';
 import {CLOCK} from '../../platform/clock';
 import {PointsService} from '../../points/points.service';
 import type {BookAccess} from '../book-access';
-import {changeMemberAndBook, type BookRead} from '../change-book';
+import {changeMemberAndBook, type MemberWrite} from '../change-book';
 import {rememberCorrections} from '../corrections/corrections';
 import {attachPhoto} from '../media/attach-photo';
 import {ReviewSharesService} from '../review-shares/review-shares.service';
 import {entryAsAnswered, entryOf} from './entry-of';
 import {readBeforeInsert} from './read-before-insert';
-import {entriesWithLines} from './read-entries';
+import {checkNotMoved, entriesWithLines} from './read-entries';
 import {restoreEntry} from './restore-entry';
 import {insertEntries, newEntryRow} from './write-entries';
 
 async function firstAnswer(
-  {manager}: BookRead,
+  {manager, bookId, memberId}: MemberWrite,
   id: string,
   resent: EntryContent,
 ): Promise<Registration> {
@@ -38,7 +39,8 @@ async function firstAnswer(
       revision: row.registeredRevision,
       updatedAt: row.registeredAt,
     }),
-    points: row.pointOutcome,
+    // What an entry earned is its author's business alone.
+    points: (row.authorId ?? bookId) === memberId ? row.pointOutcome : null,
   };
 }
 
@@ -63,8 +65,14 @@ export class RegistrationService {
         write,
         sent.id,
       );
-      const entry = withKnownCategories(categories, sent);
+      const entry = withKnownPeople(write, {
+        ...withKnownCategories(categories, sent),
+        authorId: restored?.authorId,
+      });
       const {id, receiptImageKey, imageHash, ...content} = entry;
+      if (deleted) {
+        await checkNotMoved(write, id);
+      }
       if (restored) {
         return {
           entry: await restoreEntry(

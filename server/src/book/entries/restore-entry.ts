@@ -8,7 +8,7 @@ import {
   entryOvertaken,
   restoredVersion,
 } from '@tsumoreshi/core/book/writes/entries';
-import {isNewOperation, type BookWrite} from '../change-book';
+import {isNewOperation, type MemberWrite} from '../change-book';
 import {Tombstone} from '../changes/tombstone.entity';
 import {attachPhoto} from '../media/attach-photo';
 import {RecurringRule} from '../recurring/recurring-rule.entity';
@@ -19,7 +19,7 @@ import {insertEntries, newEntryRow, recordEdit} from './write-entries';
 
 /** Takes back a phone's copy of an entry that the book has lost. It keeps its photo and rule if the book still has them. */
 export async function restoreEntry(
-  write: BookWrite,
+  write: MemberWrite,
   now: Date,
   copy: Restoration & Pick<Entry, 'id' | 'receiptImageKey'>,
   content: EntryContent,

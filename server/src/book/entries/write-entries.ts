@@ -1,9 +1,11 @@
-import type {EntryContent} from '@tsumoreshi/core/api/entries';
+import type {Entry, EntryContent} from '@tsumoreshi/core/api/entries';
+import {contentOf} from '@tsumoreshi/core/book/merge';
 import {
   bulkInsert,
   insertBoth,
   insertRows,
 } from '../../platform/database/insert-rows';
+import {ABSENT} from '../../platform/database/optional-column';
 import {refuseTakenId} from '../../platform/database/taken-id';
 import type {BookWrite} from '../change-book';
 import {searchColumns} from '../search/search-columns';
@@ -14,6 +16,7 @@ import {LineItem} from './line-item.entity';
 type Origin = Pick<
   EntryEntity,
   | 'version'
+  | 'authorId'
   | 'registeredAt'
   | 'registeredRevision'
   | 'receiptImageKey'
@@ -60,7 +63,7 @@ export const newEntryRow = (
   ...contentColumns(write, entry.id, entry),
 });
 
-/** The one way into a book. */
+/** The one way to make an entry. */
 export async function insertEntries(
   {manager}: BookWrite,
   rows: EntryEntity[],
@@ -73,6 +76,15 @@ export async function insertEntries(
       rows.flatMap(row => row.lines),
     ),
   ).catch(refuseTakenId);
+}
+
+async function replaceLines(
+  {manager}: BookWrite,
+  entryId: string,
+  lines: LineItem[],
+) {
+  await manager.delete(LineItem, {entryId});
+  await insertRows(manager, LineItem, lines);
 }
 
 /** Makes the entry's next version. */
@@ -90,9 +102,34 @@ export async function updateEntry(
     updatedAt: now,
   };
   await manager.update(EntryEntity, {id}, columns);
-  await manager.delete(LineItem, {entryId: id});
-  await insertRows(manager, LineItem, lines);
+  await replaceLines(write, id, lines);
   return {...before, ...columns, lines};
+}
+
+/** Puts another book's entry into this one. The revisions of its first answers must lose to any of this book's. */
+export async function transferEntry(
+  write: BookWrite,
+  entry: Entry,
+): Promise<void> {
+  const {manager, bookId} = write;
+  const {id, authorId = ABSENT, payerId = ABSENT} = entry;
+  const {lines, ...columns} = contentColumns(write, id, contentOf(entry));
+  await manager.update(
+    EntryEntity,
+    {id},
+    {
+      ...columns,
+      bookId,
+      authorId,
+      payerId,
+      receiptImageKey: entry.receiptImageKey,
+      recurringId: entry.recurringId,
+      importId: null,
+      registeredRevision: 0,
+    },
+  );
+  await manager.update(EntryEdit, {entryId: id}, {revision: 0});
+  await replaceLines(write, id, lines);
 }
 
 /** Remembers which operation made the row's present version. */

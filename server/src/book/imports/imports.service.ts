@@ -14,6 +14,7 @@ import {
   rowKeysOfBatch,
 } from '@tsumoreshi/core/book/writes/imports';
 import {withKnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
+import {withKnownPeople} from '@tsumoreshi/core/book/writes/known-people';
 import type {Clock} from '@tsumoreshi/core/dates';
 import {Any, DataSource} from 'typeorm';
 import {CLOCK} from '../../platform/clock';
@@ -125,7 +126,7 @@ export class ImportsService {
         write,
         entries.map(entry =>
           newEntryRow(write, now, {
-            ...withKnownCategories(categories, entry),
+            ...withKnownPeople(write, withKnownCategories(categories, entry)),
             importId,
           }),
         ),

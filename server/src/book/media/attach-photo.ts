@@ -1,9 +1,9 @@
-import type {BookWrite} from '../change-book';
+import type {MemberWrite} from '../change-book';
 import {Photo} from './photo.entity';
 
-/** Keeps the book's photo of that key from the sweep, and gives its hash. Undefined if there is none. */
+/** Keeps the member's photo of that key from the sweep, and gives its hash. Undefined if there is none. */
 export async function attachPhoto(
-  {manager, bookId}: BookWrite,
+  {manager, bookId, memberId}: MemberWrite,
   key: string | null,
 ): Promise<string | undefined> {
   if (key === null) {
@@ -13,7 +13,7 @@ export async function attachPhoto(
     .createQueryBuilder()
     .update(Photo)
     .set({attached: true})
-    .where({key, bookId})
+    .where({key, bookId, memberId})
     .returning('image_hash')
     .updateEntity(false)
     .execute();

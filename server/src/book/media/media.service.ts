@@ -23,7 +23,7 @@ export class MediaService {
   ) {}
 
   async upload(
-    {bookId}: BookAccess,
+    {bookId, memberId}: BookAccess,
     bytes: Buffer,
     uploadId: string | null = null,
   ): Promise<Upload> {
@@ -35,6 +35,7 @@ export class MediaService {
       key,
       imageHash,
       bookId,
+      memberId,
       attached: false,
       uploadedAt: new Date(),
     });
@@ -47,9 +48,12 @@ export class MediaService {
     return {key, imageHash};
   }
 
-  async findUpload({bookId}: BookAccess, uploadId: string): Promise<Upload> {
+  async findUpload(
+    {bookId, memberId}: BookAccess,
+    uploadId: string,
+  ): Promise<Upload> {
     const photo = await this.photos.findOne({
-      where: {bookId, uploadId},
+      where: {bookId, memberId, uploadId},
       order: {uploadedAt: 'DESC'},
     });
     if (!photo) {
@@ -66,11 +70,11 @@ export class MediaService {
   }
 
   /** A photo that an entry still shows stays, and goes when that entry does. */
-  async remove({bookId}: BookAccess, key: string): Promise<void> {
+  async remove({bookId, memberId}: BookAccess, key: string): Promise<void> {
     if (await this.photos.existsBy({key, bookId: Not(bookId)})) {
       throw notFound('photo');
     }
-    await this.removeUnattached({key, bookId});
+    await this.removeUnattached({key, bookId, memberId});
   }
 
   @CronJob('sweep_photos', '40 * * * *')
@@ -80,8 +84,10 @@ export class MediaService {
     });
   }
 
-  private removeUnattached(where: FindOptionsWhere<Photo>): Promise<void> {
-    return this.photos.manager.transaction(manager =>
+  private async removeUnattached(
+    where: FindOptionsWhere<Photo>,
+  ): Promise<void> {
+    await this.photos.manager.transaction(manager =>
       removePhotos(manager, {...where, attached: false}),
     );
   }

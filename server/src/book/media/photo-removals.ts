@@ -5,11 +5,11 @@ import {Photo} from './photo.entity';
 
 const KEYS_PER_JOB = 500;
 
-/** Deletes the rows now. Their files go by job, and so only if this transaction commits. */
+/** Deletes the rows now, and gives their keys. Their files go by job, and so only if this transaction commits. */
 export async function removePhotos(
   manager: EntityManager,
   where: FindOptionsWhere<Photo>,
-): Promise<void> {
+): Promise<string[]> {
   const {raw} = await manager
     .createQueryBuilder()
     .delete()
@@ -23,4 +23,5 @@ export async function removePhotos(
       keys: keys.slice(at, at + KEYS_PER_JOB),
     });
   }
+  return keys;
 }

@@ -11,6 +11,10 @@ export class Photo {
   @ForeignKey(() => BookEntity, {onDelete: 'CASCADE'})
   bookId!: string;
 
+  /** Who uploaded it. Only they can give it to an entry, and it goes with their account. */
+  @Column('uuid')
+  memberId!: string;
+
   /** Of the bytes as they were uploaded. The stored file differs, having lost its metadata. */
   @Column('text')
   imageHash!: string;

@@ -1,5 +1,6 @@
 import type {Recurring} from '@tsumoreshi/core/api/recurring';
 import {Column, Entity, ForeignKey, Index} from 'typeorm';
+import {OptionalColumn} from '../../platform/database/optional-column';
 import {BookRecord} from '../book-record';
 import {CategoryEntity} from '../categories/category.entity';
 
@@ -25,6 +26,9 @@ export class RecurringRule extends BookRecord implements Recurring {
 
   @Column('text', {nullable: true})
   payment!: Recurring['payment'];
+
+  @OptionalColumn('uuid')
+  payerId?: string;
 
   @Column('smallint')
   dayOfMonth!: number;

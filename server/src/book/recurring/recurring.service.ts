@@ -2,6 +2,7 @@ import {Injectable} from '@nestjs/common';
 import {alreadyDeleted, notFound} from '@tsumoreshi/core/api/api-error';
 import type {Repeatable} from '@tsumoreshi/core/api/fields';
 import type {Recurring, RecurringChange} from '@tsumoreshi/core/api/recurring';
+import {withCurrentPayer} from '@tsumoreshi/core/book/writes/known-people';
 import {
   checkRoomForRule,
   savedRule,
@@ -48,10 +49,10 @@ export class RecurringService {
       if (!(await isNewOperation(write, operationId)) && current) {
         return current;
       }
-      const rule = savedRule(
-        await knownCategories(write),
-        current ?? {id},
-        change,
+      const rule = withCurrentPayer(
+        write,
+        savedRule(await knownCategories(write), current ?? {id}, change),
+        current,
       );
       if (!current) {
         checkRoomForRule(await manager.countBy(RecurringRule, {bookId}));

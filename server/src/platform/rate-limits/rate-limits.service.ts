@@ -7,7 +7,13 @@ import {RateLimitCount} from './rate-limit.entity';
 
 export type RateLimitName = keyof Settings['rateLimits'];
 
-const WINDOW_SECONDS = {signIn: 60, cardLink: 3600, lookUp: 60, upload: 3600};
+const WINDOW_SECONDS = {
+  signIn: 60,
+  cardLink: 3600,
+  lookUp: 60,
+  upload: 3600,
+  invitation: 3600,
+};
 
 /** Counts calls in PostgreSQL, so that every process sees the same counts. */
 @Injectable()

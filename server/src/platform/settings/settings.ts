@@ -62,6 +62,7 @@ const variables = z.object({
   RATE_LIMIT_CARD_LINK: whole.default(10),
   RATE_LIMIT_LOOK_UP: whole.default(120),
   RATE_LIMIT_UPLOAD: whole.default(300),
+  RATE_LIMIT_INVITATION: whole.default(30),
 });
 
 const settingsSchema = variables.transform(env => ({
@@ -105,6 +106,7 @@ const settingsSchema = variables.transform(env => ({
     cardLink: env.RATE_LIMIT_CARD_LINK,
     lookUp: env.RATE_LIMIT_LOOK_UP,
     upload: env.RATE_LIMIT_UPLOAD,
+    invitation: env.RATE_LIMIT_INVITATION,
   },
 }));
 

@@ -7,6 +7,7 @@ import {EditedReceipts1799280000006} from './1799280000006-edited-receipts';
 import {PeriodBudgets1799280000007} from './1799280000007-period-budgets';
 import {ImportPairs1799280000008} from './1799280000008-import-pairs';
 import {MedicalAndFilters1799280000009} from './1799280000009-medical-and-filters';
+import {Households1799280000010} from './1799280000010-households';
 
 /** In the order they run. Only ever append. */
 export const migrations = [
@@ -19,4 +20,5 @@ export const migrations = [
   PeriodBudgets1799280000007,
   ImportPairs1799280000008,
   MedicalAndFilters1799280000009,
+  Households1799280000010,
 ];

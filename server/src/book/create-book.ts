@@ -4,20 +4,27 @@ import {FIRST_REVISION} from '@tsumoreshi/core/book/feed';
 import type {EntityManager} from 'typeorm';
 import {BookEntity} from './book.entity';
 import {CategoryEntity} from './categories/category.entity';
-import {lockBook} from './change-book';
+import {lockBook, type BookWrite} from './change-book';
 
-/** Belongs in the transaction that creates the member, who always has a book with its Uncategorised. */
-export async function createOwnBook(
+/** Without an owner it is a household's. Its first write must give it categories, among them Uncategorised. */
+export async function createBook(
   manager: EntityManager,
-  memberId: string,
-): Promise<void> {
+  ownerId?: string,
+): Promise<BookWrite> {
+  const id = ownerId ?? randomUUID();
   await manager.insert(BookEntity, {
-    id: memberId,
-    ownerId: memberId,
+    id,
+    ownerId,
     revision: FIRST_REVISION,
     lastRevision: 0,
   });
-  const {bookId} = await lockBook(manager, memberId);
+  return lockBook(manager, id);
+}
+
+export async function addStarterCategories({
+  manager,
+  bookId,
+}: BookWrite): Promise<void> {
   await manager.insert(
     CategoryEntity,
     newBookCategories(randomUUID).map(category => ({...category, bookId})),
