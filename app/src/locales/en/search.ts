@@ -9,7 +9,7 @@ export const search = {
   found: 'Found',
   count_one: '{{digits}} entry',
   count_other: '{{digits}} entries',
-  apart: 'Besides this, “{{counting}}”: {{sums}}',
+  apart: '{{counting}}, summed apart: {{sums}}',
   moreItems: '{{count}} more',
   matched: 'Matched {{yen}}',
   noneTitle: 'Nothing found',

@@ -30,7 +30,7 @@ export const search: Japanese<typeof english> = {
     amountNote: '言葉やカテゴリで探すときは、該当した分の金額で絞り込みます。',
   },
   refile: {
-    start: 'カテゴリをまとめて変更',
+    start: 'カテゴリを一括変更',
     all: 'すべて選択',
     none: '選択を解除',
     selected: '{{digits}}件を選択中',

@@ -36,7 +36,11 @@ export function SearchScreen({route}: ScreenProps<'Search'>) {
       footer={
         selection.isOn && <SelectionBar search={search} selection={selection} />
       }>
-      <SearchBox busy={search.isFetching} onSearch={setQ} />
+      <SearchBox
+        autoFocus={!route.params}
+        busy={search.isFetching}
+        onSearch={setQ}
+      />
       <FilterBar filters={filters} onChange={setFilters} />
       {!hasCriteria(criteria) ? (
         <ScrollView contentContainerClassName="px-4">

@@ -27,12 +27,9 @@ export function CostCard({cost, onPress}: Props) {
   const dateText = useDateText();
   const {entry, itemName, kind, payee, person, qualifies, reimbursedYen} = cost;
   const details = [
-    dateText.short(entry.date),
-    itemName && payee,
-    ...(qualifies
-      ? [person || t('medical.noPerson'), t(`medical.kinds.${kind}`)]
-      : []),
-  ];
+    [dateText.short(entry.date), itemName && payee],
+    ...(qualifies ? [[person, t(`medical.kinds.${kind}`)]] : []),
+  ].map(line => line.filter(Boolean).join(' · '));
 
   return (
     <View className="px-4 pb-2">
@@ -44,7 +41,7 @@ export function CostCard({cost, onPress}: Props) {
           />
         }
         title={itemName || payee || t('medical.noPayee')}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={details.join('\n')}
         trailing={
           <View className="items-end gap-0.5">
             <AppText variant="strong" tone={qualifies ? 'ink' : 'muted'}>

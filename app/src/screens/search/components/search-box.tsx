@@ -1,4 +1,4 @@
-import {searchQuerySchema} from '@tsumoreshi/core/api/search';
+import {searchTextSchema} from '@tsumoreshi/core/api/search';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, type TextInput} from 'react-native';
@@ -11,18 +11,19 @@ import {issueText} from '../../../hooks/use-schema-form';
 const TYPING_PAUSE_MS = 200;
 
 interface Props {
+  autoFocus: boolean;
   busy: boolean;
   /** Called when typing pauses, with '' while there is nothing that can be searched for. */
   onSearch: (q: string) => void;
 }
 
 /** Owns the typed text and never rewrites it, so neither a search nor its answer disturbs Japanese conversion. */
-export function SearchBox({busy, onSearch}: Props) {
+export function SearchBox({autoFocus, busy, onSearch}: Props) {
   const {t} = useTranslation();
   const palette = usePalette();
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
-  const {data: q = '', error} = searchQuerySchema.shape.q.safeParse(typed);
+  const {data: q = '', error} = searchTextSchema.safeParse(typed);
   const issue = typed.trim() === '' ? undefined : error?.issues[0];
 
   useEffect(() => {
@@ -33,7 +34,7 @@ export function SearchBox({busy, onSearch}: Props) {
   return (
     <TextField
       ref={input}
-      autoFocus
+      autoFocus={autoFocus}
       autoCapitalize="none"
       enterKeyHint="search"
       label={t('search.field')}

@@ -23,7 +23,7 @@ export function SelectionBar({search, selection}: Props) {
 
   return (
     <>
-      <View className="-my-1 flex-row items-center pl-1">
+      <View className="-mx-4 -mb-1 -mt-2 flex-row items-center border-t border-rule pl-5 pr-2 pt-1">
         <AppText variant="strong" aria-live="polite" className="flex-1">
           {t('search.refile.selected', {digits: groupDigits(count)})}
         </AppText>

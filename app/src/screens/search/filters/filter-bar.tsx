@@ -30,7 +30,7 @@ function FilterChip({
 
   return (
     <View
-      className={`max-w-full grow flex-row rounded-full border ${text ? 'border-accent bg-accent' : 'border-rule bg-raised'}`}>
+      className={`max-w-full flex-row rounded-full border ${text ? 'border-accent bg-accent' : 'border-rule bg-raised'}`}>
       <Pressable
         role="button"
         aria-label={text ? `${name}: ${text}` : name}
@@ -38,7 +38,7 @@ function FilterChip({
           Keyboard.dismiss();
           setOpen(true);
         }}
-        className={`min-h-11 min-w-11 shrink grow items-center justify-center active:opacity-70 ${text ? 'pl-3.5' : 'px-1.5'}`}>
+        className={`min-h-11 min-w-11 shrink items-center justify-center active:opacity-70 ${text ? 'pl-3.5' : 'px-2.5'}`}>
         <AppText variant="action" tone={text ? 'white' : 'ink'}>
           {text || name}
         </AppText>
