@@ -84,9 +84,11 @@ function randomItem(
   };
 }
 
+/** `repeatShare` of the items are the one before, rung up again. */
 export function randomSale(
   random: Random,
   itemCount = random.whole(1, 14),
+  repeatShare = 0,
 ): Sale {
   const rates = random.pick<[number, number]>([
     [8, 10],
@@ -95,9 +97,12 @@ export function randomSale(
     [8, 8],
     [5, 12],
   ]);
-  const items = Array.from({length: itemCount}, () =>
-    randomItem(random, rates),
-  );
+  const items: SoldItem[] = [];
+  while (items.length < itemCount) {
+    const repeated =
+      repeatShare > 0 && random.chance(repeatShare) && items.at(-1);
+    items.push(repeated || randomItem(random, rates));
+  }
   const isTaxAdded = random.chance(0.5);
   const round = random.pick([Math.floor, Math.floor, Math.round]);
   const taxes = [...new Set(rates)]

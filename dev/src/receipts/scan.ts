@@ -9,8 +9,8 @@ export interface Pose {
   curl: number;
 }
 
-const PAPER_WIDTH = 520;
-const ROW_PITCH = 30;
+export const PAPER_WIDTH = 520;
+export const ROW_PITCH = 30;
 const LETTER = 24;
 const WAVE_LENGTH = 1500;
 

@@ -92,7 +92,8 @@ export function readDrafts(
     const unread = pile.get().filter(isUnread);
     const waiting = unread.filter(({entryId}) => states[entryId] === undefined);
     const isBusy = unread.some(
-      ({entryId}) => entryId === currentId && states[entryId] !== 'failed',
+      ({entryId}) =>
+        entryId === currentId && typeof states[entryId] === 'number',
     );
     const item =
       waiting.find(({isAwaited}) => isAwaited) ??
