@@ -2,8 +2,9 @@ import type {Page} from '@playwright/test';
 
 /** Counts every press that reaches the page from now on, also across restarts. Typing is not counted. */
 export async function countTaps(page: Page): Promise<() => Promise<number>> {
+  // Not on the window, where Playwright stops an attempt that would miss before it tries again.
   const listen = () =>
-    window.addEventListener(
+    document.addEventListener(
       'pointerdown',
       () =>
         sessionStorage.setItem(

@@ -17,7 +17,12 @@ export const entryScreens = (
       component={ReceiptCameraScreen}
       options={{animation: 'fade'}}
     />
-    <Stack.Screen name="Pile" component={PileScreen} />
+    {/* Frozen under Review, where each key would sort the whole pile again. */}
+    <Stack.Screen
+      name="Pile"
+      component={PileScreen}
+      options={{freezeOnBlur: true}}
+    />
     <Stack.Screen name="PileResult" component={PileResultScreen} />
     <Stack.Screen name="ReceiptReview" component={ReceiptReviewScreen} />
     <Stack.Screen

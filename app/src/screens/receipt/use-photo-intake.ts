@@ -94,7 +94,7 @@ export function usePhotoIntake(isRetake: boolean) {
         const entryIds = results.flatMap(({entryId}) => entryId ?? []);
         const reasons = results.flatMap(({reason}) => reason ?? []);
         const why = [...new Set(reasons)].join(' ');
-        if (entryIds.length === 0) {
+        if (entryIds.length === 0 || !isOpen.current) {
           return setError(why);
         }
         const count = reasons.length;
