@@ -3,6 +3,7 @@ import {BOOK_HEADER} from '@tsumoreshi/core/api/books';
 import {decodeJwt, SignJWT, UnsecuredJWT} from 'jose';
 import {call} from './test/call';
 import {
+  BOOK_ROUTES,
   fieldsOf,
   furnishedMember,
   ROUTES,
@@ -103,81 +104,103 @@ test.each([
   expect(await everyRow(stack)).toEqual(before);
 });
 
-test("another member's ids, in any field of any route, read nothing and change nothing of theirs", async () => {
-  const other = await furnishedMember(stack);
-  const theirRows = await everyRow(stack);
-  const own = await furnishedMember(stack);
-  // A phone may choose any id for its own lines and tombstones, but can never hold one of these.
-  const unreachable = [
-    other.categoryId,
-    other.photoKey,
-    other.budgetId,
-    other.importId,
-    other.recurringId,
-  ];
-  const theirIds = [...unreachable, other.entryId, other.lineId];
-  const counterpartOf = id =>
-    other[Object.keys(own).find(key => own[key] === id)];
-
-  for (const route of CLOSED) {
-    const sample = () => samplesFor(own)[route];
-    const idFields = fieldsOf(sample()).filter(
-      ({value}) => typeof value === 'string' && /^[\da-f-]{36}$/.test(value),
+test.each([
+  ['a stranger', false],
+  ['a partner, from their household', true],
+])(
+  "another member's ids, sent in any field of any route by %s, read nothing and change nothing of theirs",
+  async (_who, inHousehold) => {
+    const other = await furnishedMember(stack);
+    const theirRows = (await everyRow(stack)).filter(
+      row => !inHousehold || !row.includes(other.householdId),
     );
-    const attempt = async request => {
-      const {status, body} = await send(stack, own.accessToken, route, request);
-      expect([route, status < 500]).toEqual([route, true]);
-      expect(`${route} ${JSON.stringify(body)}`).not.toContain(other.word);
-      own.version = body.version ?? own.version;
-      if (body.entry) {
-        await own.upload();
-      }
-      return status;
-    };
+    const own = await furnishedMember(
+      stack,
+      inHousehold ? {host: other, inHousehold} : {},
+    );
+    const [award] = (await other.make('GET /points/awards')).awards;
+    const {cardNumberMasked, authUserId} = await other.make('GET /profile');
+    // Their word is in their e-mail address and in all that their book holds.
+    const secrets = [other.word, authUserId, award.id, cardNumberMasked].filter(
+      secret => !secret.endsWith(own.cardNumber.slice(-4)),
+    );
+    // A phone may choose any id for its own lines and tombstones, but can never hold one of these.
+    const unreachable = [
+      other.categoryId,
+      other.photoKey,
+      other.budgetId,
+      other.importId,
+      other.recurringId,
+    ];
+    const theirIds = [...unreachable, other.entryId, other.lineId];
+    const counterpartOf = id =>
+      other[Object.keys(own).find(key => own[key] === id)];
 
-    for (const {at, value} of idFields.filter(field =>
-      counterpartOf(field.value),
-    )) {
-      const before = await everyRow(stack);
-      const status = await attempt(
-        withField(sample(), at, counterpartOf(value)),
+    for (const route of CLOSED) {
+      const sample = () => samplesFor(own)[route];
+      const idFields = fieldsOf(sample()).filter(
+        ({value}) => typeof value === 'string' && /^[\da-f-]{36}$/.test(value),
       );
-      const written = (await everyRow(stack)).filter(
-        row => !before.includes(row),
+      const attempt = async request => {
+        const {status, body} = await send(stack, own.accessToken, route, {
+          headers: own.headers,
+          ...request,
+        });
+        expect([route, status < 500]).toEqual([route, true]);
+        expect([
+          route,
+          secrets.filter(secret => JSON.stringify(body).includes(secret)),
+        ]).toEqual([route, []]);
+        own.version = body.version ?? own.version;
+        if (body.entry) {
+          await own.upload();
+        }
+        return status;
+      };
+
+      for (const {at, value} of idFields.filter(
+        field => ![undefined, field.value].includes(counterpartOf(field.value)),
+      )) {
+        const before = await everyRow(stack);
+        const status = await attempt(
+          withField(sample(), at, counterpartOf(value)),
+        );
+        const written = (await everyRow(stack)).filter(
+          row => !before.includes(row),
+        );
+        expect([route, route.startsWith('GET') && status !== 404]).toEqual([
+          route,
+          false,
+        ]);
+        expect(
+          written.filter(row => unreachable.some(id => row.includes(id))),
+        ).toEqual([]);
+      }
+      for (const {at} of idFields.filter(
+        field => !counterpartOf(field.value),
+      )) {
+        for (const id of theirIds) {
+          await attempt(withField(sample(), at, id));
+        }
+      }
+      await attempt(
+        route.startsWith('GET') ? samplesFor(other)[route] : sample(),
       );
-      expect([route, route.startsWith('GET') && status !== 404]).toEqual([
+
+      const rows = await everyRow(stack);
+      expect([route, theirRows.filter(row => !rows.includes(row))]).toEqual([
         route,
-        false,
+        [],
       ]);
-      expect(
-        written.filter(row => unreachable.some(id => row.includes(id))),
-      ).toEqual([]);
     }
-    for (const {at} of idFields.filter(field => !counterpartOf(field.value))) {
-      for (const id of theirIds) {
-        await attempt(withField(sample(), at, id));
-      }
-    }
-    await attempt(
-      route.startsWith('GET') ? samplesFor(other)[route] : sample(),
-    );
+  },
+);
 
-    const rows = await everyRow(stack);
-    expect([route, theirRows.filter(row => !rows.includes(row))]).toEqual([
-      route,
-      [],
-    ]);
-  }
-});
-
-const ABOUT_THE_MEMBER =
-  /^\w+ \/(account|card|faq|households|points|products|profile)\b/;
-
-test("every route about a book refuses another member's as it does one that is not there", async () => {
+test("every route about a book refuses even a partner's own as it does one that is not there", async () => {
   const other = await furnishedMember(stack);
-  const {accessToken} = await stack.signIn();
+  const {accessToken} = await furnishedMember(stack, {host: other});
   const before = await everyRow(stack);
-  for (const route of CLOSED.filter(one => !ABOUT_THE_MEMBER.test(one))) {
+  for (const route of BOOK_ROUTES) {
     for (const bookId of [other.profile.id, randomUUID(), 'mine', '']) {
       const {status, body} = await send(stack, accessToken, route, {
         ...samplesFor(other)[route],

@@ -38,6 +38,7 @@ const criteriaSchema = amountRangeSchema
     to: day.optional(),
     categoryId: id.optional(),
     payment: z.enum([...payment.options, 'none']).optional(),
+    payerId: id.optional(),
   })
   .refine(
     ({from, to}) => !from || !to || from <= to,

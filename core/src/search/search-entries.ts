@@ -30,8 +30,12 @@ const isWithin = <Value>(value: Value, least = value, most = value) =>
   value >= least && value <= most;
 
 /** The filters that look at the entry as a whole. */
-const passesFilters = (entry: Searchable, {from, to, payment}: SearchRule) =>
+const passesFilters = (
+  entry: Searchable,
+  {from, to, payerId, payment}: SearchRule,
+) =>
   isWithin(entry.date, from, to) &&
+  (!payerId || payerId === entry.payerId) &&
   (!payment || payment === (entry.payment ?? 'none'));
 
 /**

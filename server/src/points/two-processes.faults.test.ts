@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {addDays, dayInJapan} from '@tsumoreshi/core/dates';
+import {LIMITS} from '@tsumoreshi/core/limits';
 import {StuckJobsService} from '../platform/jobs/stuck-jobs.service';
 import {eventually} from '../test/eventually';
 import {creditedTo, holdingUp, sql, stackForTests} from '../test/harness';
-import {newMember, newPicture} from '../test/members';
+import {newFounder, newMember, newPartner, newPicture} from '../test/members';
 import {startServerProcess} from '../test/server-process';
 
 const AT_ONCE = 50;
@@ -133,6 +134,43 @@ test('one receipt from 50 members at once is saved for each, and pays one of the
     balances.push(balance);
   }
   expect(balances.filter(Boolean)).toEqual([DAY_AND_TIER]);
+});
+
+test('six people who register and move entries at once get exact entries and points, with no deadlock', async () => {
+  const people = [await newFounder(stack)];
+  while (people.length < LIMITS.householdPeople) {
+    people.push(await newPartner(stack, people[0]));
+  }
+  const calls = [];
+  const expected = [];
+  for (let round = 0; round < 5; round++) {
+    for (const me of people) {
+      const receipt = await me.receipt();
+      const leaving = await me.enter();
+      const {entry: coming} = await me.ownApi.addEntry(me.manual());
+      const moveTo = toBookId => ({operationId: randomUUID(), toBookId});
+      calls.push(
+        url => me.apiAt(url).addEntry(receipt),
+        url => me.apiAt(url).addEntry(receipt),
+        url => me.apiAt(url).moveEntry(leaving.id, moveTo(me.id)),
+        url => me.apiAt(url, me.id).moveEntry(coming.id, moveTo(me.bookId)),
+        url => me.apiAt(url).changeProfile({reviewSharing: round % 2 === 0}),
+      );
+      expected.push([receipt.id, me.id], [coming.id, me.id]);
+    }
+  }
+
+  // None is sent again, so a deadlock would fail its call.
+  await Promise.all(calls.map((call, turn) => call(urls[turn % 2])));
+
+  const entries = await people[0].entries();
+  expect(entries.map(({id, authorId}) => [id, authorId]).sort()).toEqual(
+    expected.sort(),
+  );
+  for (const {api, card} of people) {
+    expect((await api.readPointSummary()).balance).toBe(DAY_AND_TIER);
+    expect(await creditedTo(stack, card)).toBe(DAY_AND_TIER);
+  }
 });
 
 test('two processes that come up after a long downtime make each occurrence once', async () => {

@@ -114,6 +114,7 @@ export function samplesFor(own) {
         to: '2099-01-01',
         categoryId: undefined,
         payment: undefined,
+        payerId: undefined,
         minYen: 1,
         maxYen: 99_999,
         cursor: undefined,
@@ -187,6 +188,10 @@ export const OUTLINES = samplesFor({
 });
 export const ROUTES = Object.keys(OUTLINES);
 
+const NOT_ABOUT_A_BOOK =
+  /^\w+ \/(account|auth|card|faq|health|households|partners|points|products|profile)\b/;
+export const BOOK_ROUTES = ROUTES.filter(one => !NOT_ABOUT_A_BOOK.test(one));
+
 export function send(stack, token, route, {path, query = {}, body, headers}) {
   const encode = value => encodeURIComponent(String(value).toWellFormed());
   const search = Object.entries(query)
@@ -197,7 +202,7 @@ export function send(stack, token, route, {path, query = {}, body, headers}) {
 }
 
 /** A member with one of everything, in each of which `word` appears, in their own book or their household's. */
-export async function furnishedMember(stack, {inHousehold = false} = {}) {
+export async function furnishedMember(stack, {host, inHousehold} = {}) {
   await stack.loadProducts([{barcode: BARCODE, name: '牛乳'}]);
   const word = `w${randomUUID().slice(0, 8)}`;
   const email = `${word}@example.com`;
@@ -208,6 +213,8 @@ export async function furnishedMember(stack, {inHousehold = false} = {}) {
   const own = {
     ...session,
     word,
+    displayName: `n${randomUUID().slice(0, 8)}`,
+    code: host?.issuedCode,
     email,
     signIn,
     today: dayInJapan(stack.clock.now()),
@@ -244,7 +251,7 @@ export async function furnishedMember(stack, {inHousehold = false} = {}) {
       ));
     },
   };
-  await own.make('POST /households');
+  await own.make(host ? 'POST /households/join' : 'POST /households');
   own.headers = inHousehold ? {[BOOK_HEADER]: own.householdId} : {};
   ({id: own.invitationId, code: own.issuedCode} = await own.make(
     'POST /household/invitations',

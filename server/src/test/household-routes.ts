@@ -3,7 +3,7 @@ import {BOOK_HEADER} from '@tsumoreshi/core/api/books';
 
 /** Valid in this order, for a member who is alone in a household and holds a code for another. */
 export function householdSamplesFor(own) {
-  const {word: name, code = '0000-0000-0000'} = own;
+  const {displayName: name, code = '0000-0000-0000'} = own;
   const headers = {[BOOK_HEADER]: own.householdId};
   const operationId = randomUUID();
   return {

@@ -37,7 +37,7 @@ export async function newMember(stack, card = newTestCard(), enterHousehold) {
     );
   const ownApi = apiOf(stack.url);
   const bookId = (await enterHousehold?.(ownApi))?.id;
-  const apiAt = baseUrl => apiOf(baseUrl, bookId);
+  const apiAt = (baseUrl, id = bookId) => apiOf(baseUrl, id);
   const api = apiAt(stack.url);
   if (card) {
     await api.linkCard(card, 'en');

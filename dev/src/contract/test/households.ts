@@ -175,6 +175,17 @@ export function householdContract(server) {
     ]);
   });
 
+  test('a search can be held to what one person paid', async () => {
+    const {aya, ken} = await newCouple(server);
+    const payerId = ken.profile.id;
+    await addManual(aya.shared, {totalYen: 100});
+    const {id} = await addManual(aya.shared, {totalYen: 20, payerId});
+    expect(await aya.shared.search({payerId})).toMatchObject({
+      expenseYen: 20,
+      matches: [{entry: {id}}],
+    });
+  });
+
   test('each earns their own points, once a day over both books, and only the author is told of them', async () => {
     const {aya, ken} = await newCouple(server);
     const hers = await aya.inHousehold.newReceipt();

@@ -67,7 +67,9 @@ export function moveContract(server) {
       lines: [{...lines[0], categoryId: catId}],
     });
     await ken.shared.downloadPhoto(entry.receiptImageKey);
-    expect((await ken.shared.search({q: '猫砂'})).count).toBe(1);
+    expect(
+      (await ken.shared.search({q: '猫砂', categoryId: catId})).count,
+    ).toBe(1);
     expect((await ken.shared.findKnownRows(['a'])).rowKeys).toEqual(['a']);
 
     expect(idsOf((await api.readChanges(cursor)).deleted)).toEqual(

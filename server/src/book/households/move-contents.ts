@@ -72,8 +72,9 @@ export async function moveContents(
   });
   await saveBookSettings(to, {monthStartDay});
 
-  const categoryId = () =>
-    'CAST(CAST(:copyIds AS jsonb) ->> CAST(category_id AS text) AS uuid)';
+  const copyOf = (id: string) =>
+    `CAST(CAST(:copyIds AS jsonb) ->> CAST(${id} AS text) AS uuid)`;
+  const categoryId = () => copyOf('category_id');
   const update = (entity: ObjectType<ObjectLiteral>, values: ObjectLiteral) =>
     manager
       .createQueryBuilder()
@@ -98,6 +99,8 @@ export async function moveContents(
   await update(EntryEdit, {revision: 0}).where(ofOwnEntries).execute();
   await moveRecords('entry', {
     categoryId,
+    bookedCategories: () =>
+      `ARRAY(SELECT ${copyOf('unnest(booked_categories)')})`,
     authorId: ownerId,
     payerId: ownerId,
     registeredRevision: 0,

@@ -16,6 +16,7 @@ const ENTRY_FILTERS: Conditions = {
   from: 'date >= :from',
   to: 'date <= :to',
   payment: "coalesce(payment, 'none') = :payment",
+  payerId: 'payer_id = :payerId',
   categoryId: `:categoryId = ANY(${CATEGORIES})`,
 };
 

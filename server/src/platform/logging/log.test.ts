@@ -29,6 +29,8 @@ const leaksOf = own =>
     own.accessToken,
     own.refreshToken,
     own.cardNumber,
+    own.displayName,
+    own.issuedCode,
     own.signIn.code,
     own.signIn.codeVerifier,
     own.profile.id,

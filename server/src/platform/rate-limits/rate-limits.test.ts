@@ -17,6 +17,7 @@ async function strictServer(variables = {}) {
     RATE_LIMIT_CARD_LINK: '2',
     RATE_LIMIT_LOOK_UP: '2',
     RATE_LIMIT_UPLOAD: '2',
+    RATE_LIMIT_INVITATION: '2',
     ...variables,
   });
   const server = await createServer({settings, clock: stack.clock});
@@ -60,6 +61,9 @@ test.each([
   ['POST /card/link', {cardNumber: '1234567812345678'}],
   ['GET /products/barcode/4901234567894', undefined],
   ['POST /media', new FormData()],
+  ['POST /household/invitations', undefined],
+  ['POST /households/preview', {code: 'guess'}],
+  ['POST /households/join', {code: 'guess', name: 'けん'}],
 ])(
   '%s is counted across servers, for each member on one address',
   async (route, body) => {

@@ -15,6 +15,9 @@ export const FAQ_IDS = [
   'product-not-found',
   'review-sharing',
   'card',
+  'household',
+  'household-privacy',
+  'household-leaving',
   'account-deletion',
 ] as const;
 

@@ -121,10 +121,33 @@ export const en = ({
       "A card can be linked to one account at a time. Moving it to another account doesn't earn the same day or bonus twice.",
     ],
   },
+  household: {
+    question: 'Can I keep one book with my family?',
+    answer: [
+      `Yes. Start a household in Settings › Household and send an invitation code to each person, up to ${LIMITS.householdPeople} in all. A code works once, for ${LIMITS.invitationHours} hours. You can be in one household at a time.`,
+      'Everyone keeps their own account, card and private book. Points go to whoever registers a receipt, whoever paid. You earn once a day, counting both books together.',
+    ],
+  },
+  'household-privacy': {
+    question: 'What can the others in my household see?',
+    answer: [
+      "Your display name and everything in the household's book: entries, receipt photos, medical details, budgets and recurring entries. They can change and delete them too.",
+      'They never see your own book, e-mail address, card or points. You can move an entry that you added between your two books.',
+      "A receipt's products go to the review service only if the person who registered it has turned sharing on.",
+    ],
+  },
+  'household-leaving': {
+    question: 'What happens when I leave a household?',
+    answer: [
+      "When you leave or the founder removes you, the household's book is closed to you at once. The entries you added stay in it, so export them or move them to your own book first. New entries that were not yet sent go to your own book.",
+      'If the founder leaves, the longest-standing person takes over. The last person keeps the book until they delete it or their account.',
+    ],
+  },
   'account-deletion': {
     question: 'What happens when I delete my account?',
     answer: [
-      `All your entries and receipt photos are deleted for good. Your ${programme} membership and the points you have earned stay.`,
+      `Your own book and all your receipt photos are deleted for good. Your ${programme} membership and the points you have earned stay.`,
+      'Entries in a household that others still keep stay there, without your name or photos.',
       'To avoid paying points twice, we keep only fingerprints of receipts and a record of recent awards to the card, with no link to your account.',
     ],
   },
