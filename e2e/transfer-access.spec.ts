@@ -1,3 +1,4 @@
+import {addManual} from '@tsumoreshi/dev/src/contract/test/samples';
 import {zaimMonth} from '@tsumoreshi/dev/src/csv-files/invented-books';
 import {asUtf8} from '@tsumoreshi/dev/src/csv-files/saving';
 import {zaimFile} from '@tsumoreshi/dev/src/csv-files/zaim-file';
@@ -24,6 +25,7 @@ inEachLook(({common, transfer}) => {
   test('the transfer screens are sound', async ({page, phone, member}) => {
     const {recurring} = transfer;
     const check = (landmark: string | RegExp) => expectSound(page, landmark);
+    await addManual(member.api, {date: '2027-03-05', totalYen: 42_000});
     await phone.open(member);
 
     await openFromSettings(page, transfer.import.title);

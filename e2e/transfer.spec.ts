@@ -56,7 +56,7 @@ test('import and export', async ({page, phone, member, stack}) => {
   await test.step('the import follows a changed mapping', async () => {
     await button(page, /^クルマ/).click();
     await choice(page, 'Transport').click();
-    await button(page, 'Import 6 entries').click();
+    await button(page, 'Import 7 entries').click();
     await button(page, 'Open History').click();
     await expect(
       page.getByText('こだま市場 髙﨑店').filter({visible: true}).last(),
@@ -64,6 +64,7 @@ test('import and export', async ({page, phone, member, stack}) => {
     expect((await bookOf(member)).map(entry => entry.categoryId)).toEqual([
       '交通費',
       '大型出費',
+      '食費',
       '給与',
       '交通費',
       '交通費',
@@ -83,7 +84,7 @@ test('import and export', async ({page, phone, member, stack}) => {
     );
     await button(page, 'Import 1 entry').click();
     await expect(page.getByText('Import complete')).toBeVisible();
-    expect(totalsOf(await entriesOf(member))).toEqual({
+    expect(totalsOf(await entriesOf(member), 'year')).toEqual({
       expenseYen: 47_000,
       incomeYen: 250_000,
     });
@@ -95,7 +96,7 @@ test('import and export', async ({page, phone, member, stack}) => {
     const download = page.waitForEvent('download');
     await button(page, 'Export as CSV').click();
     const bytes = await readFile(await (await download).path());
-    await expect(page.getByText('Exported 7 entries.')).toBeVisible();
+    await expect(page.getByText('Exported 8 entries.')).toBeVisible();
     expect(bytes.toString()).toMatch(/^\ufeffDate,.*\r\n/);
     expect(bytes.toString()).toContain(",'=1+1,");
     return bytes;
@@ -108,7 +109,7 @@ test('import and export', async ({page, phone, member, stack}) => {
     await phone.open(newcomer);
     await openFromSettings(page, 'Import');
     await chooseFile(page, 'Choose a file', file);
-    await button(page, 'Import 7 entries').click();
+    await button(page, 'Import 8 entries').click();
     await button(page, 'Import another file').click();
     expect(await bookOf(newcomer)).toEqual(await bookOf(member));
   });

@@ -4,7 +4,7 @@ import {newCategorySchema} from './categories';
 import {entryContentSchema, entrySchema} from './entries';
 import {day, id, importSource, instant, name, revision} from './fields';
 
-export const ROW_KEYS_PER_CALL = 15_000;
+const ROW_KEYS_PER_CALL = 15_000;
 
 /** A row of our own export has this and its entry's id as its key, so the book it came from knows it too. */
 export const OWN_ROW_PREFIX = 'entry:';

@@ -1,31 +1,62 @@
-import type {ImportedEntry} from '../api/imports';
+import type {ImportBatch, TwinPair} from '../api/imports';
 import {LIMITS} from '../limits';
 import {sumOf} from '../money';
 import type {CategoryMapping} from './category-mapping';
 import {toEntry, type Draft} from './drafts';
 import type {FileCategory} from './layout';
+import type {ImportPlan} from './plan';
 
 // The most that each part can take as JSON, so that nothing is serialised just to be measured.
-const ENTRY_BYTES = 260;
+const ENTRY_BYTES = 360;
+const PAIR_BYTES = 140;
 const LINE_BYTES = 400;
+const MEDICAL_BYTES = 200;
 const ROW_KEY_BYTES = 63;
 const CHARACTER_BYTES = 6;
 
-const mostBytes = ({lines, rowKeys, memo, storeName}: Draft) =>
+const entryBytes = ({lines, medical, rowKeys, memo, storeName}: Draft) =>
   ENTRY_BYTES +
   LINE_BYTES * lines.length +
+  MEDICAL_BYTES * (medical?.length ?? 0) +
   ROW_KEY_BYTES * rowKeys.length +
   CHARACTER_BYTES *
     (memo.length +
       (storeName?.length ?? 0) +
       sumOf(lines, line => line.name.length));
 
-/** The entries to send, in requests that stay under the server's limit. Each is made when asked for. */
+const pairBytes = ({rowKeys}: TwinPair) =>
+  PAIR_BYTES + ROW_KEY_BYTES * rowKeys.length;
+
+function* withinLimit<Item>(
+  items: readonly Item[],
+  bytesOf: (item: Item) => number,
+): Generator<Item[]> {
+  let batch: Item[] = [];
+  let bytes = ENTRY_BYTES;
+  for (const item of items) {
+    const size = bytesOf(item);
+    if (bytes + size > LIMITS.jsonBytes) {
+      yield batch;
+      batch = [];
+      bytes = ENTRY_BYTES;
+    }
+    batch.push(item);
+    bytes += size;
+  }
+  if (batch.length > 0) {
+    yield batch;
+  }
+}
+
+/**
+ * The requests to send, each under the server's limit and made when asked for. Pairs go first, so that
+ * an import which is cut off finds the same twins when it is taken up again.
+ */
 export function* batchesOf(
-  drafts: readonly Draft[],
+  {drafts, leftOut}: ImportPlan,
   mappings: readonly CategoryMapping[],
-  importId: string,
-): Generator<ImportedEntry[]> {
+  idSeed: string,
+): Generator<ImportBatch> {
   const targets = new Map(mappings.map(each => [each.source, each.targetId]));
   const categoryIdOf = (category: FileCategory) => {
     const id = targets.get(category);
@@ -34,19 +65,15 @@ export function* batchesOf(
     }
     return id;
   };
-  let batch: ImportedEntry[] = [];
-  let bytes = ENTRY_BYTES;
-  for (const [position, draft] of drafts.entries()) {
-    const size = mostBytes(draft);
-    if (bytes + size > LIMITS.jsonBytes) {
-      yield batch;
-      batch = [];
-      bytes = ENTRY_BYTES;
-    }
-    batch.push(toEntry(draft, importId, position, categoryIdOf));
-    bytes += size;
+  const newPairs = leftOut.flatMap(({pair}) => pair ?? []);
+  for (const pairs of withinLimit(newPairs, pairBytes)) {
+    yield {entries: [], pairs};
   }
-  if (batch.length > 0) {
-    yield batch;
+  let position = 0;
+  for (const batch of withinLimit(drafts, entryBytes)) {
+    const entries = batch.map(draft =>
+      toEntry(draft, idSeed, position++, categoryIdOf),
+    );
+    yield {entries, pairs: []};
   }
 }

@@ -29,6 +29,21 @@ test('standard categories go to the starters', async () => {
   ).toEqual({made: [], targets: ['日用品', '食費', '外食', '未分類']});
 });
 
+test('insurance, children and taxes go to their starters, from either level', async () => {
+  expect(
+    await mapped(
+      starters,
+      '医療・保険/生命保険',
+      '医療・保険/薬代',
+      '日用品/子育て用品',
+      '税金',
+    ),
+  ).toEqual({
+    made: [],
+    targets: ['保険', '健康・医療', '子ども', '税・社会保険'],
+  });
+});
+
 test('a renamed starter is still found, and a deleted one is proposed again', async () => {
   const book = starters
     .filter(category => category.starterKey !== 'transport')

@@ -12,6 +12,8 @@ export interface CategoryMapping {
   targetId: string;
   /** The category that could be made for it. Null if the book has that name already. */
   proposal: NewCategory | null;
+  /** It is made even if no entry uses it. */
+  isKept?: boolean;
 }
 
 const PLAIN_ICON = 'pricetag';
@@ -23,8 +25,8 @@ export const categoriesToMake = (
   mappings: readonly CategoryMapping[],
 ): NewCategory[] => [
   ...new Set(
-    mappings.flatMap(({proposal, targetId}) =>
-      proposal?.id === targetId ? [proposal] : [],
+    mappings.flatMap(({proposal, targetId, entries, isKept}) =>
+      proposal?.id === targetId && (entries > 0 || isKept) ? [proposal] : [],
     ),
   ),
 ];
@@ -37,6 +39,7 @@ export function proposeMappings(
   sources: ReadonlyMap<FileCategory, number>,
   book: readonly Category[],
   newId: () => string,
+  kept: readonly FileCategory[] = [],
 ): CategoryMapping[] {
   const names = book.flatMap(category =>
     (['ja', 'en'] as const).map(language => {
@@ -47,7 +50,7 @@ export function proposeMappings(
   const proposals = new Map<string, NewCategory>();
   const made = new Set<NewCategory>();
 
-  return [...sources]
+  return [...new Map([...kept.map(one => [one, 0] as const), ...sources])]
     .sort(([, a], [, b]) => b - a)
     .map(([source, entries]) => {
       const {kind, icon = PLAIN_ICON} = source;
@@ -70,6 +73,7 @@ export function proposeMappings(
         made.add(proposal);
       }
       const target = starter ?? (made.has(proposal) ? proposal : fallback);
-      return {source, entries, targetId: target.id, proposal};
+      const isKept = kept.includes(source);
+      return {source, entries, targetId: target.id, proposal, isKept};
     });
 }

@@ -1,7 +1,9 @@
+import type {Payment} from '../api/fields';
 import type {Day} from '../dates';
 import {LIMITS} from '../limits';
 import {parseWhole} from '../money';
 import {clipText, foldText} from '../text';
+import {paymentFromAccount} from './account-payment';
 import {RowFault, type RowFaultCode} from './faults';
 import type {Header} from './header';
 import type {Adjustment, FileCategory} from './layout';
@@ -22,12 +24,32 @@ export class Cells<Column extends string> {
   readonly adjusted = new Map<Adjustment, Set<number>>();
   readonly contentKey = contentKeys();
   private readonly fold = remembered(foldText);
-  private readonly categories = new Map<string, FileCategory>();
+  private readonly paymentOf = remembered(paymentFromAccount);
+  readonly categories = new Map<string, FileCategory>();
 
   constructor(
-    private readonly header: Header,
+    public header: Header,
     private readonly days: ReadonlyMap<string, Day | null>,
   ) {}
+
+  moveTo(row: TableRow, header: Header): void {
+    this.row = row;
+    this.header = header;
+  }
+
+  /** Refuses a row that is too short for its columns, or runs on past the header. */
+  inShape(): this {
+    const {cells, number} = this.row;
+    const {positions, width} = this.header;
+    if (
+      cells.length !== width &&
+      (Object.values(positions).some(at => at >= cells.length) ||
+        cells.slice(width).some(cell => cell.trim()))
+    ) {
+      throw new RowFault('cell_count', {row: number});
+    }
+    return this;
+  }
 
   raw(column: Column): string {
     const {layout, positions} = this.header;
@@ -38,7 +60,7 @@ export class Cells<Column extends string> {
   fault(code: RowFaultCode, column: Column): RowFault {
     return new RowFault(code, {
       row: this.row.number,
-      column: this.header.layout.columns[column],
+      column: this.header.layout.columns[column]?.replace('…', ''),
       value: clipText(
         this.raw(column).slice(0, 2 * QUOTED_LENGTH),
         QUOTED_LENGTH,
@@ -83,6 +105,15 @@ export class Cells<Column extends string> {
       }
     }
     throw this.fault('unknown_value', column);
+  }
+
+  /** The way of paying that the account in this cell stands for. */
+  payment(column: Column): Payment | null {
+    return this.paymentOf(this.raw(column));
+  }
+
+  hasDay(column: Column): boolean {
+    return Boolean(this.days.get(this.raw(column)));
   }
 
   day(column: Column): Day {

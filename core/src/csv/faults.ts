@@ -1,5 +1,6 @@
 import {LIMITS} from '../limits';
 import {groupDigits} from '../money';
+import {FORMAT_NAMES, type Format} from './formats';
 
 // The app translates these keys; the command line prints the sentences.
 const FILE_FAULTS = {
@@ -7,7 +8,8 @@ const FILE_FAULTS = {
   too_many_rows: `The file has more than ${groupDigits(LIMITS.importRows)} rows`,
   no_rows: 'The file has no rows to import',
   unknown_layout:
-    'No header row of Zaim, Money Forward ME or Tsumoreshi was found: the file is from elsewhere, is not CSV, or holds binary data',
+    'No header row of a known account book or statement was found: the file is from elsewhere, is not CSV, or holds binary data',
+  refused_layout: 'Files in this layout cannot be imported',
   missing_columns: 'A column is missing',
   repeated_column: 'A column appears twice',
   broken_quotes:
@@ -35,13 +37,23 @@ export type RowFaultCode = keyof typeof ROW_FAULTS;
 
 /** Rows are numbered as a spreadsheet shows them, from 1. */
 export interface Place {
+  /** The layout that the file seems to have. */
+  format?: Format;
   row?: number;
   column?: string;
   value?: string;
 }
 
-function withPlace(sentence: string, {row, column, value}: Place): string {
-  const place = [row && `row ${row}`, column, value && JSON.stringify(value)]
+function withPlace(
+  sentence: string,
+  {format, row, column, value}: Place,
+): string {
+  const place = [
+    format && `from ${FORMAT_NAMES[format].en}`,
+    row && `row ${row}`,
+    column,
+    value && JSON.stringify(value),
+  ]
     .filter(Boolean)
     .join(', ');
   return place ? `${sentence} (${place})` : sentence;

@@ -83,10 +83,12 @@ function readingsOf(cell: string): Readings {
 export async function readDates(
   cells: ReadonlySet<string>,
   pause: Pause,
+  hasShortDates = false,
 ): Promise<Map<string, Day | null>> {
   const all: {cell: string; readings: Readings}[] = [];
   await forEachPaced(cells, pause, cell => {
-    all.push({cell, readings: readingsOf(cell)});
+    const isShort = hasShortDates && /^\p{Nd}{6}$/u.test(cell);
+    all.push({cell, readings: readingsOf(isShort ? `20${cell}` : cell)});
   });
   const orders = [0, 1, 2] as const;
   const read = orders.map(

@@ -24,9 +24,11 @@ test('the sign and the category tell spending, refund and income apart', async (
     ['expense', true, 'clothing'],
     ['income', false, 'salary'],
     ['income', false, 'uncategorised'],
+    ['expense', false, 'food'],
   ]);
   expect(plan).toMatchObject({expenseYen: 3000, incomeYen: 250_700});
-  expect(Object.fromEntries(plan.skipped)).toEqual({transfer: 1, excluded: 1});
+  expect(Object.fromEntries(plan.skipped)).toEqual({transfer: 1});
+  expect(plan.drafts[4]).toMatchObject({counting: 'excluded', payment: 'card'});
 });
 
 test('a row is known by its ID, even after it was edited there', async () => {

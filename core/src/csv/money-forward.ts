@@ -10,6 +10,7 @@ const COLUMNS = {
   date: '日付',
   content: '内容',
   amount: '金額（円）',
+  account: '保有金融機関',
   category: '大項目',
   subcategory: '中項目',
   memo: 'メモ',
@@ -26,13 +27,12 @@ const isLasting = (id: string) => /^\w/.test(id) && Number.isNaN(Number(id));
 export const moneyForward: Layout<keyof typeof COLUMNS> = {
   format: 'moneyForward',
   columns: COLUMNS,
+  optional: ['account'],
   read(cells) {
     if (cells.between('transfer', 0, 1) === 1) {
       return 'transfer';
     }
-    if (cells.between('counted', 0, 1) === 0) {
-      return 'excluded';
-    }
+    const isCounted = cells.between('counted', 0, 1) === 1;
     const date = cells.day('date');
     const received = cells.yen('amount');
     const main = cells.text('category');
@@ -42,9 +42,11 @@ export const moneyForward: Layout<keyof typeof COLUMNS> = {
       main === INCOME || (received > 0 && NO_CATEGORY.includes(main));
     const kind = isIncome ? 'income' : 'expense';
     const id = cells.raw('id');
+    // Release 1.0.0 skipped the rows that are not counted, so they must not shift the others' keys.
+    const facts = `mf|${date}|${received}${isCounted ? '' : '|excluded'}`;
     const key = isLasting(id)
       ? `mf1:${hashOf(id)}`
-      : cells.contentKey(`mf|${date}|${received}`, [storeName]);
+      : cells.contentKey(facts, [storeName]);
     const row: FileRow = {
       number: cells.row.number,
       key,
@@ -53,6 +55,8 @@ export const moneyForward: Layout<keyof typeof COLUMNS> = {
       kind,
       yen: isIncome ? received : 0 - received,
       storeName,
+      payment: isIncome ? null : cells.payment('account'),
+      counting: isCounted ? 'ordinary' : 'excluded',
       itemName: '',
       memo: cells.text('memo', LIMITS.memoLength),
       subcategory: main === INCOME ? '' : tellingSubcategory(sub),

@@ -1,10 +1,12 @@
 import {entryContentSchema} from '../api/entries';
 import {lineYen} from '../api/lines';
+import type {MedicalDetails} from '../api/medical';
 import {sumOf} from '../money';
 import {foldText} from '../text';
 import {toEntry, type Draft, type DraftLine} from './drafts';
 import {RowFault, type RowFaultCode} from './faults';
 import type {FileCategory, FileRow, Outcomes} from './layout';
+import {assemblePurchase} from './purchases';
 
 interface OwnLine extends Omit<DraftLine, 'name' | 'category' | 'parent'> {
   number: number;
@@ -15,6 +17,7 @@ export interface OwnRow extends FileRow, Pick<Draft, 'refund' | 'source'> {
   entryCategory: FileCategory | null;
   /** Null for an entry without lines. */
   line: OwnLine | null;
+  medical: MedicalDetails | null;
 }
 
 type LineRow = OwnRow & {line: OwnLine};
@@ -27,7 +30,17 @@ const isSame = (a: string, b: string) => a === b || foldText(a) === foldText(b);
 const isLineOf = (first: OwnRow, row: OwnRow): row is LineRow =>
   row.line !== null &&
   row.refund === first.refund &&
+  row.payment === first.payment &&
+  row.counting === first.counting &&
   SHARED.every(field => isSame(row[field], first[field]));
+
+/** The rows are in the order of the draft's lines. */
+function withMedical(draft: Draft, rows: OwnRow[]): Draft {
+  const medical = rows.flatMap((row, at) =>
+    row.medical ? {...row.medical, line: draft.lines[at] ? at : null} : [],
+  );
+  return medical.length > 0 ? {...draft, medical} : draft;
+}
 
 function draftOf(all: [OwnRow, ...OwnRow[]]): Draft | RowFaultCode {
   const [first] = all;
@@ -60,20 +73,26 @@ function draftOf(all: [OwnRow, ...OwnRow[]]): Draft | RowFaultCode {
     category: first.entryCategory,
     memo: first.memo,
     refund: first.refund,
-    payment: null,
-    counting: 'ordinary',
+    payment: first.payment,
+    counting: first.counting,
     lines,
     rowKeys: [first.key],
   };
   const entry = toEntry(draft, ANY_ID, 0, () => ANY_ID);
-  return entryContentSchema.safeParse(entry).success ? draft : 'rows_disagree';
+  return entryContentSchema.safeParse(entry).success
+    ? withMedical(draft, rows)
+    : 'rows_disagree';
 }
 
-/** Puts an exported entry together again from the rows of its lines. */
+/** Puts an exported entry together again from its rows. */
 export function assembleOwnEntry(
   rows: [OwnRow, ...OwnRow[]],
   outcomes: Outcomes,
 ): void {
+  if (rows.length === 1 && !rows[0].line) {
+    const add = (draft: Draft) => outcomes.add(withMedical(draft, rows));
+    return assemblePurchase(rows, {...outcomes, add});
+  }
   const draft = draftOf(rows);
   if (typeof draft !== 'string') {
     return outcomes.add(draft);

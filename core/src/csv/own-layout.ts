@@ -1,19 +1,18 @@
-import {newCategorySchema} from '../api/categories';
-import type {Kind} from '../api/fields';
 import {OWN_ROW_PREFIX} from '../api/imports';
 import {normaliseBarcode} from '../barcode';
-import {
-  STARTER_CATEGORIES,
-  STARTER_KEYS,
-  type Language,
-  type StarterKey,
-} from '../book/starter-categories';
+import type {Language} from '../book/starter-categories';
 import {LIMITS} from '../limits';
 import type {Cells} from './cells';
 import type {Layout} from './layout';
+import {ownCategories} from './own-categories';
 import {assembleOwnEntry, type OwnRow} from './own-entries';
-import {OWN_WORDS, type OwnColumn, type OwnWords} from './own-words';
-import {assemblePurchase, withoutNegativeIncome} from './purchases';
+import {
+  format1Columns,
+  OWN_WORDS,
+  type OwnColumn,
+  type OwnWords,
+} from './own-words';
+import {withoutNegativeIncome} from './purchases';
 import {withoutTextMark} from './spreadsheet';
 
 type OwnCells = Cells<OwnColumn>;
@@ -64,34 +63,43 @@ function lineOf(cells: OwnCells, words: OwnWords): OwnRow['line'] {
   };
 }
 
+function medicalOf(cells: OwnCells, words: OwnWords): OwnRow['medical'] {
+  if (cells.raw('medicalKind') === '') {
+    return null;
+  }
+  return {
+    person: cells.text('patient', LIMITS.patientNameLength),
+    kind: cells.choice('medicalKind', words.medicalKinds),
+    reimbursedYen: cells.raw('reimbursed')
+      ? cells.between('reimbursed', 0, LIMITS.entryYen)
+      : 0,
+    qualifies:
+      cells.choice('deduction', words.deductions, 'qualifies') === 'qualifies',
+  };
+}
+
 const entryKey = (id = '') => OWN_ROW_PREFIX + id.trim().toLowerCase();
 
 /** Reads our own export, as written in that language. */
-export function ownLayout(language: Language): Layout<OwnColumn, OwnRow> {
+function ownLayout(language: Language): Layout<OwnColumn, OwnRow> {
   const words = OWN_WORDS[language];
-  const starters = new Map<string, StarterKey>([
-    ['', 'uncategorised'],
-    ...STARTER_KEYS.map(
-      key => [STARTER_CATEGORIES[key][language], key] as const,
-    ),
-  ]);
-  const categoryOf = (cells: OwnCells, kind: Kind, name: string, icon = '') =>
-    cells.category({
-      kind,
-      name,
-      starter: starters.get(name),
-      icon: icon
-        ? newCategorySchema.shape.icon.safeParse(icon).data
-        : undefined,
-    });
+  const {categoryOf, readCategoryRow} = ownCategories(language);
 
   return {
     format: 'tsumoreshi',
     columns: words.columns,
     unwrap: withoutTextMark,
-    // In any cell, since a stray separator moves the id out of its column.
-    spoiledGroup: cells => entryKey(cells.find(cell => UUID.test(cell.trim()))),
+    bonds: {
+      of: row => row.key,
+      // In any cell, since a stray separator moves the id out of its column.
+      possibleFor: ({cells}) => [
+        entryKey(cells.find(cell => UUID.test(cell.trim()))),
+      ],
+    },
     read(cells) {
+      if (readCategoryRow(cells)) {
+        return null;
+      }
       const date = cells.day('date');
       const type = cells.choice('type', words.types);
       const kind = type === 'income' ? 'income' : 'expense';
@@ -131,18 +139,27 @@ export function ownLayout(language: Language): Layout<OwnColumn, OwnRow> {
         memo,
         category: categoryOf(cells, kind, category, cells.raw('icon')),
         subcategory: '',
+        payment: cells.raw('payment')
+          ? cells.choice('payment', words.payments)
+          : null,
+        counting: cells.choice('counting', words.countings, 'ordinary'),
         refund: type === 'refund',
         source: cells.choice('source', words.sources, 'manual'),
         entryCategory: entryCategory
           ? categoryOf(cells, kind, entryCategory)
           : null,
         line,
+        medical: medicalOf(cells, words),
       };
       return line ? row : withoutNegativeIncome(row, cells);
     },
-    assemble: (rows, outcomes) =>
-      rows.length === 1 && !rows[0].line
-        ? assemblePurchase(rows, outcomes)
-        : assembleOwnEntry(rows, outcomes),
+    assemble: assembleOwnEntry,
   };
 }
+
+/** Both formats, in both languages. */
+export const ownLayouts = (): Layout<OwnColumn, OwnRow>[] =>
+  (['ja', 'en'] as const).flatMap(language => {
+    const layout = ownLayout(language);
+    return [layout, {...layout, columns: format1Columns(OWN_WORDS[language])}];
+  });

@@ -1,5 +1,5 @@
-// The export's headings and words. Members keep these files, so format 1 must always stay readable.
-// A new format gets its own words, and is told apart by the number in the last heading.
+// The export's headings and words. Members keep these files, so every format must stay readable.
+// Formats are told apart by the number in the last heading.
 
 const ja = {
   columns: {
@@ -23,12 +23,37 @@ const ja = {
     icon: 'アイコン',
     entryCategory: '記録のカテゴリ',
     source: '記録の入力',
-    id: 'つもレシID（形式1）',
+    payment: '支払い方法',
+    counting: '集計',
+    patient: '医療を受けた人',
+    medicalKind: '医療費の区分',
+    reimbursed: '補填される金額',
+    deduction: '医療費控除',
+    starter: '元のカテゴリ',
+    visibility: 'カテゴリの表示',
+    id: 'つもレシID（形式2）',
   },
   types: {expense: '支出', income: '収入', refund: '返金'},
   roles: {item: '商品', discount: '値引', tax: '外税', adjustment: '調整'},
   nameSources: {manual: '手入力', ocr: '読取', barcode: 'バーコード'},
   sources: {manual: '手入力', receipt: 'レシート'},
+  payments: {
+    cash: '現金',
+    card: 'カード',
+    qr: 'QR決済',
+    emoney: '電子マネー',
+    bank: '銀行',
+  },
+  countings: {ordinary: '通常', special: '特別費', excluded: '集計しない'},
+  medicalKinds: {
+    treatment: '診療・治療',
+    medicine: '医薬品購入',
+    care: '介護保険サービス',
+    other: 'その他の医療費',
+  },
+  deductions: {qualifies: '対象', no: '対象外'},
+  categoryTypes: {expense: '支出カテゴリ', income: '収入カテゴリ'},
+  visibilities: {shown: '表示', hidden: '非表示'},
 };
 
 const en: typeof ja = {
@@ -53,7 +78,15 @@ const en: typeof ja = {
     icon: 'Icon',
     entryCategory: 'Entry category',
     source: 'Entry source',
-    id: 'Tsumoreshi ID (format 1)',
+    payment: 'Paid by',
+    counting: 'Counts as',
+    patient: 'Patient',
+    medicalKind: 'Medical kind',
+    reimbursed: 'Reimbursed',
+    deduction: 'Medical deduction',
+    starter: 'Starter category',
+    visibility: 'Category visibility',
+    id: 'Tsumoreshi ID (format 2)',
   },
   types: {expense: 'Expense', income: 'Income', refund: 'Refund'},
   roles: {
@@ -64,9 +97,50 @@ const en: typeof ja = {
   },
   nameSources: {manual: 'Typed', ocr: 'Read', barcode: 'Barcode'},
   sources: {manual: 'Manual', receipt: 'Receipt'},
+  payments: {
+    cash: 'Cash',
+    card: 'Card',
+    qr: 'QR code',
+    emoney: 'E-money',
+    bank: 'Bank',
+  },
+  countings: {
+    ordinary: 'Ordinary',
+    special: 'Special',
+    excluded: 'Not counted',
+  },
+  medicalKinds: {
+    treatment: 'Treatment',
+    medicine: 'Medicine',
+    care: 'Nursing care',
+    other: 'Other',
+  },
+  deductions: {qualifies: 'Qualifies', no: 'Does not qualify'},
+  categoryTypes: {expense: 'Expense category', income: 'Income category'},
+  visibilities: {shown: 'Shown', hidden: 'Hidden'},
 };
 
 export const OWN_WORDS = {ja, en};
 
 export type OwnWords = typeof ja;
 export type OwnColumn = keyof OwnWords['columns'];
+
+const SINCE_FORMAT_2: string[] = [
+  'payment',
+  'counting',
+  'patient',
+  'medicalKind',
+  'reimbursed',
+  'deduction',
+  'starter',
+  'visibility',
+] satisfies OwnColumn[];
+
+export const format1Columns = ({
+  columns,
+}: OwnWords): Partial<OwnWords['columns']> => ({
+  ...Object.fromEntries(
+    Object.entries(columns).filter(([key]) => !SINCE_FORMAT_2.includes(key)),
+  ),
+  id: columns.id.replace('2', '1'),
+});

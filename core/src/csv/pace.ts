@@ -1,9 +1,9 @@
-/** Awaited often during long work, so that a phone can draw in between. */
+/** Awaited often during long work, so that a phone can draw in between. It cancels the work by rejecting. */
 export type Pause = () => Promise<void>;
 
 export const noPause: Pause = async () => {};
 
-const ITEMS_BETWEEN_PAUSES = 100;
+const ITEMS_BETWEEN_PAUSES = 25;
 
 export async function forEachPaced<T>(
   items: Iterable<T>,

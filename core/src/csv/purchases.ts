@@ -52,8 +52,9 @@ function draftOf(rows: FileRow[], yen: number): Draft {
     category: main.category,
     memo: main.memo || (hasLines ? '' : main.subcategory),
     refund: yen < 0,
-    payment: null,
-    counting: 'ordinary',
+    payment: main.payment,
+    counting: main.counting,
+    statement: main.statement,
     lines: hasLines ? linesOf(rows, yen < 0) : [],
     rowKeys: rows.map(row => row.key),
   };

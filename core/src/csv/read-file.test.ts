@@ -4,6 +4,7 @@ import {
 } from '@tsumoreshi/dev/src/csv-files/invented-books';
 import {
   asShiftJis,
+  asUtf8,
   edited,
   throughExcel,
 } from '@tsumoreshi/dev/src/csv-files/saving';
@@ -123,7 +124,8 @@ test.each([
   ],
 ])('a row that %s is not taken for a total', async (_case, rows) => {
   const {unreadable} = await planOf(`${header}\n${firstRow}\n${rows}`);
-  expect(unreadable.map(fault => fault.place.row)).toEqual([3]);
+  const own = unreadable.filter(({code}) => code !== 'entry_incomplete');
+  expect(own.map(fault => fault.place.row)).toEqual([3]);
 });
 
 test.each([
@@ -131,7 +133,16 @@ test.each([
   ['no_rows', header, {}],
   ['unknown_layout', '日付,摘要,残高\n2026-03-24,利息,1', {}],
   ['unknown_layout', 'PK\u0003\u0004,"a"b', {}],
-  ['missing_columns', clean.replace('お店', '店'), {column: 'お店'}],
+  [
+    'missing_columns',
+    clean.replace('お店', '店'),
+    {format: 'zaim', column: 'お店'},
+  ],
+  [
+    'refused_layout',
+    '利用日,ご利用店名及び商品名,本人・家族区分,支払区分名称,利用金額',
+    {format: 'saisonCard'},
+  ],
   ['repeated_column', clean.replace('振替', '支出'), {column: '支出'}],
   ['broken_quotes', `${header}\n${firstRow}\n"${firstRow}\n`, {row: 3}],
   ['broken_quotes', `${header}\n${','.repeat(5_000_000)}`, {row: 2}],
@@ -143,16 +154,23 @@ test.each([
   await expect(planOf(file)).rejects.toMatchObject({code, place});
 });
 
-test('a long file is read whole, with pauses along the way', async () => {
-  const {rows} = longZaimBook(3000);
-  const file = edited(zaimFile(rows), table => table, {quotes: true});
-  const pause = jest.fn(() => new Promise(resolve => setTimeout(resolve)));
-  const read = await readBookFile(Buffer.from(file), pause);
-  expect(read.rows.map(row => [row.number, row.yen])).toEqual(
-    rows.map((row, at) => [at + 2, row.yen]),
-  );
-  expect(pause.mock.calls.length).toBeGreaterThan(30);
-});
+test.each([
+  ['UTF-8', asUtf8],
+  ['Shift-JIS', asShiftJis],
+  ['UTF-16', text => Buffer.from(`\ufeff${text}`, 'utf16le')],
+])(
+  'a long file in %s is read whole, with pauses along the way',
+  async (_, save) => {
+    const {rows} = longZaimBook(3000);
+    const file = edited(zaimFile(rows), table => table, {quotes: true});
+    const pause = jest.fn(() => new Promise(resolve => setTimeout(resolve)));
+    const read = await readBookFile(save(file), pause);
+    expect(read.rows.map(row => [row.number, row.yen, row.itemName])).toEqual(
+      rows.map((row, at) => [at + 2, row.yen, row.item ?? '']),
+    );
+    expect(pause.mock.calls.length).toBeGreaterThan(30);
+  },
+);
 
 test('batches stay under the body limit with the longest text', async () => {
   const long = '\u001a'.repeat(200);

@@ -1,6 +1,8 @@
 import {moneyForwardFile} from '@tsumoreshi/dev/src/csv-files/money-forward-file';
 import {asShiftJis, throughExcel} from '@tsumoreshi/dev/src/csv-files/saving';
+import {STATEMENT_FILES} from '@tsumoreshi/dev/src/csv-files/statement-files';
 import {zaimFile} from '@tsumoreshi/dev/src/csv-files/zaim-file';
+import {readBookFile} from './read-file';
 import {hashOf} from './row-keys';
 import {keysOf, planOf} from './test/importing';
 
@@ -44,15 +46,25 @@ test('keys outlast Excel rereading cells and saving as Shift-JIS', async () => {
 });
 
 test('keys stay as books have stored them', async () => {
-  expect([
-    ...(await keysOf(zaimFile([{...fare, shop: 'ＪＲ東 ﾊﾞｽ', memo: 'a 1'}]))),
-    ...(await keysOf(
-      moneyForwardFile(['abc', '-abc'].map(id => ({id, date, yen: -230}))),
-    )),
-  ]).toEqual([
+  const files = [
+    zaimFile([{...fare, shop: 'ＪＲ東 ﾊﾞｽ', memo: 'a 1'}]),
+    moneyForwardFile([
+      {id: '-x', date, yen: -230, excluded: true},
+      ...['abc', '-abc'].map(id => ({id, date, yen: -230})),
+    ]),
+    STATEMENT_FILES.rakutenCard,
+  ];
+  const [[zaim], [, ...moneyForward], [card]] = await Promise.all(
+    files.map(async file => (await readBookFile(Buffer.from(file))).rows),
+  );
+  expect([zaim.releasedKey, ...moneyForward.map(row => row.key)]).toEqual([
     'row1:1n22grx1sciqa81f84z4m-1',
     'mf1:0qxi8sa12fdwrg1r0boc5',
     'row1:1wfcvkm1kfud551rwgb9v-1',
+  ]);
+  expect([zaim.key, card.key]).toEqual([
+    'row1:0zf1s951pdpyfa0taznsg-1',
+    'row1:0apwm39038keie1rce1gd-1',
   ]);
 });
 

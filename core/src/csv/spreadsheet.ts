@@ -1,3 +1,4 @@
+import Papa from 'papaparse';
 import {MONTH_NAMES} from './file-dates';
 
 const WORDS = `(?:[ap]m?|[ehrs]|(?:${MONTH_NAMES.join('|')})[a-z]{0,6})(?![a-z])`;
@@ -23,3 +24,17 @@ export function asText(text?: string | null): string {
 
 export const withoutTextMark = (cell: string): string =>
   cell.startsWith("'") ? cell.slice(1) : cell;
+
+// Without it, Japanese Excel reads the file as Shift-JIS.
+export const BYTE_ORDER_MARK = '\ufeff';
+const NEWLINE = '\r\n';
+
+export const unparse = (rows: unknown[][]): string =>
+  rows.length === 0
+    ? ''
+    : Papa.unparse(rows, {
+        newline: NEWLINE,
+        // Some spreadsheets also split at these, which would let a formula start mid-cell.
+        quotes: (cell: unknown) =>
+          typeof cell === 'string' && /[;\t|]/.test(cell),
+      }) + NEWLINE;

@@ -16,8 +16,15 @@ const THEIR_NAMES: Record<StarterKey, string[]> = {
   housing: ['住まい', '住宅'],
   utilities: ['水道・光熱', '水道・光熱費'],
   phone: ['通信', '通信費'],
-  insurance: ['保険'],
-  children: ['子ども', '子供', 'こども'],
+  insurance: ['保険', '生命保険', '医療保険'],
+  children: [
+    '子ども',
+    '子供',
+    'こども',
+    '子ども関連',
+    '子供関連',
+    '子育て用品',
+  ],
   taxes: ['税金', '税・社会保障'],
   salary: ['給与所得', '給与'],
   bonus: ['賞与'],
@@ -47,15 +54,23 @@ const ICONS = new Map([
   ['不動産所得', 'business'],
 ]);
 
-/** Their two levels as our one: the upper, except that eating out has a category of its own here. */
+const SPLIT_OFF: [StarterKey, StarterKey][] = [
+  ['food', 'dining'],
+  ['health', 'insurance'],
+  ['household', 'children'],
+];
+
+/** Their two levels as our one: the upper, unless the lower has a category of its own here. */
 export function standardCategory(
   kind: Kind,
   main: string,
   sub: string,
 ): FileCategory {
-  const isEatingOut =
-    STARTERS.get(main) === 'food' && STARTERS.get(sub) === 'dining';
-  const name = isEatingOut ? sub : main;
+  const isOwn = SPLIT_OFF.some(
+    ([upper, lower]) =>
+      STARTERS.get(main) === upper && STARTERS.get(sub) === lower,
+  );
+  const name = isOwn ? sub : main;
   return {kind, name, starter: STARTERS.get(name), icon: ICONS.get(name)};
 }
 

@@ -1,6 +1,6 @@
-import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 import {LIMITS} from '../limits';
+import {decode} from './decode';
 import {FileFault} from './faults';
 import type {Pause} from './pace';
 
@@ -30,15 +30,11 @@ function commonestSeparator(text: string): string {
 }
 
 /** The rows that hold anything, up to the first fault that makes reading on pointless. */
-export function readUntilFault(
+export async function readUntilFault(
   bytes: Uint8Array,
   pause: Pause,
 ): Promise<Table> {
-  const text = Encoding.convert(bytes, {
-    to: 'UNICODE',
-    from: 'AUTO',
-    type: 'string',
-  }).replace(/\r\n?/g, '\n');
+  const text = await decode(bytes, pause);
   const table: Table = {rows: []};
   let number = 0;
   let chunksInRow = 0;

@@ -1,22 +1,37 @@
-import Papa from 'papaparse';
 import type {Category} from '../api/categories';
 import type {EntryContent} from '../api/entries';
 import {bookedAmounts} from '../book/booked-amounts';
 import {categoryName} from '../book/categories';
-import type {Language} from '../book/starter-categories';
+import {STARTER_CATEGORIES, type Language} from '../book/starter-categories';
 import {OWN_WORDS, type OwnColumn, type OwnWords} from './own-words';
-import {asText} from './spreadsheet';
+import {asText, BYTE_ORDER_MARK, unparse} from './spreadsheet';
 
 type Exported = EntryContent & {id: string};
 type Row = Partial<Record<OwnColumn, string | number | null>>;
 type Labels = Map<string | null, {name: string; icon: string | null}>;
 
-// Without it, Japanese Excel reads the file as Shift-JIS.
-export const BYTE_ORDER_MARK = '\ufeff';
-const NEWLINE = '\r\n';
+function medicalCells(
+  {medical}: Exported,
+  lineId: string | null,
+  words: OwnWords,
+): Row {
+  const details = medical?.find(one => one.lineId === lineId);
+  return details
+    ? {
+        patient: asText(details.person),
+        medicalKind: words.medicalKinds[details.kind],
+        reimbursed: details.reimbursedYen,
+        deduction: words.deductions[details.qualifies ? 'qualifies' : 'no'],
+      }
+    : {};
+}
 
 function rowsOf(entry: Exported, labels: Labels, words: OwnWords): Row[] {
-  const rowFor = (categoryId: string | null, yen: number): Row => ({
+  const rowFor = (
+    categoryId: string | null,
+    yen: number,
+    lineId: string | null,
+  ): Row => ({
     date: entry.date,
     type: words.types[entry.refund ? 'refund' : entry.kind],
     store: asText(entry.storeName),
@@ -25,14 +40,17 @@ function rowsOf(entry: Exported, labels: Labels, words: OwnWords): Row[] {
     memo: asText(entry.memo),
     icon: asText(labels.get(categoryId)?.icon),
     source: words.sources[entry.source],
+    payment: entry.payment && words.payments[entry.payment],
+    counting: words.countings[entry.counting],
+    ...medicalCells(entry, lineId, words),
     id: entry.id,
   });
   if (entry.lines.length === 0) {
-    return [rowFor(entry.categoryId, entry.totalYen)];
+    return [rowFor(entry.categoryId, entry.totalYen, null)];
   }
   const booked = bookedAmounts(entry.lines);
   return entry.lines.map((line, at) =>
-    Object.assign(rowFor(line.categoryId, booked[at] ?? 0), {
+    Object.assign(rowFor(line.categoryId, booked[at] ?? 0, line.id), {
       item: asText(line.name),
       quantity: line.quantity,
       unitPrice: line.unitPriceYen,
@@ -50,15 +68,10 @@ function rowsOf(entry: Exported, labels: Labels, words: OwnWords): Row[] {
   );
 }
 
-export const unparse = (rows: unknown[][]) =>
-  rows.length === 0
-    ? ''
-    : Papa.unparse(rows, {
-        newline: NEWLINE,
-        // Some spreadsheets also split at these, which would let a formula start mid-cell.
-        quotes: (cell: unknown) =>
-          typeof cell === 'string' && /[;\t|]/.test(cell),
-      }) + NEWLINE;
+function written(rows: Row[], words: OwnWords): string {
+  const columns = Object.keys(words.columns) as OwnColumn[];
+  return unparse(rows.map(row => columns.map(column => row[column])));
+}
 
 /** The start of an export. */
 export const exportHeader = (language: Language): string =>
@@ -71,7 +84,6 @@ export function exportRows(
   language: Language,
 ): string {
   const words = OWN_WORDS[language];
-  const columns = Object.keys(words.columns) as OwnColumn[];
   const labels: Labels = new Map(
     categories.map(category => [
       category.id,
@@ -81,9 +93,26 @@ export function exportRows(
       },
     ]),
   );
-  return unparse(
-    entries
-      .flatMap(entry => rowsOf(entry, labels, words))
-      .map(row => columns.map(column => row[column])),
+  return written(
+    entries.flatMap(entry => rowsOf(entry, labels, words)),
+    words,
   );
+}
+
+/** The end of an export: a row for each category, with neither a date nor an amount. */
+export function exportCategories(
+  categories: readonly Category[],
+  language: Language,
+): string {
+  const words = OWN_WORDS[language];
+  const rows = categories.map((category): Row => ({
+    type: words.categoryTypes[category.kind],
+    category: asText(categoryName(category, language)),
+    line: category.sortOrder + 1,
+    icon: asText(category.icon),
+    starter:
+      category.starterKey && STARTER_CATEGORIES[category.starterKey][language],
+    visibility: words.visibilities[category.hidden ? 'hidden' : 'shown'],
+  }));
+  return written(rows, words);
 }

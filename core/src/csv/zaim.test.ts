@@ -23,20 +23,69 @@ test('counts entries, totals and skipped rows by reason', async () => {
     range: {from: '2026-03-01', to: '2026-03-06'},
     unreadable: [],
   });
-  expect(signedTotals(plan)).toEqual([1020, 230, 230, 250_000, 42_000, 4500]);
+  expect(signedTotals(plan)).toEqual([
+    1020, 230, 230, 250_000, 3600, 42_000, 4500,
+  ]);
   expect(Object.fromEntries(plan.skipped)).toEqual({
     transfer: 1,
     balance: 1,
-    excluded: 1,
   });
 });
+
+test('rows keep how they count, and how their account pays', async () => {
+  const {drafts} = await planOf(month);
+  expect(drafts.map(draft => draft.counting).slice(3, 6)).toEqual([
+    'ordinary',
+    'excluded',
+    'special',
+  ]);
+  const accounts = {
+    お財布: 'cash',
+    見本カード: 'card',
+    PayPay: 'qr',
+    PayPayカード: 'card',
+    PayPay銀行: 'bank',
+    モバイルSuica: 'emoney',
+    夫: null,
+  };
+  const paid = await planOf(
+    zaimFile(Object.keys(accounts).map(account => ({date, yen: 1, account}))),
+  );
+  expect(paid.drafts.map(draft => draft.payment)).toEqual(
+    Object.values(accounts),
+  );
+});
+
+test('its other header reads the same', async () => {
+  const other = month
+    .replace('カテゴリの内訳', 'ジャンル')
+    .replace('品目', '商品')
+    .replace('お店', '場所');
+  expect(await planOf(other)).toEqual(await planOf(month));
+});
+
+test.each([
+  ['amount', ',640,', ',64O,'],
+  ['cell_count', 'ﾄﾘﾓﾓ①', 'ﾄﾘ,ﾓﾓ'],
+  ['date', /2026-03-01(?=.*ﾄﾘﾓﾓ)/, '2026-03-0l'],
+])(
+  'a purchase is held back whole if an item’s row has a fault of %s',
+  async (code, from, to) => {
+    expect(await faultsOf(month.replace(from, to))).toEqual([
+      [2, 'entry_incomplete'],
+      [3, code],
+      [4, 'entry_incomplete'],
+      [5, 'entry_incomplete'],
+    ]);
+  },
+);
 
 test('UTF-8 and Shift-JIS give the same entries, with 髙﨑 and ① intact', async () => {
   const {drafts} = await planOf(asShiftJis(month));
   expect(drafts).toEqual((await planOf(month)).drafts);
   expect(drafts[0].storeName).toBe('こだま市場 髙﨑店');
   expect(drafts[0].lines[1].name).toBe('ﾄﾘﾓﾓ①');
-  expect(drafts[5].memo).toBe('1～2月分, "満タン"\n2回目');
+  expect(drafts[6].memo).toBe('1～2月分, "満タン"\n2回目');
 });
 
 test('a discount stays in its own category', async () => {

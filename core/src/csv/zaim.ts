@@ -1,5 +1,6 @@
 import type {Kind} from '../api/fields';
 import {LIMITS} from '../limits';
+import {foldText} from '../text';
 import type {Cells} from './cells';
 import type {FileRow, Layout} from './layout';
 import {assemblePurchase, withoutNegativeIncome} from './purchases';
@@ -34,9 +35,9 @@ const METHODS = {
 };
 
 const COUNTING = {
-  always: '常に集計に含める',
-  yearly: '年の集計にのみ含める',
-  never: '集計に含めない',
+  ordinary: '常に集計に含める',
+  special: '年の集計にのみ含める',
+  excluded: '集計に含めない',
 };
 
 /** For another currency Zaim gives the yen it converted to, beside the original amount. */
@@ -51,7 +52,9 @@ function yenOf(cells: Cells<Column>, kind: Kind): number {
   return cells.yenOfPair(kind, kind === 'income' ? 'expense' : 'income');
 }
 
-export const zaim: Layout<Column> = {
+const bondOf = (date = '', shop = '') => `${date}\0${foldText(shop)}`;
+
+const zaim: Layout<Column> = {
   format: 'zaim',
   columns: COLUMNS,
   unwrap: cell => (cell === '-' ? '' : cell),
@@ -60,9 +63,7 @@ export const zaim: Layout<Column> = {
     if (kind === 'transfer' || kind === 'balance') {
       return kind;
     }
-    if (cells.choice('counting', COUNTING, 'always') === 'never') {
-      return 'excluded';
-    }
+    const counting = cells.choice('counting', COUNTING, 'ordinary');
     const date = cells.day('date');
     const yen = yenOf(cells, kind);
     const storeName = cells.text('shop');
@@ -70,23 +71,37 @@ export const zaim: Layout<Column> = {
     const memo = cells.text('memo', LIMITS.memoLength);
     const main = cells.text('category');
     const sub = cells.text('subcategory');
-    const key = cells.contentKey(`zaim|${date}|${kind}|${yen}`, [
-      cells.raw('paidFrom'),
-      storeName,
-      itemName,
-      memo,
-      main,
-      sub,
-    ]);
+    const facts = `${date}|${kind}|${yen}`;
+    // Without its category and account, which are renamed and rearranged in Zaim for years after.
+    const key = cells.contentKey(`zaim2|${facts}`, [storeName, itemName, memo]);
+    const releasedKey =
+      counting === 'excluded'
+        ? undefined
+        : cells.contentKey(`zaim|${facts}`, [
+            cells.raw('paidFrom'),
+            storeName,
+            itemName,
+            memo,
+            main,
+            sub,
+          ]);
     const row: FileRow = {
       number: cells.row.number,
       key,
+      releasedKey,
       group: storeName
-        ? [date, kind, ...SHARED.map(column => cells.folded(column))].join('\0')
+        ? [
+            date,
+            kind,
+            counting,
+            ...SHARED.map(column => cells.folded(column)),
+          ].join('\0')
         : key,
       date,
       kind,
       yen,
+      payment: cells.payment('paidFrom'),
+      counting,
       storeName,
       itemName,
       memo,
@@ -95,5 +110,24 @@ export const zaim: Layout<Column> = {
     };
     return withoutNegativeIncome(row, cells);
   },
+  bonds: {
+    of: row => (row.storeName ? bondOf(row.date, row.storeName) : row.key),
+    // The shop may have slipped into any cell, and a row that is cut short has lost it.
+    possibleFor({cells, date, above, below}) {
+      const isCutShort = cells.length < Object.keys(COLUMNS).length;
+      const shops = isCutShort ? [...cells, above?.storeName] : cells;
+      return (date ? [date] : [above?.date, below?.date]).flatMap(day =>
+        shops.map(shop => bondOf(day, shop)),
+      );
+    },
+  },
   assemble: assemblePurchase,
 };
+
+export const zaimLayouts = [
+  zaim,
+  {
+    ...zaim,
+    columns: {...COLUMNS, subcategory: 'ジャンル', item: '商品', shop: '場所'},
+  },
+];

@@ -1,6 +1,5 @@
 import {medicalKind} from '../api/medical';
-import {asText} from '../csv/spreadsheet';
-import {BYTE_ORDER_MARK, unparse} from '../csv/write-export';
+import {asText, BYTE_ORDER_MARK, unparse} from '../csv/spreadsheet';
 import {clipText, foldText} from '../text';
 import type {MedicalCost} from './costs';
 import {groupsOf} from './groups';

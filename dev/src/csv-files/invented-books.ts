@@ -1,7 +1,7 @@
 import {addDays} from '@tsumoreshi/core/dates';
 import type {ZaimRow} from './zaim-file';
 
-/** Six entries, ¥47,980 spent and ¥250,000 earned, and three rows to skip. */
+/** Seven entries: ¥47,980 spent, ¥250,000 earned and ¥3,600 not counted. Two rows are to be skipped. */
 export function zaimMonth(month: string): ZaimRow[] {
   const on = (day: number) => ({date: `${month}-0${day}`});
   const market = {...on(1), shop: 'こだま市場 髙﨑店'};

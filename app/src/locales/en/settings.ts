@@ -86,7 +86,7 @@ export const settings = {
   },
   import: {
     title: 'Import',
-    note: 'From Zaim, Money Forward ME or Tsumoreshi',
+    note: 'Card and PayPay statements, Zaim and more',
   },
   export: {title: 'Export', note: 'Your book as a CSV file'},
   sharing: {

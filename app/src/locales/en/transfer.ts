@@ -6,18 +6,18 @@ export const transfer = {
   more: 'Show more ({{left, number}} left)',
   import: {
     title: 'Import',
-    lead: 'Bring your book with you',
+    lead: 'Bring in statements and books',
     about:
       'Choose a CSV file. You will see what it holds before anything is added.',
     choose: 'Choose a file',
     another: 'Choose another file',
     where: 'Where to get the file',
-    formats: {
-      zaim: 'Zaim',
-      moneyForward: 'Money Forward ME',
-      tsumoreshi: 'Tsumoreshi',
-    },
+    cards: 'Card statements',
     sources: {
+      cards:
+        "Rakuten Card, SMBC Vpass, JCB, AEON Card, EPOS Card, View Card and PayPay Card. Download a month's statement as CSV from the card's website.",
+      payPay:
+        'In PayPay, open your transaction history (取引履歴) and download it.',
       zaim: "On Zaim's website, download your records from the file page in Settings (ファイル入出力).",
       moneyForward:
         'On its website, open the household book (家計簿) and download it as CSV. This may need a paid plan.',
@@ -31,9 +31,11 @@ export const transfer = {
         'This file has more than {{rows, number}} rows. Export shorter periods and import them one by one.',
       no_rows: 'This file has no rows to import.',
       unknown_layout:
-        'This is not a CSV file from Zaim, Money Forward ME or Tsumoreshi, or it is damaged. If it is an Excel workbook, save it as CSV first.',
+        'This is not a CSV file from one of the services below, or it is damaged. If it is an Excel workbook, save it as CSV first.',
+      refused_layout:
+        'This looks like a statement from {{app}}, which cannot be imported. The services below can.',
       missing_columns:
-        'A column is missing: {{column}}. Use the file with all the columns it was exported with.',
+        'A column is missing: {{column}}. If this file is from {{app}}, use it with all the columns it was exported with.',
       repeated_column:
         'The column {{column}} is in this file twice. Remove one and try again.',
       broken_quotes:
@@ -46,7 +48,41 @@ export const transfer = {
     allKnown: 'Your book already has what this file holds.',
     noneUsable: 'No row of this file can be imported.',
     noPoints:
-      'Imported entries earn no points and are never shared. Account and card names are not imported.',
+      'Imported entries earn no points and are never shared. Holder names, card numbers and bank accounts stay on this phone.',
+    excluded_one: '{{count}} of them is not counted, and is not in these sums.',
+    excluded_other:
+      '{{count, number}} of them are not counted, and are not in these sums.',
+    unsent_one:
+      '{{count}} change has not been sent yet. The file was not compared with it.',
+    unsent_other:
+      '{{count}} changes have not been sent yet. The file was not compared with them.',
+    leftOut: {
+      twin: {
+        title: 'Probably in your book ({{entries, number}})',
+        about:
+          'These are left out, so that nothing counts twice. Switch on any that is another purchase.',
+      },
+      deleted: {
+        title: 'Deleted since ({{entries, number}})',
+        about:
+          'These were imported before, and have been deleted. Switch on any that you want back.',
+      },
+      missing: {
+        title: 'Deleted or changed since ({{entries, number}})',
+        about:
+          'These were imported before, and your book no longer has them like this. Switch on any that you want back.',
+      },
+    },
+    twinIs: {
+      receipt: 'Your receipt: {{entry}}',
+      recurring: 'Your recurring entry: {{entry}}',
+      manual: 'Your entry: {{entry}}',
+    },
+    addAll: 'Add them all',
+    addNone: 'Leave them all out',
+    confirmTwins: 'Mark as already in the book',
+    takesCategories:
+      'Your categories will be named, ordered and hidden as they are in this file. Undoing the import does not change that back.',
     start_one: 'Import {{count}} entry',
     start_other: 'Import {{count, number}} entries',
     skippedTitle: 'Skipped',
@@ -54,7 +90,10 @@ export const transfer = {
       known: 'Already imported',
       transfer: 'Transfers between accounts',
       balance: 'Balance adjustments',
-      excluded: 'Left out of totals in that app',
+      top_up: 'Top-ups',
+      points: 'Points and cashback',
+      borrowing: 'Cash advances',
+      note: 'Totals and notes',
       zero: 'Rows of ¥0',
       repeated: 'Repeated in this file',
     },
@@ -86,6 +125,8 @@ export const transfer = {
     },
     categories: 'Categories',
     mapHint: 'Tap a category to change where it goes.',
+    shopHint:
+      'Tap a shop to change its category. The next statement will follow.',
     newCategories_one: '{{count}} new category will be made.',
     newCategories_other: '{{count}} new categories will be made.',
     noCategory: 'No category',
@@ -120,7 +161,12 @@ export const transfer = {
     title: 'Export',
     lead: 'Your book is yours',
     about:
-      'Save it as a CSV file that opens in Excel and can be imported again. Items are included; receipt photos are not.',
+      'Save it as a CSV file that opens in Excel and can be imported again.',
+    holds: 'In the file',
+    held: 'Entries and their items, how they were paid and count, medical details, and your categories.',
+    leavesOut: 'Not in the file',
+    leftOut:
+      'Receipt photos, budgets, the rules of recurring entries, the month start day, what the reader has learnt, the list of past imports, category colours, points and settings.',
     scope: 'What to export',
     whole: 'Whole book',
     range: 'Date range',

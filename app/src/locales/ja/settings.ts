@@ -86,7 +86,7 @@ export const settings: Japanese<typeof english> = {
   },
   import: {
     title: 'データの取り込み',
-    note: 'Zaim・マネーフォワード MEなどのCSVから',
+    note: 'カード・PayPayの明細や、ZaimなどのCSVから',
   },
   export: {title: 'データの書き出し', note: '家計簿をCSVファイルに'},
   sharing: {

@@ -7,17 +7,16 @@ export const transfer: Japanese<typeof english> = {
   more: 'さらに表示（残り{{left, number}}）',
   import: {
     title: 'データの取り込み',
-    lead: 'これまでの家計簿を引っ越し',
+    lead: '明細や家計簿を取り込む',
     about: 'CSVファイルを選んでください。\n取り込む前に内容を確認できます。',
     choose: 'ファイルを選ぶ',
     another: '別のファイルを選ぶ',
     where: 'ファイルの入手方法',
-    formats: {
-      zaim: 'Zaim',
-      moneyForward: 'マネーフォワード ME',
-      tsumoreshi: 'つもレシ',
-    },
+    cards: 'クレジットカードの明細',
     sources: {
+      cards:
+        '楽天カード、三井住友カード（Vpass）、JCB、イオンカード、エポスカード、ビューカード、PayPayカード。会員サイトで利用明細のCSVをダウンロードします。',
+      payPay: 'PayPayアプリの「取引履歴」からダウンロードします。',
       zaim: 'Web版の設定にある「ファイル入出力」から、記録データをダウンロードします。',
       moneyForward:
         'Web版の「家計簿」からCSVをダウンロードします。有料プランが必要な場合があります。',
@@ -31,9 +30,11 @@ export const transfer: Japanese<typeof english> = {
         'ファイルが{{rows, number}}行を超えています。期間を分けて書き出し、1つずつ取り込んでください。',
       no_rows: 'このファイルには取り込める行がありません。',
       unknown_layout:
-        'Zaim、マネーフォワード ME、つもレシのCSVファイルではないか、ファイルが壊れています。Excelのブックは、CSV形式で保存してから選んでください。',
+        '対応しているサービスのCSVファイルではないか、ファイルが壊れています。Excelのブックは、CSV形式で保存してから選んでください。',
+      refused_layout:
+        '{{app}}の明細のようですが、この形式には対応していません。対応しているサービスは下の一覧をご覧ください。',
       missing_columns:
-        '「{{column}}」の列がありません。書き出したときの列がそろったファイルを選んでください。',
+        '「{{column}}」の列がありません。{{app}}のファイルの場合は、書き出したときの列がそろったものを選んでください。',
       repeated_column:
         '「{{column}}」の列が2つあります。片方を削除してから選んでください。',
       broken_quotes:
@@ -46,14 +47,47 @@ export const transfer: Japanese<typeof english> = {
     allKnown: 'このファイルの内容は、すでに家計簿にあります。',
     noneUsable: 'このファイルには取り込める行がありません。',
     noPoints:
-      '取り込んだ記録はポイントの対象外で、外部にも共有されません。口座やカードの名前は取り込みません。',
+      '取り込んだ記録はポイントの対象外で、外部にも共有されません。名義・カード番号・口座の情報は、この端末の外に送りません。',
+    excluded_other:
+      'うち{{count, number}}件は「集計しない」記録で、金額に含みません。',
+    unsent_other: '未送信の変更{{count}}件とは、重複を確認できていません。',
+    leftOut: {
+      twin: {
+        title: '記録済みと思われるもの（{{entries, number}}件）',
+        about:
+          '二重にならないよう、取り込みません。別の買い物の場合はオンにしてください。',
+      },
+      deleted: {
+        title: '取り込み後に削除したもの（{{entries, number}}件）',
+        about:
+          '以前に取り込み、その後削除された記録です。戻したいものをオンにしてください。',
+      },
+      missing: {
+        title: '取り込み後に削除・変更したもの（{{entries, number}}件）',
+        about:
+          '以前に取り込みましたが、同じ内容の記録が見つかりません。戻したいものをオンにしてください。',
+      },
+    },
+    twinIs: {
+      receipt: 'レシート：{{entry}}',
+      recurring: '毎月の記録：{{entry}}',
+      manual: '家計簿の記録：{{entry}}',
+    },
+    addAll: 'すべてオンにする',
+    addNone: 'すべてオフにする',
+    confirmTwins: '記録済みとして完了',
+    takesCategories:
+      'カテゴリの名前・並び順・表示を、ファイルに合わせます。取り込みを元に戻しても、この変更は残ります。',
     start_other: '{{count, number}}件を取り込む',
     skippedTitle: '取り込まない行',
     skipped: {
       known: '取り込み済み',
       transfer: '口座間の振替',
       balance: '残高調整',
-      excluded: '元のアプリで集計対象外',
+      top_up: 'チャージ',
+      points: 'ポイント・キャッシュバック',
+      borrowing: 'キャッシング',
+      note: '合計・注記',
       zero: '金額が0円',
       repeated: 'ファイル内で重複',
     },
@@ -83,6 +117,8 @@ export const transfer: Japanese<typeof english> = {
     },
     categories: 'カテゴリの振り分け',
     mapHint: 'タップすると振り分け先を変更できます。',
+    shopHint:
+      'タップするとお店のカテゴリを変更できます。次回の明細にも引き継ぎます。',
     newCategories_other: '新しいカテゴリを{{count}}個作成します。',
     noCategory: 'カテゴリなし',
     mapping: '{{from}}、{{detail}}、振り分け先は{{to}}',
@@ -115,8 +151,12 @@ export const transfer: Japanese<typeof english> = {
   export: {
     title: 'データの書き出し',
     lead: '家計簿をファイルに保存',
-    about:
-      'Excelで開けるCSVファイルです。\nあとで取り込み直すこともできます。\n明細は含み、写真は含みません。',
+    about: 'Excelで開けるCSVファイルです。\nあとで取り込み直すこともできます。',
+    holds: '含まれるもの',
+    held: '記録と明細、支払い方法、集計の設定、医療費の情報、カテゴリ',
+    leavesOut: '含まれないもの',
+    leftOut:
+      'レシートの写真、予算、毎月の記録の設定、月の開始日、読み取りの学習内容、取り込みの履歴、カテゴリの色、ポイント、アプリの設定',
     scope: '書き出す範囲',
     whole: 'すべて',
     range: '期間を指定',

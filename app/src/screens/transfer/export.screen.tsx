@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/button';
 import {ErrorNotice, Notice} from '../../components/notice';
+import {GroupRow, RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
 import {Segments} from '../../components/segments';
 import {useToday} from '../../hooks/use-today';
@@ -89,6 +90,20 @@ export function ExportScreen({navigation}: ScreenProps<'Export'>) {
         }
       />
       {range && <RangeFields range={range} onChange={changeRange} />}
+      <RowGroup>
+        <GroupRow
+          icon="checkmark-outline"
+          tone="success"
+          title={t('transfer.export.holds')}
+          note={t('transfer.export.held')}
+        />
+        <GroupRow
+          icon="remove-outline"
+          tone="muted"
+          title={t('transfer.export.leavesOut')}
+          note={t('transfer.export.leftOut')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

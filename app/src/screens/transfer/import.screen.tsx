@@ -10,7 +10,7 @@ import {
 import {useImportFlow} from './use-import-flow';
 
 export function ImportScreen() {
-  const {step, choose, remap, send, stop, startOver} = useImportFlow();
+  const {step, choose, change, send, stop, startOver} = useImportFlow();
   // Going back stops the import and stays, so that the member sees how far it got.
   usePreventRemove(step.name === 'sending', stop);
 
@@ -18,12 +18,12 @@ export function ImportScreen() {
     case 'choosing':
       return <ChooseStep error={step.error} onChoose={choose} />;
     case 'reading':
-      return <ReadingStep fileName={step.fileName} />;
+      return <ReadingStep fileName={step.fileName} onCancel={startOver} />;
     case 'preview':
       return (
         <PreviewStep
           job={step.job}
-          onRemap={mappings => remap(step.job, mappings)}
+          onChange={change}
           onChoose={choose}
           onStart={() => send(step.job)}
         />

@@ -1,27 +1,24 @@
-import {
-  proposeMappings,
-  type CategoryMapping,
-} from '@tsumoreshi/core/csv/category-mapping';
 import {useEffect, useRef, useState} from 'react';
-import {v4 as uuid} from 'uuid';
+import {useLanguage} from '../../context/language.context';
 import {useServices} from '../../context/services.context';
 import {useSync} from '../../context/sync.context';
 import {
   previewImport,
-  sendImport,
   type ImportJob,
-} from '../../sync/transfer/import-book';
+} from '../../sync/transfer/preview-import';
+import {sendImport} from '../../sync/transfer/send-import';
 
 type Step =
   | {name: 'choosing'; error?: unknown}
   | {name: 'reading'; fileName: string}
   | {name: 'preview' | 'done'; job: ImportJob}
   | {name: 'sending'; job: ImportJob; arrived: number}
-  | {name: 'interrupted'; job: ImportJob; arrived: number; error: unknown};
+  | {name: 'interrupted'; job: ImportJob; arrived: number; error?: unknown};
 
 export function useImportFlow() {
   const {documents} = useServices();
   const {api, refresh} = useSync().book;
+  const language = useLanguage();
   const [step, setStep] = useState<Step>({name: 'choosing'});
   // Set while a file is being picked, read or sent, so that a double tap starts nothing twice.
   const running = useRef<AbortController | null>(null);
@@ -30,30 +27,27 @@ export function useImportFlow() {
 
   async function alone(work: (signal: AbortSignal) => Promise<void>) {
     if (!running.current) {
-      running.current = new AbortController();
-      await work(running.current.signal);
-      running.current = null;
+      const controller = new AbortController();
+      running.current = controller;
+      await work(controller.signal);
+      if (running.current === controller) {
+        running.current = null;
+      }
     }
   }
 
   const choose = () =>
-    alone(async () => {
+    alone(async signal => {
+      const show = (next: Step) => signal.aborted || setStep(next);
       try {
         const document = await documents.pickCsv();
         if (document) {
-          const fileName = document.name;
-          setStep({name: 'reading', fileName});
-          const plan = await previewImport(api, document);
-          // Afresh, so that no category is proposed which another phone has just made.
-          const book = await api.listCategories();
-          const mappings = proposeMappings(plan.categories, book, uuid);
-          setStep({
-            name: 'preview',
-            job: {id: uuid(), fileName, plan, mappings},
-          });
+          show({name: 'reading', fileName: document.name});
+          const job = await previewImport(api, document, language, signal);
+          show({name: 'preview', job});
         }
       } catch (error) {
-        setStep({name: 'choosing', error});
+        show({name: 'choosing', error});
       }
     });
 
@@ -64,16 +58,18 @@ export function useImportFlow() {
         setStep({name: 'sending', job, arrived});
       };
       onProgress(arrived);
-      const error = await sendImport(api, job, {
-        onProgress,
-        arrived,
-        signal,
-      }).catch((thrown: unknown) => thrown);
-      setStep(
-        arrived === job.plan.drafts.length
-          ? {name: 'done', job}
-          : {name: 'interrupted', job, arrived, error},
-      );
+      try {
+        const isDone = await sendImport(api, job, {
+          onProgress,
+          arrived,
+          signal,
+        });
+        setStep(
+          isDone ? {name: 'done', job} : {name: 'interrupted', job, arrived},
+        );
+      } catch (error) {
+        setStep({name: 'interrupted', job, arrived, error});
+      }
       refresh().catch(() => {});
     });
 
@@ -81,9 +77,13 @@ export function useImportFlow() {
     step,
     choose,
     send,
-    remap: (job: ImportJob, mappings: CategoryMapping[]) =>
-      setStep({name: 'preview', job: {...job, mappings}}),
+    change: (job: ImportJob) => setStep({name: 'preview', job}),
     stop: () => running.current?.abort(),
-    startOver: () => setStep({name: 'choosing'}),
+    /** At once, even while a file that is being read waits for the server. */
+    startOver() {
+      running.current?.abort();
+      running.current = null;
+      setStep({name: 'choosing'});
+    },
   };
 }

@@ -1,4 +1,4 @@
-import {readFile, stat, unlink} from '@dr.pogodin/react-native-fs';
+import {read, stat, unlink} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -7,6 +7,7 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import type {Pause} from '@tsumoreshi/core/csv/pace';
 import type {Documents, PickedDocument} from './documents';
 
 // react-native-fs does not decode URLs, so it could not open a Japanese file name.
@@ -23,13 +24,24 @@ async function copyToCache(uri: string): Promise<string> {
   return copy.localUri;
 }
 
-async function takeBytes(path: string): Promise<Uint8Array> {
-  // This library's "ascii" is Latin-1: a character for each byte, high bit included.
-  const characters = await readFile(path, 'ascii');
-  await unlink(path);
-  return new Uint8Array(characters.length).map((_, at) =>
-    characters.charCodeAt(at),
-  );
+// The library decodes Base64 in JavaScript, which takes seconds for a large file in one piece.
+const PIECE_BYTES = 64 * 1024;
+
+async function takeBytes(path: string, pause: Pause): Promise<Uint8Array> {
+  try {
+    const bytes = new Uint8Array((await stat(path)).size);
+    for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+      // This library's "ascii" is Latin-1: a character for each byte, high bit included.
+      const piece = await read(path, PIECE_BYTES, start, 'ascii');
+      for (let at = 0; at < piece.length; at++) {
+        bytes[start + at] = piece.charCodeAt(at);
+      }
+      await pause();
+    }
+    return bytes;
+  } finally {
+    await unlink(path);
+  }
 }
 
 async function documentOf({
@@ -44,7 +56,8 @@ async function documentOf({
     name: name ?? PLAIN_NAME,
     // Some cloud drives tell no size.
     bytes: size ?? (await stat(await localCopy())).size,
-    read: () => (content ??= localCopy().then(takeBytes)),
+    read: pause =>
+      (content ??= localCopy().then(path => takeBytes(path, pause))),
   };
 }
 

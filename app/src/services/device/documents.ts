@@ -1,8 +1,11 @@
+import type {Pause} from '@tsumoreshi/core/csv/pace';
+
 export interface PickedDocument {
   name: string;
   /** Known before reading, so that a file past the limit is never loaded. */
   bytes: number;
-  read(): Promise<Uint8Array>;
+  /** `pause` is awaited between the pieces of a long file. */
+  read(pause: Pause): Promise<Uint8Array>;
 }
 
 export interface Documents {

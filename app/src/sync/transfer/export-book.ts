@@ -1,5 +1,9 @@
 import type {Language} from '@tsumoreshi/core/book/starter-categories';
-import {exportHeader, exportRows} from '@tsumoreshi/core/csv/write-export';
+import {
+  exportCategories,
+  exportHeader,
+  exportRows,
+} from '@tsumoreshi/core/csv/write-export';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {sumOf} from '@tsumoreshi/core/money';
 import type {Period} from '@tsumoreshi/core/periods';
@@ -25,10 +29,10 @@ export async function exportBook(
 ): Promise<ExportFile> {
   const categories = await api.listCategories();
   const header = exportHeader(language);
-  const parts: string[] = [];
+  const parts = [exportCategories(categories, language)];
   let entries = 0;
-  let rows = 0;
-  let bytes = utf8Bytes(header);
+  let rows = categories.length;
+  let bytes = utf8Bytes(header + parts.join(''));
   let cursor: string | undefined;
   do {
     const page = await api.listEntries({...range, cursor});

@@ -2,7 +2,9 @@ import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import type {Category} from '../../api/categories';
 import {entryContentSchema} from '../../api/entries';
+import {counting, payment} from '../../api/fields';
 import {lineYen} from '../../api/lines';
+import {medicalKind} from '../../api/medical';
 import {newBookCategories} from '../../book/categories';
 import {addDays} from '../../dates';
 import {sumOf} from '../../money';
@@ -67,6 +69,13 @@ function linesIn(categoryId: fc.Arbitrary<string>) {
   );
 }
 
+const medicalDetails = fc.record({
+  person: fc.constantFrom('', '花子', '=1'),
+  kind: fc.constantFrom(...medicalKind.options),
+  reimbursedYen: fc.nat(9999),
+  qualifies: fc.boolean(),
+});
+
 function entryOf(book: Category[], kind: Category['kind']) {
   const categoryId = fc.constantFrom(
     ...book.filter(category => category.kind === kind).map(({id}) => id),
@@ -80,12 +89,16 @@ function entryOf(book: Category[], kind: Category['kind']) {
       categoryId,
       memo: fc.oneof(fc.constant(''), text(200)),
       refund: fc.boolean(),
-      payment: fc.constant(null),
-      counting: fc.constant('ordinary'),
+      payment: fc.constantFrom(null, ...payment.options),
+      counting: fc.constantFrom(...counting.options),
+      medical: fc.option(medicalDetails),
       lines: linesIn(categoryId),
     })
-    .map(entry => ({
+    .map(({medical, ...entry}) => ({
       ...entry,
+      ...(medical && {
+        medical: [{...medical, lineId: entry.lines.at(-1)?.id ?? null}],
+      }),
       id: randomUUID(),
       kind,
       categoryId: entry.source === 'receipt' ? null : entry.categoryId,

@@ -9,7 +9,13 @@ import {readBookFile} from '../read-file';
 
 export async function planOf(file: string | Uint8Array, known: string[] = []) {
   const bytes = typeof file === 'string' ? Buffer.from(file) : file;
-  return planImport(await readBookFile(bytes), new Set(known));
+  return planImport(await readBookFile(bytes), {
+    findKnownRows: async () => ({
+      rowKeys: known,
+      entries: [{id: randomUUID(), state: 'added', rowKeys: known}],
+    }),
+    findBookedPurchases: async () => [],
+  });
 }
 
 export const keysOf = async (file: string | Uint8Array) =>
@@ -23,7 +29,9 @@ export async function importIntoNewBook(file: string | Uint8Array) {
   const plan = await planOf(file);
   const starters = newBookCategories(randomUUID);
   const mappings = proposeMappings(plan.categories, starters, randomUUID);
-  const batches = [...batchesOf(plan.drafts, mappings, randomUUID())];
+  const batches = [...batchesOf(plan, mappings, randomUUID())].map(
+    batch => batch.entries,
+  );
   return {
     plan,
     batches,

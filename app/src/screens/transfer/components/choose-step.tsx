@@ -1,14 +1,17 @@
 import {FileFault} from '@tsumoreshi/core/csv/faults';
+import {FORMAT_NAMES} from '@tsumoreshi/core/csv/formats';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/button';
 import {ErrorNotice, Notice} from '../../../components/notice';
 import {GroupRow, RowGroup} from '../../../components/row-group';
+import {useLanguage} from '../../../context/language.context';
 import {HeroCard} from './hero-card';
 import {ImportPage} from './import-page';
 import {PastImports} from './past-imports';
 
 const SOURCES = [
+  ['payPay', 'qr-code-outline'],
   ['zaim', 'wallet-outline'],
   ['moneyForward', 'trending-up-outline'],
   ['tsumoreshi', 'receipt-outline'],
@@ -21,6 +24,7 @@ interface Props {
 
 export function ChooseStep({error, onChoose}: Props) {
   const {t} = useTranslation();
+  const language = useLanguage();
   return (
     <ImportPage
       footer={
@@ -34,6 +38,9 @@ export function ChooseStep({error, onChoose}: Props) {
         <Notice
           status="danger"
           message={t(`transfer.import.faults.${error.code}`, {
+            app: error.place.format
+              ? FORMAT_NAMES[error.place.format][language]
+              : '',
             row: error.place.row ?? '',
             column: error.place.column ?? '',
             value: error.place.value ?? '',
@@ -51,11 +58,16 @@ export function ChooseStep({error, onChoose}: Props) {
       />
       <PastImports />
       <RowGroup title={t('transfer.import.where')}>
+        <GroupRow
+          icon="card-outline"
+          title={t('transfer.import.cards')}
+          note={t('transfer.import.sources.cards')}
+        />
         {SOURCES.map(([format, icon]) => (
           <GroupRow
             key={format}
             icon={icon}
-            title={t(`transfer.import.formats.${format}`)}
+            title={FORMAT_NAMES[format][language]}
             note={t(`transfer.import.sources.${format}`)}
           />
         ))}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/button';
 import {useToday} from '../../../hooks/use-today';
 import {useAppNavigation} from '../../../navigations/stack';
-import type {ImportJob} from '../../../sync/transfer/import-book';
+import type {ImportJob} from '../../../sync/transfer/preview-import';
 import {UndoImportModal} from '../undo-import.modal';
 import {HeroCard} from './hero-card';
 import {ImportPage} from './import-page';

@@ -75,7 +75,7 @@ export function MappingList({mappings, onChange}: Props) {
     <View className="gap-2">
       <GrowingGroup
         title={t('transfer.import.categories')}
-        items={mappings}
+        items={mappings.filter(({entries}) => entries > 0)}
         atFirst={40}>
         {mapping => (
           <MappingRow
@@ -86,7 +86,9 @@ export function MappingList({mappings, onChange}: Props) {
         )}
       </GrowingGroup>
       <AppText variant="note" tone="muted" className="px-1">
-        {t('transfer.import.mapHint')}
+        {t(
+          `transfer.import.${mappings[0]?.source.isShop ? 'shopHint' : 'mapHint'}`,
+        )}
       </AppText>
       {open && (
         <MapCategoryModal

@@ -37,6 +37,11 @@ export function PlanFigures({plan}: {plan: ImportPlan}) {
           },
         ]}
       />
+      {plan.excluded > 0 && (
+        <AppText variant="note" tone="muted" className="text-center">
+          {t('transfer.import.excluded', {count: plan.excluded})}
+        </AppText>
+      )}
     </>
   );
 }

@@ -1,35 +1,68 @@
-import {
-  categoriesToMake,
-  type CategoryMapping,
-} from '@tsumoreshi/core/csv/category-mapping';
+import {categoriesToMake} from '@tsumoreshi/core/csv/category-mapping';
+import {FORMAT_NAMES} from '@tsumoreshi/core/csv/formats';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
-import type {ImportJob} from '../../../sync/transfer/import-book';
+import {Notice} from '../../../components/notice';
+import {useLanguage} from '../../../context/language.context';
+import {useUnsent} from '../../../hooks/use-unsent';
+import type {ImportJob} from '../../../sync/transfer/preview-import';
 import {HeroCard} from './hero-card';
 import {ImportPage} from './import-page';
+import {LeftOutList} from './left-out-list';
 import {MappingList} from './mapping-list';
 import {PlanFigures} from './plan-figures';
 import {AdjustedRows, SkippedRows, UnreadableRows} from './row-reports';
 
 interface Props {
   job: ImportJob;
-  onRemap: (mappings: CategoryMapping[]) => void;
+  onChange: (job: ImportJob) => void;
   onChoose: () => void;
   onStart: () => void;
 }
 
-export function PreviewStep({job, onRemap, onChoose, onStart}: Props) {
+function StartButton({job, onStart}: Pick<Props, 'job' | 'onStart'>) {
   const {t} = useTranslation();
-  const {plan, mappings, fileName} = job;
-  const count = plan.drafts.length;
-  const made = categoriesToMake(mappings).length;
-  const another = {label: t('transfer.import.another'), onPress: onChoose};
+  const count = job.plan.drafts.length;
+  const made = categoriesToMake(job.mappings).length;
+  return (
+    <>
+      {made > 0 && (
+        <AppText variant="note" tone="muted" className="text-center">
+          {t('transfer.import.newCategories', {count: made})}
+        </AppText>
+      )}
+      <Button
+        icon={count > 0 ? 'download-outline' : 'checkmark-done-outline'}
+        label={
+          count > 0
+            ? t('transfer.import.start', {count})
+            : t('transfer.import.confirmTwins')
+        }
+        onPress={onStart}
+      />
+    </>
+  );
+}
 
-  if (count === 0) {
+export function PreviewStep({job, onChange, onChoose, onStart}: Props) {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const unsent = useUnsent().count;
+  const {plan, offered} = job;
+  const hasEntries = plan.drafts.length > 0;
+  const canStart = hasEntries || plan.leftOut.some(({pair}) => pair);
+  const another = {label: t('transfer.import.another'), onPress: onChoose};
+  const footer = canStart ? (
+    <StartButton job={job} onStart={onStart} />
+  ) : (
+    <Button icon="folder-open-outline" {...another} />
+  );
+
+  if (!hasEntries && offered.leftOut.length === 0) {
     const allKnown = plan.knownRows > 0 && plan.unreadable.length === 0;
     return (
-      <ImportPage footer={<Button icon="folder-open-outline" {...another} />}>
+      <ImportPage footer={footer}>
         <HeroCard
           icon={allKnown ? 'checkmark-done-outline' : 'document-outline'}
           title={t('transfer.import.nothingNew')}
@@ -40,38 +73,49 @@ export function PreviewStep({job, onRemap, onChoose, onStart}: Props) {
       </ImportPage>
     );
   }
+  const app = FORMAT_NAMES[plan.format][language];
   return (
-    <ImportPage
-      footer={
-        <>
-          {made > 0 && (
-            <AppText variant="note" tone="muted" className="text-center">
-              {t('transfer.import.newCategories', {count: made})}
-            </AppText>
-          )}
-          <Button
-            icon="download-outline"
-            label={t('transfer.import.start', {count})}
-            onPress={onStart}
-          />
-        </>
-      }>
+    <ImportPage footer={footer}>
       <HeroCard
         icon="document-text-outline"
-        title={t('transfer.import.from', {
-          app: t(`transfer.import.formats.${plan.format}`),
-        })}
-        message={fileName}>
-        <PlanFigures plan={plan} />
+        title={
+          hasEntries
+            ? t('transfer.import.from', {app})
+            : t('transfer.import.nothingNew')
+        }
+        message={job.fileName}>
+        {hasEntries && <PlanFigures plan={plan} />}
       </HeroCard>
+      {unsent > 0 && (
+        <Notice
+          status="warning"
+          message={t('transfer.import.unsent', {count: unsent})}
+        />
+      )}
       <UnreadableRows plan={plan} />
+      {(['deleted', 'missing', 'twin'] as const).map(reason => (
+        <LeftOutList
+          key={reason}
+          job={job}
+          reason={reason}
+          onChange={onChange}
+        />
+      ))}
       <SkippedRows plan={plan} />
       <AdjustedRows plan={plan} />
-      <MappingList mappings={mappings} onChange={onRemap} />
+      {Boolean(job.setup?.changes.length) && (
+        <Notice message={t('transfer.import.takesCategories')} />
+      )}
+      {hasEntries && (
+        <MappingList
+          mappings={job.mappings}
+          onChange={mappings => onChange({...job, mappings})}
+        />
+      )}
       <AppText variant="note" tone="muted" className="px-1">
         {t('transfer.import.noPoints')}
       </AppText>
-      <Button small variant="outline" {...another} />
+      {canStart && <Button small variant="outline" {...another} />}
     </ImportPage>
   );
 }

@@ -6,7 +6,7 @@ import {Button} from '../../../components/button';
 import {ErrorNotice} from '../../../components/notice';
 import {ProgressBar} from '../../../components/progress-bar';
 import {usePalette} from '../../../context/palette.context';
-import type {ImportJob} from '../../../sync/transfer/import-book';
+import type {ImportJob} from '../../../sync/transfer/preview-import';
 import {HeroCard} from './hero-card';
 import {ImportPage} from './import-page';
 
@@ -34,7 +34,13 @@ function Arrived({job, arrived, halted}: Progress & {halted?: boolean}) {
   );
 }
 
-export function ReadingStep({fileName}: {fileName: string}) {
+export function ReadingStep({
+  fileName,
+  onCancel,
+}: {
+  fileName: string;
+  onCancel: () => void;
+}) {
   const {t} = useTranslation();
   const {link} = usePalette();
   return (
@@ -45,6 +51,12 @@ export function ReadingStep({fileName}: {fileName: string}) {
         message={fileName}>
         <ActivityIndicator aria-hidden size="large" color={link} />
       </HeroCard>
+      <Button
+        small
+        variant="quiet"
+        label={t('common.cancel')}
+        onPress={onCancel}
+      />
     </ImportPage>
   );
 }
@@ -79,7 +91,7 @@ export function SendingStep({
 }
 
 interface InterruptedProps extends Progress {
-  error: unknown;
+  error?: unknown;
   onResume: () => void;
   onLeave: () => void;
 }

@@ -1,0 +1,104 @@
+import type {KnownRows} from '../api/imports';
+import type {Draft} from './drafts';
+import {RowFault} from './faults';
+import type {FileRow, Outcomes} from './layout';
+import {forEachPaced, type Pause} from './pace';
+import type {BookFile} from './read-file';
+
+export type FindKnownRows = (rowKeys: string[]) => Promise<KnownRows>;
+
+type Link = KnownRows['entries'][number];
+type Rows = [FileRow, ...FileRow[]];
+
+/** A file's purchases, by what the book remembers of their rows. */
+export interface SortedRows {
+  fresh: Draft[];
+  /** Imported by release 1.0.0, which did not keep what became of them. Each includes any fresh rows of its group. */
+  unlinked: Draft[];
+  deleted: Draft[];
+  /** Left out before, each with its twin's id. */
+  paired: Map<Draft, string>;
+  /** The entries that the file's known rows stand for. */
+  claimed: Set<string>;
+  knownRows: number;
+}
+
+// Few enough that a phone reads each answer in one short stretch.
+const ROWS_PER_QUERY = 2_500;
+
+/** By the row's present key. Null for a row that is known, but under no entry. */
+async function linksOf(rows: FileRow[], find: FindKnownRows, pause: Pause) {
+  const links = new Map<string, Link | null>();
+  for (let at = 0; at < rows.length; at += ROWS_PER_QUERY) {
+    await pause();
+    const presentKeys = new Map<string, string>();
+    for (const {key, releasedKey = key} of rows.slice(
+      at,
+      at + ROWS_PER_QUERY,
+    )) {
+      presentKeys.set(key, key).set(releasedKey, key);
+    }
+    const known = await find([...presentKeys.keys()]);
+    known.rowKeys.forEach(key => links.set(presentKeys.get(key) ?? key, null));
+    for (const link of known.entries) {
+      link.rowKeys.forEach(key => links.set(presentKeys.get(key) ?? key, link));
+    }
+  }
+  return links;
+}
+
+const isRows = (rows: FileRow[]): rows is Rows => rows.length > 0;
+
+/** Known rows are set apart before the rest are grouped, so an overlapping file adds only what is new. */
+export async function sortRows(
+  file: BookFile,
+  find: FindKnownRows,
+  {skip, refuse}: Omit<Outcomes, 'add'>,
+  pause: Pause,
+): Promise<SortedRows> {
+  const links = await linksOf(file.rows, find, pause);
+  const sorted: SortedRows = {
+    fresh: [],
+    unlinked: [],
+    deleted: [],
+    paired: new Map(),
+    claimed: new Set(),
+    knownRows: 0,
+  };
+
+  const groups = new Map<string, {rows: Rows; link?: Link | null}>();
+  await forEachPaced(file.rows, pause, row => {
+    const link = links.get(row.key);
+    sorted.knownRows += Number(link !== undefined);
+    if (link) {
+      sorted.claimed.add(link.id);
+    }
+    if (file.isHeldBack(row)) {
+      if (link === undefined) {
+        refuse(new RowFault('entry_incomplete', {row: row.number}));
+      }
+    } else if (link?.state !== 'added') {
+      const group = link ? link.id + row.group : row.group;
+      if (!groups.get(group)?.rows.push(row)) {
+        groups.set(group, {rows: [row], link});
+      }
+    }
+  });
+
+  const assembleKnown = (rows: Rows, add: Outcomes['add']) =>
+    file.layout.assemble(rows, {add, skip() {}, refuse() {}});
+  const addFresh = (draft: Draft) => sorted.fresh.push(draft);
+  await forEachPaced(groups.values(), pause, ({rows, link}) => {
+    const fresh = rows.filter(row => !links.has(row.key));
+    if (isRows(fresh)) {
+      file.layout.assemble(fresh, {add: addFresh, skip, refuse});
+    }
+    if (link?.state === 'paired') {
+      assembleKnown(rows, draft => sorted.paired.set(draft, link.id));
+    } else if (fresh.length < rows.length) {
+      const drafts = link ? sorted.deleted : sorted.unlinked;
+      assembleKnown(rows, draft => drafts.push(draft));
+    }
+  });
+  return sorted;
+}
