@@ -1,8 +1,11 @@
 import {useMutation} from '@tanstack/react-query';
 import type {RecurringChange} from '@tsumoreshi/core/api/recurring';
+import type {Period} from '@tsumoreshi/core/periods';
 import {planOccurrences} from '@tsumoreshi/core/recurring/occurrences';
+import {stillDueYen} from '@tsumoreshi/core/recurring/still-due';
 import {useCallback} from 'react';
 import {useSync} from '../context/sync.context';
+import type {BookEntry} from '../models/book-entry';
 import type {BookRecords} from '../sync/cache/apply-changes';
 import {ruleValue} from '../sync/settings/setting-kinds';
 import {listOf, useRecords} from './use-records';
@@ -25,6 +28,12 @@ export function useRecurring() {
     ),
   );
 }
+
+/** What the rules have yet to add to the spending of a period with those entries. */
+export const useStillDueYen = (period: Period, entries: readonly BookEntry[]) =>
+  useRecords(
+    useCallback((records: BookRecords) => stillDueYen(listOf(records, 'recurring'), period, entries), [period, entries]),
+  );
 
 /** Adds a rule, or changes the one that its form `opened` with. The server makes the entries. */
 export function useSaveRecurring(opened?: RecurringChange) {

@@ -13,18 +13,17 @@ export function budgetsIn(
   budgets: readonly Budget[],
   month: MonthKey,
 ): PeriodBudget[] {
-  const weakestFirst = budgets
-    .filter(budget =>
-      budget.once ? budget.month === month : budget.month <= month,
-    )
-    .sort(
-      (a, b) => Number(a.once) - Number(b.once) || (a.month < b.month ? -1 : 1),
-    );
-  return [
-    ...new Map(
-      weakestFirst.map(budget => [budget.categoryId, budget]),
-    ).values(),
-  ]
+  const holding = new Map<string | null, Budget>();
+  for (const budget of budgets) {
+    const rival = holding.get(budget.categoryId);
+    const wins = budget.once
+      ? budget.month === month
+      : budget.month <= month && (!rival || (!rival.once && rival.month < budget.month));
+    if (wins) {
+      holding.set(budget.categoryId, budget);
+    }
+  }
+  return [...holding.values()]
     .filter((budget): budget is PeriodBudget => budget.amountYen !== null)
     .sort((a, b) => ((a.categoryId ?? '') < (b.categoryId ?? '') ? -1 : 1));
 }

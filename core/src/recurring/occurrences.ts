@@ -9,6 +9,7 @@ import {
 } from '../dates';
 import {isBankHoliday} from '../holidays';
 import {LIMITS} from '../limits';
+import {isInPeriod, monthsCovering, type Period} from '../periods';
 
 export type Schedule = Pick<
   RecurringChange,
@@ -43,6 +44,16 @@ export function occurrenceDate(
     ? day
     : movedOffHoliday(day, onHoliday === 'before' ? -1 : 1);
 }
+
+// Golden Week of 2019.
+const LONGEST_HOLIDAY_DAYS = 10;
+
+/** Those that are dated in the period, whichever month they are for. */
+export const occurrencesIn = (rule: Schedule, period: Period): Occurrence[] =>
+  monthsCovering({from: addDays(period.from, -LONGEST_HOLIDAY_DAYS), to: addDays(period.to, LONGEST_HOLIDAY_DAYS)})
+    .filter(month => month >= rule.startMonth && month <= (rule.endMonth ?? month))
+    .map(month => ({month, date: occurrenceDate(month, rule)}))
+    .filter(({date}) => isInPeriod(date, period));
 
 /**
  * The occurrences to make now, oldest first, and the one after them. A month in `madeMonths` never

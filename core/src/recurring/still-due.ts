@@ -3,7 +3,7 @@ import {sumOf} from '../money';
 import type {Period} from '../periods';
 import {areTwins, type TwinCandidate} from '../twins/are-twins';
 import {occurrenceEntry} from './occurrence-entry';
-import {planOccurrences} from './occurrences';
+import {occurrencesIn} from './occurrences';
 
 type Booked = TwinCandidate & {id: string};
 
@@ -19,9 +19,9 @@ export function stillDueYen(
   const owed = rules
     .filter(({kind}) => kind === 'expense')
     .flatMap(rule =>
-      planOccurrences(rule, period.to, new Set(rule.madeMonths))
-        .due.filter(({date}) => date >= period.from)
-        .map(occurrence => occurrenceEntry(rule, occurrence)),
+      occurrencesIn(rule, period)
+.filter(({month}) => !rule.madeMonths.includes(month))
+.map(occurrence => occurrenceEntry(rule, occurrence)),
     );
   const unclaimed = new Set(entries);
   return sumOf(owed, one => {

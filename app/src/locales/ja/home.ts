@@ -13,8 +13,8 @@ export const home: Japanese<typeof english> = {
     daysLeft_other: 'あと{{count}}日',
     used: '{{percent}}% 使用',
     set: '予算を設定する',
-    setAside: '1日あたりは、支払い予定 {{yen}} を除いた額です',
-    short: '支払い予定 {{yen}} を含めると {{short}} 超過します',
+    setAside: 'これからの支払い {{yen}} は、\n1日あたりの額から除いています',
+    short: 'これからの支払い {{yen}} で、\n予算を {{short}} 超過します',
   },
   special: {expense: '特別費（別枠）', income: '特別な収入（別枠）'},
   firstSteps: {

@@ -8,7 +8,6 @@ import {totalsOf} from '@tsumoreshi/core/book/totals';
 import type {Day} from '@tsumoreshi/core/dates';
 import {formatYen, groupDigits} from '@tsumoreshi/core/money';
 import type {Period} from '@tsumoreshi/core/periods';
-import {stillDueYen} from '@tsumoreshi/core/recurring/still-due';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
@@ -23,7 +22,7 @@ import {Card} from '../../../components/card';
 import {Figures} from '../../../components/figures';
 import {SpecialTotals} from '../../../components/special-totals';
 import {useDateText} from '../../../hooks/use-date-text';
-import {useRecurring} from '../../../hooks/use-recurring';
+import {useStillDueYen} from '../../../hooks/use-recurring';
 import type {BookEntry} from '../../../models/book-entry';
 import {useAppNavigation} from '../../../navigations/stack';
 import {SetAside} from './set-aside';
@@ -83,7 +82,7 @@ export function BudgetCard({period, today, entries, budgets}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const dateText = useDateText();
-  const rules = useRecurring().data ?? [];
+  const dueYen = useStillDueYen(period, entries).data ?? 0;
   const totals = totalsOf(entries);
   const budgetYen = budgets?.find(
     budget => budget.categoryId === null,
@@ -131,7 +130,7 @@ export function BudgetCard({period, today, entries, budgets}: Props) {
           <Remainder
             use={{spentYen: totals.expenseYen, budgetYen}}
             days={daysLeft(period, today)}
-            dueYen={stillDueYen(rules, period, entries)}
+            dueYen={dueYen}
           />
           <Figures
             figures={[
