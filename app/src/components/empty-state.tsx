@@ -16,7 +16,8 @@ type Props = PropsWithChildren<{
 /** Children are the buttons for what to do next. */
 export function EmptyState({icon, tone, title, message, low, children}: Props) {
   return (
-    <View className={`items-center px-4 ${low ? 'gap-1.5 py-3' : 'gap-3 py-8'}`}>
+    <View
+      className={`items-center px-4 ${low ? 'gap-1.5 py-3' : 'gap-3 py-8'}`}>
       <IconTile round name={icon} tone={tone} size={low ? 36 : 64} />
       <Statement title={title} message={message} />
       {children && (

@@ -32,7 +32,11 @@ export function useRecurring() {
 /** What the rules have yet to add to the spending of a period with those entries. */
 export const useStillDueYen = (period: Period, entries: readonly BookEntry[]) =>
   useRecords(
-    useCallback((records: BookRecords) => stillDueYen(listOf(records, 'recurring'), period, entries), [period, entries]),
+    useCallback(
+      (records: BookRecords) =>
+        stillDueYen(listOf(records, 'recurring'), period, entries),
+      [period, entries],
+    ),
   );
 
 /** Adds a rule, or changes the one that its form `opened` with. The server makes the entries. */

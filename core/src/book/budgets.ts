@@ -18,7 +18,8 @@ export function budgetsIn(
     const rival = holding.get(budget.categoryId);
     const wins = budget.once
       ? budget.month === month
-      : budget.month <= month && (!rival || (!rival.once && rival.month < budget.month));
+      : budget.month <= month &&
+        (!rival || (!rival.once && rival.month < budget.month));
     if (wins) {
       holding.set(budget.categoryId, budget);
     }

@@ -50,8 +50,13 @@ const LONGEST_HOLIDAY_DAYS = 10;
 
 /** Those that are dated in the period, whichever month they are for. */
 export const occurrencesIn = (rule: Schedule, period: Period): Occurrence[] =>
-  monthsCovering({from: addDays(period.from, -LONGEST_HOLIDAY_DAYS), to: addDays(period.to, LONGEST_HOLIDAY_DAYS)})
-    .filter(month => month >= rule.startMonth && month <= (rule.endMonth ?? month))
+  monthsCovering({
+    from: addDays(period.from, -LONGEST_HOLIDAY_DAYS),
+    to: addDays(period.to, LONGEST_HOLIDAY_DAYS),
+  })
+    .filter(
+      month => month >= rule.startMonth && month <= (rule.endMonth ?? month),
+    )
     .map(month => ({month, date: occurrenceDate(month, rule)}))
     .filter(({date}) => isInPeriod(date, period));
 

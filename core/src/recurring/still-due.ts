@@ -20,8 +20,8 @@ export function stillDueYen(
     .filter(({kind}) => kind === 'expense')
     .flatMap(rule =>
       occurrencesIn(rule, period)
-.filter(({month}) => !rule.madeMonths.includes(month))
-.map(occurrence => occurrenceEntry(rule, occurrence)),
+        .filter(({month}) => !rule.madeMonths.includes(month))
+        .map(occurrence => occurrenceEntry(rule, occurrence)),
     );
   const unclaimed = new Set(entries);
   return sumOf(owed, one => {

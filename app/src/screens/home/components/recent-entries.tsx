@@ -60,7 +60,7 @@ function EarlierEntries({period}: {period: Period}) {
     !isPending && (
       <Card hero>
         <EmptyState
- low
+          low
           icon="receipt-outline"
           message={t(isNewBook ? 'common.noEntries' : 'history.empty')}
         />
