@@ -5,8 +5,10 @@ import {fillIn, press, renderApp, sees} from '../../test/render-app';
 import {
   openReview,
   phoneThatReads,
+  phoneWithDraft,
   printed,
   register,
+  resumeDraft,
   takePhoto,
 } from '../receipt/test/scanning';
 
@@ -105,4 +107,31 @@ test('"Total only" makes one line of lines that do not add up, and can be undone
   await press(/Cash/, 'radio');
   await register();
   await expectBook(book, [{payment: 'cash', lines: [{unitPriceYen: 1616}]}]);
+});
+
+test('a corrected shop brings its usual payment to a receipt', async () => {
+  await openWithEntry('2027-03-02');
+  await press('Scan receipt');
+  await takePhoto();
+  await sees('Not set');
+  await fillIn('Store', 'ひだまり');
+  await sees('Card');
+});
+
+test('with no crops, doubts still come in turn, amounts first, and a removal among them can be undone', async () => {
+  const doubts = ['name_unclear', 'maybe_extra'];
+  await resumeDraft(
+    await phoneWithDraft(({lines}) => ({
+      lines: lines.map((line, at) => ({...line, doubt: doubts[at]})),
+    })),
+  );
+  await press(/2 to check/);
+  expect(screen.queryByLabelText('As printed on the receipt')).toBeNull();
+  await press('Remove line');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('牛乳');
+  await fillIn('Name', '低脂肪乳');
+  await press('Done');
+  await sees('低脂肪乳');
+  await press('Undo');
+  expect(screen.getByTestId('lines-total')).toHaveTextContent('¥1,616');
 });

@@ -13,6 +13,7 @@ import {useAppNavigation} from '../../navigations/stack';
 import {useReceiptCheck} from '../entry/forms/use-receipt-check';
 import {useSaving} from '../entry/forms/use-saving';
 import {useAdjusting} from './use-adjusting';
+import {useUsualPayment} from './use-usual-payment';
 
 type Source = EntryContent['source'];
 
@@ -27,6 +28,7 @@ export function useRegistering(draft: Draft) {
   const [replaced, setReplaced] = useState<BookEntry>();
   const [askingFor, setAskingFor] = useState<Source | null>(null);
   const {entryId} = draft;
+  useUsualPayment(draft);
 
   const saving = useSaving(
     content => drafts.register(draft, content, replaced),

@@ -64,7 +64,7 @@ export function LineEditor({
   const {categoryOf} = useBook();
   const toast = useToast();
   const [task, setTask] = useState<LineTask | null>(null);
-  // Newest first.
+  // Newest first. They outlast other edits, since the next doubt's editor covers Undo.
   const [[removal, ...earlierRemovals], setRemovals] = useState<Removal[]>([]);
   const items = lines.filter(line => line.role === 'item');
   const inDoubt = doubtedLines(lines);
@@ -76,11 +76,6 @@ export function LineEditor({
     Keyboard.dismiss();
     setTask({action, line});
   }, []);
-
-  function edit(change: LinesChange) {
-    setRemovals([]);
-    onChange(change);
-  }
 
   function remove(line: DraftLine) {
     onChange(now => removeLine(now, line.id));
@@ -184,7 +179,7 @@ export function LineEditor({
           task={task}
           lines={lines}
           kind={kind}
-          onChange={edit}
+          onChange={onChange}
           onRemove={remove}
           onTask={setTask}
         />

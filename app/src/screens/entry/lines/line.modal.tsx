@@ -14,6 +14,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {IconButton} from '../../../components/button';
+import {Field} from '../../../components/field';
 import {Notice} from '../../../components/notice';
 import {Sheet} from '../../../components/sheet';
 import {FormField} from '../../../components/text-field';
@@ -223,7 +224,7 @@ export function LineModal({
         role={role}
         kind={kind}
       />
-      {!isNew && roles}
+      {!isNew && <Field label={t('entry.lines.role')}>{roles}</Field>}
       {scanning && (
         <BarcodeScannerModal
           lineName={getValues('name')}
