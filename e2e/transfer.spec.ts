@@ -27,6 +27,7 @@ async function bookOf(member: Member) {
   return (await entriesOf(member)).map(entry => ({
     ...entry,
     id: null,
+    revision: null,
     registeredAt: null,
     updatedAt: null,
     categoryId: nameOf(entry.categoryId),

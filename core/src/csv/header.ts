@@ -58,6 +58,16 @@ function match(layout: Layout, row: TableRow) {
   };
 }
 
+const columnFault = (
+  code: FileFault['code'],
+  {layout}: Header,
+  headings = '',
+) =>
+  new FileFault(code, {
+    format: layout.format,
+    column: headings.replace(/…/g, ''),
+  });
+
 function headlessHeader(top: TableRow[], layouts: Layout[]) {
   for (const layout of layouts) {
     const {order = [], sign} = layout.headless ?? {};
@@ -96,15 +106,19 @@ export function findHeader(table: TableRow[], layouts: Layout[]): Header {
   if (!best) {
     throw new FileFault('unknown_layout');
   }
-  const headings = best.missing.join(', ') || best.repeated;
-  throw new FileFault(best.gap > 0 ? 'missing_columns' : 'repeated_column', {
-    format: best.header.layout.format,
-    column: headings?.replace(/…/g, ''),
-  });
+  throw best.gap > 0
+    ? columnFault('missing_columns', best.header, best.missing.join(', '))
+    : columnFault('repeated_column', best.header, best.repeated);
 }
 
-/** The header that holds below a second one, which may have the columns in other places. */
+/** The header that holds below a second one. If that moves any column, it must have them all. */
 export function headerAfter(row: TableRow, before: Header): Header {
-  const {header, isReadable} = match(before.layout, folded(row));
-  return isReadable ? header : before;
+  const {header, isReadable, missing} = match(before.layout, folded(row));
+  const hasMoved = Object.entries(header.positions).some(
+    ([column, at]) => before.positions[column] !== at,
+  );
+  if (hasMoved && !isReadable) {
+    throw columnFault('missing_columns', header, missing.join(', '));
+  }
+  return hasMoved ? header : before;
 }

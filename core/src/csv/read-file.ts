@@ -15,7 +15,7 @@ import type {
 } from './layout';
 import {moneyForward} from './money-forward';
 import {ownLayouts} from './own-layout';
-import {forEachPaced, noPause, type Pause} from './pace';
+import {forEachPaced, noPause, remembered, type Pause} from './pace';
 import {statementLayout} from './statements/statement-layout';
 import {STATEMENTS} from './statements/statements';
 import {readUntilFault, type TableRow} from './table';
@@ -77,13 +77,14 @@ async function readBody(bytes: Uint8Array, pause: Pause) {
   const last = table.rows.at(-1);
   const body: {row: TableRow; header: Header}[] = [];
   const dates = new Set<string>();
+  const fold = remembered(foldText);
   let current = header;
   let dateHeading: string | undefined;
   await forEachPaced(table.rows, pause, row => {
     const date = dateCell(row, current);
     if (row.number <= header.number) {
-      dateHeading = date;
-    } else if (date === dateHeading) {
+      dateHeading = fold(date);
+    } else if (fold(date) === dateHeading) {
       current = headerAfter(row, current);
     } else if (
       !isLabelledSum(row, current) &&

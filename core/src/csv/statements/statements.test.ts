@@ -52,6 +52,22 @@ test('a row keeps its key when its month is settled', async () => {
   );
 });
 
+test('a second table is never read by the first one’s columns', async () => {
+  const withHeadings = headings =>
+    planOf(
+      STATEMENT_FILES.aeonCard.replace(
+        'ご利用日,ご利用先,支払回数,ご利用金額',
+        headings,
+      ),
+    );
+  expect((await withHeadings(own => own.normalize('NFD'))).expenseYen).toBe(
+    24_350,
+  );
+  await expect(
+    withHeadings('ご利用日,ご利用先,支払回数,元金'),
+  ).rejects.toMatchObject({code: 'missing_columns'});
+});
+
 test('an instalment that the first table has too is one purchase', async () => {
   const file = `${STATEMENT_FILES.aeonCard}260305,こだま書店,2,1500,0,1500,750,0,1`;
   expect((await planOf(file)).skipped.get('repeated')).toBe(1);
