@@ -45,6 +45,7 @@ export const transfer = {
     },
     from: 'From {{app}}',
     nothingNew: 'Nothing to add',
+    noNewEntries: 'No new entries',
     allKnown: 'Your book already has what this file holds.',
     noneUsable: 'No row of this file can be imported.',
     noPoints:

@@ -44,6 +44,7 @@ export const transfer: Japanese<typeof english> = {
     },
     from: '{{app}}の記録',
     nothingNew: '追加する記録はありません',
+    noNewEntries: '新しい記録はありません',
     allKnown: 'このファイルの内容は、すでに家計簿にあります。',
     noneUsable: 'このファイルには取り込める行がありません。',
     noPoints:

@@ -33,7 +33,7 @@ function LeftOutRow({left: {draft, twin, reason}, ...toggle}: RowProps) {
   const inBook =
     twin &&
     t(`transfer.import.twinIs.${originOf(twin)}`, {
-      entry: [short(twin.date), twin.storeName].filter(Boolean).join(' · '),
+      entry: [short(twin.date), twin.storeName].filter(Boolean).join(' '),
     });
   return (
     <SwitchRow

@@ -81,7 +81,7 @@ export function PreviewStep({job, onChange, onChoose, onStart}: Props) {
         title={
           hasEntries
             ? t('transfer.import.from', {app})
-            : t('transfer.import.nothingNew')
+            : t('transfer.import.noNewEntries')
         }
         message={job.fileName}>
         {hasEntries && <PlanFigures plan={plan} />}
