@@ -26,7 +26,7 @@ export function ConnectionState() {
   const navigation = useAppNavigation();
   const online = useOnline();
   const {refresh, refreshing} = useRefresh();
-  const {behind} = useSync().book;
+  const {behind} = useSync().books;
   const isBehind = useSyncExternalStore(behind.subscribe, behind.get);
   const {count, queued} = useUnsent();
 

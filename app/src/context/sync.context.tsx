@@ -1,14 +1,30 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {createContext, useEffect, useRef, type PropsWithChildren} from 'react';
+import {createContext, useEffect, useMemo, useRef, useSyncExternalStore, type PropsWithChildren} from 'react';
 import {AppState} from 'react-native';
 import {useToday} from '../hooks/use-today';
+import type {BooksState} from '../sync/books';
 import {keepInSync} from '../sync/keep-in-sync';
 import type {SyncClient} from '../sync/sync-client';
 import {useRequired} from './required';
 import {useServices} from './services.context';
 import {useSessionState} from './session.context';
 
-const SyncContext = createContext<SyncClient | null>(null);
+type Sync = SyncClient & BooksState;
+
+const SyncContext = createContext<Sync | null>(null);
+
+/** Renders nothing until it is known which book is on show. */
+function OpenBooks({client, children}: PropsWithChildren<{client: SyncClient}>) {
+  const books = useSyncExternalStore(client.books.subscribe, client.books.get);
+  const sync = useMemo(() => ({...client, ...books}), [client, books]);
+  return (
+    <SyncContext value={sync}>
+      <QueryClientProvider client={client.queryClient}>
+        {books.isLoaded && children}
+      </QueryClientProvider>
+    </SyncContext>
+  );
+}
 
 /** Provides the signed-in member's data and keeps it in step with the server. Renders nothing for nobody. */
 export function SyncProvider({children}: PropsWithChildren) {
@@ -36,19 +52,11 @@ export function SyncProvider({children}: PropsWithChildren) {
     if (lastDay.current !== today) {
       lastDay.current = today;
       void client?.queryClient.invalidateQueries({queryKey: ['points']});
-      client?.book.refresh().catch(() => {});
+      client?.books.refresh().catch(() => {});
     }
   }, [client, today]);
 
-  return (
-    client && (
-      <SyncContext value={client}>
-        <QueryClientProvider client={client.queryClient}>
-          {children}
-        </QueryClientProvider>
-      </SyncContext>
-    )
-  );
+  return client && <OpenBooks client={client}>{children}</OpenBooks>;
 }
 
-export const useSync = (): SyncClient => useRequired(SyncContext);
+export const useSync = (): Sync => useRequired(SyncContext);

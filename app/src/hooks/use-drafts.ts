@@ -1,13 +1,25 @@
 import {useCallback, useSyncExternalStore} from 'react';
 import {useSync} from '../context/sync.context';
 import {isRead, type DraftChange, type PileItem} from '../models/draft';
+import {bookOf} from '../sync/drafts/drafts';
 
-/** Of the member's receipts that are not registered yet. Renders again only when the selected part changes. */
+type Pile = readonly PileItem[];
+
+/** Keeps each book's part of a pile the same array from one render to the next. */
+const parts = new WeakMap<Pile, Record<string, Pile>>();
+
+function partOf(pile: Pile, bookKey: string): Pile {
+  const byBook = parts.get(pile) ?? {};
+  parts.set(pile, byBook);
+  return (byBook[bookKey] ??= pile.filter(item => bookOf(item) === bookKey));
+}
+
+/** Of the open book's receipts that are not registered yet. Renders again only when the selected part changes. */
 export function usePile<Part>(
-  select: (pile: readonly PileItem[]) => Part,
+  select: (pile: Pile) => Part,
 ): Part {
-  const {pile} = useSync().drafts;
-  return useSyncExternalStore(pile.subscribe, () => select(pile.get()));
+  const {book, drafts} = useSync();
+  return useSyncExternalStore(drafts.pile.subscribe, () => select(partOf(drafts.pile.get(), book.key)));
 }
 
 export const usePileItem = (id: string) =>

@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {useSync} from '../context/sync.context';
-import {nullIfGone} from '../middleware/backend-errors';
+import {nullIfGoneOrMoved} from '../middleware/backend-errors';
 import type {BookEntry} from '../models/book-entry';
 import {shownEntry} from '../sync/entries/overlay';
 import {useOutbox} from './use-outbox';
@@ -17,12 +17,13 @@ interface OneEntry {
 
 /** One entry, from the outbox, a cached month or the server, in that order. */
 export function useEntry(id: string): OneEntry {
-  const {api, cache} = useSync().book;
-  const operation = useOutbox(({entries}) => entries.get(id));
+  const {api, cache, key} = useSync().book;
+  const unsent = useOutbox(({entries}) => entries.get(id));
+  const operation = unsent?.book === key ? unsent : undefined;
   const cached = useQueryCache(() => cache.peekEntry(id));
   const {data, error, refetch} = useQuery({
-    queryKey: ['entry', id],
-    queryFn: () => api.readEntry(id).catch(nullIfGone),
+    queryKey: ['entry', key, id],
+    queryFn: () => api.readEntry(id).catch(nullIfGoneOrMoved),
     enabled: !operation && !cached,
     gcTime: 0,
   });

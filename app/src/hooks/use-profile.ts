@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
+import {useCallback} from 'react';
 import {useLanguage} from '../context/language.context';
 import {useSync} from '../context/sync.context';
 import type {MemberApi} from '../services/backend';
@@ -7,16 +8,25 @@ import type {BookRecords} from '../sync/cache/apply-changes';
 import {ONLY} from '../sync/settings/setting-kinds';
 import {useRecords} from './use-records';
 
-const profileOf = ({book, profile}: BookRecords): Profile => ({
-  ...profile,
-  monthStartDay: book.monthStartDay,
-});
+const monthStartOf = ({book}: BookRecords) => book.monthStartDay;
 
-/** Its month start day is the open book's. */
-export const useProfile = () => useRecords(profileOf);
+/** It is kept with the member's own book, but its month start day is the open book's. */
+export function useProfile() {
+  const day = useRecords(monthStartOf).data;
+  return useRecords(
+    useCallback(
+      (own: BookRecords): Profile => ({
+        ...own.profile,
+        monthStartDay: day ?? monthStartOf(own),
+      }),
+      [day],
+    ),
+    useSync().books.own,
+  );
+}
 
 export function useChangeProfile() {
-  const {settings} = useSync().book;
+  const {settings} = useSync().books.own;
   return useMutation({
     mutationFn: (change: Omit<ProfileChange, 'monthStartDay'>) =>
       settings.save('profile', ONLY, change),
@@ -27,13 +37,13 @@ export function useChangeProfile() {
 function useCardChange<Input = void>(
   call: (api: MemberApi, input: Input) => Promise<Profile>,
 ) {
-  const {api, book, queryClient} = useSync();
+  const {api, books, queryClient} = useSync();
   return useMutation({
     mutationFn: (input: Input) => call(api, input),
     async onSuccess(profile) {
       void queryClient.invalidateQueries({queryKey: ['points']});
-      await book.cache.amendRecords({profile});
-      book.refresh().catch(() => {});
+      await books.own.cache.amendRecords({profile});
+      books.own.refresh().catch(() => {});
     },
   });
 }

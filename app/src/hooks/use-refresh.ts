@@ -5,7 +5,7 @@ import {useErrorText} from './use-error-text';
 
 /** Asks for changes and sends what is waiting, because the member asked. A failure is shown, not thrown. */
 export function useRefresh() {
-  const {book, queryClient, sendAll} = useSync();
+  const {books, queryClient, sendAll} = useSync();
   const toast = useToast();
   const errorText = useErrorText();
   // Plain state, since a RefreshControl stops unless it is told at once that it is refreshing.
@@ -14,7 +14,7 @@ export function useRefresh() {
   async function refresh() {
     setRefreshing(true);
     try {
-      await book.refresh();
+      await books.refresh();
       void sendAll();
       await queryClient.refetchQueries({type: 'active', stale: true});
     } catch (error) {

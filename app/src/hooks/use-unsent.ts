@@ -29,13 +29,14 @@ export function useUnsent() {
 
 /** Sends again, or drops, changes that failed or were offered. */
 export function useSettle(operations: Operation[]) {
-  const {book, sendAll} = useSync();
+  const {books, sendAll} = useSync();
   return useMutation({
     async mutationFn(way: 'requeue' | 'discard') {
       for (const operation of oldestFirst(operations)) {
+        const book = books.find(operation.book);
         await (operation.kind === 'entry'
-          ? book.entries[way](operation)
-          : book.settings[way](operation));
+          ? book?.entries[way](operation)
+          : book?.settings[way](operation));
       }
     },
     onSettled: () => void sendAll(),

@@ -24,10 +24,11 @@ export const isRefusal = (error: unknown, code: ErrorCode): error is Refusal =>
 
 const WORTH_REPEATING = [401, 408, 429];
 
-/** The server judged the request itself, so sending it again would change nothing. */
+/** The server judged the request itself, so sending it again would change nothing. A closed book is no fault of the request. */
 export const isFinalRefusal = (error: unknown): error is Refusal =>
   error instanceof Refusal &&
   error.status < 500 &&
+  error.body.code !== 'book_not_found' &&
   !WORTH_REPEATING.includes(error.status);
 
 /** For `catch` after reading or deleting a record that may be gone already. */
@@ -37,3 +38,7 @@ export function nullIfGone(error: unknown): null {
   }
   throw error;
 }
+
+/** Likewise, where an entry in the member's other book counts as gone. */
+export const nullIfGoneOrMoved = (error: unknown): null =>
+  isRefusal(error, 'entry_moved') ? null : nullIfGone(error);

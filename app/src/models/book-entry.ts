@@ -9,6 +9,8 @@ export interface BookEntry extends EntryContent {
   failure?: ErrorBody;
   /** The server's version that this builds on. Null until the entry has arrived there. */
   version: number | null;
+  /** Who added it to a household. */
+  authorId?: string;
   receiptImageKey: string | null;
   /** The photo's file on this phone, until the server has it. */
   photoName?: string;

@@ -5,12 +5,15 @@ interface Photographed {
   /** Fixed from the start, so that registering a draft twice makes one entry. */
   entryId: string;
   photoName: string;
+  /** The key of the book that it will go to. Absent for the member's own. */
+  book?: string;
 }
 
 /** A receipt that has been read and not yet registered. */
 export interface Draft extends ReceiptDraft, Photographed {
   memo: string;
   counting?: Counting;
+  payerId?: string;
 }
 
 export type DraftChange = (current: Draft) => Partial<Draft>;

@@ -1,10 +1,8 @@
 import type {QueryClient} from '@tanstack/query-core';
 import type {PointOutcome} from '@tsumoreshi/core/api/points';
 import {dayInJapan, monthOf} from '@tsumoreshi/core/dates';
-import {Offline} from '../middleware/backend-errors';
 import type {MemberApi} from '../services/backend';
 import type {Services} from '../services/services';
-import {createObservable} from '../utils/observable';
 import type {BookRecords} from './cache/apply-changes';
 import {createBookCache} from './cache/book-cache';
 import type {CacheStore} from './cache/cache-store';
@@ -16,14 +14,14 @@ import {createEntryPhotos} from './entries/entry-photos';
 import {operationsIn} from './entries/overlay';
 import {createEntrySender} from './entries/send-entry';
 import type {UndoHolds} from './entries/undo-holds';
-import type {Operation} from './outbox/operation';
+import type {EntryOperation, Operation} from './outbox/operation';
 import type {Outbox} from './outbox/outbox';
 import {offerDifferences} from './restore';
 import {createSettingSender} from './settings/send-setting';
 import {createSettingActions} from './settings/setting-actions';
 import {shownRecords} from './settings/shown-records';
 
-interface BookParts extends Pick<Services, 'clock' | 'files'> {
+export interface BookParts extends Pick<Services, 'clock' | 'files'> {
   bookKey: string;
   memberId: string;
   /** Its calls go to this book. */
@@ -34,6 +32,9 @@ interface BookParts extends Pick<Services, 'clock' | 'files'> {
   holds: UndoHolds;
   send: (key: string) => Promise<void>;
   onPoints: (entryId: string, points: PointOutcome) => void;
+  /** The server says that the operation's entry is in the member's other book. */
+  onMoved: (operation: EntryOperation) => Promise<void>;
+  onPulled?: () => Promise<void>;
 }
 
 export type OpenBook = ReturnType<typeof openBook>;
@@ -43,13 +44,15 @@ export function openBook(given: BookParts) {
   const {api, bookKey, clock, files, memberId, outbox, queryClient, store} =
     given;
   const cache = createBookCache(queryClient, store, bookKey);
-  const pull = createFeed({
+  const pullFeed = createFeed({
     api,
+    bookKey,
     cache,
     queryClient,
     onRestored: (held, current) =>
       offerDifferences({...given, cache}, held, current),
   });
+  const pull = () => pullFeed().then(given.onPulled);
   const months = createMonths(api, cache, pull);
 
   /** Asks the server only for a book that is not cached. */
@@ -68,7 +71,6 @@ export function openBook(given: BookParts) {
     return operationsIn(bookKey, outbox.get().entries);
   }
 
-  const behind = createObservable(false);
   const photos = createEntryPhotos(api, files);
   const parts = {...given, cache, categories, photos, pull, records};
   const entries = createEntryActions(parts);
@@ -87,9 +89,8 @@ export function openBook(given: BookParts) {
     key: bookKey,
     api,
     cache,
+    categories,
     entryOperations,
-    /** The phone has a connection, and yet the last refresh failed. */
-    behind,
     entries,
     settings: createSettingActions(parts),
 
@@ -124,11 +125,7 @@ export function openBook(given: BookParts) {
       const accepted = [...(await entryOperations()).values()].filter(
         ({state}) => state === 'accepted',
       );
-      await pull().catch((error: unknown) => {
-        behind.set(!(error instanceof Offline));
-        throw error;
-      });
-      behind.set(false);
+      await pull();
       if (accepted.length > 0) {
         // Until the next refresh, they show their entries just as well.
         await confirmAccepted(parts, accepted).catch(() => {});

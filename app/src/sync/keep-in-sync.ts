@@ -8,7 +8,7 @@ const PREFETCH_AFTER_MS = 2_000;
 
 /** Asks for changes and sends: now, on reconnecting and on a timer. `wake` and `sleep` follow the app to the front and back. */
 export function keepInSync(client: SyncClient, network: Network) {
-  const {book, queryClient} = client;
+  const {books, queryClient} = client;
   let askTimer: ReturnType<typeof setTimeout> | undefined;
   let prefetchTimer: ReturnType<typeof setTimeout> | undefined;
   let wasAnswered = true;
@@ -20,7 +20,7 @@ export function keepInSync(client: SyncClient, network: Network) {
 
   /** Resolves to whether the server answered. */
   const ask = () =>
-    book.refresh().then(
+    books.refresh().then(
       () => true,
       (error: unknown) => {
         if (
@@ -62,7 +62,7 @@ export function keepInSync(client: SyncClient, network: Network) {
       {cancelRefetch: false},
     );
     clearTimeout(prefetchTimer);
-    prefetchTimer = setTimeout(book.prefetch, PREFETCH_AFTER_MS);
+    prefetchTimer = setTimeout(books.prefetch, PREFETCH_AFTER_MS);
   }
 
   function sleep() {

@@ -3,7 +3,7 @@ import type {Entry} from '@tsumoreshi/core/api/entries';
 import {contentOf} from '@tsumoreshi/core/book/merge';
 import type {MonthKey} from '@tsumoreshi/core/dates';
 import {dequal} from 'dequal/lite';
-import {nullIfGone} from '../middleware/backend-errors';
+import {nullIfGoneOrMoved} from '../middleware/backend-errors';
 import type {MemberApi} from '../services/backend';
 import {
   latestEditOf,
@@ -24,6 +24,7 @@ import type {Outbox} from './outbox/outbox';
 import {replaceCategoryIds, withIds} from './outbox/replace-ids';
 import {SETTING_KINDS} from './settings/setting-kinds';
 import {rulesOf, shownRecords} from './settings/shown-records';
+import {OWN_BOOK} from './storage-keys';
 
 interface RestoreParts {
   api: MemberApi;
@@ -49,7 +50,10 @@ async function offerSettings(
   held: BookRecords,
   current: BookRecords,
 ) {
-  for (const kind of Object.keys(SETTING_KINDS) as SettingKind[]) {
+  const kinds = (Object.keys(SETTING_KINDS) as SettingKind[]).filter(
+    kind => kind !== 'profile' || bookKey === OWN_BOOK,
+  );
+  for (const kind of kinds) {
     const onServer = rulesOf(kind).list(current);
     // An order that follows from sending the categories back is no change of its own.
     const expected =
@@ -136,7 +140,7 @@ export async function offerDifferences(
   for (const [id, entry] of held) {
     const mine = settledAt(bookKey, withIds(entry, ids));
     const theirs =
-      onServer.get(id) ?? (await api.readEntry(id).catch(nullIfGone));
+      onServer.get(id) ?? (await api.readEntry(id).catch(nullIfGoneOrMoved));
     if (!theirs || !dequal(mine.value, contentOf(theirs))) {
       const isEditedSince =
         theirs !== null && theirs.updatedAt > entry.updatedAt;
@@ -146,6 +150,10 @@ export async function offerDifferences(
     }
   }
 
+  // With two books, an entry that has come back may only have been moved.
+  if (cached.household || current.household) {
+    return months;
+  }
   // An entry that is older than the cache and not in it had been deleted, and has come back with the backup.
   const knownUntil = latestEditOf([...held.values()], cached.latestEditAt);
   for (const [month, {generation, incomplete}] of heldMonths) {

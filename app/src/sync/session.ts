@@ -91,7 +91,7 @@ export function createSession(services: SessionServices) {
 
   /** Ties what version 1 of the app stored to the member's partner account. */
   async function adopt(client: SyncClient) {
-    const profile = (await client.book.cache.records())?.profile;
+    const profile = (await client.books.own.cache.records())?.profile;
     if (profile) {
       await accountKeyOf(storage, profile);
       await keepMark(client);

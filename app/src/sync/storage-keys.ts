@@ -2,11 +2,15 @@ export const SESSION_KEY = 'session';
 export const CACHE_ROOT = 'cache/';
 export const ACCOUNT_ROOT = 'account/';
 
-/** The key of the member's own book. It is not the book's id, which a restored server can replace. */
+/** The key of the member's own book, whose id a restored server can replace. A household's key is its id. */
 export const OWN_BOOK = 'own';
 
 export const cachePrefix = (accountKey: string) =>
   `${CACHE_ROOT}1/${accountKey}/`;
+
+/** Within an account's cache. */
+export const BOOKS_ROOT = 'books/';
+export const bookPrefix = (bookKey: string) => `${BOOKS_ROOT}${bookKey}/`;
 
 /** Nothing else has what is in the outbox, so its keys never change and each value names its format. */
 export const outboxPrefix = (accountKey: string) => `outbox/${accountKey}/`;

@@ -3,14 +3,14 @@ import type {PointOutcome} from '@tsumoreshi/core/api/points';
 import {Offline} from '../middleware/backend-errors';
 import type {TokenSource} from '../middleware/bearer.middleware';
 import type {Services} from '../services/services';
-import {openBook} from './book';
+import {openBooks, type Books} from './books';
 import {createCacheStore} from './cache/cache-store';
 import {createMemberQueries} from './cache/member-queries';
 import {createDrafts} from './drafts/drafts';
 import {createUndoHolds} from './entries/undo-holds';
+import {createHouseholdActions} from './household/household-actions';
 import {createOutbox} from './outbox/outbox';
 import {createSender} from './outbox/sender';
-import {OWN_BOOK} from './storage-keys';
 
 export type SyncServices = Pick<
   Services,
@@ -46,12 +46,12 @@ export function openSyncClient(
   {accountKey, memberId}: Identity,
   tokens: TokenSource,
 ) {
-  const {backend, clock, files, network, storage} = services;
-  const api = backend.forMember({
+  const {backend, network, storage} = services;
+  const onlineTokens: TokenSource = {
     current: () =>
       network.isOnline() ? tokens.current() : Promise.reject(new Offline()),
     renew: refused => tokens.renew(refused),
-  });
+  };
   const queryClient = createQueryClient();
   const store = createCacheStore(storage, accountKey);
   const outbox = createOutbox(services, accountKey);
@@ -59,39 +59,46 @@ export function openSyncClient(
 
   const send = (key: string): Promise<void> => sender.send(key);
   const holds = createUndoHolds(id => void send(id));
-  const book = openBook({
-    bookKey: OWN_BOOK,
-    api,
-    clock,
-    files,
-    holds,
-    memberId,
-    outbox,
-    queryClient,
-    send,
-    store,
-    onPoints: (entryId, points) => pointOutcomes.set(entryId, points),
-  });
-  const sender = createSender({
-    outbox,
-    deliver: book.deliver,
-    isHeld: ({id}) => holds.has(id),
-    onSent: () => book.refresh().catch(() => {}),
-  });
   void outbox.load();
   const drafts = createDrafts({
     ...services,
     accountKey,
     outbox,
-    entries: book.entries,
+    entriesOf: bookKey => (books.find(bookKey) ?? books.own).entries,
   });
+  const books: Books = openBooks({
+    ...services,
+    accountKey,
+    apiFor: bookId => backend.forMember(onlineTokens, bookId),
+    drafts,
+    holds,
+    memberId,
+    outbox,
+    queryClient,
+    send,
+    sendAll: () => sender.sendAll(),
+    store,
+    onPoints: (entryId, points) => pointOutcomes.set(entryId, points),
+  });
+  const sender = createSender({
+    outbox,
+    deliver: books.deliver,
+    isHeld: ({id}) => holds.has(id),
+    onSent: () => books.refresh().catch(() => {}),
+  });
+  const {api} = books.own;
 
   return {
     accountKey,
     memberId,
     api,
-    book,
+    books,
+    /** The one on show. */
+    get book() {
+      return books.get().book;
+    },
     drafts,
+    householdActions: createHouseholdActions(books, memberId),
     outbox,
     queryClient,
     queries: createMemberQueries(queryClient, store, backend, api),

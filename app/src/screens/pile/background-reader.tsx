@@ -33,6 +33,9 @@ function Reader() {
   return null;
 }
 
-/** Reads the pile behind whatever screen is open. It draws nothing, and loads nothing while there is nothing to read. */
-export const BackgroundReader = () =>
-  usePile(pile => pile.some(isUnread)) && <Reader />;
+/** Reads the open book's pile behind whatever screen is open. It draws nothing, and loads nothing while there is nothing to read. */
+export function BackgroundReader() {
+  const {key} = useSync().book;
+  // The key leaves a reading that is under way with what it knew of its own book.
+  return usePile(pile => pile.some(isUnread)) && <Reader key={key} />;
+}

@@ -16,7 +16,7 @@ import {LocalFault} from '../../utils/local-fault';
 export function usePhotoIntake(isRetake: boolean) {
   const {t} = useTranslation();
   const {files, gallery} = useServices();
-  const {drafts} = useSync();
+  const {book, drafts} = useSync();
   const errorText = useErrorText();
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState('');
@@ -54,7 +54,7 @@ export function usePhotoIntake(isRetake: boolean) {
         throw new LocalFault('photo_unreadable');
       }
       if (room() > 0 && !isPhotoTooLarge(picture)) {
-        return {entryId: await drafts.add([picture], isAlone)};
+        return {entryId: await drafts.add(book.key, [picture], isAlone)};
       }
       await files.release(picture.uri);
       return {

@@ -21,7 +21,7 @@ export function useScanning({
   retakes,
 }: EntryRoutes['ReceiptCamera'] = {}) {
   const navigation = useAppNavigation();
-  const {drafts} = useSync();
+  const {book, drafts} = useSync();
   const toast = useToast();
   const [mode, setMode] = useState(firstMode);
   const [awaitedId, setAwaitedId] = useState<string>();
@@ -35,11 +35,11 @@ export function useScanning({
   const openPile = () => navigation.popTo('Pile');
 
   const waitFor = async (shots: Picture[]) =>
-    setAwaitedId(await drafts.add(shots, true));
+    setAwaitedId(await drafts.add(book.key, shots, true));
 
   const takers: Record<CameraMode, (shot: Picture) => Promise<void>> = {
     single: shot => waitFor([shot]),
-    pile: async shot => void (await drafts.add([shot])),
+    pile: async shot => void (await drafts.add(book.key, [shot])),
     long: async shot =>
       long.shots.length + 1 < LIMITS.shotsPerReceipt
         ? long.add(shot)

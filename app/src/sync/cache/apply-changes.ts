@@ -20,6 +20,7 @@ export interface BookRecords
     Cached,
     Pick<Changes, ListName | 'profile' | 'pointsMark' | 'revision'> {
   book: Book;
+  household?: Changes['household'];
   /** Null until a snapshot has been taken. */
   cursor: string | null;
   /** By the server's clock, the latest edit of an entry that the feed has told. */
@@ -59,10 +60,11 @@ export function recordsAfter(page: Changes, held?: BookRecords): BookRecords {
   if (!book) {
     throw new Error('A snapshot has no book');
   }
-  const {cursor, pointsMark, profile, revision} = page;
+  const {cursor, household, pointsMark, profile, revision} = page;
   return {
     book,
     cursor,
+    household,
     pointsMark,
     profile,
     revision,

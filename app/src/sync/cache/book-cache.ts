@@ -209,5 +209,8 @@ export function createBookCache(
 
     /** Rejects unless storage now has everything. */
     save: () => whenOpen(values.save),
+
+    /** Once this resolves, a late reply reaches neither storage nor a screen. */
+    close: () => runExclusive(values.close),
   };
 }

@@ -1,5 +1,5 @@
 import {matchQuery, type QueryClient} from '@tanstack/query-core';
-import {namesUnder} from '../storage-keys';
+import {bookPrefix, namesUnder} from '../storage-keys';
 import type {CacheStore} from './cache-store';
 
 /**
@@ -11,14 +11,15 @@ export function createCachedValues(
   store: CacheStore,
   bookKey: string,
 ) {
-  const prefix = `books/${bookKey}/`;
+  const prefix = bookPrefix(bookKey);
   const queryKey = ['book', bookKey];
   const keyOf = (name: string) => [...queryKey, name];
   const inMemory = new Map<string, unknown>();
   const unsaved = new Set<string>();
+  let closed = false;
 
   // A query's own answer can reach React Query just after a newer value.
-  client.getQueryCache().subscribe(event => {
+  const unsubscribe = client.getQueryCache().subscribe(event => {
     if (
       event.type === 'updated' &&
       event.action.type === 'success' &&
@@ -33,7 +34,7 @@ export function createCachedValues(
   });
 
   const isQueried = (name: string) =>
-    client.getQueryState(keyOf(name)) !== undefined;
+    !closed && client.getQueryState(keyOf(name)) !== undefined;
 
   return {
     queryKey,
@@ -70,7 +71,7 @@ export function createCachedValues(
 
     /** What no screen has asked for then leaves memory. */
     async save() {
-      const names = [...unsaved];
+      const names = closed ? [] : [...unsaved];
       await store.write(
         Object.fromEntries(
           names.map(name => [prefix + name, inMemory.get(name)]),
@@ -78,6 +79,11 @@ export function createCachedValues(
       );
       unsaved.clear();
       names.forEach(name => isQueried(name) || inMemory.delete(name));
+    },
+
+    close() {
+      closed = true;
+      unsubscribe();
     },
   };
 }

@@ -13,6 +13,7 @@ import type {BookCache} from './book-cache';
 
 interface FeedParts {
   api: MemberApi;
+  bookKey: string;
   cache: BookCache;
   queryClient: QueryClient;
   /** Keeps whatever the cache has and a restored server lacks. Resolves to the server's months. */
@@ -23,7 +24,8 @@ interface FeedParts {
 }
 
 /** Returns `pull`, which resolves once the cache has everything that the server had when it was called. */
-export function createFeed({api, cache, queryClient, onRestored}: FeedParts) {
+export function createFeed(parts: FeedParts) {
+  const {api, bookKey, cache, queryClient, onRestored} = parts;
   let isFirstPull = true;
 
   /** Queries that ask the server themselves. */
@@ -32,10 +34,10 @@ export function createFeed({api, cache, queryClient, onRestored}: FeedParts) {
     held: BookRecords,
   ) {
     if (entries.length + deleted.length > 0) {
-      void queryClient.invalidateQueries({queryKey: ['search']});
+      void queryClient.invalidateQueries({queryKey: ['search', bookKey]});
     }
-    for (const [key] of queryClient.getQueriesData({queryKey: ['entry']})) {
-      const isIt = ({id}: {id: string}) => id === key[1];
+    for (const [key] of queryClient.getQueriesData({queryKey: ['entry', bookKey]})) {
+      const isIt = ({id}: {id: string}) => id === key.at(-1);
       queryClient.setQueryData(
         key,
         entries.find(isIt) ?? (deleted.some(isIt) ? null : undefined),

@@ -16,6 +16,8 @@ import {createMutex} from '../../utils/mutex';
 import {createObservable} from '../../utils/observable';
 import type {createEntryActions} from '../entries/entry-actions';
 import type {Outbox} from '../outbox/outbox';
+import {withIds} from '../outbox/replace-ids';
+import {OWN_BOOK} from '../storage-keys';
 import {createDraftRecords} from './draft-records';
 
 interface DraftParts extends Pick<
@@ -24,8 +26,10 @@ interface DraftParts extends Pick<
 > {
   accountKey: string;
   outbox: Outbox;
-  entries: ReturnType<typeof createEntryActions>;
+  entriesOf: (bookKey: string) => ReturnType<typeof createEntryActions>;
 }
+
+export const bookOf = ({book = OWN_BOOK}: PileItem): string => book;
 
 export type Drafts = ReturnType<typeof createDrafts>;
 
@@ -34,7 +38,7 @@ export type Drafts = ReturnType<typeof createDrafts>;
  * a kill leaves no photo without an owner, and a record without its photo is known to be over.
  */
 export function createDrafts(parts: DraftParts) {
-  const {accountKey, entries, files, outbox} = parts;
+  const {accountKey, entriesOf, files, outbox} = parts;
   const records = createDraftRecords(parts, accountKey);
   const runExclusive = createMutex();
   const pile = createObservable<readonly PileItem[]>([]);
@@ -107,10 +111,20 @@ export function createDrafts(parts: DraftParts) {
     }
   }
 
-  // What cannot be read now stays stored for the next launch.
-  runExclusive(load).catch(() => {});
+  /** Shows at once, and is stored behind that. */
+  function replace(next: PileItem) {
+    show(next);
+    changed.add(next.entryId);
+    whileOpen(storeChanges).then(
+      () => unstored.set(false),
+      () => unstored.set(true),
+    );
+  }
 
   return {
+    // What cannot be read now stays stored for the next launch.
+    loaded: runExclusive(load).catch(() => {}),
+    /** Of both books. */
     pile,
     /** Whether the last change failed to be written, so that a restart would lose it. */
     unstored,
@@ -120,7 +134,7 @@ export function createDrafts(parts: DraftParts) {
     discard,
 
     /** Takes over the shots of one receipt, and resolves to its entry id once they would survive a kill. */
-    async add(pictures: readonly Picture[], isAwaited = false) {
+    async add(book: string, pictures: readonly Picture[], isAwaited = false) {
       const entryId = uuid();
       const photoName = `${stemOf(entryId)}.jpg`;
       const nameAt = (at: number) =>
@@ -130,7 +144,7 @@ export function createDrafts(parts: DraftParts) {
         width,
         height,
       }));
-      const item = {entryId, photoName, shots, isAwaited, attempts: 0};
+      const item = {entryId, photoName, book, shots, isAwaited, attempts: 0};
       await whileOpen(async () => {
         try {
           await records.write(item);
@@ -166,31 +180,33 @@ export function createDrafts(parts: DraftParts) {
           await files.remove(draft.photoName);
           await files.keep(joined.uri, draft.photoName);
         }
-        await records.write(draft);
-        show(draft);
+        const read = {...draft, book: unread.book};
+        await records.write(read);
+        show(read);
         await removeFiles(joined ? picturesOf(unread) : []);
       }).finally(() => joined && files.release(joined.uri)),
 
-    /** Shows at once, since it follows typing, and is stored behind it. */
     change(entryId: string, changesTo: DraftChange) {
       const current = find(entryId);
       if (current && isRead(current)) {
-        show({...current, ...changesTo(current)});
-        changed.add(entryId);
-        whileOpen(storeChanges).then(
-          () => unstored.set(false),
-          () => unstored.set(true),
-        );
+        replace({...current, ...changesTo(current)});
       }
     },
 
-    /** The one way from the pile into the book. */
+    moveTo(entryId: string, book: string, categoryIds: Map<string, string>) {
+      const current = find(entryId);
+      if (current) {
+        replace({...withIds(current, categoryIds), book});
+      }
+    },
+
+    /** The one way from the pile into its book. */
     async register(
       draft: Draft,
       content: EntryContent,
       replaces?: BookEntry,
     ): Promise<void> {
-      await entries.add({
+      await entriesOf(bookOf(draft)).add({
         id: draft.entryId,
         content,
         photoName: draft.photoName,

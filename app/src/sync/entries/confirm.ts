@@ -37,11 +37,11 @@ export async function confirmAccepted(
     const theirs = await api
       .readEntry(id)
       .catch((error: unknown) =>
-        isRefusal(error, 'entry_deleted')
-          ? ('deleted' as const)
+        isRefusal(error, 'entry_deleted') || isRefusal(error, 'entry_moved')
+          ? ('gone' as const)
           : nullIfGone(error),
       );
-    if (theirs === 'deleted' || (theirs && theirs.version >= version)) {
+    if (theirs === 'gone' || (theirs && theirs.version >= version)) {
       return true;
     }
     await outbox.update<EntryOperation>(id, now =>

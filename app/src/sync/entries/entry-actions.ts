@@ -4,6 +4,7 @@ import {
   entryContentSchema,
   type EntryContent,
 } from '@tsumoreshi/core/api/entries';
+import {paidBy} from '@tsumoreshi/core/book/payers';
 import {mergeCorrections} from '@tsumoreshi/core/receipt/corrections';
 import type {BookEntry} from '../../models/book-entry';
 import type {Services} from '../../services/services';
@@ -15,6 +16,7 @@ import {
   type EntryOperation,
 } from '../outbox/operation';
 import type {Outbox} from '../outbox/outbox';
+import {OWN_BOOK} from '../storage-keys';
 import type {EntryPhotos} from './entry-photos';
 import {discarded, saved, settledAt} from './entry-steps';
 import {entryOf} from './overlay';
@@ -39,6 +41,7 @@ export interface EntryEdit {
 
 interface ActionParts extends Pick<Services, 'clock'> {
   bookKey: string;
+  memberId: string;
   cache: BookCache;
   outbox: Outbox;
   holds: UndoHolds;
@@ -63,6 +66,7 @@ const withoutBadPhoto = (before?: EntryOperation, after?: EntryOperation) =>
 export function createEntryActions(parts: ActionParts) {
   const {bookKey, cache, categories, clock, holds, outbox, photos, send} =
     parts;
+  const authorId = bookKey === OWN_BOOK ? undefined : parts.memberId;
 
   async function store(id: string, step: Step) {
     const before = outbox.get().entries.get(id);
@@ -134,7 +138,8 @@ export function createEntryActions(parts: ActionParts) {
 
     /** Adding the same id again makes no second entry. */
     async add({id, photoName, corrections, replaces, ...addition}: Addition) {
-      const content = entryContentSchema.parse(addition.content);
+      const content = paidBy(
+ entryContentSchema.parse(addition.content), authorId && (addition.content.payerId ?? authorId));
       let earlier: BookEntry | undefined;
       await store(id, operation => {
         earlier = operation ? entryOf(operation) : cache.peekEntry(id);
@@ -146,6 +151,7 @@ export function createEntryActions(parts: ActionParts) {
           ...newEdit(bookKey, id, null, content),
           kind: 'entry',
           version: null,
+          authorId,
           registeredAt: clock.now().toISOString(),
           recurringId: null,
           receiptImageKey: null,

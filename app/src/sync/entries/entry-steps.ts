@@ -25,13 +25,14 @@ const asFiled = (categories: Category[], content: EntryContent) =>
 
 /** An operation with nothing to send, which stands for that copy. */
 export function settledAt(book: string, entry: BookEntry): EntryOperation {
-  const {id, registeredAt, recurringId, receiptImageKey} = entry;
+  const {id, authorId, registeredAt, recurringId, receiptImageKey} = entry;
   const content = contentOf(entry);
   return {
     ...newEdit(book, id, content, content),
     kind: 'entry',
     state: 'accepted',
     version: entry.version ?? FIRST_VERSION,
+    authorId,
     registeredAt,
     recurringId,
     receiptImageKey,
@@ -130,6 +131,15 @@ export function overtaken(
   return conflict ? failed(next, CHANGED_ELSEWHERE) : next;
 }
 
+/** Nothing is left to send, and its book does not have the entry. */
+export const ended = (operation: EntryOperation): EntryOperation => ({
+  ...operation,
+  base: null,
+  photoName: undefined,
+  state: 'accepted',
+  deleting: true,
+});
+
 export function deletedElsewhere(operation: EntryOperation): EntryOperation {
   // A create that was never edited did arrive, so whoever deleted it saw all of it.
   const isNothingLost =
@@ -137,7 +147,7 @@ export function deletedElsewhere(operation: EntryOperation): EntryOperation {
     (operation.version === null && operation.earlier.length === 0);
   const gone = {...operation, base: null, photoName: undefined};
   return isNothingLost
-    ? {...gone, state: 'accepted', deleting: true}
+    ? ended(operation)
     : failed({...gone, restoring: true}, failureOf('entry_deleted'));
 }
 

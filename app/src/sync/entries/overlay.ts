@@ -30,6 +30,7 @@ export function entryOf(operation: EntryOperation): BookEntry {
     status: STATUS[operation.state],
     failure,
     version: operation.version,
+    authorId: operation.authorId,
     receiptImageKey: operation.receiptImageKey,
     photoName: operation.photoName,
     recurringId: operation.recurringId,

@@ -2,6 +2,7 @@ import type {Category} from '@tsumoreshi/core/api/categories';
 import type {Entry} from '@tsumoreshi/core/api/entries';
 import type {ErrorBody} from '@tsumoreshi/core/api/errors';
 import type {PointOutcome} from '@tsumoreshi/core/api/points';
+import {v5 as uuidFrom} from 'uuid';
 import {
   isFinalRefusal,
   isRefusal,
@@ -15,6 +16,7 @@ import type {EntryPhotos} from './entry-photos';
 import {
   accepted,
   deletedElsewhere,
+  ended,
   FIRST_VERSION,
   offered,
   overtaken,
@@ -23,31 +25,40 @@ import {
 
 interface SendingParts {
   api: MemberApi;
+  bookKey: string;
   outbox: Outbox;
   photos: EntryPhotos;
   pull: () => Promise<void>;
   categories: () => Promise<Category[]>;
   onPoints: (entryId: string, points: PointOutcome) => void;
+  onMoved: (operation: EntryOperation) => Promise<void>;
   removeReplaced: (entry: BookEntry) => Promise<void>;
 }
 
 /** Returns the function that takes an entry's operation one step on, and stores what came of it. */
 export function createEntrySender(parts: SendingParts) {
-  const {api, categories, onPoints, outbox, photos, pull} = parts;
+  const {api, bookKey, categories, onPoints, outbox, photos, pull} = parts;
 
-  /** The member may have changed the entry again meanwhile, so a step gets the operation as it is now. */
+  /** The member may have changed the entry again meanwhile, so a step gets the operation as it is now, if it is still this book's. */
   async function advance(
     id: string,
     step: (now: EntryOperation, known: Category[]) => EntryOperation,
   ) {
     const known = await categories();
-    await outbox.update<EntryOperation>(id, now => now && step(now, known));
+    await outbox.update<EntryOperation>(id, now => now?.book === bookKey ? step(now, known) : undefined);
   }
 
   const fail = ({id, operationId}: EntryOperation, failure: ErrorBody) =>
     advance(id, now =>
       now.operationId === operationId ? failed(now, failure) : now,
     );
+
+  /** One that has gone to the member's own book meanwhile needs its photo there. */
+  async function removePhoto(sent: EntryOperation) {
+    if ((outbox.find(sent.id)?.book ?? bookKey) === bookKey) {
+      await photos.removeFile(sent);
+    }
+  }
 
   /** Comes before the operation moves on and forgets what it replaces, so a kill in between only repeats it. */
   async function removeReplaced(id: string) {
@@ -59,7 +70,7 @@ export function createEntrySender(parts: SendingParts) {
 
   async function accept(sent: EntryOperation, entry: Entry) {
     await removeReplaced(sent.id);
-    await photos.removeFile(sent);
+    await removePhoto(sent);
     await advance(sent.id, (now, known) => accepted(now, sent, entry, known));
   }
 
@@ -89,7 +100,7 @@ export function createEntrySender(parts: SendingParts) {
   }
 
   async function create(sent: EntryOperation) {
-    const {id, corrections, operationId, recurringId, registeredAt} = sent;
+    const {id, authorId, corrections, operationId, recurringId, registeredAt} = sent;
     const photo = sent.photoName ? photos.uploadOf(id) : null;
     const baseVersion = sent.version ?? FIRST_VERSION;
     const {entry, points} = await api.addEntry({
@@ -99,7 +110,7 @@ export function createEntrySender(parts: SendingParts) {
       receiptImageKey: photo?.key ?? sent.receiptImageKey,
       imageHash: photo?.imageHash ?? null,
       ...(sent.restoring && {
-        restored: {operationId, baseVersion, recurringId, registeredAt},
+        restored: {operationId, authorId, baseVersion, recurringId, registeredAt},
       }),
     });
     if (points) {
@@ -120,13 +131,24 @@ export function createEntrySender(parts: SendingParts) {
     await accept(sent, entry);
   }
 
+  async function end(sent: EntryOperation) {
+    await photos.removeUpload(sent);
+    await removePhoto(sent);
+    await advance(sent.id, sent.deleting ? deletedElsewhere : ended);
+  }
+
+  /** The entry that the member wants to keep is out of their reach, and holds its id. */
+  async function sendAsCopy(sent: EntryOperation) {
+    const id = uuidFrom(sent.operationId, sent.id);
+    await outbox.update<EntryOperation>(id, now => now ?? {...sent, id});
+    await outbox.remove([sent]);
+  }
+
   async function remove(sent: EntryOperation) {
     await api
       .deleteEntry(sent.id, sent.version ?? FIRST_VERSION)
       .catch(nullIfGone);
-    await photos.removeUpload(sent);
-    await photos.removeFile(sent);
-    await advance(sent.id, deletedElsewhere);
+    await end(sent);
   }
 
   function send(sent: EntryOperation) {
@@ -152,12 +174,19 @@ export function createEntrySender(parts: SendingParts) {
     const {id, photoName} = sent;
     switch (error.body.code) {
       case 'entry_overtaken':
-        await photos.removeFile(sent);
+        await removePhoto(sent);
         return api.readEntry(id).then(merge, again => onRefused(sent, again));
       case 'entry_deleted':
         await pull();
-        await photos.removeFile(sent);
+        await removePhoto(sent);
         return advance(id, deletedElsewhere);
+      case 'entry_moved':
+        return parts.onMoved(sent);
+      case 'id_taken':
+        if (sent.restoring) {
+          return sendAsCopy(sent);
+        }
+        return sent.fromHousehold ? end(sent) : fail(sent, error.body);
       case 'not_found':
         return advance(id, now => (now.deleting ? now : offered(now)));
       case 'photo_missing':

@@ -40,12 +40,14 @@ export interface Edit<Value> {
 export interface EntryOperation
   extends
     Edit<EntryContent>,
-    Pick<Entry, 'registeredAt' | 'recurringId' | 'receiptImageKey'> {
+    Pick<Entry, 'authorId' | 'registeredAt' | 'recurringId' | 'receiptImageKey'> {
   kind: 'entry';
   /** The version of `base`. Null until the entry has reached the server. */
   version: number | null;
   /** The server lost or deleted it. It goes back with no photo, age limit or points. */
   restoring?: boolean;
+  /** It was meant for a household that the member is out of, which may have got it all the same. */
+  fromHousehold?: boolean;
   photoName?: string;
   corrections?: Corrections;
   /** The entry of the same purchase, as the member saw it. It is hidden now, and deleted once the server has this one. */

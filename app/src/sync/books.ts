@@ -1,0 +1,217 @@
+import type {Household} from '@tsumoreshi/core/api/households';
+import {counterpartIds} from '@tsumoreshi/core/book/writes/moves';
+import {dequal} from 'dequal/lite';
+import {isRefusal, Offline, Unreachable} from '../middleware/backend-errors';
+import type {MemberApi} from '../services/backend';
+import {coalesce} from '../utils/mutex';
+import {createObservable} from '../utils/observable';
+import {openBook, type BookParts, type OpenBook} from './book';
+import {
+  clearEndedBooks,
+  type ClearingParts,
+  type Ending,
+} from './household/clear-ended-books';
+import {keyOf, type EntryOperation, type Operation} from './outbox/operation';
+import {withIds} from './outbox/replace-ids';
+import {OWN_BOOK} from './storage-keys';
+
+type BooksParts = ClearingParts &
+  Omit<BookParts, 'api' | 'bookKey' | 'onMoved' | 'onPulled'> & {
+    /** With no id, for the member's own book. */
+    apiFor: (bookId?: string) => MemberApi;
+  };
+
+export interface BooksState {
+  isLoaded: boolean;
+  /** The one that screens show. */
+  book: OpenBook;
+  household: Household | null;
+  householdBook: OpenBook | null;
+  /** What the member has yet to be told about a household that they are out of. */
+  ending: Ending | null;
+  /** How often since launch the book on show has been taken away. */
+  timesClosed: number;
+}
+
+const CHOICE = 'open-book';
+const ENDING = 'household-ending';
+
+export type Books = ReturnType<typeof openBooks>;
+
+/** The member's own book, and the household's for as long as the own book's feed says that they are in one. */
+export function openBooks(parts: BooksParts) {
+  const {apiFor, outbox, queryClient, store} = parts;
+  const followFeed = coalesce(followOwnFeed);
+  const own: OpenBook = openBook({
+    ...parts,
+    bookKey: OWN_BOOK,
+    api: apiFor(),
+    onMoved: followEntry,
+    // What fails is done after the next pull.
+    onPulled: () => followFeed().catch(() => {}),
+  });
+  const state = createObservable<BooksState>({
+    isLoaded: false,
+    book: own,
+    household: null,
+    householdBook: null,
+    ending: null,
+    timesClosed: 0,
+  });
+  const behind = createObservable(false);
+  let mayHaveEndedCache = true;
+
+  const set = (change: Partial<BooksState>) =>
+    state.set({...state.get(), ...change});
+  const all = () => [own, state.get().householdBook].filter(book => !!book);
+  const find = (key: string) => all().find(book => book.key === key);
+  const otherThan = (key: string) => all().find(book => book.key !== key);
+
+  async function readHousehold() {
+    const household = (await own.cache.records())?.household ?? null;
+    const before = state.get();
+    if (household?.id === before.household?.id) {
+      return void (dequal(household, before.household) || set({household}));
+    }
+    set({
+      household,
+      householdBook:
+        household &&
+        openBook({
+          ...parts,
+          bookKey: household.id,
+          api: apiFor(household.id),
+          onMoved: followEntry,
+        }),
+      book: own,
+      timesClosed: before.timesClosed + Number(before.book !== own),
+    });
+    mayHaveEndedCache = true;
+    await before.householdBook?.cache.close();
+  }
+
+  async function load() {
+    const [choice, ending] = await Promise.all([
+      store.read<string>(CHOICE),
+      store.read<Ending>(ENDING),
+      readHousehold(),
+    ]);
+    const chosen = find(choice?.data ?? OWN_BOOK);
+    set({
+      book: chosen && (await chosen.cache.records()) ? chosen : own,
+      ending: ending?.data ?? null,
+    });
+  }
+
+  // A phone that cannot read these opens the member's own book.
+  const loaded = load()
+    .catch(() => {})
+    .then(() => set({isLoaded: true}));
+
+  async function noteEnding(ending: Ending | null) {
+    await store.write({[ENDING]: ending});
+    set({ending});
+  }
+
+  /** Only a fresh answer may clear anything: the cache can be older than the outbox. */
+  async function followOwnFeed() {
+    await loaded;
+    await readHousehold();
+    await clearEndedBooks(parts, {
+      own,
+      isOpen: key => find(key) !== undefined,
+      searchesStorage: mayHaveEndedCache,
+      // A clearing that was cut short has less to tell the second time.
+      tell: ending => noteEnding(state.get().ending ?? ending),
+    });
+    mayHaveEndedCache = false;
+  }
+
+  const askIfOut = (error: unknown) =>
+    isRefusal(error, 'book_not_found') ? own.refresh() : Promise.reject(error);
+
+  async function refresh() {
+    try {
+      await own.refresh();
+      await state.get().householdBook?.refresh().catch(askIfOut);
+      behind.set(false);
+    } catch (error) {
+      behind.set(!(error instanceof Offline));
+      throw error;
+    }
+  }
+
+  /** A move is no edit, so the operation keeps its id and the version that it builds on. */
+  async function followEntry({book, id}: EntryOperation): Promise<void> {
+    await refresh();
+    const [from, to] = [find(book), otherThan(book)];
+    if (!from || !to) {
+      throw new Unreachable('The other book has closed');
+    }
+    const ids = counterpartIds(await from.categories(), await to.categories());
+    await outbox.update<EntryOperation>(id, now =>
+      now?.book === book ? {...withIds(now, ids), book: to.key} : undefined,
+    );
+  }
+
+  return {
+    get: state.get,
+    subscribe: state.subscribe,
+    loaded,
+    own,
+    find,
+    otherThan,
+    /** The phone has a connection, and yet the last refresh failed. */
+    behind,
+    /** Brings both caches up to date. Rejects if the server cannot be asked. */
+    refresh,
+
+    /**
+     * Puts that book on show, which only the member ever does for a household's. `carry` takes a form along: it gets
+     * each category's counterpart there, in the same moment.
+     */
+    async show(
+      book: OpenBook,
+      carry?: (categoryIds: Map<string, string>, bookKey: string) => void,
+    ) {
+      await queryClient.ensureQueryData(book.queries.records);
+      const ids = counterpartIds(
+        await state.get().book.categories(),
+        await book.categories(),
+      );
+      if (find(book.key) === book && state.get().book !== book) {
+        carry?.(ids, book.key);
+        set({book});
+        await store.write({[CHOICE]: book.key}).catch(() => {});
+      }
+    },
+
+    dismissEnding() {
+      set({ending: null});
+      noteEnding(null).catch(() => {});
+    },
+
+    /** Work for a book that the member is out of is moved or dropped by the own book's next pull. */
+    async deliver(operation: Operation): Promise<void> {
+      await loaded;
+      const book = find(operation.book);
+      const isStuck = () =>
+        find(operation.book) === book &&
+        outbox.find(keyOf(operation)) === operation;
+      const failIfStuck = () =>
+        isStuck() ? Promise.reject(new Unreachable('No such book')) : undefined;
+      return book
+        ? book
+            .deliver(operation)
+            .catch((error: unknown) => askIfOut(error).then(failIfStuck))
+        : own.refresh().then(failIfStuck);
+    },
+
+    /** Stores what the member will want offline, first of the book on show. */
+    async prefetch() {
+      for (const book of new Set([state.get().book, ...all()])) {
+        await book.prefetch();
+      }
+    },
+  };
+}
