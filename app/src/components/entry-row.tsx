@@ -4,6 +4,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useBook} from '../context/book.context';
+import {usePersonName} from '../hooks/use-household';
 import type {BookEntry} from '../models/book-entry';
 import {AppText} from './app-text';
 import {Badge} from './badge';
@@ -25,6 +26,7 @@ interface Props {
 export const EntryRow = memo(function Row({entry, dateText, flagsTwin}: Props) {
   const {t} = useTranslation();
   const category = useBook().categoryOf(mainCategoryId(entry), entry.kind);
+  const payer = usePersonName(entry.payerId);
   const items = entry.lines.filter(line => line.role === 'item');
   const title = entry.storeName ?? (entry.memo || category.label);
   const contents =
@@ -32,7 +34,9 @@ export const EntryRow = memo(function Row({entry, dateText, flagsTwin}: Props) {
       ? t('common.items', {count: items.length})
       : (items[0]?.name ?? entry.memo);
   const details = new Set(
-    [dateText, category.label, contents].filter(part => part && part !== title),
+    [dateText, payer, category.label, contents].filter(
+      part => part && part !== title,
+    ),
   );
   const comesIn = entry.kind === 'income' || entry.refund;
 

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from './app-text';
+import {BookLabel, type BookLabelProps} from './book-label';
 import {IconButton} from './button';
 import {ConnectionState} from './connection-state';
 import {UpdateNotice} from './update-notice';
@@ -14,9 +15,35 @@ export interface HeaderProps {
   back?: boolean;
   /** White icon buttons at the right. */
   actions?: ReactNode;
+  /** False for a screen that is about no book. */
+  book?: BookLabelProps | false;
 }
 
-export function Header({title, back, actions}: HeaderProps) {
+export function HeaderTitle({
+  title,
+  book,
+}: Pick<HeaderProps, 'title' | 'book'>) {
+  return (
+    <View className="flex-1">
+      <AppText
+        role="heading"
+        variant="heading"
+        tone="white"
+        maxFontSizeMultiplier={1.3}
+        className="tracking-[0.6px]">
+        {title}
+      </AppText>
+      {book && <BookLabel {...book} />}
+    </View>
+  );
+}
+
+export function Header({
+  title,
+  back,
+  actions,
+  book = {switches: !back},
+}: HeaderProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
@@ -32,14 +59,7 @@ export function Header({title, back, actions}: HeaderProps) {
             onPress={navigation.goBack}
           />
         )}
-        <AppText
-          role="heading"
-          variant="heading"
-          tone="white"
-          maxFontSizeMultiplier={1.3}
-          className="flex-1 tracking-[0.6px]">
-          {title}
-        </AppText>
+        <HeaderTitle title={title} book={book} />
         {actions}
         <ConnectionState />
       </View>

@@ -1,5 +1,12 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {createContext, useEffect, useMemo, useRef, useSyncExternalStore, type PropsWithChildren} from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useSyncExternalStore,
+  type PropsWithChildren,
+} from 'react';
 import {AppState} from 'react-native';
 import {useToday} from '../hooks/use-today';
 import type {BooksState} from '../sync/books';
@@ -14,7 +21,10 @@ type Sync = SyncClient & BooksState;
 const SyncContext = createContext<Sync | null>(null);
 
 /** Renders nothing until it is known which book is on show. */
-function OpenBooks({client, children}: PropsWithChildren<{client: SyncClient}>) {
+function OpenBooks({
+  client,
+  children,
+}: PropsWithChildren<{client: SyncClient}>) {
   const books = useSyncExternalStore(client.books.subscribe, client.books.get);
   const sync = useMemo(() => ({...client, ...books}), [client, books]);
   return (

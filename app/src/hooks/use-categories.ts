@@ -6,6 +6,7 @@ import type {
   NewCategory,
 } from '@tsumoreshi/core/api/categories';
 import {useSync} from '../context/sync.context';
+import type {OpenBook} from '../sync/book';
 import type {BookRecords} from '../sync/cache/apply-changes';
 import {categoryValue} from '../sync/settings/setting-kinds';
 import {useRecords} from './use-records';
@@ -18,7 +19,7 @@ const inOrder = ({categories}: BookRecords) =>
   );
 
 /** By kind, and then in the member's order. */
-export const useCategories = () => useRecords(inOrder);
+export const useCategories = (book?: OpenBook) => useRecords(inOrder, book);
 
 export function useAddCategory() {
   const {settings} = useSync().book;

@@ -15,11 +15,11 @@ function partOf(pile: Pile, bookKey: string): Pile {
 }
 
 /** Of the open book's receipts that are not registered yet. Renders again only when the selected part changes. */
-export function usePile<Part>(
-  select: (pile: Pile) => Part,
-): Part {
+export function usePile<Part>(select: (pile: Pile) => Part): Part {
   const {book, drafts} = useSync();
-  return useSyncExternalStore(drafts.pile.subscribe, () => select(partOf(drafts.pile.get(), book.key)));
+  return useSyncExternalStore(drafts.pile.subscribe, () =>
+    select(partOf(drafts.pile.get(), book.key)),
+  );
 }
 
 export const usePileItem = (id: string) =>

@@ -8,7 +8,10 @@ import {shownRecords} from '../sync/settings/shown-records';
 import {useOutbox} from './use-outbox';
 
 /** Part of a book's records, by default the open one's, with unsent changes laid over them. `select` must not be new at each render. */
-export function useRecords<Data>(select: (records: BookRecords) => Data, book?: OpenBook) {
+export function useRecords<Data>(
+  select: (records: BookRecords) => Data,
+  book?: OpenBook,
+) {
   const open = useSync().book;
   const {key, queries} = book ?? open;
   const unsent = useOutbox(({settings}) => settings);

@@ -28,7 +28,7 @@ export function useSearchResults(criteria: SearchCriteria) {
   const categories = useCategories().data;
   const isAsked = hasCriteria(criteria);
   return useInfiniteQuery({
-    queryKey: ['search', 'entries', criteria],
+    queryKey: ['search', book.key, 'entries', criteria],
     queryFn:
       isAsked && categories
         ? ({pageParam}) =>
@@ -51,7 +51,7 @@ export function useSearchResults(criteria: SearchCriteria) {
 export function usePurchases(query: PriceQuery) {
   const {book} = useSync();
   return useQuery({
-    queryKey: ['search', 'purchases', query],
+    queryKey: ['search', book.key, 'purchases', query],
     queryFn: () => fetchPurchases(book, query),
     staleTime: 0,
     gcTime: 0,

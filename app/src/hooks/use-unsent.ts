@@ -5,15 +5,17 @@ import type {Operation} from '../sync/outbox/operation';
 import {oldestFirst} from '../sync/outbox/outbox';
 import {useOutbox} from './use-outbox';
 
-/** The changes of every kind that the server does not have, newest first. */
-export function useUnsent() {
+/** The changes of every kind that the server does not have, newest first: of that book, or else of both. */
+export function useUnsent(bookKey?: string) {
   const {entries, settings} = useOutbox(outbox => outbox);
   return useMemo(() => {
     const all = oldestFirst<Operation>([
       ...entries.values(),
       ...settings.values(),
     ])
-      .filter(({state}) => state !== 'accepted')
+      .filter(
+        ({book, state}) => state !== 'accepted' && book === (bookKey ?? book),
+      )
       .reverse();
     const only = (wanted: Operation['state']) =>
       all.filter(({state}) => state === wanted);
@@ -24,7 +26,7 @@ export function useUnsent() {
       /** What this phone has and a restored server lacks. */
       offered: only('offered'),
     };
-  }, [entries, settings]);
+  }, [bookKey, entries, settings]);
 }
 
 /** Sends again, or drops, changes that failed or were offered. */

@@ -17,6 +17,7 @@ export type TabRoutes = {
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CardLink: undefined;
+  Household: undefined;
   Unsent: undefined;
 } & EntryRoutes &
   HistoryRoutes &

@@ -20,6 +20,7 @@ import {offerDifferences} from './restore';
 import {createSettingSender} from './settings/send-setting';
 import {createSettingActions} from './settings/setting-actions';
 import {shownRecords} from './settings/shown-records';
+import {OWN_BOOK} from './storage-keys';
 
 export interface BookParts extends Pick<Services, 'clock' | 'files'> {
   bookKey: string;
@@ -87,6 +88,7 @@ export function openBook(given: BookParts) {
 
   return {
     key: bookKey,
+    kind: bookKey === OWN_BOOK ? ('own' as const) : ('household' as const),
     api,
     cache,
     categories,

@@ -33,6 +33,9 @@ export interface BooksState {
   timesClosed: number;
 }
 
+/** Takes a form along to that book. It gets each category's counterpart there. */
+export type Carry = (categoryIds: Map<string, string>, bookKey: string) => void;
+
 const CHOICE = 'open-book';
 const ENDING = 'household-ending';
 
@@ -159,6 +162,7 @@ export function openBooks(parts: BooksParts) {
     subscribe: state.subscribe,
     loaded,
     own,
+    all,
     find,
     otherThan,
     /** The phone has a connection, and yet the last refresh failed. */
@@ -166,14 +170,8 @@ export function openBooks(parts: BooksParts) {
     /** Brings both caches up to date. Rejects if the server cannot be asked. */
     refresh,
 
-    /**
-     * Puts that book on show, which only the member ever does for a household's. `carry` takes a form along: it gets
-     * each category's counterpart there, in the same moment.
-     */
-    async show(
-      book: OpenBook,
-      carry?: (categoryIds: Map<string, string>, bookKey: string) => void,
-    ) {
+    /** Only the member ever puts a household's book on show, so that nothing is shared by accident. */
+    async show(book: OpenBook, carry?: Carry) {
       await queryClient.ensureQueryData(book.queries.records);
       const ids = counterpartIds(
         await state.get().book.categories(),

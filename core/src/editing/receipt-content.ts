@@ -7,7 +7,7 @@ import {linesYen, reopenLines} from './lines';
 export type ReceiptFields = Pick<
   ReceiptDraft,
   'storeName' | 'date' | 'lines' | 'refund' | 'payment'
-> & {memo: string; counting?: Counting};
+> & {memo: string; counting?: Counting; payerId?: string};
 
 /** A saved receipt, ready for its form. */
 export const receiptFieldsOf = (entry: EntryContent): ReceiptFields => ({
@@ -26,6 +26,7 @@ export const receiptContent = (
     refund = false,
     payment = null,
     counting = 'ordinary',
+    payerId,
   }: ReceiptFields,
   source: EntryContent['source'],
 ): EntryContent => ({
@@ -40,4 +41,5 @@ export const receiptContent = (
   payment,
   counting,
   lines,
+  ...(payerId && {payerId}),
 });

@@ -34,12 +34,13 @@ export function takenOver(
   receipt: ReceiptFields,
   entry: EntryContent,
   uncategorisedId: string,
-): Pick<ReceiptFields, 'memo' | 'payment' | 'counting' | 'lines'> {
+): Pick<ReceiptFields, 'memo' | 'payment' | 'payerId' | 'counting' | 'lines'> {
   const {lines, counting = 'ordinary'} = receipt;
   const categoryId = mainCategoryId(entry) ?? uncategorisedId;
   return {
     memo: joinedMemo(receipt.memo, entry.memo),
     payment: receipt.payment ?? entry.payment,
+    ...(entry.payerId && {payerId: receipt.payerId ?? entry.payerId}),
     counting: counting === 'ordinary' ? entry.counting : counting,
     lines:
       categoryId === uncategorisedId

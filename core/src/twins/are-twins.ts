@@ -9,6 +9,7 @@ export interface TwinCandidate extends Pick<
   EntryContent,
   'kind' | 'refund' | 'date' | 'totalYen' | 'storeName' | 'payment'
 > {
+  source?: EntryContent['source'];
   imageHash?: string | null;
   payerId?: string | null;
   recurringId?: string | null;
@@ -31,6 +32,11 @@ export const mayBeOnBoth = (a: string, b: string): boolean =>
 
 const differ = <T>(a: T | null | undefined, b: T | null | undefined) =>
   Boolean(a && b) && a !== b;
+
+/** Whoever scans a receipt is taken for its payer, so two people's scans may be of one paper. */
+const isAnotherPayers = (a: TwinCandidate, b: TwinCandidate) =>
+  differ(a.payerId, b.payerId) &&
+  !(a.source === 'receipt' && b.source === 'receipt');
 
 /** A code payment or e-money may be charged to a card, and is then on the card's statement. */
 const mayAlsoBe = (row: TwinCandidate, other: Payment | null) =>
@@ -56,7 +62,7 @@ export function areTwins(a: TwinCandidate, b: TwinCandidate): boolean {
     a.totalYen !== b.totalYen ||
     a.kind !== b.kind ||
     a.refund !== b.refund ||
-    differ(a.payerId, b.payerId) ||
+    isAnotherPayers(a, b) ||
     (a.statement && b.statement && !mayBeOnBoth(a.statement, b.statement)) ||
     (differ(a.payment, b.payment) &&
       !mayAlsoBe(a, b.payment) &&

@@ -2,6 +2,7 @@ import {useMemo, useSyncExternalStore} from 'react';
 import {CONTROLS_KEY, type Controls} from './stored-state';
 
 const DEFAULTS: Controls = {
+  phones: 'one',
   network: 'online',
   camera: 'undecided',
   receipt: null,

@@ -17,6 +17,7 @@ export interface HeldReceipt {
 
 /** The world around the phone, as the panel or a browser test sets it. */
 export interface Controls {
+  phones: 'one' | 'two';
   network: 'online' | 'offline' | 'slow' | 'refusing' | 'reply-lost';
   camera: 'undecided' | 'granted' | 'refused' | 'broken';
   receipt: HeldReceipt | null;

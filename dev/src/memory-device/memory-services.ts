@@ -48,7 +48,7 @@ export function createMemoryServices({
     links: {openInBrowser: async () => {}, openSettings: async () => {}},
     locale: {language: () => language},
     pictureJoiner: {join: async () => device.newPicture()},
-    shareSheet: {shareCsv: async () => true},
+    shareSheet: {shareCsv: async () => true, shareText: async () => {}},
     signInBrowser: {
       authorise: async (_partner, nonce) => server.authorise(email, nonce),
     },

@@ -5,6 +5,7 @@ import {errors} from './errors';
 import {forms} from './forms';
 import {history} from './history';
 import {home} from './home';
+import {household} from './household';
 import {icons} from './icons';
 import {medical} from './medical';
 import {pile} from './pile';
@@ -23,6 +24,7 @@ export const en = {
   forms,
   history,
   home,
+  household,
   icons,
   medical,
   pile,

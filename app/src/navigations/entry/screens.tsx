@@ -10,7 +10,7 @@ import {PileResultScreen} from '../../screens/result/pile-result.screen';
 import {RegistrationResultScreen} from '../../screens/result/registration-result.screen';
 import {Stack} from '../stack';
 
-export const entryScreens = (
+export const newEntryScreens = (
   <>
     <Stack.Screen
       name="ReceiptCamera"
@@ -30,6 +30,11 @@ export const entryScreens = (
       component={RegistrationResultScreen}
     />
     <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
+  </>
+);
+
+export const savedEntryScreens = (
+  <>
     <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
     <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
     <Stack.Screen name="EntryCopy" component={EntryCopyScreen} />

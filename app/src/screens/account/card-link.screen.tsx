@@ -52,6 +52,7 @@ export function CardLinkScreen({navigation}: ScreenProps<'CardLink'>) {
 
   return (
     <Screen
+      book={false}
       back={!isGate}
       title={t(replacing ? 'account.card.replace' : 'account.card.title')}
       footer={

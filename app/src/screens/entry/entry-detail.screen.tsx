@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import type {Line} from '@tsumoreshi/core/api/lines';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/app-text';
@@ -7,9 +8,11 @@ import {Button} from '../../components/button';
 import {GroupRow, RowGroup} from '../../components/row-group';
 import {Screen} from '../../components/screen';
 import {SectionHeading} from '../../components/section-heading';
+import {useSync} from '../../context/sync.context';
 import {useDeleteEntry} from '../../hooks/use-delete-entry';
 import {useEntry} from '../../hooks/use-entry';
 import type {ScreenProps} from '../../models/routes';
+import {MoveEntryModal} from '../household/move-entry.modal';
 import {EntryMissing} from './components/entry-missing';
 import {EntrySummary} from './components/entry-summary';
 import {FailedActions} from './components/failed-actions';
@@ -26,6 +29,8 @@ export function EntryDetailScreen({
   const {entryId} = route.params;
   const found = useEntry(entryId);
   const remove = useMutation({mutationFn: useDeleteEntry()});
+  const {book, books, memberId} = useSync();
+  const [moving, setMoving] = useState(false);
   const title = t('entry.detail.title');
   const {entry} = found;
   if (!entry) {
@@ -34,6 +39,8 @@ export function EntryDetailScreen({
   const {failure, kind, lines} = entry;
   const isRefundable =
     kind === 'expense' && !entry.refund && entry.totalYen > 0 && !failure;
+  const isAuthor = book === books.own || entry.authorId === memberId;
+  const otherBook = isAuthor && books.otherThan(book.key);
   const rowOf = (line: Line, place: LinePlace) => (
     <SavedLine line={line} kind={kind} {...place} />
   );
@@ -102,9 +109,25 @@ export function EntryDetailScreen({
                 onPress={() => navigation.navigate('EntryRefund', {entryId})}
               />
             )}
+            {otherBook && (
+              <GroupRow
+                icon="swap-horizontal"
+                tone="warning"
+                title={t(`household.move.${otherBook.kind}`)}
+                note={t(`household.move.${otherBook.kind}Note`)}
+                onPress={() => setMoving(true)}
+              />
+            )}
           </RowGroup>
         }
       />
+      {moving && otherBook && (
+        <MoveEntryModal
+          entry={entry}
+          to={otherBook}
+          onClose={() => setMoving(false)}
+        />
+      )}
     </Screen>
   );
 }

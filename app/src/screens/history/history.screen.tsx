@@ -1,18 +1,20 @@
 import type {Day, MonthKey} from '@tsumoreshi/core/dates';
 import {isInPeriod, shiftPeriod, type Period} from '@tsumoreshi/core/periods';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from '../../components/button';
 import {Screen} from '../../components/screen';
 import {Segments} from '../../components/segments';
 import {useEntries} from '../../hooks/use-entries';
+import {usePeople} from '../../hooks/use-household';
 import {useToday} from '../../hooks/use-today';
 import {useAppNavigation} from '../../navigations/stack';
 import {AddMenu} from './components/add-menu';
 import {KeptView} from './components/kept-view';
 import {UnknownPeriod} from './components/period-states';
 import {PeriodStepper} from './components/period-stepper';
+import {PersonFilter} from './components/person-filter';
 import {useShownPeriod} from './use-shown-period';
 import {CalendarView} from './views/calendar-view';
 import {GraphView} from './views/graph-view';
@@ -31,6 +33,8 @@ function ReadAhead({period}: {period: Period}) {
 interface ViewsProps {
   view: ViewName;
   period: Period;
+  /** Narrows the list and the calendar. The graph shows everyone side by side. */
+  payerId: string | undefined;
   /** The calendar's chosen day. */
   date: Day;
   onChooseDate: (day: Day) => void;
@@ -38,14 +42,33 @@ interface ViewsProps {
 }
 
 /** Apart from the screen, so that news of the period's fetch does not draw the header again. */
-function PeriodViews({view, period, onShowMonth, ...calendar}: ViewsProps) {
+function PeriodViews({
+  view,
+  period,
+  payerId,
+  onShowMonth,
+  ...calendar
+}: ViewsProps) {
   const loaded = useEntries(period);
   const ready = loaded.state === 'ready';
-  const content = {period, entries: loaded.entries};
+  const entries = useMemo(
+    () =>
+      payerId
+        ? loaded.entries.filter(entry => entry.payerId === payerId)
+        : loaded.entries,
+    [loaded.entries, payerId],
+  );
+  const content = {period, entries};
   const views = {
     list: <ListView {...content} />,
     calendar: <CalendarView {...content} {...calendar} />,
-    graph: <GraphView {...content} onShowMonth={onShowMonth} />,
+    graph: (
+      <GraphView
+        period={period}
+        entries={loaded.entries}
+        onShowMonth={onShowMonth}
+      />
+    ),
   };
   return (
     <View className="flex-1">
@@ -64,6 +87,8 @@ export function HistoryScreen() {
   const navigation = useAppNavigation();
   const [view, setView] = useState<ViewName>('list');
   const [tapped, setTapped] = useState<Day>();
+  const [chosenPayerId, choosePayer] = useState<string>();
+  const payerId = usePeople().find(({id}) => id === chosenPayerId)?.id;
   const today = useToday();
   const shown = useShownPeriod();
   const {period} = shown;
@@ -98,10 +123,14 @@ export function HistoryScreen() {
           </View>
           <AddMenu date={view === 'calendar' ? date : undefined} />
         </View>
+        {view !== 'graph' && (
+          <PersonFilter value={payerId} onChange={choosePayer} />
+        )}
       </View>
       <PeriodViews
         view={view}
         period={period}
+        payerId={payerId}
         date={date}
         onChooseDate={setTapped}
         onShowMonth={shown.show}

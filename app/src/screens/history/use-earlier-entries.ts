@@ -7,12 +7,12 @@ import {overlay} from '../../sync/entries/overlay';
 
 /** The newest entries before that day, however old. They tell a new book from one that was imported or set aside. */
 export function useEarlierEntries(day: Day) {
-  const {api} = useSync().book;
+  const {api, key} = useSync().book;
   const operations = useEntryOperations();
   const range = {from: LIMITS.firstDate, to: addDays(day, -1)};
   const {data, isPending} = useQuery({
     // Searches are made again whenever the server takes a change.
-    queryKey: ['search', 'earlier', day],
+    queryKey: ['search', key, 'earlier', day],
     queryFn: () => api.listEntries(range),
   });
   const entries = overlay(data?.entries ?? [], operations, range);

@@ -9,6 +9,7 @@ import {useBook} from '../../context/book.context';
 import {useCurrentBudget} from '../../hooks/use-current-budget';
 import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {UnavailablePeriod} from '../history/components/period-states';
+import {EndingNotice} from '../household/components/ending-notice';
 import {RestoreNotice} from '../unsent/components/restore-notice';
 import {PileNotice} from '../pile/components/pile-notice';
 import {RecapOffer} from '../reports/components/recap-offer';
@@ -41,6 +42,7 @@ export function HomeScreen() {
           onLayout={room.onCardsLayout}
           style={{marginTop: room.height}}
           className="gap-3">
+          <EndingNotice />
           <RestoreNotice />
           <FailedNotice />
           <PileNotice />

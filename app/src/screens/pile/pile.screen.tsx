@@ -48,6 +48,7 @@ export function PileScreen({navigation}: ScreenProps<'Pile'>) {
     <Screen
       back
       title={t('pile.title')}
+      book={{isDestination: true}}
       actions={
         <IconButton
           icon="camera-outline"

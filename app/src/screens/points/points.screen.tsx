@@ -34,6 +34,7 @@ export function PointsScreen() {
 
   return (
     <Screen
+      book={false}
       title={t('common.tabs.Points')}
       actions={
         <IconButton

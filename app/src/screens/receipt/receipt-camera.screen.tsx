@@ -31,6 +31,7 @@ export function ReceiptCameraScreen({
 
   return (
     <BlackPage
+      book={{isDestination: true}}
       title={t('common.scanReceipt')}
       actions={<TorchSwitch lens={lens} />}
       onClose={navigation.goBack}>

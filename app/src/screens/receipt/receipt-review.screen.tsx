@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, IconButton} from '../../components/button';
 import {ErrorNotice, Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
+import {useSync} from '../../context/sync.context';
 import {useDraft} from '../../hooks/use-drafts';
 import type {Draft} from '../../models/draft';
 import type {ScreenProps} from '../../models/routes';
@@ -21,6 +22,7 @@ import {useRegistering} from './use-registering';
 function Review({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {drafts, memberId} = useSync();
   const {change, unstored} = useDraft(draft.entryId);
   const [discarding, setDiscarding] = useState(false);
   const {entryId, photoName, date} = draft;
@@ -32,6 +34,13 @@ function Review({draft}: {draft: Draft}) {
     <Screen
       back
       title={t('entry.review.title')}
+      book={{
+        isDestination: true,
+        carry(categoryIds, bookKey) {
+          replacing.onReplace(undefined);
+          drafts.moveTo(entryId, bookKey, categoryIds);
+        },
+      }}
       scrolls={false}
       actions={
         <IconButton
@@ -57,7 +66,7 @@ function Review({draft}: {draft: Draft}) {
         </>
       }>
       <ReceiptForm
-        fields={draft}
+        fields={{payerId: memberId, ...draft}}
         check={check}
         onChange={change}
         onKeepAsManual={() => registerAs('manual')}

@@ -9,6 +9,7 @@ import {CategoryField} from '../../components/category-picker';
 import {DiscardGuard} from '../../components/discard-guard';
 import {ErrorNotice} from '../../components/notice';
 import {OptionField} from '../../components/option-field';
+import {PayerField} from '../../components/payer-field';
 import {PaymentField} from '../../components/payment-field';
 import {Screen} from '../../components/screen';
 import {Segments} from '../../components/segments';
@@ -36,6 +37,7 @@ export function RecurringEditorScreen({
     setKind,
     setCategory,
     setPayment,
+    setPayer,
     setDay,
     setOnHoliday,
     setStart,
@@ -65,6 +67,7 @@ export function RecurringEditorScreen({
   return (
     <Screen
       back
+      book={{isDestination: !rule}}
       title={t(`transfer.recurring.${rule ? 'editTitle' : 'addTitle'}`)}
       footer={
         <>
@@ -134,6 +137,11 @@ export function RecurringEditorScreen({
         kind={values.kind}
         value={values.payment}
         onChange={setPayment}
+      />
+      <PayerField
+        kind={values.kind}
+        value={values.payerId}
+        onChange={setPayer}
       />
       <FormField control={control} name="memo" label={t('common.memo')} />
       {rule && (

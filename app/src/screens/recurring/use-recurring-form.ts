@@ -16,6 +16,7 @@ import {LIMITS} from '@tsumoreshi/core/limits';
 import {groupDigits} from '@tsumoreshi/core/money';
 import {useRef} from 'react';
 import {useBook} from '../../context/book.context';
+import {usePeople} from '../../hooks/use-household';
 import {useSchemaForm} from '../../hooks/use-schema-form';
 import {useToday} from '../../hooks/use-today';
 import {firstMonthAhead} from './schedule';
@@ -32,7 +33,7 @@ const EDIT = {shouldDirty: true};
 
 export function useRecurringForm(rule?: Recurring) {
   const today = useToday();
-  const {categories, categoryOf} = useBook();
+  const {categories, categoryOf, profile} = useBook();
   const usualCategoryId = (kind: Kind) =>
     (
       categories.find(
@@ -40,6 +41,9 @@ export function useRecurringForm(rule?: Recurring) {
           starterKey === USUAL_CATEGORY[kind] && !hidden,
       ) ?? categoryOf(null, kind)
     ).id;
+
+  const ownId = usePeople().find(({id}) => id === profile.id)?.id;
+  const payerId = rule ? rule.payerId : ownId;
 
   const form = useSchemaForm(schema, {
     kind: rule?.kind ?? 'expense',
@@ -52,6 +56,7 @@ export function useRecurringForm(rule?: Recurring) {
     onHoliday: rule?.onHoliday ?? RULE_DEFAULTS.onHoliday,
     startMonth: rule?.startMonth ?? monthOf(today),
     endMonth: rule?.endMonth ?? null,
+    ...(payerId && {payerId}),
   });
   const {setValue} = form;
   // Until the member chooses a first month, it follows the day.
@@ -80,6 +85,7 @@ export function useRecurringForm(rule?: Recurring) {
       followDay();
     },
     setPayment: (way: Payment | null) => setValue('payment', way, EDIT),
+    setPayer: (id: string) => setValue('payerId', id, EDIT),
     setStart(month: MonthKey) {
       startChosen.current = true;
       setValue('startMonth', month, EDIT);

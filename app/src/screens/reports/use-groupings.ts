@@ -11,6 +11,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBook, type ShownCategory} from '../../context/book.context';
 import {usePalette} from '../../context/palette.context';
+import {usePeople} from '../../hooks/use-household';
 import type {BookEntry} from '../../models/book-entry';
 import {useAppNavigation} from '../../navigations/stack';
 
@@ -31,6 +32,8 @@ const PAYMENT_LOOKS: Record<Payment, {icon: string; colour: number}> = {
   bank: {icon: 'business', colour: 7},
 };
 
+const PERSON_COLOURS = [3, 5, 1, 8, 7, 0];
+
 /** The ways to break a total down, the default first. Each gets a tab above the legend. */
 export function useGroupings(
   kind: Kind,
@@ -41,6 +44,7 @@ export function useGroupings(
   const navigation = useAppNavigation();
   const palette = usePalette();
   const book = useBook();
+  const people = usePeople();
 
   return useMemo(() => {
     const ways: ShownGroup[] = [
@@ -57,6 +61,26 @@ export function useGroupings(
         hex: palette.muted,
       },
     ];
+    const payers: ShownGroup[] = [
+      ...people.map(({id, name}, at) => ({
+        id,
+        label: name,
+        icon: 'person',
+        hex: palette.categories[PERSON_COLOURS[at] ?? at] ?? palette.muted,
+      })),
+      {
+        id: null,
+        label: t('household.nobody'),
+        icon: 'help',
+        hex: palette.muted,
+      },
+    ];
+    const payerOf = ({payerId}: BookEntry) =>
+      people.find(({id}) => id === payerId)?.id ?? null;
+    const byPayer = {
+      ...byField(payers, payerOf, kind, scope),
+      label: t('household.person'),
+    };
     return [
       {
         ...byCategory(book, kind, scope),
@@ -68,6 +92,7 @@ export function useGroupings(
         ...byField(ways, entry => entry.payment, kind, scope),
         label: t('common.payment'),
       },
+      ...(people.length > 0 ? [byPayer] : []),
     ];
-  }, [book, kind, navigation, palette, period, scope, t]);
+  }, [book, kind, navigation, palette, people, period, scope, t]);
 }

@@ -6,12 +6,15 @@ import {ErrorNotice} from '../../components/notice';
 import {GroupRow, RowGroup} from '../../components/row-group';
 import {Sheet} from '../../components/sheet';
 import {useSession} from '../../context/session.context';
+import {useSync} from '../../context/sync.context';
 import {useToast} from '../../context/toast.context';
 import {useAppNavigation} from '../../navigations/stack';
+import {AccountEnding} from '../household/components/account-ending';
 
 export function DeleteAccountModal({onClose}: {onClose: () => void}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'settings.deleteAccount'});
   const navigation = useAppNavigation();
+  const {books} = useSync();
   const toast = useToast();
   const [asking, setAsking] = useState(false);
   const deletion = useMutation({
@@ -19,7 +22,8 @@ export function DeleteAccountModal({onClose}: {onClose: () => void}) {
     onSuccess: () => toast({message: t('done')}),
   });
 
-  function exportFirst() {
+  async function exportFirst() {
+    await books.show(books.own);
     onClose();
     navigation.navigate('Export');
   }
@@ -30,6 +34,7 @@ export function DeleteAccountModal({onClose}: {onClose: () => void}) {
       title={t('title')}
       confirm={{label: t('next'), danger: true, onPress: () => setAsking(true)}}
       onClose={onClose}>
+      <AccountEnding onClose={onClose} />
       <RowGroup>
         <GroupRow
           icon="book-outline"

@@ -49,7 +49,7 @@ export function FaqScreen() {
   const online = useOnline();
   const faq = useFaq(useLanguage());
   return (
-    <Screen back title={t('settings.faq.title')}>
+    <Screen back book={false} title={t('settings.faq.title')}>
       <Loaded query={faq}>
         {items => (
           <>

@@ -10,6 +10,7 @@ import {useAppSelector} from '../../features/store';
 import {useBudgets} from '../../hooks/use-budgets';
 import {useCurrentPeriod} from '../../hooks/use-current-period';
 import {useDateText} from '../../hooks/use-date-text';
+import {useHouseholdNames} from '../../hooks/use-household';
 import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {useAppNavigation} from '../../navigations/stack';
 import {SharingRow} from './components/sharing-row';
@@ -34,6 +35,7 @@ export function SettingsMenuScreen() {
   const period = useCurrentPeriod();
   const {wallpaperKey, cardLinkedAt, cardNumberMasked} = useBook().profile;
   const {language, appearance} = useAppSelector(state => state.preferences);
+  const names = useHouseholdNames();
   const photo = useWallpaperPhoto();
   const overall = useBudgets(period).data?.find(
     budget => budget.categoryId === null,
@@ -69,6 +71,12 @@ export function SettingsMenuScreen() {
           title={t('settings.recurring.title')}
           note={t('settings.recurring.note')}
           onPress={() => navigate('Recurring')}
+        />
+        <GroupRow
+          icon="people-outline"
+          title={t('household.title')}
+          note={names || t('household.note')}
+          onPress={() => navigate('Household')}
         />
       </RowGroup>
       <RowGroup title={t('settings.groups.look')}>

@@ -36,7 +36,7 @@ export function WallpaperScreen() {
   );
 
   return (
-    <Screen back title={title} footer={footer}>
+    <Screen back book={false} title={title} footer={footer}>
       <AppText tone="muted">{t('settings.wallpaper.intro')}</AppText>
       <View
         role="radiogroup"

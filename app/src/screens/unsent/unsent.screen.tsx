@@ -12,6 +12,7 @@ import {useUnsent} from '../../hooks/use-unsent';
 import {keyOf, type Operation} from '../../sync/outbox/operation';
 import {ChangeRow} from './components/change-row';
 import {FailedChange} from './components/failed-change';
+import {OtherBookNotice} from './components/other-book-notice';
 import {SettleButtons} from './components/settle-buttons';
 
 /** A restore can leave thousands, which are dealt with together. */
@@ -47,12 +48,14 @@ function Changes({
   );
 }
 
-/** Everything that has yet to reach the server, whatever its kind or month. */
+/** Everything of the open book that has yet to reach the server, whatever its kind or month. */
 export function UnsentScreen() {
   const {t} = useTranslation();
   const online = useOnline();
-  const {count, failed, offered, queued} = useUnsent();
-  const sending = useMutation({mutationFn: useSync().sendAll});
+  const {book, sendAll} = useSync();
+  const {count} = useUnsent();
+  const {failed, offered, queued} = useUnsent(book.key);
+  const sending = useMutation({mutationFn: sendAll});
   const sendNow = {
     label: t('unsent.sendNow'),
     busy: sending.isPending,
@@ -60,6 +63,7 @@ export function UnsentScreen() {
   };
   return (
     <Screen back title={t('unsent.title')}>
+      <OtherBookNotice />
       {offered.length > 0 && (
         <View className="gap-3">
           <Notice

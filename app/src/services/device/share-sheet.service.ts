@@ -26,4 +26,8 @@ export const shareSheet: ShareSheet = {
     });
     return success;
   },
+
+  async shareText(message) {
+    await Share.open({message, failOnCancel: false});
+  },
 };

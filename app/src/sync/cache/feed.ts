@@ -36,7 +36,9 @@ export function createFeed(parts: FeedParts) {
     if (entries.length + deleted.length > 0) {
       void queryClient.invalidateQueries({queryKey: ['search', bookKey]});
     }
-    for (const [key] of queryClient.getQueriesData({queryKey: ['entry', bookKey]})) {
+    for (const [key] of queryClient.getQueriesData({
+      queryKey: ['entry', bookKey],
+    })) {
       const isIt = ({id}: {id: string}) => id === key.at(-1);
       queryClient.setQueryData(
         key,

@@ -139,7 +139,9 @@ export function createEntryActions(parts: ActionParts) {
     /** Adding the same id again makes no second entry. */
     async add({id, photoName, corrections, replaces, ...addition}: Addition) {
       const content = paidBy(
- entryContentSchema.parse(addition.content), authorId && (addition.content.payerId ?? authorId));
+        entryContentSchema.parse(addition.content),
+        authorId && (addition.content.payerId ?? authorId),
+      );
       let earlier: BookEntry | undefined;
       await store(id, operation => {
         earlier = operation ? entryOf(operation) : cache.peekEntry(id);

@@ -45,7 +45,9 @@ export function createEntrySender(parts: SendingParts) {
     step: (now: EntryOperation, known: Category[]) => EntryOperation,
   ) {
     const known = await categories();
-    await outbox.update<EntryOperation>(id, now => now?.book === bookKey ? step(now, known) : undefined);
+    await outbox.update<EntryOperation>(id, now =>
+      now?.book === bookKey ? step(now, known) : undefined,
+    );
   }
 
   const fail = ({id, operationId}: EntryOperation, failure: ErrorBody) =>
@@ -100,7 +102,8 @@ export function createEntrySender(parts: SendingParts) {
   }
 
   async function create(sent: EntryOperation) {
-    const {id, authorId, corrections, operationId, recurringId, registeredAt} = sent;
+    const {id, authorId, corrections, operationId, recurringId, registeredAt} =
+      sent;
     const photo = sent.photoName ? photos.uploadOf(id) : null;
     const baseVersion = sent.version ?? FIRST_VERSION;
     const {entry, points} = await api.addEntry({
@@ -110,7 +113,13 @@ export function createEntrySender(parts: SendingParts) {
       receiptImageKey: photo?.key ?? sent.receiptImageKey,
       imageHash: photo?.imageHash ?? null,
       ...(sent.restoring && {
-        restored: {operationId, authorId, baseVersion, recurringId, registeredAt},
+        restored: {
+          operationId,
+          authorId,
+          baseVersion,
+          recurringId,
+          registeredAt,
+        },
       }),
     });
     if (points) {

@@ -44,7 +44,8 @@ export function createHouseholdActions(books: Books, memberId: string) {
     /** From the book on show to the other. */
     async moveEntry(id: string, categoryIds?: EntryMove['categoryIds']) {
       const {book, household} = books.get();
-      const toBookId = household && book === books.own ? household.id : memberId;
+      const toBookId =
+        household && book === books.own ? household.id : memberId;
       await book.api
         .moveEntry(id, {operationId: uuid(), toBookId, categoryIds})
         .catch(ignoring('entry_moved'));

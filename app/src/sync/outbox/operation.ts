@@ -40,7 +40,10 @@ export interface Edit<Value> {
 export interface EntryOperation
   extends
     Edit<EntryContent>,
-    Pick<Entry, 'authorId' | 'registeredAt' | 'recurringId' | 'receiptImageKey'> {
+    Pick<
+      Entry,
+      'authorId' | 'registeredAt' | 'recurringId' | 'receiptImageKey'
+    > {
   kind: 'entry';
   /** The version of `base`. Null until the entry has reached the server. */
   version: number | null;

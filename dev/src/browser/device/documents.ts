@@ -1,5 +1,4 @@
 import type {Documents} from '@tsumoreshi/app/src/services/device/documents';
-import type {ShareSheet} from '@tsumoreshi/app/src/services/device/share-sheet';
 import {chooseFiles} from './choose-files';
 
 export const documents: Documents = {
@@ -12,15 +11,5 @@ export const documents: Documents = {
         read: async () => new Uint8Array(await file.arrayBuffer()),
       }
     );
-  },
-};
-
-export const shareSheet: ShareSheet = {
-  async shareCsv(fileName, text) {
-    Object.assign(document.createElement('a'), {
-      href: URL.createObjectURL(new Blob([text], {type: 'text/csv'})),
-      download: fileName,
-    }).click();
-    return true;
   },
 };

@@ -1,7 +1,8 @@
 import type {Files} from '@tsumoreshi/app/src/services/device/files';
 import * as idb from 'idb-keyval';
+import {onThisPhone} from './this-phone';
 
-const store = idb.createStore('preview-files', 'files');
+const store = idb.createStore(onThisPhone('preview-files'), 'files');
 // One address a file, so that an image that asks again is not loaded again.
 const addresses = new Map<string, string>();
 

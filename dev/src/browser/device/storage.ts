@@ -2,8 +2,10 @@ import type {Keychain} from '@tsumoreshi/app/src/services/device/keychain';
 import type {Storage} from '@tsumoreshi/app/src/services/device/storage';
 import * as idb from 'idb-keyval';
 import {KEYCHAIN_KEY, STORAGE} from '../stored-state';
+import {onThisPhone} from './this-phone';
 
-const store = idb.createStore(STORAGE.database, STORAGE.store);
+const store = idb.createStore(onThisPhone(STORAGE.database), STORAGE.store);
+const keychainKey = onThisPhone(KEYCHAIN_KEY);
 
 export const storage: Storage = {
   getItem: async key => (await idb.get<string>(key, store)) ?? null,
@@ -19,7 +21,7 @@ export const storage: Storage = {
 };
 
 export const keychain: Keychain = {
-  read: async () => localStorage.getItem(KEYCHAIN_KEY),
-  write: async secret => localStorage.setItem(KEYCHAIN_KEY, secret),
-  clear: async () => localStorage.removeItem(KEYCHAIN_KEY),
+  read: async () => localStorage.getItem(keychainKey),
+  write: async secret => localStorage.setItem(keychainKey, secret),
+  clear: async () => localStorage.removeItem(keychainKey),
 };

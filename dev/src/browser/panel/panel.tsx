@@ -5,6 +5,7 @@ import {FirstSteps} from './first-steps';
 import {Mailbox} from './mailbox';
 import {SampleBook} from './sample-book';
 import {SampleBarcodes, SampleReceipts} from './samples';
+import {SecondPhone} from './second-phone';
 import {CameraState, NetworkMode, Today} from './surroundings';
 import {TestCards} from './test-cards';
 
@@ -53,7 +54,7 @@ export function Panel() {
         </p>
       )}
       {state && (
-        <div className="grid grid-cols-1 gap-3 xl:grid-cols-2">
+        <div className="grid grid-cols-[repeat(auto-fit,minmax(min(100%,380px),1fr))] gap-3">
           <div className="flex flex-col gap-3">
             <FirstSteps />
             <Mailbox mails={state.mails} />
@@ -66,6 +67,7 @@ export function Panel() {
             <Today />
             <NetworkMode />
             <CameraState />
+            <SecondPhone />
           </div>
         </div>
       )}

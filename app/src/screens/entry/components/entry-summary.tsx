@@ -11,6 +11,7 @@ import {UnsentBadge} from '../../../components/unsent-badge';
 import {useBook} from '../../../context/book.context';
 import {useDateText} from '../../../hooks/use-date-text';
 import type {BookEntry} from '../../../models/book-entry';
+import {PeopleBadges} from '../../household/components/people-badges';
 import {hasPhoto, PhotoThumbnail} from '../photo/photo-thumbnail';
 
 // The most that fits beside the photo on a small phone at full size.
@@ -64,6 +65,7 @@ export function EntrySummary({entry}: {entry: BookEntry}) {
                 label={t(`common.payments.${entry.payment}`)}
               />
             )}
+            <PeopleBadges entry={entry} />
             <CountingBadge counting={entry.counting} />
             {status !== 'registered' && <UnsentBadge status={status} />}
           </View>

@@ -12,6 +12,7 @@ import {Button} from '../../../components/button';
 import {DateField} from '../../../components/date-field';
 import {DiscardGuard} from '../../../components/discard-guard';
 import {ErrorNotice, Notice} from '../../../components/notice';
+import {PayerField} from '../../../components/payer-field';
 import {Screen} from '../../../components/screen';
 import {Segments} from '../../../components/segments';
 import {FormField} from '../../../components/text-field';
@@ -65,6 +66,7 @@ export function ManualForm({
     <Screen
       back
       title={title}
+      book={onAdding && {isDestination: true, carry: form.carry}}
       scrolls={false}
       footer={
         <>
@@ -176,6 +178,11 @@ export function ManualForm({
                   onCounting={field.onChange}
                 />
               )}
+            />
+            <PayerField
+              kind={kind}
+              value={form.payerId}
+              onChange={form.choosePayer}
             />
           </>
         }

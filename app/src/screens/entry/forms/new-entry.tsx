@@ -3,6 +3,7 @@ import {formatYen} from '@tsumoreshi/core/money';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
+import {useSync} from '../../../context/sync.context';
 import {useToast} from '../../../context/toast.context';
 import {useEntryActions} from '../../../hooks/use-entry-actions';
 import {useAppNavigation} from '../../../navigations/stack';
@@ -10,7 +11,7 @@ import {ManualForm} from './manual-form';
 import type {ManualStart} from './use-manual-form';
 import {useSaving} from './use-saving';
 
-type Filling = Omit<ManualStart, 'entryId'>;
+type Filling = Omit<ManualStart, 'entryId' | 'payerId'>;
 
 interface FormProps {
   title: string;
@@ -57,12 +58,13 @@ export function NewEntry({
   title: string;
   first: () => Filling;
 }) {
+  const {memberId} = useSync();
   const [start, setStart] = useState(() => ({...first(), entryId: uuid()}));
   return (
     <OneEntry
       key={start.entryId}
       title={title}
-      start={start}
+      start={{...start, payerId: memberId}}
       onAnother={next => setStart({...next, entryId: uuid()})}
     />
   );

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {DateField} from '../../../components/date-field';
 import {Notice} from '../../../components/notice';
+import {PayerField} from '../../../components/payer-field';
 import {RowGroup} from '../../../components/row-group';
 import {SwitchRow} from '../../../components/switch-row';
 import {TextField} from '../../../components/text-field';
@@ -149,6 +150,11 @@ export function ReceiptForm({
             counting={fields.counting ?? 'ordinary'}
             onPayment={payment => onChange(() => ({payment}))}
             onCounting={counting => onChange(() => ({counting}))}
+          />
+          <PayerField
+            kind="expense"
+            value={fields.payerId}
+            onChange={payerId => onChange(() => ({payerId}))}
           />
           {!openedAsRefund && refundSwitch}
         </>

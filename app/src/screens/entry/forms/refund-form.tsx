@@ -97,6 +97,7 @@ export function RefundForm({purchase}: {purchase: BookEntry}) {
   return (
     <Screen
       back
+      book={{isDestination: true}}
       title={t('entry.refund.title')}
       scrolls={false}
       footer={

@@ -1,6 +1,7 @@
 import type {EntryContent} from '@tsumoreshi/core/api/entries';
 import type {Payment} from '@tsumoreshi/core/api/fields';
 import type {Line} from '@tsumoreshi/core/api/lines';
+import {paidBy} from '@tsumoreshi/core/book/payers';
 import {typedYen} from '@tsumoreshi/core/editing/amount-keys';
 import {fileUnder, linesYen, reopenLines} from '@tsumoreshi/core/editing/lines';
 import {
@@ -17,6 +18,7 @@ import {useBook} from '../../../context/book.context';
 import {useLanguage} from '../../../context/language.context';
 import {useSchemaForm} from '../../../hooks/use-schema-form';
 import {useTwins} from '../../../hooks/use-twins';
+import {withIds} from '../../../sync/outbox/replace-ids';
 import type {LineEditorRef} from '../lines/line-editor';
 import {contentErrors} from './content-errors';
 import {useSuggestions} from './use-suggestions';
@@ -27,6 +29,7 @@ export interface ManualStart {
   entryId: string;
   typed: TypedEntry;
   items: readonly Line[];
+  payerId: string | undefined;
 }
 
 /** A manual entry's fields and items, and how each follows the other. */
@@ -46,6 +49,7 @@ export function useManualForm(
   });
   const [openedLines] = useState(() => reopenLines(start.items));
   const [typedLines, setLines] = useState(openedLines);
+  const [payerId, choosePayer] = useState(start.payerId);
 
   // The shop's habit stands in for whatever the member has not chosen.
   const {habit, ...suggestions} = useSuggestions(
@@ -101,6 +105,8 @@ export function useManualForm(
     suggestions,
     twin,
     payment,
+    payerId,
+    choosePayer,
     editor,
     type,
     kind,
@@ -114,7 +120,10 @@ export function useManualForm(
       (leastYen.current > 0 && itemsYen > leastYen.current)
         ? itemsYen
         : null,
-    unsaved: formState.isDirty || typedLines !== openedLines,
+    unsaved:
+      formState.isDirty ||
+      typedLines !== openedLines ||
+      payerId !== start.payerId,
     error: formState.errors.root?.message,
 
     noteTyped(text: string) {
@@ -126,6 +135,12 @@ export function useManualForm(
       setLines(now =>
         fileUnder(now, id, line => line.categoryId === category.id),
       );
+    },
+
+    /** Into the member's other book. */
+    carry(categoryIds: Map<string, string>) {
+      setValue('categoryId', withIds(getValues('categoryId'), categoryIds));
+      setLines(now => withIds(now, categoryIds));
     },
 
     choosePayment(way: Payment | null) {
@@ -162,7 +177,9 @@ export function useManualForm(
           {entryId: start.entryId, language},
         );
         const [message] = Object.values(contentErrors(content, t));
-        return message ? setError('root', {message}) : save(content);
+        return message
+          ? setError('root', {message})
+          : save(paidBy(content, payerId));
       },
       errors => errors.amount && editor.current?.scrollToTop({animated: true}),
     ),

@@ -1,20 +1,17 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText} from '../../../components/app-text';
 import {IconButton} from '../../../components/button';
+import {HeaderTitle, type HeaderProps} from '../../../components/header';
 import {Overlay} from '../../../components/overlay';
 
-type Props = PropsWithChildren<{
-  title: string;
-  /** White icon buttons at the right. */
-  actions?: ReactNode;
-  onClose: () => void;
-}>;
+type Props = PropsWithChildren<
+  Omit<HeaderProps, 'back'> & {onClose: () => void}
+>;
 
 /** The full-screen ground of the camera, the scanner and an enlarged photo. */
-export function BlackPage({title, actions, onClose, children}: Props) {
+export function BlackPage({title, actions, book, onClose, children}: Props) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   return (
@@ -30,14 +27,7 @@ export function BlackPage({title, actions, onClose, children}: Props) {
             label={t('common.close')}
             onPress={onClose}
           />
-          <AppText
-            role="heading"
-            variant="heading"
-            tone="white"
-            maxFontSizeMultiplier={1.3}
-            className="flex-1 tracking-[0.6px]">
-            {title}
-          </AppText>
+          <HeaderTitle title={title} book={book} />
           {actions}
         </View>
         {children}

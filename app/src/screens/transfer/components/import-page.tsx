@@ -4,5 +4,12 @@ import {Screen} from '../../../components/screen';
 
 export function ImportPage(page: PropsWithChildren<{footer?: ReactNode}>) {
   const {t} = useTranslation();
-  return <Screen back title={t('transfer.import.title')} {...page} />;
+  return (
+    <Screen
+      back
+      book={{isDestination: true}}
+      title={t('transfer.import.title')}
+      {...page}
+    />
+  );
 }
