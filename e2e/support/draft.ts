@@ -11,7 +11,7 @@ import type {Member} from './member';
 /** Leaves the draft and photo that reading a ¥1,616 receipt would have left, without the seconds of recognition. */
 export async function leaveDraft(
   page: Page,
-  member: Member,
+  member: Pick<Member, 'id' | 'api'>,
   date: string,
   change: (draft: Draft) => Partial<Draft> = () => ({}),
 ) {

@@ -9,15 +9,17 @@ export async function createMember(stack: Stack, {linked = true} = {}) {
   const {profile, accessToken} = await stack.signIn(email);
   // An access token outlasts any test.
   const current = async () => accessToken;
-  const api = createHttpBackend({baseUrl: stack.url}).forMember({
-    current,
-    renew: current,
-  });
+  const apiOf = (bookId?: string) =>
+    createHttpBackend({baseUrl: stack.url}).forMember(
+      {current, renew: current},
+      bookId,
+    );
+  const api = apiOf();
   const cardNumber = newTestCard();
   if (linked) {
     await api.linkCard(cardNumber, 'en');
   }
-  return {id: profile.id, email, cardNumber, api};
+  return {id: profile.id, email, cardNumber, api, apiOf};
 }
 
 export type Member = Awaited<ReturnType<typeof createMember>>;

@@ -12,6 +12,8 @@ import {
 import type {Preview} from '@tsumoreshi/dev/src/preview/start-preview';
 import type {Member} from './member';
 
+type Account = Pick<Member, 'id' | 'email'>;
+
 /** The app's page, and the world around it that the dev panel would set. */
 export class Phone {
   constructor(
@@ -20,7 +22,7 @@ export class Phone {
   ) {}
 
   /** Starts the app: signed in as that member, or else as it was left. */
-  async open(member?: Member) {
+  async open(member?: Account) {
     if (member) {
       await this.keepSession(member);
     }
@@ -115,7 +117,7 @@ export class Phone {
   }
 
   /** Leaves what an earlier sign-in would have left. It is a session of its own, so `member.api` outlives a sign-out. */
-  private async keepSession({id, email}: Member) {
+  private async keepSession({id, email}: Account) {
     await this.goToBlankPage();
     const keychain = {
       read: async () => null,

@@ -21,10 +21,21 @@ const VIEWS = [
   {periodsBack: 1, presses: inEachLanguage(({history}) => [history.earlier])},
 ];
 
-async function totalsOnServer({api, today}: Walker, periodsBack: number) {
-  const {monthStartDay} = await api().readProfile();
-  const {entries} = await api().listEntries(
-    shiftPeriod(periodContaining(today(), monthStartDay), -periodsBack),
+const HOUSEHOLD_IS_OPEN = inEachLanguage(({household: {books, switching}}) =>
+  switching.label.replace('{{book}}', books.household),
+);
+
+/** For the book that the header names. */
+const openBookApi = async ({api, householdApi, look}: Walker) =>
+  (await look()).some(({name}) => HOUSEHOLD_IS_OPEN.includes(name))
+    ? householdApi()
+    : api();
+
+async function totalsOnServer(walker: Walker, periodsBack: number) {
+  const api = await openBookApi(walker);
+  const {monthStartDay} = (await api.readChanges()).book;
+  const {entries} = await api.listEntries(
+    shiftPeriod(periodContaining(walker.today(), monthStartDay), -periodsBack),
   );
   const {expenseYen, incomeYen} = totalsOf(entries);
   return {spending: formatYen(expenseYen), income: formatYen(incomeYen)};

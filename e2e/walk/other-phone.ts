@@ -22,7 +22,7 @@ export async function changeElsewhere(
     'sets the budget': () =>
       api.setBudget({categoryId: null, amountYen: totalYen * 10}),
     'moves the month start': () =>
-      api.changeProfile({monthStartDay: random.whole(1, 28)}),
+      api.changeBook({monthStartDay: random.whole(1, 28)}),
     ...(entry && {
       'deletes an entry': () => api.deleteEntry(entry.id),
       'moves an entry': () =>

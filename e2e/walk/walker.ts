@@ -1,5 +1,6 @@
 import type {FileChooser, Page, Request} from '@playwright/test';
 import {addDays, monthOf, type Day} from '@tsumoreshi/core/dates';
+import {householdOf} from '@tsumoreshi/dev/src/contract/test/sharing';
 import {zaimMonth} from '@tsumoreshi/dev/src/csv-files/invented-books';
 import {asUtf8} from '@tsumoreshi/dev/src/csv-files/saving';
 import {zaimFile} from '@tsumoreshi/dev/src/csv-files/zaim-file';
@@ -64,6 +65,10 @@ export async function startWalker(start: Start) {
         : {name: 'zaim.csv', mimeType: 'text/csv', buffer},
     );
   }
+
+  /** For the member's own book, until the walk has started a household. */
+  const householdApi = async () =>
+    member.apiOf((await householdOf(member))?.id);
 
   async function launch(signingIn?: Member) {
     await phone.open(signingIn);
@@ -141,7 +146,7 @@ export async function startWalker(start: Start) {
     [
       0.03,
       async () =>
-        `the other phone ${await changeElsewhere(member.api, random, today)}`,
+        `the other phone ${await changeElsewhere(await householdApi(), random, today)}`,
     ],
     [
       0.02,
@@ -182,6 +187,7 @@ export async function startWalker(start: Start) {
     touch,
     setOffline,
     api: () => member.api,
+    householdApi,
     today: () => today,
     async step() {
       const [, event] = events.find(([share]) => random.chance(share)) ?? [];

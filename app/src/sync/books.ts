@@ -36,8 +36,12 @@ export interface BooksState {
 /** Takes a form along to that book. It gets each category's counterpart there. */
 export type Carry = (categoryIds: Map<string, string>, bookKey: string) => void;
 
-const CHOICE = 'open-book';
-const ENDING = 'household-ending';
+/** What outlasts a restart. */
+interface Stored extends Pick<BooksState, 'ending'> {
+  bookKey: string;
+}
+
+const STORED = 'open-book';
 
 export type Books = ReturnType<typeof openBooks>;
 
@@ -94,15 +98,14 @@ export function openBooks(parts: BooksParts) {
   }
 
   async function load() {
-    const [choice, ending] = await Promise.all([
-      store.read<string>(CHOICE),
-      store.read<Ending>(ENDING),
+    const [stored] = await Promise.all([
+      store.read<Stored>(STORED),
       readHousehold(),
     ]);
-    const chosen = find(choice?.data ?? OWN_BOOK);
+    const chosen = find(stored?.data.bookKey ?? OWN_BOOK);
     set({
       book: chosen && (await chosen.cache.records()) ? chosen : own,
-      ending: ending?.data ?? null,
+      ending: stored?.data.ending ?? null,
     });
   }
 
@@ -111,9 +114,12 @@ export function openBooks(parts: BooksParts) {
     .catch(() => {})
     .then(() => set({isLoaded: true}));
 
-  async function noteEnding(ending: Ending | null) {
-    await store.write({[ENDING]: ending});
-    set({ending});
+  function setAndStore(change: Partial<BooksState>) {
+    set(change);
+    const {book, ending} = state.get();
+    return store.write({
+      [STORED]: {bookKey: book.key, ending} satisfies Stored,
+    });
   }
 
   /** Only a fresh answer may clear anything: the cache can be older than the outbox. */
@@ -125,7 +131,7 @@ export function openBooks(parts: BooksParts) {
       isOpen: key => find(key) !== undefined,
       searchesStorage: mayHaveEndedCache,
       // A clearing that was cut short has less to tell the second time.
-      tell: ending => noteEnding(state.get().ending ?? ending),
+      tell: ending => setAndStore({ending: state.get().ending ?? ending}),
     });
     mayHaveEndedCache = false;
   }
@@ -179,15 +185,11 @@ export function openBooks(parts: BooksParts) {
       );
       if (find(book.key) === book && state.get().book !== book) {
         carry?.(ids, book.key);
-        set({book});
-        await store.write({[CHOICE]: book.key}).catch(() => {});
+        await setAndStore({book}).catch(() => {});
       }
     },
 
-    dismissEnding() {
-      set({ending: null});
-      noteEnding(null).catch(() => {});
-    },
+    dismissEnding: () => void setAndStore({ending: null}).catch(() => {}),
 
     /** Work for a book that the member is out of is moved or dropped by the own book's next pull. */
     async deliver(operation: Operation): Promise<void> {

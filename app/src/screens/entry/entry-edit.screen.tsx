@@ -50,6 +50,7 @@ function EntryForm({opened, current}: {opened: BookEntry; current: BookEntry}) {
         entryId: opened.id,
         typed: typedEntryOf(opened),
         items: itemsOf(opened),
+        payerId: opened.payerId,
       }}
     />
   );

@@ -5,17 +5,18 @@ import {dequal} from 'dequal/lite';
 import {useTranslation} from 'react-i18next';
 import {useBook} from '../../context/book.context';
 import {useDateText} from '../../hooks/use-date-text';
+import {usePeople} from '../../hooks/use-household';
 import {icons} from '../../locales/en/icons';
 import type {SettingValues} from '../../sync/outbox/operation';
 
 const LINES_SHOWN = 6;
 
 /** Every field that two phones can disagree about. */
-type Fields = Required<Omit<EntryContent, 'source' | 'payerId'>> &
+type Fields = Required<Omit<EntryContent, 'source'>> &
   SettingValues['category'] &
   Pick<SettingValues['budget'], 'amountYen'> &
   SettingValues['book'] &
-  Omit<SettingValues['recurring'], 'amountYen' | 'categoryId' | 'payerId'>;
+  Omit<SettingValues['recurring'], 'amountYen' | 'categoryId'>;
 
 type Texts = {
   [Field in keyof Fields]: [
@@ -34,6 +35,7 @@ export function useFieldTexts(
   const {t} = useTranslation();
   const {categoryOf} = useBook();
   const dateText = useDateText();
+  const people = usePeople();
   const asIs = (text: string | null) => text;
   const yesOrNo = (on: boolean) =>
     t(on ? 'unsent.fields.yes' : 'unsent.fields.no');
@@ -88,6 +90,10 @@ export function useFieldTexts(
     memo: [t('common.memo'), asIs],
     refund: [t('common.refund'), yesOrNo],
     payment: [t('common.payment'), way => way && t(`common.payments.${way}`)],
+    payerId: [
+      t(`household.payer.${version.kind ?? 'expense'}`),
+      payerId => people.find(({id}) => id === payerId)?.name ?? null,
+    ],
     counting: [t('common.counting'), way => t(`common.countings.${way}`)],
     lines: [t('entry.lines.title'), linesText],
     medical: [t('medical.title'), medicalText],

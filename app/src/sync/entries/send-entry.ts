@@ -7,6 +7,7 @@ import {
   isFinalRefusal,
   isRefusal,
   nullIfGone,
+  nullIfGoneOrMoved,
 } from '../../middleware/backend-errors';
 import type {BookEntry} from '../../models/book-entry';
 import type {MemberApi} from '../../services/backend';
@@ -146,8 +147,17 @@ export function createEntrySender(parts: SendingParts) {
     await advance(sent.id, sent.deleting ? deletedElsewhere : ended);
   }
 
-  /** The entry that the member wants to keep is out of their reach, and holds its id. */
+  /** Another book holds the entry's id. If this book has never heard of it, a restore has only undone its move. */
   async function sendAsCopy(sent: EntryOperation) {
+    const wasHere = await api
+      .readEntry(sent.id)
+      .catch(
+        (error: unknown) =>
+          isRefusal(error, 'entry_deleted') || nullIfGoneOrMoved(error),
+      );
+    if (!wasHere) {
+      return advance(sent.id, ended);
+    }
     const id = uuidFrom(sent.operationId, sent.id);
     await outbox.update<EntryOperation>(id, now => now ?? {...sent, id});
     await outbox.remove([sent]);

@@ -20,6 +20,7 @@ export function createHouseholdActions(books: Books, memberId: string) {
     await books.refresh();
     const {householdBook} = books.get();
     if (householdBook) {
+      books.dismissEnding();
       await books.show(householdBook);
       void householdBook.prefetch();
     }

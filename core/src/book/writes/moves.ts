@@ -47,6 +47,21 @@ export const unmatchedCategories = (
       !counterpartOf(category, to, chosen),
   );
 
+/** For each category's id, that of its counterpart in the other book, or else of Uncategorised there. */
+export const counterpartIds = (
+  from: Categories,
+  to: Categories,
+): Map<string, string> =>
+  new Map(
+    from.map(category => [
+      category.id,
+      (
+        counterpartOf(category, to, undefined) ??
+        uncategorisedOf(to, category.kind)
+      ).id,
+    ]),
+  );
+
 /** The entry with the other book's categories. One with no counterpart becomes Uncategorised. */
 export function withCounterparts<Content extends EntryContent>(
   entry: Content,

@@ -42,7 +42,10 @@ export function createPhone(server) {
         },
       });
       await phone.session.restore();
-      await phone.client?.outbox.load();
+      await Promise.all([
+        phone.client?.outbox.load(),
+        phone.client?.books.loaded,
+      ]);
     },
 
     async signIn(email) {
@@ -76,8 +79,8 @@ export function createPhone(server) {
 
     /** As pulling a screen down does. */
     async refresh(period = BOTH_MONTHS) {
-      const {book, queryClient} = phone.client;
-      await book.refresh().catch(() => {});
+      const {book, books, queryClient} = phone.client;
+      await books.refresh().catch(() => {});
       await Promise.all(
         monthsCovering(period).map(month =>
           queryClient.prefetchQuery({
@@ -128,8 +131,9 @@ export function createPhone(server) {
 
     /** Sends again, or discards, everything that waits for the member. */
     async settle(way) {
-      const {book, sendAll} = phone.client;
+      const {books, sendAll} = phone.client;
       for (const operation of phone.unsent().filter(awaitsMember)) {
+        const book = books.find(operation.book);
         await book[operation.kind === 'entry' ? 'entries' : 'settings'][way](
           operation,
         );

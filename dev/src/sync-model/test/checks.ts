@@ -8,6 +8,12 @@ export const MARKED_FIELDS = ['memo', 'storeName'];
 export const marksOf = (entry, fields = MARKED_FIELDS) =>
   fields.flatMap(field => entry?.[field]?.split(' ') ?? []);
 
+export const revisionsOf = entries =>
+  entries
+    .map(({id, revision}) => `${id} ${revision}`)
+    .sort()
+    .join();
+
 /** At any moment, a phone shows what it last confirmed for each entry that only it has touched. */
 export async function checkOwnWork({promises}, phone) {
   const {book, memberId, queryClient} = phone.client;
@@ -137,17 +143,12 @@ export async function checkSettled(run, member) {
     'The day was not paid exactly once',
   );
 
-  const versions = list =>
-    list
-      .map(({id, revision}) => `${id} ${revision}`)
-      .sort()
-      .join();
   for (const phone of run.phones) {
     await phone.refresh();
     const isSent = ({id}) => !phone.unsent().some(one => one.id === id);
     assert.equal(
-      versions((await phone.shown()).filter(isSent)),
-      versions(entries.filter(isSent)),
+      revisionsOf((await phone.shown()).filter(isSent)),
+      revisionsOf(entries.filter(isSent)),
       'A phone and the server differ',
     );
   }

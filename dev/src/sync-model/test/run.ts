@@ -15,17 +15,17 @@ const RESTORE_EVERY = 5;
 function createRun(server, seed, tally, bounds) {
   const chance = createChance(seed);
   const network = createBadNetwork(chance);
+  const newPhone = () => createBadPhone(server, network, chance, bounds);
   let marks = 0;
   return {
+    seed,
     server,
     chance,
     network,
     tally,
     emails: [`${uuid()}@example.com`, `${uuid()}@example.com`],
-    phones: [
-      createBadPhone(server, network, chance, bounds),
-      createBadPhone(server, network, chance, bounds),
-    ],
+    phones: [newPhone(), newPhone()],
+    newPhone,
     /** For each entry, what its member has been told. */
     promises: new Map(),
     /** The same for each setting. */
@@ -48,6 +48,9 @@ function createRun(server, seed, tally, bounds) {
   };
 }
 
+/** One time in three, the next step begins among this one's storage calls. */
+export const pause = run => run.chance.oneIn(3) || run.server.idle();
+
 async function takeStep(run) {
   const phone = run.chance.oneOf([...run.phones, run.phones[0]]);
   const name = run.chance.weighted(STEP_WEIGHTS);
@@ -56,16 +59,12 @@ async function takeStep(run) {
     PHONE_STEPS[name] ??
     (phone.client ? MEMBER_STEPS[name] : PHONE_STEPS.changeMember);
   await step(run, phone);
-  // Otherwise the next step begins among this one's storage calls.
-  if (!run.chance.oneIn(3)) {
-    await run.server.idle();
-  }
+  await pause(run);
 }
 
-async function play(run, steps, backUpAt) {
-  const {server} = run;
+export async function enrolMembers({emails, server}) {
   const members = [];
-  for (const email of run.emails) {
+  for (const email of emails) {
     const member = await openBareSession(
       server.backend,
       await server.authorise(email),
@@ -73,6 +72,23 @@ async function play(run, steps, backUpAt) {
     await member.api.linkCard(newTestCard(), 'en');
     members.push({...member, email});
   }
+  return members;
+}
+
+export async function endFaults(run) {
+  for (const phone of run.phones) {
+    Object.assign(phone, {failingWrites: 0, writesLeft: Infinity});
+    phone.network.setOnline(true);
+  }
+  run.network.mend();
+  await run.server.idle();
+}
+
+/** Two members share two phones, each with a book of their own. */
+export async function playOwnBooks(run, steps) {
+  const {chance, seed, server} = run;
+  const backUpAt = seed % RESTORE_EVERY === 0 && chance.below(steps);
+  const members = await enrolMembers(run);
   let restore;
   for (let step = 0; step < steps; step++) {
     if (step === backUpAt) {
@@ -81,12 +97,7 @@ async function play(run, steps, backUpAt) {
     }
     await takeStep(run);
   }
-  for (const phone of run.phones) {
-    Object.assign(phone, {failingWrites: 0, writesLeft: Infinity});
-    phone.network.setOnline(true);
-  }
-  run.network.mend();
-  await server.idle();
+  await endFaults(run);
   for (const phone of run.phones) {
     await phone.revive();
     await (phone.client && checkOwnWork(run, phone));
@@ -98,14 +109,12 @@ async function play(run, steps, backUpAt) {
   await (restore && checkRestore(run, members.at(-1), restore));
 }
 
-/** Two members share two phones through every kind of fault. Throws if a promise made to either is broken. */
-export async function runModel(server, seed, steps, tally) {
+/** Plays one run through every kind of fault. Throws if a promise made to a member is broken. */
+export async function runModel(server, seed, play, tally) {
   const bounds = createBounds();
   const run = createRun(server, seed, tally, bounds);
   try {
-    await bounds.within(() =>
-      play(run, steps, seed % RESTORE_EVERY === 0 && run.chance.below(steps)),
-    );
+    await bounds.within(() => play(run));
   } catch (cause) {
     throw new Error(`Seed ${seed}: ${cause.message}`, {cause});
   } finally {

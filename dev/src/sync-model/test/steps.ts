@@ -10,7 +10,11 @@ const TOMORROW = '2027-03-11';
 const anyDate = chance => (chance.oneIn(8) ? TOMORROW : chance.oneOf(DATES));
 
 /** An entry on this phone's screen that it has not been told is deleted. Recent ones come up more often. */
-async function anyEntry({chance, promises}, phone, isWanted = () => true) {
+export async function anyEntry(
+  {chance, promises},
+  phone,
+  isWanted = () => true,
+) {
   let shown = [];
   await phone.attempt(async () => (shown = await phone.shown()));
   const known = [...promises.keys()].flatMap(
