@@ -51,7 +51,7 @@ export function createCachedValues(
       const value =
         (inMemory.get(name) as Value | undefined) ??
         (await store.read<Value>(prefix + name))?.data;
-      if (value?.[field] === undefined) {
+      if (closed || value?.[field] === undefined) {
         return undefined;
       }
       if (isQueried(name) && client.getQueryData(keyOf(name)) === undefined) {

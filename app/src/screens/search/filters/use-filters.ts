@@ -2,10 +2,12 @@ import type {SearchFilters} from '@tsumoreshi/core/api/search';
 import {formatYen} from '@tsumoreshi/core/money';
 import {useTranslation} from 'react-i18next';
 import {useBook} from '../../../context/book.context';
+import {usePeople} from '../../../hooks/use-household';
 import {AmountModal} from './amount.modal';
 import {CategoryModal} from './category.modal';
 import {DatesModal, useNamedRanges} from './dates.modal';
 import type {Filter} from './filter';
+import {PayerModal} from './payer.modal';
 import {PaymentModal, usePaymentChoices} from './payment.modal';
 
 /** Every filter that search offers, in the order of their chips. */
@@ -14,6 +16,7 @@ export function useFilters(filters: SearchFilters): Filter[] {
   const {categories} = useBook();
   const namedRanges = useNamedRanges();
   const payments = usePaymentChoices();
+  const people = usePeople();
   const {from, to, categoryId, minYen, maxYen, payment} = filters;
 
   function rangeText<Value>(
@@ -27,6 +30,13 @@ export function useFilters(filters: SearchFilters): Filter[] {
       ? least
       : t('common.dates.range', {from: least, to: most});
   }
+
+  const payer: Filter = {
+    name: t('household.payer.expense'),
+    fields: ['payerId'],
+    text: people.find(({id}) => id === filters.payerId)?.name,
+    Modal: PayerModal,
+  };
 
   return [
     {
@@ -58,5 +68,6 @@ export function useFilters(filters: SearchFilters): Filter[] {
       text: payments.find(({value}) => value === payment)?.label,
       Modal: PaymentModal,
     },
+    ...(people.length > 0 ? [payer] : []),
   ];
 }

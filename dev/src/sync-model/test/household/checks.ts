@@ -57,15 +57,12 @@ export async function checkPhone(run, phone) {
     run.tally('kept');
   }
   if (run.householdId && !household) {
-    const held = JSON.stringify([
-      await phone.storage.getAllKeys(),
-      outbox.list(),
-      queryClient.getQueriesData({}).filter(([, data]) => data),
-    ]);
-    assert.ok(
-      !held.includes(run.householdId),
-      'The household is left on a phone',
-    );
+    const traces = [
+      ...(await phone.storage.getAllKeys()),
+      ...outbox.list(),
+      ...queryClient.getQueriesData({}).filter(([, data]) => data),
+    ].filter(held => JSON.stringify(held).includes(run.householdId));
+    assert.deepEqual(traces, [], 'The household is left on a phone');
   }
   const needed = phone.unsent().map(({photoName}) => photoName);
   assert.ok(
