@@ -7,7 +7,7 @@ import type {FileCategory} from './layout';
 import type {ImportPlan} from './plan';
 
 // The most that each part can take as JSON, so that nothing is serialised just to be measured.
-const ENTRY_BYTES = 360;
+const ENTRY_BYTES = 410;
 const PAIR_BYTES = 140;
 const LINE_BYTES = 400;
 const MEDICAL_BYTES = 200;

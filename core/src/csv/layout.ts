@@ -50,6 +50,8 @@ export interface FileRow extends Pick<
   storeName: string;
   itemName: string;
   memo: string;
+  /** A display name, in a household's export. */
+  payer?: string;
   category: FileCategory;
   /** The book has no second level, so this stands in for a missing item name or memo. */
   subcategory: string;

@@ -88,6 +88,7 @@ function ownLayout(language: Language): Layout<OwnColumn, OwnRow> {
   return {
     format: 'tsumoreshi',
     columns: words.columns,
+    optional: ['payer'],
     unwrap: withoutTextMark,
     bonds: {
       of: row => row.key,
@@ -142,6 +143,7 @@ function ownLayout(language: Language): Layout<OwnColumn, OwnRow> {
         payment: cells.raw('payment')
           ? cells.choice('payment', words.payments)
           : null,
+        payer: cells.text('payer'),
         counting: cells.choice('counting', words.countings, 'ordinary'),
         refund: type === 'refund',
         source: cells.choice('source', words.sources, 'manual'),

@@ -24,6 +24,7 @@ const ja = {
     entryCategory: '記録のカテゴリ',
     source: '記録の入力',
     payment: '支払い方法',
+    payer: '支払った人',
     counting: '集計',
     patient: '医療を受けた人',
     medicalKind: '医療費の区分',
@@ -79,6 +80,7 @@ const en: typeof ja = {
     entryCategory: 'Entry category',
     source: 'Entry source',
     payment: 'Paid by',
+    payer: 'Payer',
     counting: 'Counts as',
     patient: 'Patient',
     medicalKind: 'Medical kind',
@@ -127,6 +129,7 @@ export type OwnColumn = keyof OwnWords['columns'];
 
 const SINCE_FORMAT_2: string[] = [
   'payment',
+  'payer',
   'counting',
   'patient',
   'medicalKind',

@@ -112,7 +112,7 @@ describe('an exported month', () => {
   });
 
   test('may gain a row without an id', async () => {
-    const added = `${file}2026/3/9,支出,,食費,パン,150${','.repeat(23)}`;
+    const added = `${file}2026/3/9,支出,,食費,パン,150${','.repeat(24)}`;
     expect((await planOf(added)).expenseYen).toBe(48_130);
   });
 

@@ -1,5 +1,6 @@
 import type {Category} from '../api/categories';
 import type {EntryContent} from '../api/entries';
+import type {Person} from '../api/households';
 import {bookedAmounts} from '../book/booked-amounts';
 import {categoryName} from '../book/categories';
 import {STARTER_CATEGORIES, type Language} from '../book/starter-categories';
@@ -26,7 +27,13 @@ function medicalCells(
     : {};
 }
 
-function rowsOf(entry: Exported, labels: Labels, words: OwnWords): Row[] {
+function rowsOf(
+  entry: Exported,
+  labels: Labels,
+  words: OwnWords,
+  people: readonly Person[],
+): Row[] {
+  const payer = people.find(({id}) => id === entry.payerId);
   const rowFor = (
     categoryId: string | null,
     yen: number,
@@ -41,6 +48,7 @@ function rowsOf(entry: Exported, labels: Labels, words: OwnWords): Row[] {
     icon: asText(labels.get(categoryId)?.icon),
     source: words.sources[entry.source],
     payment: entry.payment && words.payments[entry.payment],
+    payer: asText(payer?.name),
     counting: words.countings[entry.counting],
     ...medicalCells(entry, lineId, words),
     id: entry.id,
@@ -82,6 +90,7 @@ export function exportRows(
   entries: readonly Exported[],
   categories: readonly Category[],
   language: Language,
+  people: readonly Person[] = [],
 ): string {
   const words = OWN_WORDS[language];
   const labels: Labels = new Map(
@@ -94,7 +103,7 @@ export function exportRows(
     ]),
   );
   return written(
-    entries.flatMap(entry => rowsOf(entry, labels, words)),
+    entries.flatMap(entry => rowsOf(entry, labels, words, people)),
     words,
   );
 }

@@ -8,6 +8,7 @@ import {LIMITS} from '@tsumoreshi/core/limits';
 import {sumOf} from '@tsumoreshi/core/money';
 import type {Period} from '@tsumoreshi/core/periods';
 import type {MemberApi} from '../../services/backend';
+import {readMembership} from './read-membership';
 
 export const WHOLE_BOOK: Period = {from: LIMITS.firstDate, to: LIMITS.lastDate};
 
@@ -28,6 +29,7 @@ export async function exportBook(
   onProgress: (entries: number) => void,
 ): Promise<ExportFile> {
   const categories = await api.listCategories();
+  const {people} = await readMembership(api);
   const header = exportHeader(language);
   const parts = [exportCategories(categories, language)];
   let entries = 0;
@@ -36,7 +38,12 @@ export async function exportBook(
   let cursor: string | undefined;
   do {
     const page = await api.listEntries({...range, cursor});
-    const part = exportRows([...page.entries].reverse(), categories, language);
+    const part = exportRows(
+      [...page.entries].reverse(),
+      categories,
+      language,
+      people,
+    );
     parts.unshift(part);
     entries += page.entries.length;
     rows += sumOf(page.entries, entry => entry.lines.length || 1);

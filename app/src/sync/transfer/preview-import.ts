@@ -11,6 +11,7 @@ import {
 import {describeFile} from '@tsumoreshi/core/csv/describe-file';
 import {isBook} from '@tsumoreshi/core/csv/formats';
 import type {Pause} from '@tsumoreshi/core/csv/pace';
+import {withPayers} from '@tsumoreshi/core/csv/payers';
 import {
   planImport,
   withLetIn,
@@ -27,6 +28,7 @@ import {v4 as uuid} from 'uuid';
 import type {MemberApi} from '../../services/backend';
 import type {PickedDocument} from '../../services/device/documents';
 import {WHOLE_BOOK} from './export-book';
+import {readMembership} from './read-membership';
 
 export interface ImportJob {
   /** An earlier import's, if it was of the same file, so that one undo takes back all that the file brought. */
@@ -108,7 +110,10 @@ export async function previewImport(
 ): Promise<ImportJob> {
   checkFileSize(document.bytes);
   const pause = timedPause(signal);
-  const file = await readBookFile(await document.read(pause), pause);
+  const file = withPayers(
+    await readBookFile(await document.read(pause), pause),
+    await readMembership(api),
+  );
   const plan = await planImport(file, api, pause);
   const {title, fileKey} = await describeFile(file, language, pause);
   const earlier = (await api.listImports()).find(
