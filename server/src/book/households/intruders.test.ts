@@ -62,7 +62,7 @@ test.each([
 );
 
 test("every route about a household's book refuses someone who is removed while it is in flight", async () => {
-  // An upload that no entry has taken is its sender's alone, and is swept.
+  // Their upload is stored, but nobody is told its key and the sweep takes it.
   const rowsOfBooks = async () =>
     (await everyRow(stack)).filter(row => !/^photos .*,f,/.test(row));
   const before = await rowsOfBooks();

@@ -4,11 +4,12 @@ import {Injectable} from '@nestjs/common';
 import {InjectRepository} from '@nestjs/typeorm';
 import {notFound} from '@tsumoreshi/core/api/api-error';
 import type {Upload} from '@tsumoreshi/core/api/media';
-import {LessThan, Not, Repository, type FindOptionsWhere} from 'typeorm';
+import {LessThan, Not, Repository} from 'typeorm';
 import {CronJob} from '../../platform/jobs/job.decorators';
 import {cleanPhoto} from '../../platform/photos/clean-photo';
 import {PhotoFilesService} from '../../platform/photos/photo-files.service';
 import type {BookAccess} from '../book-access';
+import {changeBook} from '../change-book';
 import {removePhotos} from './photo-removals';
 import {Photo} from './photo.entity';
 
@@ -41,7 +42,7 @@ export class MediaService {
     });
     await this.files.write(key, jpeg);
     const {affected} = await this.photos.update({key}, {uploadId});
-    // If the account was deleted meanwhile, its job may have looked for this file too early.
+    // If the account or the book was deleted meanwhile, its job may have looked for this file too early.
     if (!affected) {
       await this.files.remove({keys: [key]});
     }
@@ -70,25 +71,27 @@ export class MediaService {
   }
 
   /** A photo that an entry still shows stays, and goes when that entry does. */
-  async remove({bookId, memberId}: BookAccess, key: string): Promise<void> {
-    if (await this.photos.existsBy({key, bookId: Not(bookId)})) {
-      throw notFound('photo');
-    }
-    await this.removeUnattached({key, bookId, memberId});
+  remove(access: BookAccess, key: string): Promise<void> {
+    const {dataSource} = this.photos.manager;
+    return changeBook(
+      dataSource,
+      access,
+      async ({manager, bookId, memberId}) => {
+        if (await manager.existsBy(Photo, {key, bookId: Not(bookId)})) {
+          throw notFound('photo');
+        }
+        await removePhotos(manager, {key, bookId, memberId, attached: false});
+      },
+    );
   }
 
   @CronJob('sweep_photos', '40 * * * *')
-  sweep(): Promise<void> {
-    return this.removeUnattached({
-      uploadedAt: LessThan(new Date(Date.now() - UNATTACHED_LIFE_MS)),
-    });
-  }
-
-  private async removeUnattached(
-    where: FindOptionsWhere<Photo>,
-  ): Promise<void> {
+  async sweep(): Promise<void> {
     await this.photos.manager.transaction(manager =>
-      removePhotos(manager, {...where, attached: false}),
+      removePhotos(manager, {
+        attached: false,
+        uploadedAt: LessThan(new Date(Date.now() - UNATTACHED_LIFE_MS)),
+      }),
     );
   }
 }
