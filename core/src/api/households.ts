@@ -44,7 +44,7 @@ export const issuedInvitationSchema = invitationSchema.extend({
 });
 
 export const invitationCodeSchema = z.object({
-  code: z.string().max(1_000).overwrite(readInvitationCode).min(1),
+  code: text(1_000).overwrite(readInvitationCode).min(1),
 });
 
 export const invitationPreviewSchema = z.object({
