@@ -78,6 +78,9 @@ test('the session of release 1.0.0 reads all that it read then', async () => {
   expect(
     await sql(stack, 'SELECT member_id, status FROM review_shares'),
   ).toEqual([{member_id: answers.profile.id, status: 'pending'}]);
+  expect(await sql(stack, 'SELECT DISTINCT member_id FROM photos')).toEqual([
+    {member_id: answers.profile.id},
+  ]);
 });
 
 test('search finds its entries by category', async () => {
