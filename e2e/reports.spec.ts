@@ -42,7 +42,9 @@ test('year view', async ({page, phone, member}) => {
   await page.getByRole('checkbox', {name: 'By amount'}).click();
   await expect(legend).toHaveText([/Eating out/, /Food/]);
   await choice(page, 'Paid by').click();
-  await expect(figure('Card, ¥30,000, 82.0%, ¥30,000 more')).toBeVisible();
+  await button(page, 'Card, ¥30,000, 82.0%, ¥30,000 more').click();
+  await expect(buttons(page, /料亭ひさご|あおば市場/)).toHaveText([/¥30,000/]);
+  await button(page, 'Back').click();
 
   await phone.setNetwork('offline');
   await button(page, 'Previous year').click();

@@ -12,6 +12,7 @@ export interface YearPeriod extends Summary {
 }
 
 export interface YearReport<Entry> extends Summary {
+  days: Period;
   entries: Entry[];
   comparison: Comparison<Entry> | null;
   periods: YearPeriod[];
@@ -29,6 +30,7 @@ export function yearReport<Entry extends EntryContent>(
   const comparison = comparisonOf(known, days, today, 'year');
   return {
     ...summaryOf(entries, comparison, 'year'),
+    days,
     entries,
     comparison,
     periods: periodsOfYear(year, monthStartDay).map(period => {

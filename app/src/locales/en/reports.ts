@@ -11,6 +11,7 @@ export const reports = {
     short: 'Not saved on this phone',
     totals: 'Totals need {{months}}, not saved on this phone.',
     comparison: 'Comparisons need {{months}}, not saved on this phone.',
+    ahead: 'Totals leave out {{months}}, not saved on this phone.',
     connect: 'Connect to the internet to see them.',
     and: ', ',
   },

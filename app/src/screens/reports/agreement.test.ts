@@ -1,186 +1,204 @@
-import {entryContentSchema} from '@tsumoreshi/core/api/entries';
-import {lineYen} from '@tsumoreshi/core/api/lines';
-import {
-  newBookCategories,
-  uncategorisedOf,
-} from '@tsumoreshi/core/book/categories';
+import {counting, payment} from '@tsumoreshi/core/api/fields';
+import {categoryName} from '@tsumoreshi/core/book/categories';
 import {totalsOf} from '@tsumoreshi/core/book/totals';
-import {addDays, daysBetween, weekdayOf} from '@tsumoreshi/core/dates';
+import {exportHeader, exportRows} from '@tsumoreshi/core/csv/write-export';
+import {daysBetween, weekdayOf} from '@tsumoreshi/core/dates';
 import {sumOf} from '@tsumoreshi/core/money';
-import {periodContaining} from '@tsumoreshi/core/periods';
 import {breakdownOf} from '@tsumoreshi/core/reports/breakdown';
 import {partsInCategory} from '@tsumoreshi/core/reports/category-parts';
-import {byCategory} from '@tsumoreshi/core/reports/groupings';
-import {periodsUpTo} from '@tsumoreshi/core/reports/spans';
-import {kindTrend} from '@tsumoreshi/core/reports/trend';
-import {item, manual} from '@tsumoreshi/dev/src/contract/test/samples';
-import fc from 'fast-check';
-import {randomUUID} from 'node:crypto';
-import {overlay} from '../../sync/entries/overlay';
+import {comparisonOf} from '@tsumoreshi/core/reports/comparison';
+import {byCategory, byField} from '@tsumoreshi/core/reports/groupings';
+import {recapOf} from '@tsumoreshi/core/reports/recap';
+import {periodsUpTo, yearOfPeriod} from '@tsumoreshi/core/reports/spans';
+import {categoryTrend, kindTrend} from '@tsumoreshi/core/reports/trend';
+import {yearReport} from '@tsumoreshi/core/reports/year';
+import {searchEntries} from '@tsumoreshi/core/search/search-entries';
+import {rowsByHeading} from '@tsumoreshi/dev/src/csv-files/opening';
 import {bookDays, calendarWeeks, dayTotals} from '../history/figures/days';
+import {book, forAnyBook} from './test/any-book';
 
-const categories = newBookCategories(randomUUID).reverse();
-const book = {
-  categories,
-  categoryOf: (id, kind) =>
-    categories.find(category => category.id === id) ??
-    uncategorisedOf(categories, kind),
+const EXPORTED_AS = {
+  ordinary: 'Ordinary',
+  special: 'Special',
+  excluded: 'Not counted',
 };
 
-// Eight months around a new year and a leap day.
-const anyDay = fc.nat(240).map(days => addDays('2027-09-01', days));
+const yenOf = figures => sumOf(figures, ({yen}) => yen);
 
-// One of them has since been deleted.
-const anyCategoryId = kind =>
-  fc.constantFrom(
-    randomUUID(),
-    ...categories.filter(category => category.kind === kind).map(({id}) => id),
+const byPayment = (kind, scope) =>
+  byField(
+    [...payment.options, null].map(id => ({id})),
+    entry => entry.payment,
+    kind,
+    scope,
   );
 
-const anyLines = kind =>
-  fc
-    .array(
-      fc.record({
-        role: fc.constantFrom(
-          'item',
-          'item',
-          'item',
-          'discount',
-          'tax',
-          'adjustment',
-        ),
-        yen: fc.nat(50_000),
-        quantity: fc.integer({min: 1, max: 5}),
-        categoryId: anyCategoryId(kind),
-        taxRate: fc.constantFrom(null, 8, 10),
-        coin: fc.boolean(),
-      }),
-      {maxLength: 8},
-    )
-    .map(drawn =>
-      drawn.reduce((lines, {yen, coin, ...rest}) => {
-        const isDiscount = rest.role === 'discount';
-        const lowers = isDiscount || (rest.role === 'adjustment' && coin);
-        const parent =
-          isDiscount && coin
-            ? lines.find(({role}) => role === 'item')
-            : undefined;
-        return [
-          ...lines,
-          item('品物', lowers ? 0 - yen : yen, {
-            ...rest,
-            parentLineId: parent?.id ?? null,
-          }),
-        ];
-      }, []),
-    );
+function searched({all, kind}, filters) {
+  const found = searchEntries(all, filters, book.categories);
+  const key = `${kind}Yen`;
+  return {
+    ordinary: found[key],
+    special: found.special[key],
+    excluded: found.excluded[key],
+  };
+}
 
-const anyEntryOf = kind =>
-  fc
-    .record({
-      date: anyDay,
-      refund: kind === 'expense' ? fc.boolean() : fc.constant(false),
-      totalYen: fc.integer({min: 1, max: 99_999_999}),
-      categoryId: fc.option(anyCategoryId(kind)),
-      lines: anyLines(kind),
-    })
-    .map(drawn => ({
-      ...manual({...drawn, kind}),
-      totalYen:
-        drawn.lines.length > 0 ? sumOf(drawn.lines, lineYen) : drawn.totalYen,
-      id: randomUUID(),
-      version: 1,
-      revision: 1,
-      registeredAt: `${drawn.date}T03:00:00.000Z`,
-    }))
-    .filter(entry => entryContentSchema.safeParse(entry).success);
-
-const forAnyBook = check =>
-  fc.assert(
-    fc.property(
-      fc.array(fc.oneof(anyEntryOf('expense'), anyEntryOf('income')), {
-        maxLength: 80,
-        size: 'max',
-      }),
-      fc.integer({min: 1, max: 28}),
-      anyDay,
-      fc.constantFrom('expense', 'income'),
-      (all, startDay, today, kind) => {
-        const entriesIn = period => overlay(all, new Map(), period);
-        const period = periodContaining(today, startDay);
-        const homeOn = day =>
-          totalsOf(entriesIn(periodContaining(day, startDay)))[`${kind}Yen`];
-        check({
-          all,
-          kind,
-          today,
-          period,
-          entries: entriesIn(period),
-          entriesIn,
-          homeOn,
-        });
-      },
-    ),
-    {seed: 20270325, numRuns: 100},
+/** What a spreadsheet sums from the period's export for each way of counting, in one category or in all. */
+function exported({entries, kind}, category?) {
+  const rows = rowsByHeading(
+    exportHeader('en') + exportRows(entries, book.categories, 'en'),
+  ).filter(
+    row =>
+      !category ||
+      (row.Category || categoryName(book.categoryOf(null, kind), 'en')) ===
+        categoryName(category, 'en'),
   );
-
-const barsUpTo = ({period, entriesIn, kind}) => {
-  const periods = periodsUpTo(period, 6);
-  return kindTrend(periods.flatMap(entriesIn), periods, kind);
-};
-
-const categoryRing = (entries, kind) =>
-  breakdownOf(entries, byCategory(book, kind, 'period'), null);
-
-it('shows the same yen on Home, in the list, the calendar, the ring and the last bar', () =>
-  forAnyBook(drawn => {
-    const {kind, today, period, entries, homeOn} = drawn;
-    const sumOfDays = days =>
-      sumOf(days.flatMap(dayTotals), total =>
-        total.kind === kind ? total.yen : 0,
-      );
-    const home = homeOn(today);
-    expect({
-      list: sumOfDays(bookDays(entries)),
-      calendar: sumOfDays(
-        calendarWeeks(period, entries).flat().filter(Boolean),
+  const column = kind === 'expense' ? 'Spending' : 'Income';
+  return Object.fromEntries(
+    counting.options.map(way => [
+      way,
+      sumOf(rows, row =>
+        row['Counts as'] === EXPORTED_AS[way] ? Number(row[column]) : 0,
       ),
-      ring: categoryRing(entries, kind).totalYen,
-      bar: barsUpTo(drawn).at(-1).yen,
-    }).toEqual({list: home, calendar: home, ring: home, bar: home});
-  }));
+    ]),
+  );
+}
 
-it('counts each entry in one bar, which shows what Home showed then', () =>
+const expectAll = (views, yen) =>
+  expect(views).toEqual(
+    Object.fromEntries(Object.keys(views).map(view => [view, yen])),
+  );
+
+it("shows a period's same yen in every view, with each way of counting", () =>
   forAnyBook(drawn => {
-    const bars = barsUpTo(drawn);
-    const covered = drawn.all.filter(
-      ({date, kind}) =>
-        kind === drawn.kind &&
-        date >= bars[0].period.from &&
-        date <= drawn.period.to,
+    const {all, kind, today, period, entries, addUp} = drawn;
+    const comparison = comparisonOf(all, period, today);
+    const ring = grouping =>
+      breakdownOf(entries, grouping, comparison).totalYen;
+    const sumOfDays = days =>
+      yenOf(days.flatMap(dayTotals).filter(total => total.kind === kind));
+    const [bar] = kindTrend(all, [period], kind);
+    const recap = recapOf(all, period, book, today);
+    const [search, file] = [searched(drawn, period), exported(drawn)];
+    expectAll(
+      {
+        home: totalsOf(entries)[`${kind}Yen`],
+        list: sumOfDays(bookDays(entries)),
+        calendar: sumOfDays(
+          calendarWeeks(period, entries).flat().filter(Boolean),
+        ),
+        categories: ring(byCategory(book, kind, 'period')),
+        payments: ring(byPayment(kind, 'period')),
+        bar: bar.yen,
+        recap: recap.yen[kind],
+        search: search.ordinary,
+        file: file.ordinary,
+      },
+      addUp(period, 'ordinary'),
     );
-    expect(bars).toHaveLength(6);
-    expect(bars.map(({yen}) => yen)).toEqual(
-      bars.map(({period}) => drawn.homeOn(period.to)),
+    expectAll(
+      {
+        home: totalsOf(entries, 'special')[`${kind}Yen`],
+        bar: bar.specialYen,
+        recap: recap.special[`${kind}Yen`],
+        search: search.special,
+        file: file.special,
+      },
+      addUp(period, 'special'),
     );
-    expect(sumOf(bars, ({yen}) => yen)).toBe(
-      sumOf(covered, ({refund, totalYen}) => (refund ? -totalYen : totalYen)),
+    expectAll(
+      {search: search.excluded, file: file.excluded},
+      addUp(period, 'excluded'),
     );
   }));
 
-it("gives each category the sum of its entries, in the member's order, and a slice only above zero", () =>
-  forAnyBook(({kind, entries}) => {
-    const {legend, slices} = categoryRing(entries, kind);
-    const named = legend.map(({group}) => group);
-    expect(named).toEqual(
-      categories.filter(category => named.includes(category)),
+it('makes a year of what Home showed in its periods, with their special entries', () =>
+  forAnyBook(drawn => {
+    const {all, kind, today, startDay, entriesIn, addUp} = drawn;
+    const year = yearReport(all, yearOfPeriod(drawn.period), startDay, today);
+    const ring = grouping =>
+      breakdownOf(year.entries, grouping, year.comparison).totalYen;
+    const {ordinary, special} = searched(drawn, year.days);
+    expectAll(
+      {
+        total: year.yen[kind],
+        periods: sumOf(year.periods, ({yen}) => yen[kind]),
+        categories: ring(byCategory(book, kind, 'year')),
+        payments: ring(byPayment(kind, 'year')),
+        search: ordinary + special,
+      },
+      addUp(year.days, 'ordinary', 'special'),
     );
-    for (const figure of legend) {
-      expect(
-        sumOf(partsInCategory(entries, figure.group, book), ({yen}) => yen),
-      ).toBe(figure.yen);
-      expect(slices.includes(figure)).toBe(figure.yen > 0);
+    expect(year.periods.map(({period}) => period)).toContainEqual(drawn.period);
+    for (const row of year.periods) {
+      expect(row.yen[kind] - row.special[`${kind}Yen`]).toBe(
+        totalsOf(entriesIn(row.period))[`${kind}Yen`],
+      );
     }
+  }));
+
+it('counts each entry in one bar', () =>
+  forAnyBook(({all, kind, period, addUp}) => {
+    const periods = periodsUpTo(period, 6);
+    const bars = kindTrend(all, periods, kind);
+    expect(bars.map(({yen}) => yen)).toEqual(
+      periods.map(one => addUp(one, 'ordinary')),
+    );
+    expect(yenOf(bars)).toBe(
+      addUp({...period, from: periods[0].from}, 'ordinary'),
+    );
+  }));
+
+it('gives a category the same yen in the graph, on its page, in search and in the export', () =>
+  forAnyBook(drawn => {
+    const {kind, period, entries} = drawn;
+    const {legend} = breakdownOf(
+      entries,
+      byCategory(book, kind, 'period'),
+      null,
+    );
+    for (const category of book.categories.filter(one => one.kind === kind)) {
+      const parts = partsInCategory(entries, category, book);
+      const page = Object.fromEntries(
+        counting.options.map(way => [
+          way,
+          yenOf(parts.filter(({entry}) => entry.counting === way)),
+        ]),
+      );
+      expect(yenOf(legend.filter(({group}) => group === category))).toBe(
+        page.ordinary,
+      );
+      expect(categoryTrend(entries, [period], category, book)).toEqual([
+        {period, yen: page.ordinary, specialYen: page.special},
+      ]);
+      expect(searched(drawn, {...period, categoryId: category.id})).toEqual(
+        page,
+      );
+      expect(exported(drawn, category)).toEqual(page);
+    }
+  }));
+
+it('gives a way of paying the same yen in the graph and in search', () =>
+  forAnyBook(drawn => {
+    const {kind, period, entries} = drawn;
+    const {legend} = breakdownOf(entries, byPayment(kind, 'period'), null);
+    for (const {group, yen} of legend) {
+      expect(
+        searched(drawn, {...period, payment: group.id ?? 'none'}).ordinary,
+      ).toBe(yen);
+    }
+  }));
+
+it("lists categories in the member's order, with a slice only above zero", () =>
+  forAnyBook(({kind, entries}) => {
+    const {legend, slices} = breakdownOf(
+      entries,
+      byCategory(book, kind, 'period'),
+      null,
+    );
+    const named = legend.map(({group}) => group);
+    expect(named).toEqual(book.categories.filter(one => named.includes(one)));
+    expect(slices).toEqual(legend.filter(({yen}) => yen > 0));
     expect(sumOf(legend, ({share}) => share)).toBeCloseTo(
       Math.sign(slices.length),
     );

@@ -46,7 +46,7 @@ export function RecapScreen({route, navigation}: ScreenProps<'Recap'>) {
       title={t('reports.recap.title', {
         month: dateText.month(periodMonth(period)),
       })}>
-      <MissingNotice span={span} costs="totals" />
+      <MissingNotice spans={{totals: span}} />
       {span.state === 'ready' && (
         <>
           <RecapBudgets
@@ -55,7 +55,7 @@ export function RecapScreen({route, navigation}: ScreenProps<'Recap'>) {
             spending={recap.categories}
           />
           <SummaryCard summary={recap} special="apart" />
-          <MissingNotice span={earlier} costs="comparison" />
+          <MissingNotice spans={{comparison: earlier}} />
         </>
       )}
       {states.includes('loading') && <Skeleton />}

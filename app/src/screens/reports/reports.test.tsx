@@ -70,3 +70,17 @@ it('gives no total for a year with a month missing, and names that month', async
     await screen.findByRole('img', {name: 'Spending ¥900'}),
   ).toBeOnTheScreen();
 });
+
+it('totals the year so far offline, and says which months to come it leaves out', async () => {
+  const {services} = await openHistory(({food}) =>
+    thrice('2027-01', 100, food),
+  );
+  await press('Graph', 'radio');
+  await screen.findByLabelText('Jan 2027, ¥300');
+  services.backend.setMode('offline');
+  await press('Year');
+  expect(
+    await screen.findByText(/Totals leave out \w+ 2027–Dec 2027,/),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('img', {name: 'Spending ¥300'})).toBeOnTheScreen();
+});

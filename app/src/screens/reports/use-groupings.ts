@@ -1,6 +1,10 @@
 import {payment, type Kind, type Payment} from '@tsumoreshi/core/api/fields';
 import type {Scope} from '@tsumoreshi/core/book/totals';
-import type {Period} from '@tsumoreshi/core/periods';
+import {
+  isInPeriod,
+  periodContaining,
+  type Period,
+} from '@tsumoreshi/core/periods';
 import {
   byCategory,
   byField,
@@ -12,6 +16,7 @@ import {useTranslation} from 'react-i18next';
 import {useBook, type ShownCategory} from '../../context/book.context';
 import {usePalette} from '../../context/palette.context';
 import {usePeople} from '../../hooks/use-household';
+import {useToday} from '../../hooks/use-today';
 import type {BookEntry} from '../../models/book-entry';
 import {useAppNavigation} from '../../navigations/stack';
 
@@ -20,7 +25,7 @@ export type ShownGroup = Group & Pick<ShownCategory, 'label' | 'icon' | 'hex'>;
 export interface ShownGrouping extends Grouping<ShownGroup, BookEntry> {
   label: string;
   /** Where a press on a group leads. */
-  open?: (id: string) => void;
+  open?: (id: Group['id']) => void;
 }
 
 /** Each colour is a place among the palette's category colours. */
@@ -38,13 +43,14 @@ const PERSON_COLOURS = [3, 5, 1, 8, 7, 0];
 export function useGroupings(
   kind: Kind,
   scope: Scope,
-  period: Period,
+  days: Period,
 ): [ShownGrouping, ...ShownGrouping[]] {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const palette = usePalette();
   const book = useBook();
   const people = usePeople();
+  const today = useToday();
 
   return useMemo(() => {
     const ways: ShownGroup[] = [
@@ -85,14 +91,26 @@ export function useGroupings(
       {
         ...byCategory(book, kind, scope),
         label: t('common.category'),
-        open: categoryId =>
-          navigation.navigate('CategoryEntries', {categoryId, kind, period}),
+        open: id =>
+          navigation.navigate('CategoryEntries', {
+            categoryId: book.categoryOf(id, kind).id,
+            kind,
+            period: periodContaining(
+              isInPeriod(today, days) ? today : days.to,
+              book.profile.monthStartDay,
+            ),
+          }),
       },
       {
         ...byField(ways, entry => entry.payment, kind, scope),
         label: t('common.payment'),
+        open: id =>
+          navigation.navigate('Search', {
+            ...days,
+            payment: payment.safeParse(id).data ?? 'none',
+          }),
       },
       ...(people.length > 0 ? [byPayer] : []),
     ];
-  }, [book, kind, navigation, palette, people, period, scope, t]);
+  }, [book, days, kind, navigation, palette, people, scope, t, today]);
 }

@@ -1,6 +1,5 @@
 import type {Kind} from '@tsumoreshi/core/api/fields';
-import {periodOfMonth} from '@tsumoreshi/core/periods';
-import {periodsOfYear, yearOfPeriod} from '@tsumoreshi/core/reports/spans';
+import {periodsOfYear} from '@tsumoreshi/core/reports/spans';
 import {yearReport} from '@tsumoreshi/core/reports/year';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,7 +14,6 @@ import {SectionHeading} from '../../components/section-heading';
 import {Skeleton} from '../../components/skeleton';
 import {YearStepper} from '../../components/year-stepper';
 import {useBook} from '../../context/book.context';
-import {useCurrentPeriod} from '../../hooks/use-current-period';
 import {useToday} from '../../hooks/use-today';
 import type {ScreenProps} from '../../models/routes';
 import {BreakdownCard} from './components/breakdown-card';
@@ -36,7 +34,6 @@ function YearFigures({year}: {year: number}) {
   const {t} = useTranslation();
   const {monthStartDay} = useBook().profile;
   const today = useToday();
-  const present = useCurrentPeriod();
   const [kind, setKind] = useState<Kind>('expense');
   const span = useYearSpan(year);
   const earlier = useYearSpan(year - 1);
@@ -46,46 +43,39 @@ function YearFigures({year}: {year: number}) {
     () => (isLoading ? null : yearReport(known, year, monthStartDay, today)),
     [isLoading, known, year, monthStartDay, today],
   );
-  const latest = useMemo(
-    () =>
-      yearOfPeriod(present) === year
-        ? present
-        : periodOfMonth(`${year}-12`, monthStartDay),
-    [present, year, monthStartDay],
-  );
 
   if (!report) {
     return <Skeleton hero />;
   }
-  const isWhole = span.state === 'ready';
-  const missing = <MissingNotice span={span} costs="totals" />;
+  // The phone seldom holds the months to come, and the year so far is worth showing without them.
+  const missing = report.periods.map(
+    ({period}, at) => period.from <= today && span.states[at] !== 'ready',
+  );
+  const hasTotals = !missing.includes(true);
   if (report.entries.length === 0) {
-    return isWhole ? (
+    return span.state === 'ready' ? (
       <EmptyState icon="bar-chart-outline" message={t('reports.year.empty')} />
     ) : (
-      missing
+      <MissingNotice spans={{totals: span}} />
     );
   }
   return (
     <>
-      {missing}
-      {isWhole && (
-        <>
-          <SummaryCard summary={report} special="within" />
-          <MissingNotice span={earlier} costs="comparison" />
-        </>
-      )}
+      {hasTotals && <SummaryCard summary={report} special="within" />}
+      <MissingNotice
+        spans={hasTotals ? {ahead: span, comparison: earlier} : {totals: span}}
+      />
       <Card hero className="gap-3 px-2.5 pb-1 pt-4">
         <View className="px-1">
           <SectionHeading title={t('reports.year.byMonth')} />
         </View>
-        <YearChart periods={report.periods} states={span.states} />
-        <YearTable periods={report.periods} states={span.states} />
+        <YearChart periods={report.periods} missing={missing} />
+        <YearTable periods={report.periods} missing={missing} />
       </Card>
-      {isWhole && (
+      {hasTotals && (
         <BreakdownCard
           scope="year"
-          period={latest}
+          days={report.days}
           entries={report.entries}
           comparison={report.comparison}
           kind={kind}

@@ -62,7 +62,7 @@ export const GraphView = memo(function Graph({
         <>
           <BreakdownCard
             scope="period"
-            period={period}
+            days={period}
             entries={entries}
             comparison={comparison}
             kind={kind}

@@ -24,21 +24,21 @@ interface BreakdownProps {
   comparison: Comparison<BookEntry> | null;
   kind: Kind;
   scope: Scope;
-  /** The period at which a category's page opens. */
-  period: Period;
+  /** The period or year that the entries are of. */
+  days: Period;
 }
 
-function Breakdown({entries, comparison, kind, scope, period}: BreakdownProps) {
+function Breakdown({entries, comparison, kind, scope, days}: BreakdownProps) {
   const {t} = useTranslation();
   const order = useAppSelector(({preferences}) => preferences.legendOrder);
-  const groupings = useGroupings(kind, scope, period);
+  const groupings = useGroupings(kind, scope, days);
   const [chosen, setChosen] = useState(0);
   const grouping = groupings[chosen] ?? groupings[0];
   const {legend, slices, totalYen} = useMemo(
     () => breakdownOf(entries, grouping, comparison, order),
     [entries, grouping, comparison, order],
   );
-  const open = ({id}: ShownGroup) => id && grouping.open?.(id);
+  const open = ({id}: ShownGroup) => grouping.open?.(id);
 
   if (legend.length === 0) {
     return (

@@ -3,6 +3,7 @@ import {formatYen} from '@tsumoreshi/core/money';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
+import {COUNTING_ICONS} from '../../../components/counting-icons';
 import {Icon} from '../../../components/icon';
 
 interface Props {
@@ -18,7 +19,7 @@ export function SpecialNote({kind, yen, counted}: Props) {
   return (
     yen !== 0 && (
       <View className="flex-row items-center gap-1">
-        <Icon name="diamond" size={12} />
+        <Icon name={COUNTING_ICONS.special} size={12} />
         <AppText variant="note" tone="muted" className="shrink">
           {t(`reports.special.${counted}.${kind}`, {yen: formatYen(yen)})}
         </AppText>

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Card} from '../../../components/card';
+import {COUNTING_ICONS} from '../../../components/counting-icons';
 import {Icon} from '../../../components/icon';
 import {SectionHeading} from '../../../components/section-heading';
 import {useLanguage} from '../../../context/language.context';
@@ -73,7 +74,7 @@ export const TrendCard = memo(function Trend({
         {state === 'unavailable' && (
           <Icon name="cloud-offline-outline" tone="muted" size={16} />
         )}
-        {specialYen !== 0 && <Icon name="diamond" size={10} />}
+        {specialYen !== 0 && <Icon name={COUNTING_ICONS.special} size={10} />}
         {state === 'ready' && (isRoomy || at === tallestAt) && (
           <View pointerEvents="none" className="mb-0.5 w-16 items-center">
             <AppText

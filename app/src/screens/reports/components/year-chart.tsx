@@ -5,17 +5,17 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Icon} from '../../../components/icon';
 import {usePalette} from '../../../context/palette.context';
-import type {PeriodState} from '../use-span';
 import {BAR_COLOURS, measureName} from './measure-looks';
 import {PeriodBars} from './period-bars';
 
 interface Props {
   periods: YearPeriod[];
-  states: PeriodState[];
+  /** For each period, whether the phone lacks it. */
+  missing: boolean[];
 }
 
 /** Each period's spending beside its income. The rows beneath it say the same to a screen reader. */
-export function YearChart({periods, states}: Props) {
+export function YearChart({periods, missing}: Props) {
   const {t} = useTranslation();
   const palette = usePalette();
   const columns = periods.map(({yen}) =>
@@ -30,9 +30,9 @@ export function YearChart({periods, states}: Props) {
       <PeriodBars
         columns={columns}
         tallestYen={Math.max(1, ...columns.flat().map(({yen}) => yen))}>
-        {states.map((state, at) => (
+        {missing.map((isMissing, at) => (
           <View key={at} className="flex-1 items-center justify-end gap-1.5">
-            {state === 'unavailable' && (
+            {isMissing && (
               <Icon name="cloud-offline-outline" tone="muted" size={16} />
             )}
             <AppText variant="tag" tone="muted" maxFontSizeMultiplier={1.2}>

@@ -9,7 +9,6 @@ import {AppText} from '../../../components/app-text';
 import {useDateText} from '../../../hooks/use-date-text';
 import {useAppNavigation} from '../../../navigations/stack';
 import {useMeasureText} from '../use-change-text';
-import type {PeriodState} from '../use-span';
 import {Change} from './change';
 import {measureName, measureTone} from './measure-looks';
 import {SpecialNote} from './special-note';
@@ -55,22 +54,26 @@ function PeriodRow({figures, isMissing, abreast}: RowProps) {
         </AppText>
       ) : (
         <View className="flex-1 items-end">
-          <View className={abreast ? 'w-full flex-row' : ''}>
+          <View className={abreast ? 'w-full flex-row' : 'w-full pl-3'}>
             {MEASURES.map(measure => (
               <View
                 key={measure}
-                className={`items-end ${abreast ? 'flex-1' : ''}`}>
+                className={
+                  abreast ? 'flex-1' : 'flex-row flex-wrap items-center'
+                }>
                 {!abreast && (
                   <AppText variant="label" tone="muted">
                     {t(measureName(measure))}
                   </AppText>
                 )}
-                <AppText
-                  variant="action"
-                  tone={measureTone(measure, yen[measure])}>
-                  {formatYen(yen[measure])}
-                </AppText>
-                <Change yen={changeYen?.[measure]} />
+                <View className="grow items-end">
+                  <AppText
+                    variant="action"
+                    tone={measureTone(measure, yen[measure])}>
+                    {formatYen(yen[measure])}
+                  </AppText>
+                  <Change yen={changeYen?.[measure]} />
+                </View>
               </View>
             ))}
           </View>
@@ -90,11 +93,12 @@ function PeriodRow({figures, isMissing, abreast}: RowProps) {
 
 interface Props {
   periods: YearPeriod[];
-  states: PeriodState[];
+  /** For each period, whether the phone lacks it. */
+  missing: boolean[];
 }
 
 /** A row for each period that has entries, or may have. A press shows it in History. */
-export function YearTable({periods, states}: Props) {
+export function YearTable({periods, missing}: Props) {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const abreast = periods
@@ -119,7 +123,7 @@ export function YearTable({periods, states}: Props) {
         </View>
       )}
       {periods.map((figures, at) => {
-        const isMissing = states[at] !== 'ready';
+        const isMissing = !!missing[at];
         return (
           (isMissing || !figures.isEmpty) && (
             <PeriodRow
