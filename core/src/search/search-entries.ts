@@ -45,14 +45,14 @@ const passesFilters = (
  */
 function matchedParts(
   entry: Searchable,
-  {words, categoryId, uncategorised}: SearchRule,
+  {words, categoryId, knownIds, uncategorised}: SearchRule,
 ): Pick<BookedPart, 'line' | 'yen'>[] {
   const store = foldForSearch(entry.storeName ?? '');
   const memo = foldForSearch(entry.memo);
   const wanted = words.filter(({folded}) => !store.includes(folded));
   const missing = wanted.filter(({folded}) => !memo.includes(folded));
   const categoryOf = (part: BookedPart) =>
-    part.categoryId ?? uncategorised[entry.kind];
+    knownIds.find(id => id === part.categoryId) ?? uncategorised[entry.kind];
 
   function holdsWords(part: BookedPart) {
     const name =

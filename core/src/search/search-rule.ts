@@ -13,7 +13,8 @@ export interface SearchWord {
 /** What was asked for, worked out against one book's categories. */
 export interface SearchRule extends SearchFilters {
   words: SearchWord[];
-  /** Where an entry that names no category is found. */
+  knownIds: string[];
+  /** Where an entry is found that names no category, or one that has been deleted. */
   uncategorised: Record<Kind, string>;
 }
 
@@ -39,6 +40,7 @@ export function searchRule(
           .filter(({names}) => names.some(name => name.includes(folded)))
           .map(({id}) => id),
       })),
+    knownIds: categories.map(({id}) => id),
     uncategorised: {
       expense: uncategorisedOf(categories, 'expense').id,
       income: uncategorisedOf(categories, 'income').id,

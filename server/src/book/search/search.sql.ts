@@ -32,7 +32,7 @@ const allOf = (conditions: string[]) => conditions.join(' AND ') || 'true';
  * no text index helps with two-character Japanese words.
  */
 export function matchSql(bookId: string, rule: SearchRule, exclude: string[]) {
-  const {words: searched, uncategorised, ...filters} = rule;
+  const {words: searched, knownIds, uncategorised, ...filters} = rule;
   const words = searched.map(({folded, categoryIds}, at) => {
     const isIn = (column: string) => `${column} LIKE :word${at}`;
     const or = (inText: string, inCategory: string) =>
