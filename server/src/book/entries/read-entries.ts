@@ -15,6 +15,7 @@ import type {BookRead} from '../change-book';
 import {wasDeleted} from '../changes/tombstones';
 import {entryOf} from './entry-of';
 import {EntryEntity} from './entry.entity';
+import {LineItem} from './line-item.entity';
 
 const milliseconds = z
   .string()
@@ -32,16 +33,30 @@ export const entriesWithLines = (
     .leftJoinAndSelect('entry.lines', 'line')
     .orderBy('line.position');
 
-/** The rows that a query on `entry` picks, in its order. It is nested so that its limit counts entries, not lines. */
-export const withLines = (
+/**
+ * The rows that a query on `entry` picks. Each one's lines come as one JSON value: a join would repeat
+ * the entry for every line, and a page would take far longer to read.
+ */
+export async function withLines(
   manager: EntityManager,
   picked: SelectQueryBuilder<EntryEntity>,
-): Promise<EntryEntity[]> =>
-  entriesWithLines(manager)
-    .where(`entry.id = ANY(ARRAY(${picked.select('entry.id').getQuery()}))`)
-    .setParameters(picked.getParameters())
-    .orderBy({...picked.expressionMap.orderBys, 'line.position': 'ASC'})
-    .getMany();
+): Promise<EntryEntity[]> {
+  const lines = manager
+    .createQueryBuilder(LineItem, 'line')
+    .select([])
+    .where('line.entryId = entry.id')
+    .orderBy('line.position');
+  for (const {propertyName} of manager.dataSource.getMetadata(LineItem)
+    .columns) {
+    lines.addSelect(`line.${propertyName}`, propertyName);
+  }
+  const {entities, raw} = await picked
+    .addSelect(`(SELECT json_agg(own) FROM (${lines.getQuery()}) own)`, 'lines')
+    .getRawAndEntities<{lines: LineItem[] | null}>();
+  return entities.map((row, at) =>
+    Object.assign(row, {lines: raw[at]?.lines ?? []}),
+  );
+}
 
 type MemberRead = BookRead & {memberId: string};
 
