@@ -15,7 +15,7 @@ export const LIMITS = {
   recurringEntries: 200,
   searchLength: 100,
   searchExclusions: 200,
-  recategorisedAtOnce: 1_000,
+  recategorisedAtOnce: 200,
   receiptAgeDays: 90,
   drafts: 50,
   shotsPerReceipt: 3,

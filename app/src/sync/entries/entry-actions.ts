@@ -96,7 +96,8 @@ export function createEntryActions(parts: ActionParts) {
     return queued({...current, base, value, version, deleting: true});
   }
 
-  async function storeChange(
+  /** Takes the entry as it was when its form opened, and keeps the fields that the form leaves out. Also resends a failed entry. */
+  async function change(
     opened: BookEntry,
     typed: EntryContent,
     corrections?: Corrections,
@@ -116,24 +117,27 @@ export function createEntryActions(parts: ActionParts) {
           }
         : {...next, corrections: corrections ?? next.corrections};
     });
-  }
-
-  /** Takes the entry as it was when its form opened, and keeps the fields that the form leaves out. Also resends a failed entry. */
-  const change: typeof storeChange = async (opened, ...typed) => {
-    await storeChange(opened, ...typed);
     void send(opened.id);
-  };
+  }
 
   return {
     change,
 
-    /** Leaves the sending to the caller. These edits settle no conflict, and bring back nothing that is being deleted. */
+    /** Stores all or none, and leaves the sending to the caller. These edits settle no conflict, and bring back nothing that is being deleted. */
     async storeEdits(edits: readonly EntryEdit[]) {
-      for (const {before, after} of edits) {
-        if (!outbox.get().entries.get(before.id)?.deleting) {
-          await storeChange({...before, failure: undefined}, after);
-        }
-      }
+      const known = await categories();
+      await outbox.updateMany<EntryOperation>(
+        edits.map(({before: {failure, ...seen}, after}) => [
+          seen.id,
+          operation => {
+            const current = latest(seen, operation);
+            const next = operation?.deleting
+              ? current
+              : saved(current, seen, entryContentSchema.parse(after), known);
+            return next === current ? undefined : next;
+          },
+        ]),
+      );
     },
 
     /** Adding the same id again makes no second entry. */

@@ -19,6 +19,8 @@ export interface OutboxState {
   settings: ReadonlyMap<string, SettingOperation>;
 }
 
+type Step<One> = (operation?: One) => One | undefined;
+
 export type Outbox = ReturnType<typeof createOutbox>;
 
 export const oldestFirst = <One extends Operation>(all: Iterable<One>): One[] =>
@@ -95,6 +97,27 @@ export function createOutbox(
     return keys;
   }
 
+  async function nextStates<One extends Operation>(
+    steps: [string, Step<One>][],
+  ) {
+    const states: One[] = [];
+    for (const [key, step] of steps) {
+      if ((!unread || unread.has(key)) && (await readStored()).has(key)) {
+        throw new Error('Unsent work for this record cannot be read');
+      }
+      const before = find(key) as One | undefined;
+      const after = step(before);
+      if (after && after !== before) {
+        states.push(
+          after.operationId === before?.operationId
+            ? after
+            : {...after, position: lastPosition + states.length + 1},
+        );
+      }
+    }
+    return states;
+  }
+
   const whileOpen = (write: () => Promise<void>) =>
     runExclusive(() =>
       closed ? Promise.reject(new Error('The outbox is closed')) : write(),
@@ -122,24 +145,24 @@ export function createOutbox(
       }),
 
     /** Stores a record's next state, unless the step returns nothing. Something new to send goes to the back. */
-    update: <One extends Operation>(
-      key: string,
-      step: (operation?: One) => One | undefined,
-    ) =>
+    update: <One extends Operation>(key: string, step: Step<One>) =>
       whileOpen(async () => {
-        if ((!unread || unread.has(key)) && (await readStored()).has(key)) {
-          throw new Error('Unsent work for this record cannot be read');
-        }
-        const before = find(key) as One | undefined;
-        const after = step(before);
-        if (after && after !== before) {
-          const stored =
-            after.operationId === before?.operationId
-              ? after
-              : {...after, position: lastPosition + 1};
+        for (const stored of await nextStates([[key, step]])) {
           await storage.setItem(prefix + key, JSON.stringify(stored));
           show([stored]);
         }
+      }),
+
+    /** Likewise for several records, all or none. Screens are drawn once for all of them. */
+    updateMany: <One extends Operation>(steps: [string, Step<One>][]) =>
+      whileOpen(async () => {
+        const stored = await nextStates(steps);
+        await storage.setMany(
+          Object.fromEntries(
+            stored.map(one => [prefix + keyOf(one), JSON.stringify(one)]),
+          ),
+        );
+        show(stored);
       }),
 
     /** Leaves any that have changed since they were read. */
