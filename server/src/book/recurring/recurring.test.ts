@@ -39,6 +39,8 @@ test('rent on the 31st falls on 31 January, 28 February and 31 March, as soon as
   expect(await me.api.saveRecurring(id, rent())).toEqual({
     ...rent(),
     id,
+    payment: null,
+    onHoliday: 'keep',
     nextDate: '2027-03-31',
     madeMonths: ['2027-01', '2027-02'],
     revision: 2,
