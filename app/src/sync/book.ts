@@ -1,4 +1,5 @@
 import type {QueryClient} from '@tanstack/query-core';
+import type {Entry} from '@tsumoreshi/core/api/entries';
 import type {PointOutcome} from '@tsumoreshi/core/api/points';
 import {dayInJapan, monthOf} from '@tsumoreshi/core/dates';
 import type {MemberApi} from '../services/backend';
@@ -35,6 +36,8 @@ export interface BookParts extends Pick<Services, 'clock' | 'files'> {
   onPoints: (entryId: string, points: PointOutcome) => void;
   /** The server says that the operation's entry is in the member's other book. */
   onMoved: (operation: EntryOperation) => Promise<void>;
+  /** After a restore, further entries that belong in this book. */
+  lostEntries?: (held: BookRecords, current: BookRecords) => Promise<Entry[]>;
   onPulled?: () => Promise<void>;
 }
 

@@ -11,12 +11,13 @@ import {
   type ClearingParts,
   type Ending,
 } from './household/clear-ended-books';
+import {lostEntries} from './household/lost-entries';
 import {keyOf, type EntryOperation, type Operation} from './outbox/operation';
 import {withIds} from './outbox/replace-ids';
 import {OWN_BOOK} from './storage-keys';
 
 type BooksParts = ClearingParts &
-  Omit<BookParts, 'api' | 'bookKey' | 'onMoved' | 'onPulled'> & {
+  Omit<BookParts, 'api' | 'bookKey' | 'onMoved'> & {
     /** With no id, for the member's own book. */
     apiFor: (bookId?: string) => MemberApi;
   };
@@ -54,6 +55,8 @@ export function openBooks(parts: BooksParts) {
     bookKey: OWN_BOOK,
     api: apiFor(),
     onMoved: followEntry,
+    lostEntries: (held, current) =>
+      loaded.then(() => lostEntries(state.get().householdBook, held, current)),
     // What fails is done after the next pull.
     onPulled: () => followFeed().catch(() => {}),
   });

@@ -4,7 +4,7 @@ import {contentOf} from '@tsumoreshi/core/book/merge';
 import type {MonthKey} from '@tsumoreshi/core/dates';
 import {dequal} from 'dequal/lite';
 import {nullIfGoneOrMoved} from '../middleware/backend-errors';
-import type {MemberApi} from '../services/backend';
+import type {BookParts} from './book';
 import {
   latestEditOf,
   type BookRecords,
@@ -20,18 +20,12 @@ import {
   type SettingKind,
   type SettingOperation,
 } from './outbox/operation';
-import type {Outbox} from './outbox/outbox';
 import {replaceCategoryIds, withIds} from './outbox/replace-ids';
 import {SETTING_KINDS} from './settings/setting-kinds';
 import {rulesOf, shownRecords} from './settings/shown-records';
 import {OWN_BOOK} from './storage-keys';
 
-interface RestoreParts {
-  api: MemberApi;
-  bookKey: string;
-  cache: BookCache;
-  outbox: Outbox;
-}
+type RestoreParts = BookParts & {cache: BookCache};
 
 /** A member whom the server has had to enrol again has new starter categories. */
 const newStarterIds = (held: Category[], current: Category[]) =>
@@ -136,6 +130,9 @@ export async function offerDifferences(
     );
   const held = byId(heldMonths);
   const onServer = byId(months);
+  for (const entry of (await parts.lostEntries?.(cached, current)) ?? []) {
+    held.set(entry.id, entry);
+  }
 
   for (const [id, entry] of held) {
     const mine = settledAt(bookKey, withIds(entry, ids));

@@ -15,7 +15,7 @@ export const household = {
     open: 'Switch to {{book}}',
   },
   nameSeparator: ', ',
-  payer: {expense: 'Paid by', income: 'Earned by'},
+  payer: {expense: 'Who paid', income: 'Who earned it'},
   paidBy: {expense: 'Paid by {{name}}', income: 'Earned by {{name}}'},
   addedBy: 'Added by {{name}}',
   person: 'Person',

@@ -44,7 +44,7 @@ export const household: Japanese<typeof english> = {
       '未送信の変更が{{count}}件あります。このうち新しい記録は、自分の家計簿に残ります。',
   },
   seen: {
-    title: 'メンバーが閲覧・変更できるもの',
+    title: '全員が閲覧・変更できるもの',
     empty:
       '世帯の家計簿に保存した記録だけです。品目・メモ・写真とあなたの名前を含みます。',
     moving:
@@ -83,7 +83,7 @@ export const household: Japanese<typeof english> = {
     share: 'コードを送る',
     message:
       'つもレシで家計簿を共有しましょう。「設定 › 世帯 › 招待コードで参加」で次のコードを入力してください。\n{{code}}\n{{moment}} まで、1回だけ使えます。',
-    open: '{{name}}さんからの招待',
+    open: '未使用の招待（{{name}}）',
     revoke: '取り消す',
     revoked: '招待を取り消しました。',
   },
