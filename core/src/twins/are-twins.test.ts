@@ -27,6 +27,7 @@ test.each([
   ['a name with and without its company', ...shops('㈱見本文具', '見本文具 本店')],
   ['the same photo, whatever was typed', {imageHash: 'a'}, {imageHash: 'a', totalYen: 5, date: '2026-01-01'}],
   ['two photos of one receipt', {imageHash: 'a'}, {imageHash: 'b'}],
+  ['two people’s scans of one receipt', {source: 'receipt', payerId: 'a'}, {source: 'receipt', payerId: 'b'}],
   ['a statement row three days late', {...card, storeName: 'ｽ-ﾊﾟ-ﾋﾀﾞﾏﾘ', date: '2026-05-21'}, {}],
   ['a statement’s kana for a name in kanji, on the day', {...card, storeName: 'ﾔﾏﾀﾞｼﾖｳﾃﾝ'}, {storeName: '山田商店'}],
   ['e-money that is charged to a card', card, {payment: 'emoney'}],
