@@ -44,7 +44,7 @@ inEachLook(({common, transfer}) => {
     await check(transfer.import.done);
     await button(page, transfer.import.next).click();
     await check(transfer.import.past);
-    await button(page, /\.csv/).click();
+    await button(page, /Zaim 2026/).click();
     await check(transfer.import.undo.title);
     await button(page, common.cancel).click();
     await button(page, common.back).click();

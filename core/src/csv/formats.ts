@@ -23,7 +23,7 @@ export const FORMAT_NAMES = {
 export type Format = keyof typeof FORMAT_NAMES;
 
 /** Account books, which may hold a purchase however it was paid. Every other file is a statement. */
-export const BOOK_FORMATS = ['zaim', 'moneyForward', 'tsumoreshi'] as const;
+const BOOK_FORMATS = ['zaim', 'moneyForward', 'tsumoreshi'] as const;
 
 export const isBook = (source: string): boolean =>
   BOOK_FORMATS.some(book => book === source);

@@ -79,6 +79,8 @@ async function readBody(bytes: Uint8Array, pause: Pause) {
   const dates = new Set<string>();
   const fold = remembered(foldText);
   let current = header;
+  // Notes, and an export's categories, do not count toward the limit.
+  let dated = 0;
   let dateHeading: string | undefined;
   await forEachPaced(table.rows, pause, row => {
     const date = dateCell(row, current);
@@ -92,9 +94,10 @@ async function readBody(bytes: Uint8Array, pause: Pause) {
     ) {
       body.push({row, header: current});
       dates.add(date);
+      dated += Number(date !== '');
     }
   });
-  if (body.length === 0 || body.length > LIMITS.importRows) {
+  if (body.length === 0 || dated > LIMITS.importRows) {
     throw new FileFault(body.length === 0 ? 'no_rows' : 'too_many_rows');
   }
   const days = await readDates(dates, pause, header.layout.hasShortDates);

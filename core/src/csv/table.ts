@@ -17,6 +17,7 @@ interface Table {
 /** How far down the header may be, under a title and notes. */
 export const HEADER_DEPTH = 30;
 
+const MOST_ROWS = HEADER_DEPTH + LIMITS.importRows + LIMITS.categories;
 const CHUNK_LENGTH = 64 * 1024;
 // papaparse reads an unfinished row again with every chunk.
 const MOST_CHUNKS_IN_ROW = 4;
@@ -53,7 +54,7 @@ export async function readUntilFault(
     if (chunksInRow > MOST_CHUNKS_IN_ROW) {
       return new FileFault('broken_quotes', {row: number + 1});
     }
-    return table.rows.length > LIMITS.importRows + HEADER_DEPTH
+    return table.rows.length > MOST_ROWS
       ? new FileFault('too_many_rows')
       : undefined;
   }

@@ -33,7 +33,7 @@ export async function exportBook(
   const header = exportHeader(language);
   const parts = [exportCategories(categories, language)];
   let entries = 0;
-  let rows = categories.length;
+  let rows = 0;
   let bytes = utf8Bytes(header + parts.join(''));
   let cursor: string | undefined;
   do {
