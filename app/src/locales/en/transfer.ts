@@ -164,7 +164,7 @@ export const transfer = {
     about:
       'Save it as a CSV file that opens in Excel and can be imported again.',
     holds: 'In the file',
-    held: 'Entries and their items, how they were paid and count, medical details, and your categories.',
+    held: 'Entries and their items, who paid and how, how they count, medical details, and your categories.',
     leavesOut: 'Not in the file',
     leftOut:
       'Receipt photos, budgets, the rules of recurring entries, the month start day, what the reader has learnt, the list of past imports, category colours, points and settings.',
