@@ -82,7 +82,7 @@ export function createMemoryServices({
 
     /** Leaves the phone signed in, for an app that is yet to start. `api` is that member's, on another phone. */
     async signIn({card = true} = {}) {
-      const {api, profile} = await openBareSession(
+      const {api, apiOf, profile} = await openBareSession(
         server,
         server.authorise(email),
       );
@@ -94,6 +94,7 @@ export function createMemoryServices({
       await session.get().client?.close();
       return {
         api,
+        apiOf,
         memberId: profile.id,
         categories: await api.listCategories(),
       };
