@@ -32,7 +32,7 @@ describe.each([
   [500, 'own books', 'the in-memory backend', 100],
   [100, 'own books', 'the real server', 50],
   [100, 'a household', 'the in-memory backend', 200],
-  [5, 'a household', 'the real server', 200],
+  [10, 'a household', 'the real server', 200],
 ])('%i runs with %s on %s, of %i steps', (runs, model, backend, steps) => {
   const {play, states} = MODELS[model];
   const {start, seedsPerTest} = SERVERS[backend];
