@@ -1,10 +1,15 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBook} from '../context/book.context';
 import {usePalette} from '../context/palette.context';
 import {useSync} from '../context/sync.context';
 import {useToast} from '../context/toast.context';
+import type {RootRoutes} from '../models/routes';
 import {CardLinkScreen} from '../screens/account/card-link.screen';
 import {HouseholdScreen} from '../screens/household/household.screen';
 import {UnsentScreen} from '../screens/unsent/unsent.screen';
@@ -16,12 +21,14 @@ import {Stack} from './stack';
 import {transferScreens} from './transfer/screens';
 
 /** Counts the times that the open book has been taken away, and tells the member of each, wherever they are. */
-function useTimesClosed() {
+function useTimesClosed(isToldAlready: () => boolean) {
   const {t} = useTranslation();
   const toast = useToast();
   const {timesClosed} = useSync();
-  const tell = useEffectEvent(() =>
-    toast({status: 'warning', message: t('household.ending.closed')}),
+  const tell = useEffectEvent(
+    () =>
+      isToldAlready() ||
+      toast({status: 'warning', message: t('household.ending.closed')}),
   );
   useEffect(() => {
     if (timesClosed > 0) {
@@ -32,7 +39,10 @@ function useTimesClosed() {
 }
 
 export function BookStack() {
-  const timesClosed = useTimesClosed();
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const timesClosed = useTimesClosed(
+    () => navigation.getCurrentRoute()?.name === 'Household',
+  );
   const {scheme, page} = usePalette();
   const hasEverLinked = useBook().profile.cardNumberMasked !== '';
   const theme = useMemo(
@@ -45,7 +55,10 @@ export function BookStack() {
   );
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {hasEverLinked && (
           <>
