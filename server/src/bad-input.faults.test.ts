@@ -10,7 +10,8 @@ import {
   send,
   withField,
 } from './test/every-route';
-import {everyRow, stackForTests, TODAY} from './test/harness';
+import {stackForTests, TODAY} from './test/harness';
+import {watchWrites} from './test/watch-writes';
 
 const NEVER_VALID = ['a\0b', 'あ'.repeat(2001)];
 const NEVER_VALID_IN_JSON = ['\ud83d', 2 ** 31, -(2 ** 31) - 1, 1e308, [[[]]]];
@@ -58,22 +59,25 @@ const SUSPECT = [
 const stack = stackForTests({ROLE: 'api'});
 
 let own;
-/** The database as last read, or null if a request has been accepted since. */
-let rows;
+let takeWrites;
+beforeAll(async () => {
+  takeWrites = await watchWrites(stack);
+});
 
-/** One member for the tests of a `describe`, so that the rows to compare stay few. */
+/** One member for the tests of a `describe`. */
 function withNewMember() {
   beforeAll(async () => {
     stack.clock.setToday(TODAY);
     own = await furnishedMember(stack);
-    rows = null;
+    expect(await takeWrites()).toEqual(
+      expect.arrayContaining(['members', 'entries', '_private_jobs']),
+    );
   });
   afterAll(() => own.make('DELETE /account'));
 }
 
 /** Sends the route's sample with one field replaced. A refusal must have the one shape and write nothing. */
 async function tryField(route, at, value) {
-  rows ??= await everyRow(stack);
   const {status, body} = await send(
     stack,
     own.accessToken,
@@ -83,14 +87,18 @@ async function tryField(route, at, value) {
   expect({at, value, fault: status >= 500}).toEqual({at, value, fault: false});
   if (status >= 400) {
     expect(errorSchema.parse(body).reason).not.toBe('');
-    expect(await everyRow(stack)).toEqual(rows);
+    expect({at, value, written: await takeWrites()}).toEqual({
+      at,
+      value,
+      written: [],
+    });
   } else {
-    rows = null;
-  }
-  // Keeps the sample valid, so that the next attempt gets as far as this one.
-  own.version = body.version ?? own.version;
-  if (body.entry) {
-    await own.upload();
+    // Keeps the sample valid, so that the next attempt gets as far as this one.
+    own.version = body.version ?? own.version;
+    if (body.entry) {
+      await own.upload();
+    }
+    await takeWrites();
   }
   return {at, value, status, body};
 }

@@ -6,18 +6,31 @@ import type {Clock} from '@tsumoreshi/core/dates';
 import type {DestinationStream} from 'pino';
 import {DataSource} from 'typeorm';
 import {AppModule} from './app.module';
+import {CardHasher} from './members/card-hasher.service';
 import {ConfigModule} from './platform/config.module';
 import {isBehind} from './platform/database/migrate';
 import {createAdapter} from './platform/http/create-adapter';
 import {serveOpenApi} from './platform/http/open-api';
 import {createLog, nestLogger} from './platform/logging/log';
 import type {Settings} from './platform/settings/settings';
+import {MonthRules} from './points/month-rules.service';
 
 interface ServerOptions {
   settings: Settings;
   clock: Clock;
   /** Standard output unless given. */
   logStream?: DestinationStream;
+}
+
+/** Refuses a database that does not fit this release or these settings. */
+async function checkDatabase(app: NestFastifyApplication): Promise<void> {
+  if (await isBehind(app.get(DataSource))) {
+    throw new Error(
+      'The database is behind this release. Run `npm run migrate` first.',
+    );
+  }
+  await app.get(CardHasher).checkSecret();
+  await app.get(MonthRules).checkSettings();
 }
 
 /** Sets the whole server up, for production and tests alike. It is ready for `listen`. */
@@ -43,11 +56,11 @@ export async function createServer({
   );
   app.useLogger(nestLogger(log));
   serveOpenApi(app);
-  if (await isBehind(app.get(DataSource))) {
+  try {
+    await checkDatabase(app);
+    return await app.init();
+  } catch (error) {
     await app.close();
-    throw new Error(
-      'The database is behind this release. Run `npm run migrate` first.',
-    );
+    throw error;
   }
-  return app.init();
 }

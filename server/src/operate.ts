@@ -7,7 +7,8 @@ import {exitWith, runProgram} from './run-program';
 
 void runProgram(settings => {
   const config = ConfigModule.forRoot({
-    settings,
+    // A command runs beside the server, with the same settings.
+    settings: {...settings, runsJobs: false, metrics: null},
     clock: systemClock,
     log: createLog(settings.logLevel),
   });

@@ -1,13 +1,16 @@
 import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtemp, rm, symlink, writeFile} from 'node:fs/promises';
+import {request} from 'node:http';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
 import {call} from './test/call';
 import {eventually} from './test/eventually';
-import {jobsDone, sql, stackForTests} from './test/harness';
+import {everyRow, jobsDone, sql, stackForTests, TODAY} from './test/harness';
+import {newFounder} from './test/members';
 
 const ROOT = join(__dirname, '../..');
 
@@ -178,4 +181,66 @@ test('an operator migrates, loads products, and is told of each row left out', a
   expect(
     await sql(stack, 'select name from products order by barcode'),
   ).toEqual([{name: '低脂肪乳'}, {name: 'ガム'}]);
+});
+
+test('on SIGTERM a stalled upload is not waited for beyond the time-out', async () => {
+  const server = await serve({ROLE: 'api', SHUTDOWN_TIMEOUT_MS: '1000'});
+  const {accessToken} = await stack.signIn();
+  const upload = request(`${server.url}/media`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${accessToken}`,
+      'content-type': 'multipart/form-data; boundary=b',
+      'content-length': 100_000,
+      expect: '100-continue',
+    },
+  });
+  const cutOff = once(upload, 'error');
+  await once(upload, 'continue');
+  upload.write('--b\r\n');
+
+  const exit = await Promise.race([
+    server.stop(),
+    sleep(15_000, 'running', {ref: false}),
+  ]);
+  upload.destroy();
+  await cutOff;
+  expect(exit).toEqual([0, null]);
+});
+
+test("an operator looks a member's points up, and deletes the account only on confirming", async () => {
+  const me = await newFounder(stack);
+  const {points} = await me.register();
+  const [{email}] = await sql(
+    stack,
+    'select email from members where id = $1',
+    me.id,
+  );
+
+  const {stdout} = await operate(
+    'member-points',
+    me.card.replace(/\d{4}\B/g, '$&-'),
+  );
+  expect(stdout).toContain(`Member\t${me.id}\n`);
+  expect(stdout).toMatch(
+    new RegExp(
+      `Not yet credited\t1\n${TODAY}\tday\t1\tnot credited\t.+\t${points.awards[0].id}\n`,
+    ),
+  );
+  expect(await operate('member-points', 'nobody@example.com')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('No member'),
+  });
+
+  expect(await operate('delete-account', email.toUpperCase())).toMatchObject({
+    code: 1,
+    stdout: expect.stringContaining(me.id),
+  });
+  expect(await me.entries()).toHaveLength(1);
+  expect(await operate('delete-account', me.id, '--confirm')).toMatchObject({
+    code: 0,
+  });
+  expect((await everyRow(stack)).join()).not.toMatch(
+    new RegExp(`${me.id}|${me.bookId}`),
+  );
 });

@@ -26,7 +26,12 @@ const awardSchema = z.object({
 export const awardQuerySchema = z.object({cursor: cursor.optional()});
 
 export const awardPageSchema = z.object({
-  awards: z.array(awardSchema),
+  awards: z.array(
+    awardSchema.extend({
+      /** The programme has put it on the card. */
+      credited: z.boolean(),
+    }),
+  ),
   nextCursor: cursor.nullable(),
 });
 

@@ -15,7 +15,7 @@ import {lookUpCalls} from './look-up-calls';
 import {createModes} from './modes';
 import {moveCalls} from './move-calls';
 import {photoCalls} from './photo-calls';
-import {pointCalls} from './point-calls';
+import {pointCalls, setCrediting} from './point-calls';
 import {profileCalls} from './profile-calls';
 import {
   callerOf,
@@ -87,6 +87,7 @@ export function createMemoryBackend(clock: Clock) {
     ...interceptBackend(backend, around),
     ...sessions.controls,
     setMode,
+    setCrediting: (isCrediting: boolean) => setCrediting(shared, isCrediting),
     /** Returns the function that restores the backend to how it is now. */
     backUp() {
       const {clock: _clock, ...stored} = shared;

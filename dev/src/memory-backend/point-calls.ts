@@ -6,9 +6,9 @@ import type {
 } from '@tsumoreshi/core/api/points';
 import {dayInJapan, monthOf} from '@tsumoreshi/core/dates';
 import {sumOf} from '@tsumoreshi/core/money';
+import {awardIdOf} from '@tsumoreshi/core/points/award-id';
 import {fingerprintOf, settleReceipt} from '@tsumoreshi/core/points/earning';
 import {progressOf} from '@tsumoreshi/core/points/progress';
-import {v4 as uuid} from 'uuid';
 import {pageOf} from './pages';
 import type {Account, Calls, Shared} from './records';
 
@@ -41,7 +41,8 @@ function standingOf({card, profile}: Account, shared: Shared) {
 
 export function pointsMarkOf(account: Account, shared: Shared): string {
   const {today, countedDays} = standingOf(account, shared);
-  return `${monthOf(today)}/${countedDays.length}`;
+  const uncredited = account.awards.filter(({credited}) => !credited);
+  return [monthOf(today), countedDays.length, uncredited.length].join('/');
 }
 
 export function recordReceipt(
@@ -66,23 +67,36 @@ export function settlePoints(
     ...standing,
     duplicate,
   });
+  recordReceipt(account, shared, receipt);
+  if (!card || !countsDay) {
+    return {...outcome, awards: []};
+  }
   const awards = outcome.awards.map(award => ({
     ...award,
-    id: uuid(),
+    id: awardIdOf(card, award),
     entryId: receipt.id,
   }));
-  recordReceipt(account, shared, receipt);
-  if (card && countsDay) {
-    const paidTiers = awards.flatMap(({tierDays}) => tierDays ?? []);
-    shared.countedDays.push({
-      memberId: profile.id,
-      card,
-      day: today,
-      paidTiers,
-    });
-  }
-  awards.forEach(award => account.awards.unshift(award));
+  const paidTiers = awards.flatMap(({tierDays}) => tierDays ?? []);
+  shared.countedDays.push({
+    memberId: profile.id,
+    card,
+    day: today,
+    paidTiers,
+  });
+  awards.forEach(award =>
+    account.awards.unshift({...award, credited: shared.isCrediting}),
+  );
   return {...outcome, awards};
+}
+
+/** Awards wait while the programme takes no credits, and all reach their cards when it does again. */
+export function setCrediting(shared: Shared, isCrediting: boolean): void {
+  shared.isCrediting = isCrediting;
+  for (const {awards} of shared.accounts.values()) {
+    for (const award of awards) {
+      award.credited ||= isCrediting;
+    }
+  }
 }
 
 export const pointCalls: Calls<'readPointSummary' | 'listAwards'> = (

@@ -1,6 +1,6 @@
 import type {MemberApi} from '@tsumoreshi/app/src/services/backend';
 import type {Household} from '@tsumoreshi/core/api/households';
-import type {PointAward} from '@tsumoreshi/core/api/points';
+import type {AwardPage} from '@tsumoreshi/core/api/points';
 import type {Profile} from '@tsumoreshi/core/api/profile';
 import {
   checkMayOpen,
@@ -17,7 +17,7 @@ export interface Account {
   profile: Omit<Profile, 'monthStartDay'>;
   card: string | null;
   /** Newest first. */
-  awards: PointAward[];
+  awards: AwardPage['awards'];
   book: MemoryBook;
   /** The code by which they came into their household. */
   invitationCode?: string;
@@ -30,6 +30,8 @@ export interface Shared {
   households: Map<string, MemoryBook>;
   products: Map<string, string>;
   fingerprints: Set<string>;
+  /** The loyalty programme takes credits. */
+  isCrediting: boolean;
   countedDays: {
     memberId: string;
     card: string;
@@ -56,6 +58,7 @@ export const newShared = (clock: Clock): Shared => ({
   households: new Map(),
   products: new Map(),
   fingerprints: new Set(),
+  isCrediting: true,
   countedDays: [],
 });
 

@@ -2,7 +2,7 @@ import {createHash, randomBytes} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {migrate} from '@tsumoreshi/server/src/platform/database/migrate';
-import type {Client} from 'pg';
+import {Client} from 'pg';
 import {
   createDatabase,
   hasDatabase,
@@ -81,6 +81,13 @@ export async function cloneDatabase(): Promise<{
   };
 }
 
+/** Every checkout on a machine uses the one dev database, each with secrets of its own. */
+async function forgetSecrets(url: string): Promise<void> {
+  const client = new Client(url);
+  await client.connect();
+  await client.query('delete from secret_checks').finally(() => client.end());
+}
+
 /** The address of the database that development keeps, migrated: DATABASE_URL's, or else one made here. */
 export async function keptDatabase(): Promise<string> {
   const url = await onServer(async client => {
@@ -93,5 +100,8 @@ export async function keptDatabase(): Promise<string> {
     return urlOfDatabase(DEV_DATABASE);
   });
   await migrate(url);
+  if (!process.env.DATABASE_URL) {
+    await forgetSecrets(url);
+  }
   return url;
 }

@@ -28,6 +28,8 @@ test('removes the book and photos, leaves nothing that names the member, and say
       'receipt_fingerprints',
       'sessions',
       'migrations',
+      'point_months',
+      'secret_checks',
       'products',
     ]),
   );

@@ -11,5 +11,6 @@ import {SignInService} from './sign-in.service';
   imports: [MembersModule, PartnersModule],
   controllers: [AuthController, ProfileController],
   providers: [SignInService, ProfileService, CardsService],
+  exports: [ProfileService],
 })
 export class AccountModule {}

@@ -1,20 +1,19 @@
-import {createHmac} from 'node:crypto';
-import {Inject, Injectable} from '@nestjs/common';
+import {Injectable} from '@nestjs/common';
 import {ApiError} from '@tsumoreshi/core/api/api-error';
 import type {Profile} from '@tsumoreshi/core/api/profile';
 import {DataSource, QueryFailedError} from 'typeorm';
 import {readProfile} from '../book/read-profile';
+import {CardHasher} from '../members/card-hasher.service';
 import {changeMember} from '../members/change-member';
 import {findMember} from '../members/find-member';
 import {ONE_ACCOUNT_PER_CARD} from '../members/member.entity';
 import {queueNotice} from '../platform/mail/notice.jobs';
 import {LoyaltyClient} from '../platform/partners/loyalty.client';
-import {SETTINGS, type Settings} from '../platform/settings/settings';
 
 @Injectable()
 export class CardsService {
   constructor(
-    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly hasher: CardHasher,
     private readonly database: DataSource,
     private readonly loyalty: LoyaltyClient,
   ) {}
@@ -67,9 +66,7 @@ export class CardsService {
   }
 
   private keep(memberId: string, cardNumber: string, cardReference: string) {
-    const cardHash = createHmac('sha256', this.settings.cardHashSecret)
-      .update(cardNumber)
-      .digest('hex');
+    const cardHash = this.hasher.hash(cardNumber);
     return changeMember(this.database, memberId, async (manager, member) => {
       member.cardReference = cardReference;
       if (member.cardHash !== cardHash) {

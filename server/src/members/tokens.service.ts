@@ -13,20 +13,26 @@ type Grant = Caller & {generation: number};
 /** Each kind of token has its own type, so that neither can be used as the other. */
 class TokenKind {
   private readonly signer: (claims: object) => string;
-  private readonly verifier: (token: string) => {
+  private readonly verifiers: ((token: string) => {
     sub: string;
     sid: string;
     gen: number;
-  };
+  })[];
 
-  constructor(key: string, typ: string, lifetimeMs: number) {
+  constructor(
+    {tokenSecret, previousTokenSecret}: Settings,
+    typ: string,
+    lifetimeMs: number,
+  ) {
     this.signer = createSigner({
-      key,
+      key: tokenSecret,
       algorithm: 'HS256',
       header: {alg: 'HS256', typ},
       expiresIn: lifetimeMs,
     });
-    this.verifier = createVerifier({key, algorithms: ['HS256'], checkTyp: typ});
+    this.verifiers = [tokenSecret, previousTokenSecret]
+      .filter(key => key !== undefined)
+      .map(key => createVerifier({key, algorithms: ['HS256'], checkTyp: typ}));
   }
 
   sign({memberId, sessionId, generation}: Grant): string {
@@ -35,12 +41,15 @@ class TokenKind {
 
   /** Null for a token that is malformed, forged, expired or of the other kind. */
   read(token: string): Grant | null {
-    try {
-      const {sub, sid, gen} = this.verifier(token);
-      return {memberId: sub, sessionId: sid, generation: gen};
-    } catch {
-      return null;
+    for (const verify of this.verifiers) {
+      try {
+        const {sub, sid, gen} = verify(token);
+        return {memberId: sub, sessionId: sid, generation: gen};
+      } catch {
+        // The previous secret may have signed it.
+      }
     }
+    return null;
   }
 }
 
@@ -49,10 +58,10 @@ export class TokensService {
   readonly access: TokenKind;
   readonly refresh: TokenKind;
 
-  constructor(@Inject(SETTINGS) {tokenSecret}: Settings) {
-    this.access = new TokenKind(tokenSecret, 'at+jwt', ACCESS_MINUTES * 60_000);
+  constructor(@Inject(SETTINGS) settings: Settings) {
+    this.access = new TokenKind(settings, 'at+jwt', ACCESS_MINUTES * 60_000);
     this.refresh = new TokenKind(
-      tokenSecret,
+      settings,
       'refresh+jwt',
       SESSION_IDLE_DAYS * 86_400_000,
     );

@@ -1,23 +1,29 @@
 import {Module} from '@nestjs/common';
-import {TypeOrmModule} from '@nestjs/typeorm';
-import {ProductEntity} from '../book/products/product.entity';
+import {AccountModule} from '../account/account.module';
+import {AppModule} from '../app.module';
 import {ProductsService} from '../book/products/products.service';
-import {DatabaseModule} from '../platform/database/database.module';
+import {MembersModule} from '../members/members.module';
 import {StuckJobsService} from '../platform/jobs/stuck-jobs.service';
+import {DeleteAccountCommand} from './delete-account.command';
 import {FailedJobsCommand} from './failed-jobs.command';
 import {LoadProductsCommand} from './load-products.command';
+import {MemberFinder} from './member-finder.service';
+import {MemberPointsCommand} from './member-points.command';
 import {MigrateCommand} from './migrate.command';
 import {RetryJobsCommand} from './retry-jobs.command';
 
 @Module({
-  imports: [DatabaseModule, TypeOrmModule.forFeature([ProductEntity])],
+  imports: [AppModule, AccountModule, MembersModule],
   providers: [
     ProductsService,
     StuckJobsService,
+    MemberFinder,
     MigrateCommand,
     LoadProductsCommand,
     FailedJobsCommand,
     RetryJobsCommand,
+    MemberPointsCommand,
+    DeleteAccountCommand,
   ],
 })
 export class OperatorModule {}

@@ -16,6 +16,7 @@ import {Member} from '../members/member.entity';
     where: 'tier_days IS NOT NULL',
   },
 )
+@Index('point_awards_uncredited', ['memberId'], {where: 'credited_at IS NULL'})
 export class Award implements PointAward {
   @PrimaryColumn('uuid')
   id!: string;
@@ -51,6 +52,6 @@ export class Award implements PointAward {
   @Column('uuid', {nullable: true})
   entryId!: string | null;
 
-  @Column('timestamptz', {nullable: true, select: false})
+  @Column('timestamptz', {nullable: true})
   creditedAt!: Date | null;
 }

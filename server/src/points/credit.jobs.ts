@@ -8,10 +8,11 @@ import {
 } from '@tsumoreshi/core/dates';
 import {EntityManager, IsNull, LessThan, Not} from 'typeorm';
 import {CLOCK} from '../platform/clock';
-import {CronJob, JobHandler} from '../platform/jobs/job.decorators';
+import {CronJob, PartnerJobHandler} from '../platform/jobs/job.decorators';
 import {LoyaltyClient} from '../platform/partners/loyalty.client';
 import {Award} from './award.entity';
 import {CountedDay} from './counted-day.entity';
+import {PointMetrics} from './point-metrics.service';
 
 export const CREDIT_AWARD = 'credit_award';
 
@@ -21,10 +22,11 @@ export class CreditJobs {
     @Inject(CLOCK) private readonly clock: Clock,
     private readonly manager: EntityManager,
     private readonly loyalty: LoyaltyClient,
+    private readonly metrics: PointMetrics,
   ) {}
 
   /** The award's id is the idempotency key, so a retry after a lost reply pays nothing more. */
-  @JobHandler(CREDIT_AWARD)
+  @PartnerJobHandler(CREDIT_AWARD)
   async credit({awardId: id}: {awardId: string}): Promise<void> {
     const award = await this.manager.findOne(Award, {
       select: {id: true, cardReference: true, points: true},
@@ -33,6 +35,7 @@ export class CreditJobs {
     if (award) {
       await this.loyalty.creditPoints(id, award);
       await this.manager.update(Award, {id}, {creditedAt: new Date()});
+      this.metrics.credited.inc(award.points);
     }
   }
 

@@ -1,7 +1,13 @@
 import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
 import {StuckJobsService} from '../platform/jobs/stuck-jobs.service';
 import {eventually} from '../test/eventually';
-import {creditedTo, jobsDone, sql, stackForTests} from '../test/harness';
+import {
+  creditedTo,
+  jobsDone,
+  runScheduled,
+  sql,
+  stackForTests,
+} from '../test/harness';
 import {newMember} from '../test/members';
 
 const stack = stackForTests({PARTNER_TIMEOUT_MS: '3000'});
@@ -118,3 +124,46 @@ test.each([
     expect(await creditedTo(stack, me.card)).toBe(1);
   },
 );
+
+test('an award shows whether it has reached the card, and the feed tells when it does', async () => {
+  const read = async () => ({
+    awards: (await me.api.listAwards()).awards,
+    mark: (await me.api.readChanges()).pointsMark,
+  });
+  await registerWhile('refusing');
+  const waiting = await read();
+  expect(waiting.awards).toMatchObject([{credited: false}]);
+
+  setPartners('up');
+  await operator.retry('all');
+  await jobsDone(stack);
+
+  const paid = await read();
+  expect(paid.awards).toMatchObject([{credited: true}]);
+  expect(paid.mark).not.toBe(waiting.mark);
+});
+
+test('a review service that hangs delays no credit, notice or scheduled job', async () => {
+  const SHARES = 12;
+  Object.assign(stack.review, {mode: 'slow', attempts: 0});
+  await me.register({
+    lines: Array.from({length: SHARES}, () =>
+      me.line('緑茶', 100, {barcode: '4901234567894'}),
+    ),
+  });
+  await eventually(() => expect(stack.review.attempts).toBeGreaterThan(0));
+
+  const other = await newMember(stack);
+  await other.register();
+  await runScheduled(stack, 'sweep_sessions');
+  await eventually(async () =>
+    expect(
+      await sql(
+        stack,
+        'SELECT DISTINCT task_identifier FROM graphile_worker.jobs',
+      ),
+    ).toEqual([{task_identifier: 'share_product'}]),
+  );
+
+  expect(stack.review.attempts).toBeLessThan(SHARES);
+});

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {Inject, Injectable} from '@nestjs/common';
 import type {NewEntry} from '@tsumoreshi/core/api/entries';
 import {day} from '@tsumoreshi/core/api/fields';
@@ -13,9 +12,15 @@ import {
   type Clock,
   type Day,
 } from '@tsumoreshi/core/dates';
+import {awardIdOf} from '@tsumoreshi/core/points/award-id';
 import {settleReceipt} from '@tsumoreshi/core/points/earning';
 import {progressOf} from '@tsumoreshi/core/points/progress';
-import {DataSource, type EntityManager, type FindOptionsWhere} from 'typeorm';
+import {
+  DataSource,
+  IsNull,
+  type EntityManager,
+  type FindOptionsWhere,
+} from 'typeorm';
 import {z} from 'zod';
 import {findMember} from '../members/find-member';
 import type {Member} from '../members/member.entity';
@@ -23,10 +28,10 @@ import {CLOCK} from '../platform/clock';
 import {bulkInsert, insertBoth} from '../platform/database/insert-rows';
 import {cutPage, readCursor} from '../platform/database/pages';
 import {queueJob} from '../platform/jobs/queue-job';
-import {SETTINGS, type Settings} from '../platform/settings/settings';
 import {Award} from './award.entity';
 import {CountedDay} from './counted-day.entity';
 import {CREDIT_AWARD} from './credit.jobs';
+import {MonthRules} from './month-rules.service';
 import {readStanding, recordReceipt} from './standing';
 
 const AWARDS_PER_PAGE = 50;
@@ -38,9 +43,9 @@ const awardKeySchema = z.tuple([day, z.string().regex(/^\d\d?$/)]);
 @Injectable()
 export class PointsService {
   constructor(
-    @Inject(SETTINGS) private readonly settings: Settings,
     @Inject(CLOCK) private readonly clock: Clock,
     private readonly database: DataSource,
+    private readonly rules: MonthRules,
   ) {}
 
   /** Belongs in the `changeMember` that stores the receipt. */
@@ -51,47 +56,45 @@ export class PointsService {
     today: Day,
   ): Promise<PointOutcome> {
     const {id: memberId, cardHash, cardReference} = member;
+    const rules = await this.rules.of(monthOf(today), manager);
     const standing = {
       ...(await recordReceipt(manager, member, receipt)),
       ...(await readStanding(manager, member, today)),
     };
-    const {countsDay, ...outcome} = settleReceipt(
-      this.settings.pointRules,
-      today,
-      standing,
-    );
+    const {countsDay, ...outcome} = settleReceipt(rules, today, standing);
+    if (!countsDay || cardHash === null || cardReference === null) {
+      return {...outcome, awards: []};
+    }
     const awards = outcome.awards.map(award => ({
       ...award,
-      id: randomUUID(),
+      id: awardIdOf(cardHash, award),
       entryId: receipt.id,
     }));
-    if (countsDay && cardHash !== null && cardReference !== null) {
-      const earner = {memberId, cardHash, cardReference};
-      await insertBoth(
-        bulkInsert(manager, CountedDay, [{memberId, cardHash, day: today}]),
-        bulkInsert(
-          manager,
-          Award,
-          awards.map(award => ({...award, ...earner, creditedAt: null})),
-        ),
-      );
-      await queueJob(
+    const earner = {memberId, cardHash, cardReference};
+    await insertBoth(
+      bulkInsert(manager, CountedDay, [{memberId, cardHash, day: today}]),
+      bulkInsert(
         manager,
-        CREDIT_AWARD,
-        ...awards.map(({id}) => ({awardId: id})),
-      );
-    }
+        Award,
+        awards.map(award => ({...award, ...earner, creditedAt: null})),
+      ),
+    );
+    await queueJob(
+      manager,
+      CREDIT_AWARD,
+      ...awards.map(({id}) => ({awardId: id})),
+    );
     return {...outcome, awards};
   }
 
   /** Read from one snapshot, so that the days and the sums agree. */
-  summary(memberId: string): Promise<PointSummary> {
+  async summary(memberId: string): Promise<PointSummary> {
+    const now = this.clock.now();
+    const today = dayInJapan(now);
+    const monthKey = monthOf(today);
+    const rules = await this.rules.of(monthKey);
     return this.database.transaction('REPEATABLE READ', async manager => {
       const member = await findMember(manager, memberId);
-      const now = this.clock.now();
-      const today = dayInJapan(now);
-      const monthKey = monthOf(today);
-      const rules = this.settings.pointRules;
       const {countedDays, paidTiers} = await readStanding(
         manager,
         member,
@@ -113,13 +116,18 @@ export class PointsService {
     });
   }
 
-  /** Changes when the summary does: with the month, and with each day that is counted. */
+  /** Changes when the summary or the awards do: with the month, each day that is counted, and each credit. */
   async mark(manager: EntityManager, memberId: string): Promise<string> {
     const latest = await manager.findOne(CountedDay, {
       where: {memberId},
       order: {day: 'DESC'},
     });
-    return `${monthOf(dayInJapan(this.clock.now()))}/${latest?.day ?? ''}`;
+    const uncredited = await manager.countBy(Award, {
+      memberId,
+      creditedAt: IsNull(),
+    });
+    const month = monthOf(dayInJapan(this.clock.now()));
+    return [month, latest?.day, uncredited].join('/');
   }
 
   async listAwards(memberId: string, cursor?: string): Promise<AwardPage> {
@@ -138,6 +146,10 @@ export class PointsService {
       AWARDS_PER_PAGE,
       award => [award.awardDate, award.tierDays ?? 0],
     );
-    return {awards: rows, nextCursor};
+    const awards = rows.map(({creditedAt, ...award}) => ({
+      ...award,
+      credited: creditedAt !== null,
+    }));
+    return {awards, nextCursor};
   }
 }

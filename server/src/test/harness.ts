@@ -42,8 +42,11 @@ export const jobsDone = stack =>
 
 /** Runs a scheduled job now. */
 export async function runScheduled(stack, name) {
-  const {parsedCronItems} = stack.server.get(JobCatalogue).collect();
-  expect(parsedCronItems.map(item => item.task)).toContain(name);
+  const scheduled = stack.server
+    .get(JobCatalogue)
+    .lanes()
+    .flatMap(lane => lane.parsedCronItems);
+  expect(scheduled.map(item => item.task)).toContain(name);
   await sql(stack, 'SELECT graphile_worker.add_job($1)', name);
   await eventually(async () =>
     expect(

@@ -32,6 +32,8 @@ export const points = {
   history: 'Award history',
   registration: 'Receipt registered',
   bonus: '{{days}}-day bonus',
+  credited: 'On your card',
+  uncredited: 'Not on card yet',
   none: 'No points yet. Register a receipt to earn your first.',
   more: 'Show more',
   how: 'How points work',

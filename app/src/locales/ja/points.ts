@@ -32,6 +32,8 @@ export const points: Japanese<typeof english> = {
   history: '獲得履歴',
   registration: 'レシート登録',
   bonus: '{{days}}日達成ボーナス',
+  credited: 'カード反映済み',
+  uncredited: 'カード未反映',
   none: 'ポイントはまだありません。レシートを登録して貯めましょう。',
   more: 'もっと見る',
   how: 'ポイントのしくみ',

@@ -20,3 +20,24 @@ test('on 28 April with one day counted, no screen promises the 10-day bonus', as
   await sees('Bonuses start again next month');
   expectNoPromise();
 });
+
+test('an award says whether it has reached the card', async () => {
+  const phone = await phoneWithDraft();
+  const {services} = phone;
+  const openPoints = async () => {
+    screen.unmount();
+    services.restart();
+    renderApp(services);
+    await press('Points', 'tab');
+  };
+  services.backend.setCrediting(false);
+  await resumeDraft(phone);
+  await register();
+  await openPoints();
+  await sees('Not on card yet');
+
+  services.backend.setCrediting(true);
+  await openPoints();
+  await sees('On your card');
+  expect(screen.queryByText('Not on card yet')).toBeNull();
+});

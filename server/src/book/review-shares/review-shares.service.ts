@@ -5,7 +5,7 @@ import {isInStoreCode} from '@tsumoreshi/core/barcode';
 import {EntityManager} from 'typeorm';
 import {Member} from '../../members/member.entity';
 import {insertRows} from '../../platform/database/insert-rows';
-import {JobHandler} from '../../platform/jobs/job.decorators';
+import {PartnerJobHandler} from '../../platform/jobs/job.decorators';
 import {queueJob} from '../../platform/jobs/queue-job';
 import {ReviewClient} from '../../platform/partners/review.client';
 import {LineItem} from '../entries/line-item.entity';
@@ -50,7 +50,7 @@ export class ReviewSharesService {
   }
 
   /** Goes by the line and the consent as they are now, since either may have changed while it waited. */
-  @JobHandler(SHARE_PRODUCT)
+  @PartnerJobHandler(SHARE_PRODUCT)
   async send({shareId: id}: {shareId: string}): Promise<void> {
     const share = await this.manager.findOneBy(ReviewShare, {
       id,

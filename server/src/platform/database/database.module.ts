@@ -9,7 +9,7 @@ import {connect, connectionOptions} from './connection';
     TypeOrmModule.forRootAsync({
       inject: [SETTINGS],
       useFactory: ({database}: Settings) => ({
-        ...connectionOptions(database.url),
+        ...connectionOptions(database),
         poolSize: database.poolSize,
         autoLoadEntities: true,
         // Exit at once with the cause, and leave retrying to whatever started the process.

@@ -4,7 +4,7 @@ import {connect, connectionOptions} from './connection';
 
 /** Brings the job queue's schema and ours up to date, and names the migrations it ran. Safe to run twice at once. */
 export async function migrate(url: string): Promise<string[]> {
-  const database = await connect(connectionOptions(url));
+  const database = await connect(connectionOptions({url}));
   try {
     // Held until the connection closes.
     await database

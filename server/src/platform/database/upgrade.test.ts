@@ -6,6 +6,8 @@ import {searchEntries} from '@tsumoreshi/core/search/search-entries';
 import {pictureFile} from '@tsumoreshi/dev/src/memory-device/memory-files';
 import {DataSource} from 'typeorm';
 import {TokensService} from '../../members/tokens.service';
+import {otherServersOf} from '../../test/another-server';
+import {eventually} from '../../test/eventually';
 import {refusalOf, sql, stackForTests} from '../../test/harness';
 import {editOf} from '../../test/members';
 import {migrate} from './migrate';
@@ -18,6 +20,7 @@ const ALL_YEARS = {from: '2000-01-01', to: '2099-12-31'};
 const {answers} = released;
 const receipt = answers.entries.find(({source}) => source === 'receipt');
 const stack = stackForTests({ROLE: 'api'});
+const startServer = otherServersOf(stack);
 let api;
 
 beforeAll(async () => {
@@ -56,6 +59,10 @@ test('the session of release 1.0.0 reads all that it read then', async () => {
     awards: await api.listAwards(),
   }).toEqual({
     ...answers,
+    awards: {
+      ...answers.awards,
+      awards: answers.awards.awards.map(award => ({...award, credited: false})),
+    },
     categories: stamped(answers.categories),
     budgets: stamped(answers.budgets, {month: '1970-01', once: false}),
     recurring: stamped(answers.recurring, {
@@ -137,4 +144,20 @@ test('its book has a feed, and its rule goes on from the months that it made', a
   expect((await api.readChanges(cursor)).entries).toMatchObject([
     {date: '2027-04-01', memo: '家賃'},
   ]);
+});
+
+test('its waiting credit keeps its key', async () => {
+  const [{id}] = answers.awards.awards;
+  await sql(stack, "SELECT graphile_worker.add_job('credit_award', $1)", {
+    awardId: id,
+  });
+
+  await startServer({ROLE: 'jobs'});
+
+  await eventually(async () =>
+    expect((await api.listAwards()).awards).toMatchObject([
+      {id, credited: true},
+    ]),
+  );
+  expect(stack.loyalty.credits).toMatchObject([{key: id, points: 1}]);
 });

@@ -2,16 +2,32 @@ import {Inject, Injectable} from '@nestjs/common';
 import {DiscoveryService, MetadataScanner, Reflector} from '@nestjs/core';
 import {
   parseCronItems,
-  type CronItem,
-  type RunnerOptions,
+  type ParsedCronItem,
   type Task,
   type TaskList,
 } from 'graphile-worker';
 import {describeError} from '../logging/describe-error';
 import {LOG, type Log} from '../logging/log';
-import {DeclaredJob} from './job.decorators';
+import {DeclaredJob, type JobDeclaration} from './job.decorators';
 
-/** Finds the methods that features have marked with `@JobHandler` and `@CronJob`. */
+type Job = JobDeclaration & {task: Task};
+
+/** Jobs that share one pool of workers. */
+export interface Lane {
+  taskList: TaskList;
+  parsedCronItems: ParsedCronItem[];
+}
+
+const laneOf = (jobs: Job[]): Lane => ({
+  taskList: Object.fromEntries(jobs.map(({name, task}) => [name, task])),
+  parsedCronItems: parseCronItems(
+    jobs.flatMap(({name, schedule}) =>
+      schedule ? {task: name, match: schedule, options: {jobKey: name}} : [],
+    ),
+  ),
+});
+
+/** Finds the methods that features have marked as jobs. */
 @Injectable()
 export class JobCatalogue {
   constructor(
@@ -21,28 +37,24 @@ export class JobCatalogue {
     private readonly reflector: Reflector,
   ) {}
 
-  collect(): Pick<RunnerOptions, 'taskList' | 'parsedCronItems'> {
-    const taskList: TaskList = {};
-    const cronItems: CronItem[] = [];
-    for (const {instance, metatype} of this.discovery.getProviders()) {
+  lanes(): Lane[] {
+    const jobs = this.discover();
+    return [
+      laneOf(jobs.filter(job => !job.hasOwnLane)),
+      ...jobs.filter(job => job.hasOwnLane).map(job => laneOf([job])),
+    ];
+  }
+
+  private discover(): Job[] {
+    return this.discovery.getProviders().flatMap(({instance, metatype}) => {
       const prototype = metatype?.prototype ?? null;
-      for (const method of this.scanner.getAllMethodNames(prototype)) {
+      return this.scanner.getAllMethodNames(prototype).flatMap(method => {
         const job = this.reflector.get(DeclaredJob, prototype[method]);
-        if (job) {
-          taskList[job.name] = this.taskFor(payload =>
-            instance[method](payload),
-          );
-        }
-        if (job?.schedule) {
-          cronItems.push({
-            task: job.name,
-            match: job.schedule,
-            options: {jobKey: job.name},
-          });
-        }
-      }
-    }
-    return {taskList, parsedCronItems: parseCronItems(cronItems)};
+        return job
+          ? {...job, task: this.taskFor(payload => instance[method](payload))}
+          : [];
+      });
+    });
   }
 
   private taskFor(handle: (payload: unknown) => Promise<unknown>): Task {

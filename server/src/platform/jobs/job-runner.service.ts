@@ -7,13 +7,15 @@ import {
   type OnApplicationBootstrap,
 } from '@nestjs/common';
 import {Logger, run, type WorkerEvents} from 'graphile-worker';
+import {Pool} from 'pg';
+import {poolOptions} from '../database/connection';
 import {LOG, type Log} from '../logging/log';
 import {SETTINGS, type Settings} from '../settings/settings';
-import {JobCatalogue} from './job-catalogue.service';
+import {JobCatalogue, type Lane} from './job-catalogue.service';
 import {StuckJobsService} from './stuck-jobs.service';
 
-// One listens for new jobs; the others fetch and finish them. Handlers use the server's own pool.
-const QUEUE_CONNECTIONS = 3;
+// These fetch and finish jobs, and each lane listens on one more. Handlers use the server's own pool.
+const SHARED_CONNECTIONS = 2;
 const RESTART_PAUSE_MS = 1000;
 
 /** Works through the queue, in a process whose role includes jobs. */
@@ -22,8 +24,8 @@ export class JobRunner
   implements OnApplicationBootstrap, BeforeApplicationShutdown
 {
   private readonly shutdown = new AbortController();
+  private readonly stopping = once(this.shutdown.signal, 'abort');
   private running?: Promise<void>;
-  private poolId?: string;
 
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
@@ -34,7 +36,7 @@ export class JobRunner
 
   onApplicationBootstrap(): void {
     if (this.settings.runsJobs) {
-      this.running = this.keepRunning();
+      this.running = this.runLanes(this.catalogue.lanes());
     }
   }
 
@@ -44,36 +46,51 @@ export class JobRunner
     await this.running;
   }
 
+  private async runLanes(lanes: Lane[]): Promise<void> {
+    const connections = new Pool({
+      ...poolOptions(this.settings.database),
+      max: lanes.length + SHARED_CONNECTIONS,
+    });
+    const report = (error: Error) =>
+      this.log.warn({error}, 'The job queue lost a connection');
+    connections.on('error', report);
+    connections.on('connect', client => client.on('error', report));
+    await Promise.all(lanes.map(lane => this.keepRunning(lane, connections)));
+    await connections.end();
+  }
+
   // A pool of workers that cannot record a job's result stops for good, with that job still locked.
-  private async keepRunning(): Promise<void> {
-    const {signal} = this.shutdown;
-    const stopping = once(signal, 'abort');
-    while (!signal.aborted) {
+  private async keepRunning(lane: Lane, connections: Pool): Promise<void> {
+    let poolId: string | undefined;
+    while (!this.shutdown.signal.aborted) {
       try {
-        if (this.poolId) {
-          await this.stuck.release([this.poolId]);
+        if (poolId) {
+          await this.stuck.release([poolId]);
         }
-        await this.runUntil(stopping);
+        const events: WorkerEvents = new EventEmitter();
+        events.on('pool:create', ({workerPool}) => {
+          poolId = workerPool.id;
+        });
+        await this.runUntilStopped(lane, connections, events);
       } catch (error) {
         this.log.error({error}, 'The job queue failed');
       }
       await Promise.race([
-        stopping,
+        this.stopping,
         sleep(RESTART_PAUSE_MS, null, {ref: false}),
       ]);
     }
   }
 
-  private async runUntil(stopping: Promise<unknown>): Promise<void> {
-    const events: WorkerEvents = new EventEmitter();
-    events.on('pool:create', ({workerPool}) => {
-      this.poolId = workerPool.id;
-    });
+  private async runUntilStopped(
+    lane: Lane,
+    pgPool: Pool,
+    events: WorkerEvents,
+  ): Promise<void> {
     const runner = await run({
-      ...this.catalogue.collect(),
+      ...lane,
       events,
-      connectionString: this.settings.database.url,
-      maxPoolSize: QUEUE_CONNECTIONS,
+      pgPool,
       concurrency: this.settings.jobConcurrency,
       noHandleSignals: true,
       // Unbatched results are not awaited, so a cut connection would crash the process.
@@ -85,7 +102,7 @@ export class JobRunner
         }
       }),
     });
-    await Promise.race([stopping, runner.promise]);
+    await Promise.race([this.stopping, runner.promise]);
     await Promise.allSettled([runner.stop(), runner.promise]);
   }
 }

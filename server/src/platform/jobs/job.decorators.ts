@@ -1,9 +1,12 @@
 import {Reflector} from '@nestjs/core';
 
-export const DeclaredJob = Reflector.createDecorator<{
+export interface JobDeclaration {
   name: string;
   schedule?: string;
-}>();
+  hasOwnLane?: boolean;
+}
+
+export const DeclaredJob = Reflector.createDecorator<JobDeclaration>();
 
 /**
  * Makes a provider's method the handler of jobs of that name. It gets the payload, and is
@@ -12,6 +15,10 @@ export const DeclaredJob = Reflector.createDecorator<{
  */
 export const JobHandler = (name: string): MethodDecorator =>
   DeclaredJob({name});
+
+/** A `@JobHandler` that waits for a partner. It gets workers of its own, so that a partner that hangs delays no other job. */
+export const PartnerJobHandler = (name: string): MethodDecorator =>
+  DeclaredJob({name, hasOwnLane: true});
 
 /** Runs a provider's method on a crontab schedule, in UTC, in one of the job processes. */
 export const CronJob = (name: string, schedule: string): MethodDecorator =>

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {Inject, Injectable} from '@nestjs/common';
 import type {EntityManager} from 'typeorm';
-import {JobHandler} from '../jobs/job.decorators';
+import {PartnerJobHandler} from '../jobs/job.decorators';
 import {queueJob} from '../jobs/queue-job';
 import {SETTINGS, type Settings} from '../settings/settings';
 import {MAILER, type Mailer} from './mailer';
@@ -34,7 +34,7 @@ export class NoticeJobs {
     @Inject(MAILER) private readonly mailer: Mailer,
   ) {}
 
-  @JobHandler(SEND_NOTICE)
+  @PartnerJobHandler(SEND_NOTICE)
   send({key, to, notice}: Delivery): Promise<void> {
     return this.mailer.send({
       key,

@@ -22,12 +22,25 @@ const verifiedEmail = z.object({
   email_verified: z.literal(true),
 });
 
+const wrongClaimSchema = z.object({
+  code: z.literal('OAUTH_JWT_CLAIM_COMPARISON_FAILED'),
+  cause: z.object({cause: z.object({claim: z.string()})}),
+});
+
+/** The ID token's claim that was not as expected, if that is what failed. */
+const wrongClaimOf = (error: unknown) =>
+  wrongClaimSchema.safeParse(error).data?.cause.cause.claim;
+
+const FAULT_OF_CLAIM: Record<string, string> = {
+  iss: 'The sign-in service names another issuer than OIDC_ISSUER',
+  aud: 'The sign-in service names another audience than OIDC_CLIENT_ID',
+};
+
 /** The code or the nonce is wrong, as opposed to the partner or our settings. */
 const isRefusal = (error: unknown) =>
   error instanceof oidc.ResponseBodyError
     ? ['invalid_grant', 'invalid_request'].includes(error.error)
-    : error instanceof oidc.ClientError &&
-      error.code === 'OAUTH_JWT_CLAIM_COMPARISON_FAILED';
+    : wrongClaimOf(error) === 'nonce';
 
 /** The partner's OpenID Connect provider. */
 @Injectable()
@@ -94,7 +107,11 @@ export class SignInClient {
           'The sign-in code is wrong, used or expired',
         );
       }
-      this.log.error({error}, 'The sign-in service failed');
+      this.log.error(
+        {error},
+        FAULT_OF_CLAIM[wrongClaimOf(error) ?? ''] ??
+          'The sign-in service failed',
+      );
       throw new ApiError(
         'partner_unavailable',
         'The sign-in service is not answering. Try again shortly',

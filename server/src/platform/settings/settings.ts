@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {list, partnerUrl, proxyAddress, secret, whole} from './setting-types';
 
 export const PHONE_REDIRECT_URI = 'jp.tsumoreshi.app:/signed-in';
+export const DATABASE_TIMEOUT_MS = 10_000;
 
 const rules = pointRulesSchema.shape;
 
@@ -27,6 +28,7 @@ const variables = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Must start with postgresql://'),
   DATABASE_POOL_SIZE: whole.default(10),
+  DATABASE_TIMEOUT_MS: whole.default(DATABASE_TIMEOUT_MS),
   MEDIA_DIRECTORY: z.string(),
 
   ROLE: z.enum(['api', 'jobs', 'both']).default('both'),
@@ -34,9 +36,13 @@ const variables = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: list(proxyAddress).default(['127.0.0.1', '::1']),
   JOB_CONCURRENCY: whole.default(8),
+  SHUTDOWN_TIMEOUT_MS: whole.default(25_000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: whole.max(65_535).optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 
   TOKEN_SECRET: secret,
+  PREVIOUS_TOKEN_SECRET: secret.optional(),
   CARD_HASH_SECRET: secret,
 
   OIDC_ISSUER: partnerUrl,
@@ -66,7 +72,11 @@ const variables = z.object({
 });
 
 const settingsSchema = variables.transform(env => ({
-  database: {url: env.DATABASE_URL, poolSize: env.DATABASE_POOL_SIZE},
+  database: {
+    url: env.DATABASE_URL,
+    poolSize: env.DATABASE_POOL_SIZE,
+    timeoutMs: env.DATABASE_TIMEOUT_MS,
+  },
   mediaDirectory: env.MEDIA_DIRECTORY,
   runsApi: env.ROLE !== 'jobs',
   runsJobs: env.ROLE !== 'api',
@@ -74,8 +84,13 @@ const settingsSchema = variables.transform(env => ({
   port: env.PORT,
   trustedProxies: env.TRUSTED_PROXIES,
   jobConcurrency: env.JOB_CONCURRENCY,
+  shutdownTimeoutMs: env.SHUTDOWN_TIMEOUT_MS,
+  metrics: env.METRICS_PORT
+    ? {host: env.METRICS_HOST, port: env.METRICS_PORT}
+    : null,
   logLevel: env.LOG_LEVEL,
   tokenSecret: env.TOKEN_SECRET,
+  previousTokenSecret: env.PREVIOUS_TOKEN_SECRET,
   cardHashSecret: env.CARD_HASH_SECRET,
   signIn: {
     issuer: env.OIDC_ISSUER,

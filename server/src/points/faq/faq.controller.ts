@@ -7,6 +7,7 @@ import {
 } from '@tsumoreshi/core/api/faq';
 import {createZodDto} from 'nestjs-zod';
 import {SETTINGS, type Settings} from '../../platform/settings/settings';
+import {MonthRules} from '../month-rules.service';
 import {writeFaq} from './write-faq';
 
 class FaqQueryDto extends createZodDto(faqQuerySchema) {}
@@ -14,14 +15,17 @@ class FaqItemDto extends createZodDto(faqItemSchema) {}
 
 @Controller('faq')
 export class FaqController {
-  constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly rules: MonthRules,
+  ) {}
 
   @Get()
   @ApiOkResponse({type: [FaqItemDto]})
-  list(@Query() {language}: FaqQueryDto): FaqItem[] {
-    const {pointRules, loyalty, review} = this.settings;
+  async list(@Query() {language}: FaqQueryDto): Promise<FaqItem[]> {
+    const {loyalty, review} = this.settings;
     return writeFaq(language, {
-      ...pointRules,
+      ...(await this.rules.current()),
       programme: loyalty.name,
       reviewService: review.name,
     });

@@ -21,6 +21,7 @@ export const en = ({
     answer: [
       `From the ${nth(firstEarningDay)} to the end of each month, you earn ${counted(pointsPerDay, 'point')} for every day on which you register a receipt. More receipts on the same day don't earn more.`,
       'The day changes at midnight in Japan. What counts is the day you register, not the date on the receipt.',
+      "These are this month's rules. They never change partway through a month.",
     ],
   },
   bonus: tiers.length > 0 && {
@@ -77,6 +78,7 @@ export const en = ({
     question: 'When do points reach my card?',
     answer: [
       `We send them to ${programme} as soon as you earn them. If it can't take them just then, we send them again automatically.`,
+      'The award history in Points shows whether each award has reached your card.',
       'The app shows the points you have earned through Tsumoreshi, not the whole balance of your card.',
     ],
   },

@@ -1,5 +1,6 @@
 import {Module} from '@nestjs/common';
+import {PointsModule} from '../points.module';
 import {FaqController} from './faq.controller';
 
-@Module({controllers: [FaqController]})
+@Module({imports: [PointsModule], controllers: [FaqController]})
 export class FaqModule {}

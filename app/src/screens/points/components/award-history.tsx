@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
+import {Badge} from '../../../components/badge';
 import {Button} from '../../../components/button';
 import {EmptyState} from '../../../components/empty-state';
 import {IconTile} from '../../../components/icon';
@@ -9,6 +11,30 @@ import {ErrorNotice} from '../../../components/notice';
 import {useDateText} from '../../../hooks/use-date-text';
 import type {useAwards} from '../../../hooks/use-points';
 import {useAppNavigation} from '../../../navigations/stack';
+
+interface AmountProps {
+  points: number;
+  /** Missing from a history that version 1.0.0 stored. */
+  credited?: boolean;
+}
+
+function Amount({points, credited}: AmountProps) {
+  const {t} = useTranslation();
+  const isWaiting = credited === false;
+  return (
+    <View className="max-w-[40%] items-end gap-0.5">
+      <AppText variant="strong" tone={isWaiting ? 'muted' : 'success'}>
+        {`+${t('common.points', {points})}`}
+      </AppText>
+      {isWaiting && <Badge status="warning" label={t('points.uncredited')} />}
+      {credited && (
+        <AppText variant="tag" tone="muted">
+          {t('points.credited')}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
 export function AwardHistory({awards}: {awards: ReturnType<typeof useAwards>}) {
   const {t} = useTranslation();
@@ -21,7 +47,7 @@ export function AwardHistory({awards}: {awards: ReturnType<typeof useAwards>}) {
         <>
           {pages
             .flatMap(page => page.awards)
-            .map(({id, type, tierDays, awardDate, points}) => (
+            .map(({id, type, tierDays, awardDate, points, credited}) => (
               <ListCard
                 key={id}
                 tile={
@@ -33,11 +59,7 @@ export function AwardHistory({awards}: {awards: ReturnType<typeof useAwards>}) {
                 }
                 title={t(`points.${type}`, {days: tierDays})}
                 subtitle={dateText.full(awardDate)}
-                trailing={
-                  <AppText variant="strong" tone="success">
-                    {`+${t('common.points', {points})}`}
-                  </AppText>
-                }
+                trailing={<Amount points={points} credited={credited} />}
               />
             ))}
           {pages[0]?.awards.length === 0 && (

@@ -8,6 +8,7 @@ import {PeriodBudgets1799280000007} from './1799280000007-period-budgets';
 import {ImportPairs1799280000008} from './1799280000008-import-pairs';
 import {MedicalAndFilters1799280000009} from './1799280000009-medical-and-filters';
 import {Households1799280000010} from './1799280000010-households';
+import {PointGuards1799280000011} from './1799280000011-point-guards';
 
 /** In the order they run. Only ever append. */
 export const migrations = [
@@ -21,4 +22,5 @@ export const migrations = [
   ImportPairs1799280000008,
   MedicalAndFilters1799280000009,
   Households1799280000010,
+  PointGuards1799280000011,
 ];
