@@ -36,3 +36,43 @@ test('takes a digit for a price where taking it for a count does not balance', (
   );
   expect(spell(readReceipt(lines))).toBe('りんご 297, レジ袋 3 = 300');
 });
+
+test.each([
+  [
+    'gives a count row to one item, though the next costs the same',
+    'ごみ袋 ¥210\n単35×6個\nチョコ ¥210\n合計 ¥420',
+    'ごみ袋×6 210, チョコ 210 = 420',
+  ],
+  [
+    'leaves a counted amount under its name, past an unpriced row above',
+    'TAX FREE\n目薬 ¥980\n乳液\n2コX単750 ¥1,500\n合計 ¥2,480',
+    '目薬 980, 乳液×2 1500 = 2480',
+  ],
+  [
+    'takes the counts of a set’s free parts for no prices',
+    'バーガー 1 470※\nセット 1 450※\nポテトS 1\n紅茶M 1\n合計 ¥920\n現金 ¥920',
+    'バーガー 470, セット 450 = 920',
+  ],
+  [
+    'keeps the price that a plate is named after',
+    '120円皿 8 ¥960\n180円皿 3 ¥540\n合計 ¥1,500',
+    '120円皿×8 960, 180円皿×3 540 = 1500',
+  ],
+  [
+    'takes a short word for an item, and not the end of the row above',
+    'ラーメン ¥800\nかためでお願い\n餃子 ¥300\n合計 ¥1,100',
+    'ラーメン 800, 餃子 300 = 1100',
+  ],
+  [
+    'takes dates and tag numbers off names',
+    '07/19 朝食 ¥1,100\n1-234 ワイシャツ ¥400\n合計 ¥1,500',
+    '朝食 1100, ワイシャツ 400 = 1500',
+  ],
+  [
+    'closes up a name that was spaced letter by letter',
+    'ぶ ど う パ ン ¥180\n合 計 ¥180',
+    'ぶどうパン 180 = 180',
+  ],
+])('%s', (_, paper, reading) => {
+  expect(spell(readReceipt(textLines(`${HEADING}\n${paper}`)))).toBe(reading);
+});

@@ -15,6 +15,8 @@ test.each([
   "'26年11月03日",
   '令和8年11月3日',
   'R8.11.3',
+  'Nov 3, 2026 7:45 PM',
+  '3 November 2026',
   '8年11月3日',
   '2026羊11月03日',
   '202611月03日',
@@ -87,3 +89,8 @@ test.each(['2026年2月30日', 'TEL 03-12-3456', '有効期限 2027年1月31日'
     expect(readDate([row], TODAY)).toEqual({date: null, dateDoubt: 'missing'});
   },
 );
+
+test('dates an overnight stay by when it was settled', () => {
+  const rows = ['入場 2026/11/02 23:10', '精算 2026/11/03 07:05'];
+  expect(readDate(rows, TODAY).date).toBe('2026-11-03');
+});

@@ -53,8 +53,26 @@ const YEARLESS = new RegExp(
 const TIME = /\d ?[:時] ?[0-5]\d/;
 const LONE_TIME = /^\W?\d\d?[:時]\d\d[^~〜]*$/;
 const LONE_LABEL = /^\D{0,8}(期限|期間|日時?|時刻):?$/;
+// A stay is paid for at its end.
+const SETTLING = /精算|会計|[出退][庫場店室]/;
 const ANOTHER_OCCASION =
-  /期限|有効|まで|迄|から|より|期間|発売|開催|失効|予定|[次前]回|入庫|[~〜]/;
+  /期限|有効|まで|迄|から|より|期間|発売|開催|失効|予定|[次前]回|入庫|到着|[~〜]/;
+
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
+  ' ',
+);
+const IN_ENGLISH = new RegExp(
+  String.raw`(?:\b(\d\d?)[ -])?\b(${MONTH_NAMES.join('|')})[a-z]*[., -]+(?:(\d\d?)[a-z]*[, ]+)?(20\d\d)`,
+  'i',
+);
+
+/** Apr 2, 2026 and 2 April 2026 become 2026/4/2. */
+const withMonthNumbered = (text: string) =>
+  text.replace(
+    IN_ENGLISH,
+    (_, before = '', name: string, after = '', year: string) =>
+      `${year}/${MONTH_NAMES.indexOf(name.toLowerCase()) + 1}/${after || before}`,
+  );
 
 function dayIn(
   text: string,
@@ -104,7 +122,7 @@ function withNeighbours(rows: readonly string[], at: number): string {
 }
 
 function mentionIn(row: string, today: Day | undefined): Mention | null {
-  const text = row
+  const text = withMonthNumbered(row)
     .replace(/\s+/g, ' ')
     .replace(/(?<!\d)\d(?: \d)+(?![\d:])/g, withoutSpaces)
     .replace(/2 ?0 ?\d ?\d(?= ?年)/, withoutSpaces)
@@ -121,6 +139,7 @@ function mentionIn(row: string, today: Day | undefined): Mention | null {
   const score =
     found.score +
     (TIME.test(text) ? 3 : 0) +
+    (SETTLING.test(text) ? 1 : 0) +
     (letter ? 0.5 : 0) -
     (ANOTHER_OCCASION.test(text) ? 4 : 0) -
     (today && found.day > today ? 0.75 : 0);
@@ -164,7 +183,7 @@ export function readDate(
 ): Pick<Reading, 'date' | 'dateDoubt'> & {rowAt?: number} {
   const mentions = rows.flatMap((row, rowAt) => {
     const mention =
-      /\d\s?[年月日/.:ー一-]|20\d\d\D/.test(row) &&
+      /\d\s?[年月日/.:ー一-]|20\d\d(?!\d)/.test(row) &&
       mentionIn(withNeighbours(rows, rowAt), today);
     return mention ? {...mention, rowAt} : [];
   });

@@ -8,6 +8,8 @@ const LONGEST_COLUMN = 40;
 const COST_PER_LINE = 0.01;
 /** For taking a label left over from an earlier block. It stops one lost line from shifting all the rest. */
 const COST_OF_REACHING_BACK = 0.8;
+/** A whole row is seldom recognised out of its place. */
+const COST_OF_MOVING_ROW = 1.2;
 
 // A tax and its base can share a row, and each needs its own amount.
 const BEFORE_SECOND_LABEL = /(?<=\d) (?=\D*(?:消費税|税額)\D*$|税$)/;
@@ -64,6 +66,10 @@ function needOf(row: Row, nextLabel: Row | undefined): number {
   return isCountedBelow || row.isAside || row.name.length < 2 ? 1.5 : 2;
 }
 
+/** An amount that comes with a count or a code was printed under the item's name, not beside it. */
+const isRowOfItsOwn = ({count, label}: Row) =>
+  count !== null || label.length > 3;
+
 /** What the two say about belonging together, apart from where they stand. */
 function affinityOf(label: Row, {amount, text, isMarked}: Row): number {
   let affinity = 0;
@@ -104,7 +110,10 @@ function pairUp(rows: readonly Row[]): Pairing | null {
     for (const label of labels.slice(-LONGEST_COLUMN)) {
       const distance =
         (at - label.at) * COST_PER_LINE +
-        (label.at < blockAt ? COST_OF_REACHING_BACK : 0);
+        (label.at < blockAt ? COST_OF_REACHING_BACK : 0) +
+        (label !== labels.at(-1) && isRowOfItsOwn(row)
+          ? COST_OF_MOVING_ROW
+          : 0);
       const fit =
         (before?.fit ?? 0) + label.need + affinityOf(label.row, row) - distance;
       if (fit > (best?.fit ?? 0)) {
@@ -160,9 +169,8 @@ function withReturnUnsigned(rows: readonly Row[]): readonly Row[] {
   }));
 }
 
-/** An amount that comes with a count or a code was printed under the item's name, not beside it. */
 const together = (label: Row, amount: Row): string[] =>
-  label.kind === 'text' && (amount.count || amount.label.length > 3)
+  label.kind === 'text' && isRowOfItsOwn(amount)
     ? [label.text, amount.text]
     : [`${label.text}\t${amount.text}`];
 

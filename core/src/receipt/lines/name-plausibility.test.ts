@@ -18,6 +18,9 @@ test.each([
   'Hi力ari',
   'ポ中が7リ小ゆ',
   'kk市qz',
+  '牧場 ヌ',
+  'ナゲッろ',
+  '500ML',
 ])('%s looks misread', name => {
   expect(namePlausibility(name)).toBeLessThan(0.6);
 });

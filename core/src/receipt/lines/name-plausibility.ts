@@ -11,7 +11,7 @@ const ODDITIES: [pattern: RegExp, weight: number][] = [
   [/[^\wÀ-ÿぁ-んァ-ヶ一-鿿々〆ー\s()[\]【】&%/.,+'・#×~:!®-]/g, 0.55],
   // Kana that cannot begin a word or follow that sound
   [
-    /(?:^|\s|[一-鿿\w](?![っん]))[ァィゥェォャュョッンーぁぃぅぇぉゃゅょっん]|[^キシチニヒミリギジヂビピテデフヴ][ャュョ]|[^きしちにひみりぎじびぴ][ゃゅょ]|[ッっ][ッっーンア-オナ-ノマ-ロ]|ーー|[ゐゑヰヱヲヵヮ]/g,
+    /(?:^|[\s-]|[一-鿿\w](?![っん]))[ァィゥェォャュョッンーぁぃぅぇぉゃゅょっん]|[^キシチニヒミリギジヂビピテデフヴ][ャュョ]|[^きしちにひみりぎじびぴ][ゃゅょ]|[ッっ][ッっーンア-オナ-ノマ-ロ]|ーー|ッ(?![とて])[ぁ-ん]|[ゐゑヰヱヲヵヮ]/g,
     0.55,
   ],
   // A lone character of one script inside a word of another
@@ -24,6 +24,8 @@ const ODDITIES: [pattern: RegExp, weight: number][] = [
     /\b(?![kmc][glm]\b|pcs?\b)[b-df-hj-np-tv-xz]{2,}\b|[a-z][A-Z]{2}|[A-Z]{2}[a-z][A-Z]|[a-z]\d[a-z]{2}/g,
     0.3,
   ],
+  // A katakana that stands by itself, or a size with nothing that it is the size of
+  [/\s[ァ-ヶ](?=\s|$)|^\d* ?(?:ml|kg)$/gi, 0.3],
   // A stutter
   [/(?![コナサマパ])([ァ-ヶ])\1/g, 0.2],
 ];

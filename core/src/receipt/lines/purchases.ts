@@ -36,6 +36,7 @@ function itemOf(
   around: Surroundings,
   rows: readonly Row[],
   codesStandAbove: boolean,
+  before: Purchase | undefined,
 ): Purchase {
   const {row, yen, cost} = taken;
   const own = [row, ...around.underName];
@@ -57,7 +58,7 @@ function itemOf(
         ? name.replace(/-?[\d,.]+\D?$/, '').trim()
         : name,
     printedName: around.naming.map(part => part.label).join(''),
-    count: isPumped ? null : countFor(taken, around),
+    count: isPumped ? null : countFor(taken, around, before?.count),
     barcode: coded.find(other => other.barcode)?.barcode ?? null,
     isMarked: own.some(other => other.isMarked),
     parent: null,
@@ -125,7 +126,7 @@ export function purchasesOf({rows, taken, startAt}: Settlement): Purchase[] {
     );
     // A till prints every code on the same side of its name, and the first item shows which.
     codesStandAbove ??= /\d{8}/.test(around.overName.at(-1)?.text ?? '');
-    purchases.push(itemOf(entry, around, rows, codesStandAbove));
+    purchases.push(itemOf(entry, around, rows, codesStandAbove, before));
   });
   return withoutVoided(purchases);
 }

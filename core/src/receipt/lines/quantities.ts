@@ -35,13 +35,14 @@ function asFactor({amount, text}: Row, yen: number): Count[] {
   ];
 }
 
-/** A count belongs to the amount it multiplies to. Failing that, to the name it stands under. */
+/** A count belongs to the first amount that it multiplies to. Failing that, to the name it stands under. */
 export const countFor = (
   {row, yen}: Taken,
   {overName, underName, below}: Surroundings,
+  countBefore: Count | null | undefined,
 ): Count | null =>
-  countsIn(row, ...underName, ...below, ...overName).find(count =>
-    multipliesTo(count, yen),
+  countsIn(row, ...underName, ...below, ...overName).find(
+    count => count !== countBefore && multipliesTo(count, yen),
   ) ??
   countsIn(row, ...underName)[0] ??
   countsIn(...below).find(

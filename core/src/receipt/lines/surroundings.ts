@@ -1,3 +1,4 @@
+import {knownWordsIn} from '../../categoriser/known-words';
 import type {Row} from '../rows/row';
 import type {PricedRow} from '../sums/priced-rows';
 
@@ -24,13 +25,17 @@ const isDetail = (row: Row) => row.kind === 'text';
 
 export const isNaming = (row: Row): boolean => row.name !== '' && !row.isAside;
 
-/** A few characters after a full row are the rest of its name, and so are one or two after any name. */
+const isWord = (name: string) =>
+  knownWordsIn(name).some(({length}) => length === name.length);
+
+/** A few characters after a full row are the rest of its name, and so are one or two after any name, unless they are a word. */
 function wrapsInto(previous: Row, last: Row): boolean {
   const longestRest = previous.name.length >= WRAPPING_LENGTH ? 6 : 2;
   return (
     previous.amount?.form !== 'money' &&
     previous.name.length > 4 &&
-    last.name.length <= longestRest
+    last.name.length <= longestRest &&
+    (longestRest > 2 || !isWord(last.name))
   );
 }
 

@@ -32,3 +32,7 @@ test('assumes no rate where none is printed', () => {
     null,
   ]);
 });
+
+test('splits by the standard base where the reduced one is off', () => {
+  expect(ratesOf('8%対象  ¥679\n10%対象  ¥300', [])).toEqual([8, 8, 10]);
+});

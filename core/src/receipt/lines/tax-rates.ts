@@ -42,10 +42,18 @@ export function taxRatesOf(
   if (standard === undefined) {
     return items.map(() => reduced);
   }
-  const taxYen = addedTaxes.find(tax => tax.rate === reduced)?.yen ?? 0;
-  const baseYens = footer.bases
-    .filter(base => base.rate === reduced)
-    .flatMap(({yen}) => [yen, yen - taxYen]);
+  const basesAt = (rate: number | null) => {
+    const taxYen = addedTaxes.find(tax => tax.rate === rate)?.yen ?? 0;
+    return footer.bases
+      .filter(base => base.rate === rate)
+      .flatMap(({yen}) => [yen, yen - taxYen]);
+  };
+  // Either base tells the split, where the other was misread or lowered by a discount on the basket.
+  const netYen = sumOf(items, item => item.netYen);
+  const baseYens = [
+    ...basesAt(reduced),
+    ...basesAt(standard).map(yen => netYen - yen),
+  ];
   const marked = items.map(item => item.isMarked);
   const split =
     provenSplit(items, marked, baseYens) ??

@@ -8,6 +8,7 @@ test.each([
   ['minus signs behind', '*** 返 品 ***\n帽子  900-\n小計  900-\n合計  900-'],
   ['a word on each row', '返品 帽子  -900\n合計  ¥-900'],
   ['its heading alone', '【返品】\n2026/11/03\n帽子  ¥900\n合計  ¥900'],
+  ['a misread title', '反品伝票\n2026/11/03\n帽子  ¥900\n合計  ¥900'],
   ['its title', '領収証(返品)\n2026/11/03\n帽子  ¥900\n合計  ¥900'],
   ['what was paid back', '帽子  ¥900\n合計  ¥900\nご返金額  ¥900'],
 ])('knows a return by %s', (_, paper) => {

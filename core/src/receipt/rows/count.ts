@@ -112,8 +112,9 @@ export function splitCount(text: string): {count: Count; rest: string} | null {
   return null;
 }
 
+// The price in 120円皿 is part of the name.
 const TWO_COLUMNS = new RegExp(
-  String.raw`(?:^|\s)¥?(${NUMBER})[^\d,.]{1,4}(${NUMBER})\D?\s?$`,
+  String.raw`(?:^|\s)¥?(${NUMBER})(?!円[一-鿿])[^\d,.]{1,4}(${NUMBER})\D?\s?$`,
 );
 
 const COUNT_AFTER_CODE = /^(\d{8,}\s)?([1-9])\s$/;

@@ -26,6 +26,8 @@ const LEADING_MARKS = new RegExp(
       `(?:${LEADING_TAX_MARK.source})(?: ?(?:0?8|10)%|(?:0?8|10)(?![\\d個本枚円])|[a-z](?=[\\s*※]))?`,
     ),
     /(?:8|10)%(?=\s)/,
+    // A hotel dates each charge.
+    /(?:0\d|1[0-2])\/[0-3]\d(?=\s)/,
     // ※ is read as x or %, and a speck as one kana.
     /[x×%](?=\s|[ぁ-鿿])|\((?![^)]*\))|X(?=\s)|ー+(?![\d])|-(?!\d)|(?![おご])[ぁ-ん](?=\s+[ァ-鿿]{2})|[ノメネン](?=\s+[ぁ-ん一-鿿]{2})/,
   )})+`,
@@ -43,10 +45,10 @@ const TRAILING_MARKS = new RegExp(
 
 // Digits before a counter or a size are part of the name: 100円, 500ml.
 const DEPARTMENT_CODE =
-  /^(?:0\d+(?:-\d+)*|\d{4,}(?![\d円年gm])(?:-\d+)*|\d{2,3}(?:-\d{2,})+(?=\s)|\d{3}(?=\s)|\d{2,3}(?=\s?[*※#★軽内外非])|\d(?=[*※])|\d{2,3}(?=\s?[xX×]\s?[^\w\s]))(?:\s?X(?![A-Za-z]))?/;
+  /^(?:0\d+(?:-\d+)*|\d{4,}(?![\d円年gm])(?:-\d+)*|(?:\d{2,3}(?:-\d{2,})+|\d-\d{3,})(?=\s)|\d{3}(?=\s)|\d{2,3}(?=\s?[*※#★軽内外非])|\d(?=[*※])|\d{2,3}(?=\s?[xX×]\s?[^\w\s]))(?:\s?X(?![A-Za-z]))?/;
 
 const FIGURES =
-  /\d ?[円引点個コ本枚名Llg](?![ァ-ー])|数量|単価|\(\w*\)|^\S?[軽内外]$/g;
+  /\d ?[円引点個コ本枚名Llg](?![ァ-ー])|数量|単価|当た?り|\(\w*\)|^\S?[軽内外]$/g;
 const WORD = /[ぁ-んァ-ヶ一-鿿]|[A-Za-z].*[A-Za-z]/;
 
 function withoutTrailingMarks(name: string): string {

@@ -1,6 +1,6 @@
 import type {Payment} from '../../api/fields';
 
-// The first that matches decides: QUICPay is no code payment, and nor is a PayPayカード.
+// The first that matches decides: QUICPay is no code payment, and nor is a PayPayカード. Airペイ is a terminal for all ways.
 const WAYS: [Payment, RegExp][] = [
   [
     'emoney',
@@ -8,7 +8,7 @@ const WAYS: [Payment, RegExp][] = [
   ],
   [
     'qr',
-    /(pay|[ペべベ]イ)(?![a-zァ-ー])|\bd ?払い|qr|コ[ー-]ド(決済|支払|払)|スマホ決済|wechat/i,
+    /(?<!air ?)(pay|[ペべベ]イ)(?![a-zァ-ー])|\bd ?払い|qr|コ[ー-]ド(決済|支払|払)|スマホ決済|wechat/i,
   ],
   ['emoney', /電子マネ|マネ[ー-](?![ァ-ー])/],
   [

@@ -35,5 +35,6 @@ export const allChains = (): Chain[] => [
   ...chainsIn(retailers.TRANSPORT, 'transport'),
   ...chainsIn(retailers.CARRIERS, 'post'),
   ...chainsIn(retailers.LANDLORDS.supermarket, 'supermarket', true),
+  ...chainsIn(retailers.LANDLORDS.homeGoods, 'homeGoods', true),
   ...chainsIn(retailers.LANDLORDS.unknown, 'unknown', true),
 ];

@@ -3,8 +3,15 @@ import {bestOf} from '../ranking';
 import {outlineOf} from '../text/outline';
 import {chainMentions, type Mention} from './chain-mentions';
 import type {Chain} from './chains';
-import {tradeInName} from './trades';
-import {BRANCH, COMPANY, SENTENCE} from './wording';
+import {isOnlyTrade, tradeInName} from './trades';
+import {
+  BRANCH,
+  COMPANY,
+  isDirections,
+  SENTENCE,
+  TITLE,
+  withoutBranch,
+} from './wording';
 
 export interface FoundChain {
   chain: Chain;
@@ -14,12 +21,12 @@ export interface FoundChain {
   isNearMatch: boolean;
 }
 
-// Malls, banks and ways of paying that carry a chain's name onto other shops' receipts.
+// Malls, banks, groups, subsidiaries and ways of paying that carry a chain's name onto other shops' receipts.
 const BORROWED_NAMES =
-  /(イオン|AEON) ?(モール|タウン|カード|クレジット|銀行|レイクタウン|MALL|TOWN|CARD|PAY)|(ローソン|セブン)銀行|ファミペイ|.*(カード会社|ギフト券|商品券|VISA|MASTER|マスター|担当|責).*/gi;
+  /(イオン|AEON) ?(モール|タウン|カード|クレジット|銀行|レイクタウン|MALL|TOWN|CARD|PAY)|(ローソン|セブン)銀行|ファミペイ|JR[一-鿿]{2,3}(?=[ァ-ー]{3})|UNIV\b.*|\S+グループ|.*(カード(会社|名)|ギフト券|商品券|Suica|VISA|MASTER|マスター|担当|責).*/gi;
 
 // Many chains share their name with a place.
-const STREET = /[市区郡][^\s\d]*(\d|丁目)/;
+const STREET = /[市区郡][^\s\d]*(\d+[-ー]\d.*|\d|丁目)/;
 
 const LONGER_NAME =
   /^.{2,4}(屋|堂|商店)$|^(?!.*(super|store|shop|japan))[a-z]{4,} [a-z]{4,}$/i;
@@ -36,13 +43,18 @@ function isNamesake(
   {chain, isDistinctive, length}: Mention,
   text: string,
 ): boolean {
-  if (isDistinctive || BRANCH.test(text)) {
+  const name = withoutBranch(text);
+  if (isDistinctive || BRANCH.test(name)) {
     return false;
   }
-  const trade = tradeInName(text);
+  const trade = tradeInName(name);
+  const isLonger = outlineOf(name).length > length;
+  if (isOnlyTrade(chain.name)) {
+    return isLonger;
+  }
   return trade
     ? trade !== chain.kind && trade !== tradeInName(chain.name)
-    : LONGER_NAME.test(text) && outlineOf(text).length > length;
+    : LONGER_NAME.test(name) && isLonger;
 }
 
 function scoreOf(
@@ -72,16 +84,22 @@ export function findChain(
   // A logo is often set on two lines.
   const stacked = heading
     .slice(1, 4)
-    .map((text, above) => `${heading[above]}${text}`)
+    .map((text, above) =>
+      [heading[above], text].join(BRANCH.test(text) ? ' ' : ''),
+    )
     .filter(text => text.length <= 16);
+  const firstSignAt =
+    stacked.length +
+    heading.findIndex(text => !TITLE.test(text) && !SENTENCE.test(text));
   const scores = new Map<Chain, number>();
   const spelt = new Set<Chain>();
   [...stacked, ...heading, ...foot].forEach((row, at) => {
     const text = withKatakanaRestored(row)
       .replace(BORROWED_NAMES, ' ')
       .replace(STREET, '');
+    const isLandmark = at !== firstSignAt && isDirections(text);
     const mentions = chainMentions(text).filter(
-      mention => !isNamesake(mention, text),
+      mention => !isLandmark && !isNamesake(mention, text),
     );
     for (const mention of mentions) {
       const score = scoreOf(

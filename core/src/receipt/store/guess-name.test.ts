@@ -51,17 +51,32 @@ test.each([
     'Hibari\n緑県緑市若葉2丁目\n3番4号\nTEL 03-5550-1234',
     'Hibari',
   ],
+  [
+    'over the word for its trade',
+    '鶴亀\n製麺所\nTEL 03-5550-1234',
+    '鶴亀 製麺所',
+  ],
+  ['a word to a row', 'BLUE\nDOOR\nCOFFEE\n緑区若葉1-2-3', 'BLUE DOOR COFFEE'],
+  ['only in a greeting', '若葉店\nいつもまるよしをご利用いただき', 'まるよし'],
+  ['only in a web address', '若葉店\nhttps://www.hibariya.co.jp', 'hibariya'],
+  ['before its address', 'よろずや 東京都緑区若葉1-2-3', 'よろずや'],
+  ['before the title', 'よろずや 領収書', 'よろずや'],
+  ['with a numbered branch', '市場食堂 2号店', '市場食堂 2号店'],
   ['in spaced letters', 'H I B A R I', 'HIBARI'],
   ['nowhere', '領収書\n2026/11/03 12:30', ''],
 ])('finds a name that stands %s', (_, heading, name) => {
   expect(guessName(parsedRows(heading), []).name).toBe(name);
 });
 
-test('finds a name that is signed at the foot', () => {
-  expect(
-    guessName(
-      parsedRows('領収書'),
-      parsedRows('合計  ¥500\n有限会社ひばり工房'),
-    ).name,
-  ).toBe('ひばり工房');
+test.each([
+  ['有限会社ひばり工房', 'ひばり工房'],
+  ['(株)ひばり工房 登録番号 T0000000000000', 'ひばり工房'],
+  ['ひばり工房\n緑市若葉町1-2-3', 'ひばり工房'],
+  ['TEL 03-5550-1234\nひばり工房', 'ひばり工房'],
+  ['ひばり工房 若葉店', 'ひばり工房 若葉店'],
+  ['ひばり歯科', 'ひばり歯科'],
+])('finds a name that is signed at the foot as %j', (signature, name) => {
+  const heading = parsedRows('領収書\n再診料  58点');
+  const foot = parsedRows(`合計  ¥500\n${signature}`);
+  expect(guessName(heading, foot).name).toBe(name);
 });

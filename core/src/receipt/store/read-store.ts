@@ -4,14 +4,25 @@ import type {ReadStore} from '../reading';
 import type {Row} from '../rows/row';
 import {findChain, isClear, type FoundChain} from './find-chain';
 import {guessName} from './guess-name';
+import {chainByOwnBrand} from './own-brands';
 import {shopKeys} from './shop-keys';
 import {tradeInBody, tradeInName} from './trades';
-import {BRANCH} from './wording';
+import {BRANCH, withoutBranch} from './wording';
 
 const MOST_HEADING_ROWS = 25;
 const MOST_FOOT_ROWS = 80;
 
 const textsOf = (rows: readonly Row[]) => rows.map(row => row.text);
+
+/** A branch is often named after another chain, so it is weighed apart from the name before it. */
+const withBranchesApart = (rows: readonly Row[]) =>
+  rows.flatMap(row => {
+    const name = withoutBranch(row.text);
+    const branch = row.text.slice(name.length).trim();
+    return branch && findChain([branch], [])
+      ? [name, branch].map(text => ({...row, text}))
+      : row;
+  });
 
 const HOSTS: ShopKind[] = [
   'supermarket',
@@ -39,8 +50,8 @@ function isHost({chain}: FoundChain, heading: readonly Row[]): boolean {
 }
 
 /**
- * Finds the shop in the rows above `itemsFrom` and from `itemsTo` on. The items between are passed over,
- * since shops sell goods that carry other chains' names.
+ * Finds the shop in the rows above `itemsFrom` and from `itemsTo` on. Of the items between, only own
+ * brands count, since shops sell goods that carry other chains' names.
  */
 export function readStore(
   rows: readonly Row[],
@@ -50,11 +61,12 @@ export function readStore(
   const heading = rows.slice(0, Math.min(itemsFrom, MOST_HEADING_ROWS));
   const foot = rows.slice(itemsTo, itemsTo + MOST_FOOT_ROWS);
   const keys = shopKeys(textsOf([...heading, ...foot]));
-  const inHeading = findChain(textsOf(heading), []);
+  const signs = withBranchesApart(heading);
+  const inHeading = findChain(textsOf(signs), []);
   const named = isClear(inHeading)
     ? inHeading
-    : findChain(textsOf(heading), textsOf(foot));
-  const found = inHeading && isHost(inHeading, heading) ? undefined : named;
+    : findChain(textsOf(signs), textsOf(foot));
+  const found = inHeading && isHost(inHeading, signs) ? undefined : named;
   if (found && isClear(found)) {
     const {name, kind} = found.chain;
     return {
@@ -68,9 +80,15 @@ export function readStore(
 
   const guess = guessName(heading, foot);
   const declared = tradeInName(guess.name);
+  const isUnread =
+    guess.name === '' ||
+    BRANCH.test(withoutBranch(guess.name)) ||
+    namePlausibility(guess.name) < PLAUSIBLE;
+  const hinted =
+    found?.chain ?? (isUnread ? chainByOwnBrand(textsOf(rows)) : undefined);
   // A heading such as 〇〇食堂 outweighs a chain that is only mentioned in passing.
-  if (found && (!declared || guess.name.startsWith(found.chain.name))) {
-    const {name, kind} = found.chain;
+  if (hinted && (!declared || guess.name.startsWith(hinted.name))) {
+    const {name, kind} = hinted;
     const otherNames = [guess.name, ...guess.others];
     return {name, kind, doubt: 'guessed', keys, otherNames};
   }

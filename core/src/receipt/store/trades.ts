@@ -37,7 +37,7 @@ const IN_NAME: Signs = [
   ],
   [
     'supermarket',
-    /スーパー|ストア|マート|マーケット|市場|マルシェ|生協|生鮮|食[品料彩鮮]|フーズ|\bmart\b|market/i,
+    /スーパー|ストア|マート|マーケット|市場|マルシェ|生協|生活協同組合|コープ|生鮮|食[品料彩鮮]|フーズ|\bmart\b|market/i,
   ],
   [
     'salon',
@@ -55,7 +55,7 @@ const IN_BODY: Signs = [
   ['transport', /給油|ハイオク|軽油|運賃|駐車料金|通行料金|入庫|車両番号|車番/],
   [
     'restaurant',
-    /テーブル(?![ァ-ー])|卓番|卓No|[人客]数|\d ?名|イートイン|店内飲食|\btable\b/i,
+    /(?<![ァ-鿿])テーブル(?![ァ-ー])|卓番|卓No|[人客]数|\d ?名|イートイン|店内飲食|\btable\b/i,
   ],
   ['salon', /^(カット|パーマ)\s|指名料|スタイリスト/m],
   ['drugstore', /セルフメディケーション|登録販売者/],
@@ -68,11 +68,18 @@ const kindBy = (signs: Signs, text: string) =>
 export const tradeInName = (name: string): ShopKind | undefined =>
   kindBy(IN_NAME, name);
 
-/** Whether most of a name is the word for its trade. */
+/** The name with a space for each word that tells a trade. */
+export const withoutTrade = (name: string): string =>
+  IN_NAME.reduce((rest, [, pattern]) => rest.split(pattern).join(' '), name);
+
+const ownLengthOf = (name: string) =>
+  withoutTrade(name).replace(/ /g, '').length;
+
 export const isMostlyTrade = (name: string): boolean =>
-  IN_NAME.some(
-    ([, pattern]) => 2 * name.split(pattern).join('').length < name.length,
-  );
+  2 * ownLengthOf(name) < name.length;
+
+export const isOnlyTrade = (name: string): boolean =>
+  ownLengthOf(name.replace(/^製|(ショップ|[所店屋])$/g, '')) === 0;
 
 /** The trade that the rest of a receipt gives away, as a table number does. */
 export const tradeInBody = (text: string): ShopKind | undefined =>

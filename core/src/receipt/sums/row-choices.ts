@@ -44,6 +44,10 @@ const looksLikePrice = ({amount: {form}, reachesPrices}: PricedRow) =>
   (form === 'bare' && reachesPrices !== false) ||
   (form === 'glued' && reachesPrices === true);
 
+/** A set's free parts are printed with a count and no price. Only a bag costs as little. */
+const isLoneCount = ({amount, name}: PricedRow) =>
+  amount.form === 'bare' && amount.yen < 10 && !/^$|袋|[バブ][ック]/.test(name);
+
 function deductionChoices(
   row: PricedRow,
   tally: Tally,
@@ -118,6 +122,7 @@ function amongItemsChoices(
   const isComplete = tally.yen === bounds.likeliestTotalYen;
   if (
     row.isPricedBelow ||
+    isLoneCount(row) ||
     (isComplete && bounds.hasYenSigns && form !== 'money' && !isTotal)
   ) {
     return [leave(), take(yen, COST.slight)];

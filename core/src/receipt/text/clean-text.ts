@@ -1,3 +1,4 @@
+import {withoutSpaces} from './digits';
 import {mendFigures} from './mend-figures';
 
 // Far wider than any till roll, and short enough to keep every pattern fast.
@@ -12,19 +13,24 @@ const JAPANESE_OF = new Map(
 );
 const CHINESE_FORM = new RegExp(`[${[...JAPANESE_OF.keys()].join('')}]`, 'g');
 
+// Some recognisers take every character for a word.
+const SPACED_LETTERS = /(?<![ぁ-鿿])[ぁ-鿿](?: [ぁ-鿿]){3,}(?![ぁ-鿿])/g;
+
 /** Restores the words that a lookalike character has spoilt. */
 const mendWords = (text: string) =>
   text
     .replace(CHINESE_FORM, form => JAPANESE_OF.get(form) ?? form)
     .replace(/Æ/g, 'AE')
     .replace(/言 ?十/g, '計')
+    .replace(/(?<![ぁ-鿿])[反仮坂板近逆辺](?= ?品)/g, '返')
+    .replace(/(?<=返 ?)[晶昂唱]/g, '品')
     .replace(/令?頁(?= ?収)/g, '領')
     .replace(
       /(?<![ァ-ー])[カ力][口ロ]?(?=[盟算工湿])|(?<=[追参添])[カ力][口ロ]?(?![ァ-ー])/g,
       '加',
     )
     .replace(
-      /(?<=[A-Z])[口ロ](?=[A-Z])|(?<=[A-Z]{2})口(?![一-鿿])|(?<![ァ-鿿])口(?=[A-Z]{2})/g,
+      /(?<=[A-Z][口ロ]?)[口ロ](?=[口ロ]?[A-Z])|(?<=[A-Z]{2})口(?![一-鿿])|(?<![ァ-鿿])口(?=[A-Z]{2})/g,
       'O',
     )
     .replace(/(?<=[ァ-ヲ])(?<!ント|ビキ|オフ)-(?= ?[¥\\]?\d[\d,.]*\D?$)/, 'ー')
@@ -40,6 +46,6 @@ export function cleanText(text: string): string {
     .slice(0, LONGEST_LINE)
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
-  const worded = mendWords(plain);
+  const worded = mendWords(plain.replace(SPACED_LETTERS, withoutSpaces));
   return /[\d\\¥$]|[Oo]\)?$/.test(worded) ? mendFigures(worded) : worded;
 }

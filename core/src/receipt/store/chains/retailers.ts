@@ -16,8 +16,8 @@ export const PHARMACIES = `
 ファーマライズ薬局, 田辺薬局, フロンティア薬局, エースコンタクト, ハートアップ`;
 
 export const HOME_GOODS = `
-ダイソー/DAISO/大創産業, セリア/Seria, キャンドゥ/Can★Do/CanDo, ワッツ/Watts, 3COINS/スリーコインズ, Standard Products, THREEPPY,
-無印良品/MUJI/良品計画, ニトリ/NITORI/ニトリEXPRESS, デコホーム, IKEA/イケア, ロフト/LOFT, ハンズ/HANDS/東急ハンズ, Francfranc/フランフラン,
+ダイソー/DAISO/大創産業, セリア/Seria/Color the days, キャンドゥ/Can★Do/CanDo, ワッツ/Watts, 3COINS/スリーコインズ,
+無印良品/MUJI/良品計画, ニトリ/NITORI/ニトリEXPRESS/おねだん以上, デコホーム, IKEA/イケア, ロフト/LOFT, ハンズ/HANDS/東急ハンズ, Francfranc/フランフラン,
 フライングタイガー/Flying Tiger, 東京インテリア, ナチュラルキッチン, アフタヌーンティー/Afternoon Tea, 中川政七商店, カインズ/CAINZ, コーナン/KOHNAN,
 コメリ/KOMERI, DCM, ホーマック/Homac, カーマ, ダイキ, ケーヨーデイツー, ナフコ/NAFCO, ビバホーム/VIVA HOME, スーパービバホーム, ジョイフル本田,
 島忠/シマチュウ, ロイヤルホームセンター, ホームセンタームサシ, グッデイ/GooDay, ハンズマン, ジュンテンドー, ユニディ/Unidy, アヤハディオ,
@@ -95,10 +95,12 @@ export const CARRIERS = `
 郵便局/日本郵便/JAPAN POST, ヤマト運輸/クロネコヤマト, 佐川急便, ドコモショップ, auショップ, ソフトバンクショップ, 西濃運輸, 福山通運,
 ワイモバイルショップ, UQスポット`;
 
-/** These also let space to other shops, or head a group whose name the other shops print. */
+/** Other shops print these names too, as their landlord's, their group's or a sister brand's. */
 export const LANDLORDS = {
   supermarket: `
 イオン/AEON, ゆめタウン`,
+  homeGoods: `
+Standard Products, THREEPPY`,
   unknown: `
 三越/MITSUKOSHI, 伊勢丹/ISETAN, 高島屋/髙島屋/タカシマヤ/Takashimaya, 大丸/DAIMARU, 松坂屋/Matsuzakaya, そごう/SOGO, 西武百貨店, 阪急百貨店,
 阪神百貨店, 近鉄百貨店, 東急百貨店, 小田急百貨店, 京王百貨店, 東武百貨店, 京阪百貨店, 名鉄百貨店, 丸井今井, 藤崎, 天満屋, 福屋, 岩田屋, 井筒屋,
