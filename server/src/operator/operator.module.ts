@@ -1,6 +1,8 @@
 import {Module} from '@nestjs/common';
+import {TypeOrmModule} from '@nestjs/typeorm';
 import {AccountModule} from '../account/account.module';
 import {AppModule} from '../app.module';
+import {ProductEntity} from '../book/products/product.entity';
 import {ProductsService} from '../book/products/products.service';
 import {MembersModule} from '../members/members.module';
 import {StuckJobsService} from '../platform/jobs/stuck-jobs.service';
@@ -13,7 +15,12 @@ import {MigrateCommand} from './migrate.command';
 import {RetryJobsCommand} from './retry-jobs.command';
 
 @Module({
-  imports: [AppModule, AccountModule, MembersModule],
+  imports: [
+    AppModule,
+    AccountModule,
+    MembersModule,
+    TypeOrmModule.forFeature([ProductEntity]),
+  ],
   providers: [
     ProductsService,
     StuckJobsService,
