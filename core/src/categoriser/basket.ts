@@ -11,7 +11,9 @@ export interface WordedItem {
 }
 
 const CHEAPEST_MEAL_YEN = 400;
-const PACKED_SIZE = /(350|500|7[025]0) ?ml|\dL\b|缶/i;
+const DEAREST_DISH_YEN = 4000;
+const GROCERY =
+  /(350|500|7[025]0) ?ml|\dL\b|缶|牛乳$|食パン|^[豚鶏牛挽]肉$|切り?落|こま切/i;
 
 function areMostlyEdible(items: readonly WordedItem[]): boolean {
   const goods = items.flatMap(
@@ -26,6 +28,15 @@ export const isFoodTaxedInFull = (items: readonly WordedItem[]) =>
   items.some(({words}) => goodsOf(words, null) === 'food') &&
   areMostlyEdible(items);
 
+/** Dishes have the most fanciful names, so round prices at the standard rate with no word for other goods are likeliest a meal. */
+const areUnknownDishes = (items: readonly WordedItem[]) =>
+  items.every(
+    ({words, taxClass, unitPriceYen}) =>
+      words.every(({goods}) => isEdible(goods)) &&
+      taxClass === 'standard' &&
+      unitPriceYen <= DEAREST_DISH_YEN,
+  );
+
 /** Where no tax rate tells, a menu's prices are round and higher than a grocer's. */
 function isMeal(items: readonly WordedItem[]): boolean {
   const eatenIn = items.filter(({taxClass}) => taxClass !== 'reduced');
@@ -38,8 +49,8 @@ function isMeal(items: readonly WordedItem[]): boolean {
   };
   return (
     2 * eatenIn.length > items.length &&
-    areMostlyEdible(eatenIn) &&
-    !items.some(({name}) => PACKED_SIZE.test(name)) &&
+    (areMostlyEdible(eatenIn) || areUnknownDishes(eatenIn)) &&
+    !items.some(({name}) => GROCERY.test(name)) &&
     (hasMenuPrices || eatenIn.some(isServed))
   );
 }

@@ -86,6 +86,19 @@ test.each([
   },
 );
 
+test.each([
+  [['月あかり', '松'], 'standard', 'dining'],
+  [['月あかり', '松'], null, 'uncategorised'],
+  [['豚肉', '牛乳'], null, 'food'],
+  [['トップス', '松'], 'standard', 'clothing'],
+])(
+  '%j at round prices, at an unknown shop and the %s rate, is %s',
+  (names, taxClass, category) => {
+    const items = names.map(name => ({name, taxClass, unitPriceYen: 900}));
+    expect(categoriseItems(items, 'unknown')).toEqual([category, category]);
+  },
+);
+
 test('no word is listed twice', () => {
   const words = vocabulary()
     .flatMap(([, lists]) => lists.join(' ').match(/\S+/g))

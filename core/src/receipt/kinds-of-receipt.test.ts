@@ -69,6 +69,31 @@ test.each([
     '朝食 1100, ワイシャツ 400 = 1500',
   ],
   [
+    'keeps the size that ends a name above its price',
+    'かぜ薬 12錠\n1個 ¥1,320\n合計 ¥1,320',
+    'かぜ薬 12錠 1320 = 1320',
+  ],
+  [
+    'reads a column of counts that mixes its counters',
+    'まぐろ 3皿 ¥330\nうに 2皿 ¥660\nみそ汁 2点 ¥300\n合計 ¥1,290',
+    'まぐろ×3 330, うに×2 660, みそ汁×2 300 = 1290',
+  ],
+  [
+    'finds the prices where every space was dropped',
+    '牛乳198円\n食パン158円\nたまご348円\n合計704円',
+    '牛乳 198, 食パン 158, たまご 348 = 704',
+  ],
+  [
+    'gives no price to a branch under the date',
+    '若葉店\n定食\n大盛\n¥780\n¥0\n合計 ¥780',
+    '定食 780 = 780',
+  ],
+  [
+    'knows the patient’s share by its size where its label is garbled',
+    '負担割合 30%\n再診料 358点\n処置 125点\n合計 4,830円\n員担頼 1,450円',
+    '診療費 1450 = 1450',
+  ],
+  [
     'closes up a name that was spaced letter by letter',
     'ぶ ど う パ ン ¥180\n合 計 ¥180',
     'ぶどうパン 180 = 180',

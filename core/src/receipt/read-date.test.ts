@@ -94,3 +94,11 @@ test('dates an overnight stay by when it was settled', () => {
   const rows = ['入場 2026/11/02 23:10', '精算 2026/11/03 07:05'];
   expect(readDate(rows, TODAY).date).toBe('2026-11-03');
 });
+
+test.each([
+  ['19/04/2026 16:22', '2026-04-19'],
+  ['04/19/2026', '2026-04-19'],
+  ['03/04/2026 16:22', null],
+])('reads %s, with the year last, as %s', (row, date) => {
+  expect(readDate([row], TODAY).date).toBe(date);
+});

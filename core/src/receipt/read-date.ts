@@ -66,13 +66,22 @@ const IN_ENGLISH = new RegExp(
   'i',
 );
 
-/** Apr 2, 2026 and 2 April 2026 become 2026/4/2. */
-const withMonthNumbered = (text: string) =>
-  text.replace(
-    IN_ENGLISH,
-    (_, before = '', name: string, after = '', year: string) =>
-      `${year}/${MONTH_NAMES.indexOf(name.toLowerCase()) + 1}/${after || before}`,
-  );
+const YEAR_LAST = /(?<![\d/.-])(\d\d?)[/.-](\d\d?)[/.-](20\d\d)(?!\d)/;
+
+/** Apr 19, 2026 and 19/04/2026 become 2026/4/19. 03/04/2026 could be either of two days, and is not read. */
+const withYearFirst = (text: string) =>
+  text
+    .replace(YEAR_LAST, (_, first: string, second: string, year: string) => {
+      const [month = 0, day = 0] = [first, second]
+        .map(Number)
+        .sort((a, b) => a - b);
+      return day > 12 || day === month ? `${year}/${month}/${day}` : '';
+    })
+    .replace(
+      IN_ENGLISH,
+      (_, before = '', name: string, after = '', year: string) =>
+        `${year}/${MONTH_NAMES.indexOf(name.toLowerCase()) + 1}/${after || before}`,
+    );
 
 function dayIn(
   text: string,
@@ -122,7 +131,7 @@ function withNeighbours(rows: readonly string[], at: number): string {
 }
 
 function mentionIn(row: string, today: Day | undefined): Mention | null {
-  const text = withMonthNumbered(row)
+  const text = withYearFirst(row)
     .replace(/\s+/g, ' ')
     .replace(/(?<!\d)\d(?: \d)+(?![\d:])/g, withoutSpaces)
     .replace(/2 ?0 ?\d ?\d(?= ?年)/, withoutSpaces)

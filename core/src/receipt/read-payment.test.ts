@@ -17,6 +17,7 @@ test.each([
   ['お預り ¥900\nPayPayがご利用いただけます', 'cash'],
   ['クレジット決済で2,000円以上なら送料無料', null],
   ['WAON会員募集中', null],
+  ['nanacoやアプリ', null],
   ['ポイント利用 ¥900\n現金 ¥0', null],
 ])('%j shows %s', (foot, payment) => {
   expect(

@@ -14,6 +14,10 @@ const COST_OF_MOVING_ROW = 1.2;
 // A tax and its base can share a row, and each needs its own amount.
 const BEFORE_SECOND_LABEL = /(?<=\d) (?=\D*(?:消費税|税額)\D*$|税$)/;
 
+// Some recognisers drop every space, which the total shows.
+const GLUED_TOTAL = /^[合小]計\d[\d,]+円?$/;
+const BEFORE_GLUED_PRICE = /(?<=[ぁ-鿿])(?<!単)(?=\d[\d,]+[円※*軽内外込非]?$)/;
+
 const AWAITS_FIGURE = /(残高|額|価格|定価|番号|No|数|ポイント)\D{0,5}$/i;
 
 const COLUMN_HEADS = /(品 ?[名目]|摘 ?要|数 ?量|単 ?価) 金 ?額$/;
@@ -179,7 +183,9 @@ export function rowsFromOrder(
   lines: readonly string[],
   joinsCounts = true,
 ): PrintedRow[] {
+  const isUnspaced = lines.some(line => GLUED_TOTAL.test(line));
   const pieces = lines
+    .map(line => (isUnspaced ? line.replace(BEFORE_GLUED_PRICE, ' ') : line))
     .flatMap(line => line.split(BEFORE_SECOND_LABEL))
     .map(text => parseRow({text}));
   const rows = withHeadingMarked(

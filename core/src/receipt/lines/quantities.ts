@@ -80,7 +80,8 @@ export function withColumnCounts<T extends Counted & {name: string}>(
     const changed = counted.filter((item, at) => item !== items[at]);
     const quantity = sumOf(counted, quantityOf);
     const isFullColumn =
-      changed.length >= FULL_COLUMN * items.length &&
+      2 * changed.length > items.length &&
+      counted.filter(item => item.count).length >= FULL_COLUMN * items.length &&
       (items.length > 1 || quantity === 1);
     // Nothing is sold in packs of one, so ones show a column even where the item count includes free things.
     const hasOnes =

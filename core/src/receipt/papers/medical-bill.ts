@@ -39,27 +39,38 @@ export function isMedicalBill(rows: readonly Row[]): boolean {
 const isWholeCost = (yen: number, rows: readonly Row[]) =>
   rows.some(({text}) => text.replace(/,/g, '').includes(`${yen / 10}点`));
 
+/** The patient pays one, two or three tenths of the cost, to the nearest ten yen. */
+const isShareOfCost = (share: Row, cost: Row) =>
+  share.kind !== 'tax' &&
+  !PAYING.has(share.kind) &&
+  share.amount?.form === 'money' &&
+  [1, 2, 3].some(
+    tenths =>
+      10 * Math.round(((cost.amount?.yen ?? 0) * tenths) / 100) ===
+      share.amount?.yen,
+  );
+
 /** The bill with no amounts but what the patient paid, and how. */
 export function withPatientShareOnly(rows: readonly Row[]): readonly Row[] {
-  const hasMoney = rows.some(({amount}) => amount?.form === 'money');
   const sums = rows.filter(
     ({amount, label}) =>
       amount?.yen && amount.form !== 'cut' && !NOT_PAID_NOW.test(label),
   );
-  const [paid] = PAID.flatMap(words =>
+  const [labelled] = PAID.flatMap(words =>
     sums.filter(
       ({label, amount}) =>
         words.test(wordsOf(label)) &&
         (!/^合計/.test(wordsOf(label)) ||
-          (amount &&
-            hasMoney &&
-            amount.form === 'money' &&
-            !isWholeCost(amount.yen, rows))),
+          (amount?.form === 'money' && !isWholeCost(amount.yen, rows))),
     ),
   );
-  if (!paid) {
+  if (!labelled) {
     return rows;
   }
+  const below = /^合計/.test(wordsOf(labelled.label))
+    ? sums.slice(sums.indexOf(labelled) + 1)
+    : [];
+  const paid = below.find(row => isShareOfCost(row, labelled)) ?? labelled;
   return rows.map(row => {
     if (
       row.amount &&

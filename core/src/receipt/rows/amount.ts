@@ -23,7 +23,7 @@ export const numberOf = (digits: string): number =>
 
 // What follows a number that is no money: a size, a count, a date, points.
 const MEASURE =
-  /^ ?([%点個コ本枚冊通名人袋箱入缶杯皿玉束粒食円回倍号番階年月日時分秒才歳割gLlPpF]|m[lLm]?|k|cm|ML)/;
+  /^ ?([%点個コ本枚冊通名人袋箱入缶杯皿玉束粒錠包巻組足丁尾切片株房斤畳連度食円回倍号番階年月日時分秒才歳割gLlPpF]|m[lLm]?|k|cm|ML)/;
 const TAX_MARK = /[※*軽内外非込税円]/;
 const RATE_MARK = /^\(?[内外軽](8|10)\)?$/;
 const LAST_NUMBER = /^(.*?)(-?¥?-?[*※]?)(\d[\d,.]*\d|\d)(円?)(\D{0,6})$/;
@@ -56,7 +56,8 @@ function formOf(
   digits: string,
   after: string,
 ): Amount['form'] {
-  if (sign.includes('¥')) {
+  const isMarked = /[*※]/.test(sign) && /[ぁ-鿿]$/.test(before);
+  if (sign.includes('¥') || (isMarked && digits.length > 2)) {
     return 'money';
   }
   if (!SET_APART.test(before) && !(sign === '-' && /[引%)]$/.test(before))) {

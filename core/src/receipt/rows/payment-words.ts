@@ -1,10 +1,23 @@
 import type {Payment} from '../../api/fields';
 
+const EMONEY_BRANDS =
+  'waon|nanaco|suica|pasmo|icoca|sugoca|nimoca|manaca|toica|kitaca|pitapa|majica|cogca|edy';
+const CARD_BRANDS = 'visa|master|jcb|amex|diners|credit';
+
+/** The source of a pattern for the brands that tills print in Latin letters. */
+export const PAYMENT_BRANDS = `${EMONEY_BRANDS}|${CARD_BRANDS}`;
+
+const brandsOr = (brands: string, words: RegExp) =>
+  new RegExp(`${brands}|${words.source}`, 'i');
+
 // The first that matches decides: QUICPay is no code payment, and nor is a PayPayカード. Airペイ is a terminal for all ways.
 const WAYS: [Payment, RegExp][] = [
   [
     'emoney',
-    /quic ?pay|クイック[ペべベ]イ|(apple|google) ?pay|waon|nanaco|suica|pasmo|icoca|sugoca|nimoca|manaca|toica|kitaca|pitapa|majica|cogca|edy|\bquo|\bid\b(?!:|.?番号)|^(ワオン|ナナコ|エディ|はやかけん)|クオ・?カ[ー-]ド|交通系|ic(カ[ー-]ド|支払)|プリ[ペベ]イド|プリカ/i,
+    brandsOr(
+      EMONEY_BRANDS,
+      /quic ?pay|クイック[ペべベ]イ|(apple|google) ?pay|\bquo|\bid\b(?!:|.?番号)|^(ワオン|ナナコ|エディ|はやかけん)|クオ・?カ[ー-]ド|交通系|ic(カ[ー-]ド|支払)|プリ[ペベ]イド|プリカ/,
+    ),
   ],
   [
     'qr',
@@ -13,7 +26,10 @@ const WAYS: [Payment, RegExp][] = [
   ['emoney', /電子マネ|マネ[ー-](?![ァ-ー])/],
   [
     'card',
-    /[クグ]レ[ジシ]|レ[ジシ][ッツ]ト|クレカ|デ[ビピ]ット|銀聯|信[用販]計?$|(?<!ギフト|図書|[ポボ]イント)カ[ー-]ド(?![ァ-ー])|visa|master|jcb|amex|diners|credit|\bcard\b|\betc\b/i,
+    brandsOr(
+      CARD_BRANDS,
+      /[クグ]レ[ジシ]|レ[ジシ][ッツ]ト|クレカ|デ[ビピ]ット|銀聯|信[用販]計?$|(?<!ギフト|図書|[ポボ]イント)カ[ー-]ド(?![ァ-ー])|\bcard\b|\betc\b/,
+    ),
   ],
   ['bank', /振込|口座振替|引き?落/],
   ['cash', /現 ?[金計]|ゲンキン|\bcash\b/i],

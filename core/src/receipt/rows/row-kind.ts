@@ -1,4 +1,5 @@
 import {withKatakanaRestored} from '../names/katakana';
+import {PAYMENT_BRANDS} from './payment-words';
 
 export type RowKind =
   /** No keyword: an item, or a label too garbled to know. */
@@ -25,8 +26,10 @@ export type RowKind =
   | 'heading'
   | 'note';
 
-const CASHLESS =
-  /レ[ジシ][ッツ]ト|電子マネ|マネー?$|銀聯|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済額?$|^カード(.?.?$|支払|ご?利用)|ペイ$|[a-z]払い|pay\b|^(visa|master|jcb|amex|credit|waon|nanaco|suica|pasmo|icoca|sugoca|nimoca|manaca|quo|(楽天)?edy|id\b)/i;
+const CASHLESS = new RegExp(
+  String.raw`レ[ジシ][ッツ]ト|電子マネ|マネー?$|銀聯|交通系|商品券|ギフト券|金券|デビット|プリペイド|決済額?$|^カード(.?.?$|支払|ご?利用)|ペイ$|[a-z]払い|pay\b|^(${PAYMENT_BRANDS}|quo|楽天edy|id\b)(?![か-ん])`,
+  'i',
+);
 
 // The first that matches decides, so narrower phrases stand before the words they contain.
 const KEYWORDS: [RowKind, RegExp][] = [
@@ -78,7 +81,7 @@ const KEYWORDS: [RowKind, RegExp][] = [
   ['sum', /^.{0,3}(?<![時温度重圧数設])計[額/]?$|^合.?$|^.?十$|買上高/],
   [
     'note',
-    /no[.:\d]|no$|^レジ(?![ァ-ー]|.*[袋バブ])|担当|車[種室番]|^責|責:|取引|テーブル|^卓|[人客]数|\d名|営業時間|^fax|〒|丁目|http|www|\d:\d\d/i,
+    /no[.:\d]|no$|^レジ(?![ァ-ー]|.*[袋バブ])|担当|車[種室番]|^責|責:|取引|テーブル|^卓|[人客]数|\d名|営業時間|..店$|^fax|〒|丁目|http|www|\d:\d\d/i,
   ],
 ];
 

@@ -54,7 +54,7 @@ const nameIn = (text: string) =>
     .replace(TRAILER, '')
     .replace(COMPANY, '')
     .replace(/\s+/g, ' ')
-    .replace(/ (?=\S(?: |$))/g, '')
+    .replace(/ (?=[^\s&](?: |$))/g, '')
     .replace(EDGES, '');
 
 function canBeName(name: string): boolean {

@@ -24,7 +24,7 @@ interface Spelling {
 
 // Many shops share these, so one misread beside them would turn one shop into another.
 const TRADE_WORDS =
-  /スーパー|ドラッグ|ストアー?|マート|ショップ|センター|ラーメン|うどん|コーヒー|カフェ|クリーニング|薬局|書店|百貨店|珈琲|寿司|ホーム|ホテル|タクシー|レンタカー|ベーカリー|レストラン|キッチン|ステーキ|カラオケ|スポーツ|とんかつ|ペット|コープ|市?交通局?|電鉄|鉄道|食堂|製麺|書房|生鮮|市場|焼肉|本店|CAFE|COFFEE|STORE|HOUSE|BURGER|KITCHEN/gi;
+  /スーパー|ドラッグ|くすりの|クスリの|ストアー?|マート|ショップ|センター|ラーメン|うどん|コーヒー|カフェ|クリーニング|薬局|書店|百貨店|珈琲|寿司|ホーム|ホテル|タクシー|レンタカー|ベーカリー|レストラン|キッチン|ステーキ|カラオケ|スポーツ|とんかつ|ペット|コープ|市?交通局?|電鉄|鉄道|食堂|製麺|書房|生鮮|市場|焼肉|本店|CAFE|COFFEE|STORE|HOUSE|BURGER|KITCHEN/gi;
 
 const SCRIPTS = [/[a-z]/, /[ァ-ヶー]/, /[ぁ-ん]/];
 

@@ -43,6 +43,7 @@ test.each([
   'スーパーみどり',
   'さくら寿司',
   'フジ商店',
+  'くすりのふじや',
   'SUNNY SIDE',
   'やましたストア',
 ])('sees no chain in %s', text => {

@@ -60,6 +60,11 @@ test.each([
   ['only in a greeting', '若葉店\nいつもまるよしをご利用いただき', 'まるよし'],
   ['only in a web address', '若葉店\nhttps://www.hibariya.co.jp', 'hibariya'],
   ['before its address', 'よろずや 東京都緑区若葉1-2-3', 'よろずや'],
+  [
+    'over its two trades',
+    'Fika\nBOOKS & COFFEE\n03-5550-1234',
+    'Fika BOOKS & COFFEE',
+  ],
   ['before the title', 'よろずや 領収書', 'よろずや'],
   ['with a numbered branch', '市場食堂 2号店', '市場食堂 2号店'],
   ['in spaced letters', 'H I B A R I', 'HIBARI'],

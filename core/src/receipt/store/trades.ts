@@ -25,7 +25,7 @@ const IN_NAME: Signs = [
     /ホームセンター|雑貨|金物|家具|インテリア|文具|文房具|100円|百円|ペット/,
   ],
   ['discount', /ディスカウント/],
-  ['books', /書店|書房|書林|古書|ブック|\bbook/i],
+  ['books', /書店|書房|書林|古書|ブック|\bbooks?/i],
   ['electronics', /電[機器]|電気店|デンキ|でんき|カメラ|パソコン/],
   [
     'clothing',
@@ -73,7 +73,7 @@ export const withoutTrade = (name: string): string =>
   IN_NAME.reduce((rest, [, pattern]) => rest.split(pattern).join(' '), name);
 
 const ownLengthOf = (name: string) =>
-  withoutTrade(name).replace(/ /g, '').length;
+  withoutTrade(name).replace(/[ &・]/g, '').length;
 
 export const isMostlyTrade = (name: string): boolean =>
   2 * ownLengthOf(name) < name.length;
