@@ -30,7 +30,7 @@ const APP_LAYERS = [
 
 /** A folder of server/src likewise. */
 const SERVER_LAYERS = [
-  ['operator'],
+  ['operator', 'pages'],
   ['account'],
   ['book'],
   ['points'],

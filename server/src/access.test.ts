@@ -17,6 +17,7 @@ const PUBLIC = [
   'GET /health',
   'GET /health/ping',
   'GET /partners',
+  'POST /auth/deleted-accounts',
   'POST /auth/refresh',
   'POST /auth/session',
   'POST /auth/sign-out',

@@ -4,6 +4,7 @@ import {ZodValidationPipe} from 'nestjs-zod';
 import {AccountModule} from './account/account.module';
 import {BookModule} from './book/book.module';
 import {MembersModule} from './members/members.module';
+import {PagesModule} from './pages/pages.module';
 import {DatabaseModule} from './platform/database/database.module';
 import {HealthModule} from './platform/health/health.module';
 import {ErrorFilter} from './platform/http/error.filter';
@@ -26,6 +27,7 @@ import {PointsModule} from './points/points.module';
     FaqModule,
     PointsModule,
     BookModule,
+    PagesModule,
   ],
   providers: [
     {provide: APP_PIPE, useClass: ListItemsPipe},

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {text} from './fields';
+import {id, text} from './fields';
 import {profileSchema} from './profile';
 
 /** What the app needs to know about the partners before anyone has signed in. */
@@ -31,6 +31,10 @@ export const tokensSchema = z.object({
 
 export const sessionSchema = tokensSchema.extend({profile: profileSchema});
 
+/** Asked with the accounts that a phone holds data for, and answered with those that have been deleted. */
+export const memberIdsSchema = z.object({memberIds: z.array(id).max(1000)});
+
+export type MemberIds = z.infer<typeof memberIdsSchema>;
 export type Partners = z.infer<typeof partnersSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
 export type Tokens = z.infer<typeof tokensSchema>;

@@ -3,6 +3,7 @@ import type {AddressInfo} from 'node:net';
 import type {Product} from '@tsumoreshi/core/api/products';
 import {ProductsService} from '@tsumoreshi/server/src/book/products/products.service';
 import {createServer} from '@tsumoreshi/server/src/create-server';
+import {DELETION_REDIRECT_PATH} from '@tsumoreshi/server/src/pages/deletion.controller';
 import {createSmtpMailer} from '@tsumoreshi/server/src/platform/mail/mailer';
 import {
   PHONE_REDIRECT_URI,
@@ -98,6 +99,7 @@ async function startParts(
     REVIEW_NAME: 'Kaimono Review',
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'つもレシ <no-reply@tsumoreshi.example>',
+    CONTACT_EMAIL: 'help@tsumoreshi.example',
     ...options.settings,
   } satisfies Environment;
   const settings = readSettings(environment);
@@ -105,6 +107,12 @@ async function startParts(
   started({stop: () => server.close()});
   await server.listen(settings.port, settings.host);
   const url = `http://${host}:${(server.getHttpServer().address() as AddressInfo).port}`;
+  if (environment.OIDC_REDIRECT_URIS === redirectUris.join()) {
+    // The deletion page's address is known only now that the server has its port.
+    for (const allowed of [redirectUris, settings.signIn.redirectUris]) {
+      allowed.push(url + DELETION_REDIRECT_PATH);
+    }
+  }
   const authorise = (email = `${randomUUID()}@example.com`) =>
     walkSignIn(url, mailbox, email);
 

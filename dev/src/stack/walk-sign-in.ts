@@ -19,8 +19,11 @@ async function jsonFrom(url: string, init?: RequestInit): Promise<unknown> {
 }
 
 /** Enough of a browser for the partner's forms: it keeps cookies and follows redirects until one leaves the web. */
-function formBrowser(start: string) {
+export function formBrowser(start: string, held: string[] = []) {
   const cookies = new Map<string, string>();
+  const keep = (cookie: string) =>
+    cookies.set(cookie.replace(/[=].*/, ''), cookie.replace(/;.*/, ''));
+  held.forEach(keep);
   let url = new URL(start);
   return async function load(
     form?: Record<string, string>,
@@ -34,9 +37,7 @@ function formBrowser(start: string) {
       },
       redirect: 'manual',
     });
-    for (const cookie of response.headers.getSetCookie()) {
-      cookies.set(cookie.replace(/[=].*/, ''), cookie.replace(/;.*/, ''));
-    }
+    response.headers.getSetCookie().forEach(keep);
     const html = await response.text();
     const next = response.headers.get('location');
     url = new URL(next ?? url, url);
@@ -70,6 +71,19 @@ export async function openSignInPage(serverUrl: string) {
   return {proof, submit};
 }
 
+/** Types the address and then the code that is mailed to it. Gives where the partner sent the browser. */
+export async function passSignInPage(
+  submit: ReturnType<typeof formBrowser>,
+  mailbox: Mailbox,
+  email: string,
+) {
+  await submit({email});
+  const mail = mailbox
+    .to(email.toLowerCase())
+    .findLast(({subject}) => subject.includes('sign-in code'));
+  return submit({code: mail?.text.match(/\d{6}/)?.[0] ?? ''});
+}
+
 /** Goes through the partner's page and its mailed code, and gives the body for POST /auth/session. */
 export async function walkSignIn(
   serverUrl: string,
@@ -77,11 +91,7 @@ export async function walkSignIn(
   email: string,
 ): Promise<SignIn> {
   const {proof, submit} = await openSignInPage(serverUrl);
-  await submit({email});
-  const mail = mailbox
-    .to(email.toLowerCase())
-    .findLast(({subject}) => subject.includes('sign-in code'));
-  const {url} = await submit({code: mail?.text.match(/\d{6}/)?.[0] ?? ''});
+  const {url} = await passSignInPage(submit, mailbox, email);
   const code = url.searchParams.get('code');
   if (!code) {
     throw new Error(

@@ -1,10 +1,12 @@
 import {Body, Controller, HttpCode, Post} from '@nestjs/common';
 import {ApiOkResponse} from '@nestjs/swagger';
 import {
+  memberIdsSchema,
   refreshSchema,
   sessionSchema,
   signInSchema,
   tokensSchema,
+  type MemberIds,
   type Session,
   type Tokens,
 } from '@tsumoreshi/core/api/auth';
@@ -13,18 +15,21 @@ import {SessionsService} from '../members/sessions.service';
 import {Public} from '../platform/http/public.decorator';
 import {byNetwork} from '../platform/rate-limits/rate-limit-keys';
 import {RateLimit} from '../platform/rate-limits/rate-limit.decorator';
+import {ProfileService} from './profile.service';
 import {SignInService} from './sign-in.service';
 
 class SignInDto extends createZodDto(signInSchema) {}
 class RefreshDto extends createZodDto(refreshSchema) {}
 class SessionDto extends createZodDto(sessionSchema) {}
 class TokensDto extends createZodDto(tokensSchema) {}
+class MemberIdsDto extends createZodDto(memberIdsSchema) {}
 
 @Controller('auth')
 export class AuthController {
   constructor(
     private readonly signIns: SignInService,
     private readonly sessions: SessionsService,
+    private readonly profiles: ProfileService,
   ) {}
 
   @Post('session')
@@ -49,5 +54,15 @@ export class AuthController {
   @HttpCode(204)
   close(@Body() {refreshToken}: RefreshDto): Promise<void> {
     return this.sessions.close(refreshToken);
+  }
+
+  /** Public, because the phone that asks is signed out. Ids are random, so nobody can try a stranger's. */
+  @Post('deleted-accounts')
+  @Public()
+  @RateLimit('signIn', byNetwork)
+  @HttpCode(200)
+  @ApiOkResponse({type: MemberIdsDto})
+  async findDeleted(@Body() {memberIds}: MemberIdsDto): Promise<MemberIds> {
+    return {memberIds: await this.profiles.findDeleted(memberIds)};
   }
 }

@@ -1,7 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import type {Repeatable} from '@tsumoreshi/core/api/fields';
 import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
-import {DataSource} from 'typeorm';
+import {DataSource, In} from 'typeorm';
 import {isNewOperation, lockBook} from '../book/change-book';
 import {deleteBook} from '../book/delete-book';
 import {forgetMember} from '../book/households/departures';
@@ -10,6 +10,7 @@ import {saveBookSettings} from '../book/settings/book-settings.service';
 import {changeMember} from '../members/change-member';
 import {Member} from '../members/member.entity';
 import {queueNotice} from '../platform/mail/notice.jobs';
+import {DeletedAccount} from './deleted-account.entity';
 
 @Injectable()
 export class ProfileService {
@@ -46,6 +47,15 @@ export class ProfileService {
       await forgetMember(manager, id);
       await queueNotice(manager, member.email, {kind: 'account_deleted'});
       await manager.delete(Member, {id});
+      await manager.insert(DeletedAccount, {memberId: id});
     });
+  }
+
+  /** A phone wipes unsent entries on this answer, so a member who is merely missing, as after a restore, is not in it. */
+  async findDeleted(ids: string[]): Promise<string[]> {
+    const deleted = await this.database.manager.findBy(DeletedAccount, {
+      memberId: In(ids),
+    });
+    return deleted.map(({memberId}) => memberId);
   }
 }

@@ -19,6 +19,6 @@ import {TokensService} from './tokens.service';
     {provide: SessionCheck, useExisting: SessionsService},
     {provide: APP_GUARD, useClass: AccessGuard},
   ],
-  exports: [CardHasher, SessionsService, SessionCheck],
+  exports: [CardHasher, SessionsService, SessionCheck, TokensService],
 })
 export class MembersModule {}

@@ -57,6 +57,8 @@ class TokenKind {
 export class TokensService {
   readonly access: TokenKind;
   readonly refresh: TokenKind;
+  /** Answers the web page's question whether to delete the account. */
+  readonly deletion: TokenKind;
 
   constructor(@Inject(SETTINGS) settings: Settings) {
     this.access = new TokenKind(settings, 'at+jwt', ACCESS_MINUTES * 60_000);
@@ -65,6 +67,7 @@ export class TokensService {
       'refresh+jwt',
       SESSION_IDLE_DAYS * 86_400_000,
     );
+    this.deletion = new TokenKind(settings, 'deletion+jwt', 10 * 60_000);
   }
 
   issue(grant: Grant): Tokens {

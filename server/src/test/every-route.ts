@@ -176,6 +176,7 @@ export function samplesFor(own) {
     ...householdSamplesFor(own),
     'DELETE /card/link': {},
     'DELETE /account': {},
+    'POST /auth/deleted-accounts': {body: {memberIds: [randomUUID()]}},
     'POST /auth/sign-out': {body: {refreshToken}},
   };
 }

@@ -16,6 +16,8 @@ export interface PartnerAccount {
   email: string | null;
 }
 
+const SCOPES = ['openid', 'email'];
+
 // The browser's rule, because Japanese carriers issued addresses with doubled and trailing dots.
 const verifiedEmail = z.object({
   email: z.email({pattern: z.regexes.html5Email}),
@@ -59,9 +61,31 @@ export class SignInClient {
         authorizationEndpoint: metadata.authorization_endpoint,
         tokenEndpoint: metadata.token_endpoint,
         clientId: this.settings.signIn.clientId,
-        scopes: ['openid', 'email'],
+        scopes: SCOPES,
       });
     });
+  }
+
+  /** The address of the partner's page, for a sign-in that the server itself begins. */
+  pageFor({
+    redirectUri,
+    codeVerifier,
+    nonce,
+    state,
+  }: Omit<SignIn, 'code'> & {state: string}): Promise<string> {
+    return this.withProvider(
+      async provider =>
+        oidc.buildAuthorizationUrl(provider, {
+          redirect_uri: redirectUri,
+          scope: SCOPES.join(' '),
+          code_challenge: await oidc.calculatePKCECodeChallenge(codeVerifier),
+          code_challenge_method: 'S256',
+          nonce,
+          state,
+          // A shared computer may still be signed in as someone else.
+          prompt: 'login',
+        }).href,
+    );
   }
 
   /** Spends the code that the phone brought back, and says whose it is. */

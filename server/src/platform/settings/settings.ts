@@ -60,6 +60,11 @@ const variables = z.object({
   MAIL_FROM: z.string().includes('@'),
   PARTNER_TIMEOUT_MS: whole.default(8000),
 
+  OPERATOR_NAME: z.string().optional(),
+  CONTACT_EMAIL: z.email().optional(),
+  // Encoded, since it goes into a header.
+  PRIVACY_URL: partnerUrl.transform(url => new URL(url).href).optional(),
+
   POINTS_FIRST_EARNING_DAY: whole.pipe(rules.firstEarningDay).default(5),
   POINTS_PER_DAY: whole.pipe(rules.pointsPerDay).default(1),
   POINTS_TIERS: tiers.prefault('10:5,15:10,20:20,25:30'),
@@ -111,6 +116,11 @@ const settingsSchema = variables.transform(env => ({
   },
   mail: {url: env.SMTP_URL, from: env.MAIL_FROM},
   partnerTimeoutMs: env.PARTNER_TIMEOUT_MS,
+  operator: {
+    name: env.OPERATOR_NAME ?? env.LOYALTY_NAME,
+    email: env.CONTACT_EMAIL ?? env.MAIL_FROM.replace(/^.*<|>$/g, ''),
+    privacyUrl: env.PRIVACY_URL,
+  },
   pointRules: {
     firstEarningDay: env.POINTS_FIRST_EARNING_DAY,
     pointsPerDay: env.POINTS_PER_DAY,

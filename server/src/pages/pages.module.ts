@@ -1,0 +1,12 @@
+import {Module} from '@nestjs/common';
+import {AccountModule} from '../account/account.module';
+import {MembersModule} from '../members/members.module';
+import {PartnersModule} from '../platform/partners/partners.module';
+import {DeletionController} from './deletion.controller';
+import {NoticeController} from './notice.controller';
+
+@Module({
+  imports: [AccountModule, MembersModule, PartnersModule],
+  controllers: [DeletionController, NoticeController],
+})
+export class PagesModule {}
