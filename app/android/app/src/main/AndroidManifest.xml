@@ -7,6 +7,8 @@
     <!-- Libraries ask for these, for features that the app does not use. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+    <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
+    <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
 
     <!-- The gallery and manual entry work without a camera. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
