@@ -24,11 +24,30 @@ type Props = PropsWithChildren<{
 /** Tells the overlay beneath, if there is one, whether it is covered. Screen readers then skip it. */
 const CoverContext = createContext<((covered: boolean) => void) | null>(null);
 
+/** False while an overlay's window cannot raise the keyboard yet. */
+export const KeyboardReadyContext = createContext(true);
+
+// Android shows a modal's window unfocusable, and gives it the focus a moment later with no event to say so.
+const WINDOW_FOCUS_MS = 150;
+
+function useKeyboardReady() {
+  const [shown, setShown] = useState(false);
+  const [ready, setReady] = useState(Platform.OS !== 'android');
+  useEffect(() => {
+    if (shown) {
+      const timer = setTimeout(() => setReady(true), WINDOW_FOCUS_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [shown]);
+  return {ready, onShow: ready ? undefined : () => setShown(true)};
+}
+
 /** The dimmed layer under a sheet or a dialog. A tap on it, or the back button, dismisses. */
 export function Overlay({label, onDismiss, className, children}: Props) {
   const {top} = useSafeAreaInsets();
   const [covered, setCovered] = useState(false);
   const coverBeneath = useContext(CoverContext);
+  const keyboard = useKeyboardReady();
 
   useEffect(() => {
     coverBeneath?.(true);
@@ -52,7 +71,11 @@ export function Overlay({label, onDismiss, className, children}: Props) {
           onAccessibilityEscape={onDismiss}
           style={{paddingTop: top + 16}}
           className={`flex-1 items-center ${className}`}>
-          <CoverContext value={setCovered}>{children}</CoverContext>
+          <CoverContext value={setCovered}>
+            <KeyboardReadyContext value={keyboard.ready}>
+              {children}
+            </KeyboardReadyContext>
+          </CoverContext>
         </View>
       </KeyboardAvoidingView>
     </>
@@ -71,6 +94,7 @@ export function Overlay({label, onDismiss, className, children}: Props) {
       aria-label={label}
       // A phone does this by itself.
       aria-hidden={covered && Platform.OS === 'web'}
+      onShow={keyboard.onShow}
       onRequestClose={onDismiss}>
       {layer}
     </Modal>

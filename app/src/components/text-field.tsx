@@ -1,4 +1,12 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   useController,
   type Control,
@@ -9,12 +17,31 @@ import {TextInput, View, type TextInputProps} from 'react-native';
 import {usePalette} from '../context/palette.context';
 import {AppText, LARGEST_TEXT_SCALE} from './app-text';
 import {Field, fieldBox, type FieldProps} from './field';
+import {KeyboardReadyContext} from './overlay';
 
 // No `maxLength`: it would cut Japanese text off before it is converted to kanji.
 interface Props extends FieldProps, Omit<TextInputProps, 'maxLength'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
+}
+
+/** Puts `autoFocus` off until the keyboard can come up. */
+function useAutoFocus(wanted: boolean, outerRef: Props['ref']) {
+  const ref = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(
+    outerRef,
+    () => ref.current,
+    [],
+  );
+  const ready = useContext(KeyboardReadyContext);
+  const [putOff] = useState(wanted && !ready);
+  useEffect(() => {
+    if (putOff && ready) {
+      ref.current?.focus();
+    }
+  }, [putOff, ready]);
+  return {ref, autoFocus: wanted && !putOff};
 }
 
 export function TextField({
@@ -27,10 +54,13 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  autoFocus = false,
+  ref,
   ...input
 }: Props) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const focus = useAutoFocus(autoFocus, ref);
   const field = {label, error, warning, hint, className};
   return (
     <Field {...field}>
@@ -50,6 +80,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
+          {...focus}
           {...input}
         />
         {trailing}

@@ -204,6 +204,8 @@ export interface MemberApi {
 
 /** The server as the app sees it. A call rejects with a `Refusal` or an `Unreachable`. */
 export interface Backend {
+  /** Also that of its web pages, such as /privacy. It has no slash at the end. */
+  address: string;
   /** GET /partners */
   readPartners(): Promise<Partners>;
   /** POST /auth/session */
@@ -212,6 +214,8 @@ export interface Backend {
   refreshSession(refreshToken: string): Promise<Tokens>;
   /** POST /auth/sign-out */
   closeSession(refreshToken: string): Promise<void>;
+  /** POST /auth/deleted-accounts. Those of the members whose accounts have been deleted. */
+  findDeletedAccounts(memberIds: string[]): Promise<string[]>;
   /** Without `bookId`, the calls go to the member's own book. */
-  forMember(tokens: TokenSource, bookId?: string): MemberApi;
+  forMember: (tokens: TokenSource, bookId?: string) => MemberApi;
 }

@@ -1,4 +1,5 @@
 import {
+  memberIdsSchema,
   partnersSchema,
   sessionSchema,
   tokensSchema,
@@ -20,11 +21,10 @@ interface HttpOptions {
 }
 
 export function createHttpBackend(options: HttpOptions): Backend {
-  const send = createSend(
-    options.baseUrl.replace(/\/+$/, ''),
-    options.fetch ?? fetch,
-  );
+  const address = options.baseUrl.replace(/\/+$/, '');
+  const send = createSend(address, options.fetch ?? fetch);
   return {
+    address,
     readPartners: () => send('GET', '/partners', asJson(partnersSchema)),
     openSession: json =>
       send('POST', '/auth/session', asJson(sessionSchema), {json}),
@@ -34,6 +34,10 @@ export function createHttpBackend(options: HttpOptions): Backend {
       }),
     closeSession: refreshToken =>
       send('POST', '/auth/sign-out', asNothing, {json: {refreshToken}}),
+    findDeletedAccounts: memberIds =>
+      send('POST', '/auth/deleted-accounts', asJson(memberIdsSchema), {
+        json: {memberIds},
+      }).then(reply => reply.memberIds),
     forMember: (tokens, bookId) =>
       createMemberApi((method, path, read, request) =>
         withBearer(tokens, token =>

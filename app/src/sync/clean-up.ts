@@ -1,5 +1,6 @@
 import type {Storage} from '../services/device/storage';
 import type {Services} from '../services/services';
+import {storedAccounts} from './account-key';
 import {CACHE_ROOT, cachePrefix} from './storage-keys';
 
 export async function removeKeys(
@@ -35,4 +36,25 @@ export async function wipeAccount(
       .filter(name => name.startsWith(`${accountKey}-`))
       .map(name => files.remove(name)),
   ]);
+}
+
+/** Wipes the signed-out accounts that have been deleted elsewhere. The signed-in member's own session tells of theirs. */
+export async function wipeDeletedAccounts(
+  services: Pick<Services, 'backend' | 'files' | 'storage'>,
+  signedInId?: string,
+): Promise<void> {
+  const signedOut = (await storedAccounts(services.storage)).filter(
+    ({memberId}) => memberId !== signedInId,
+  );
+  if (signedOut.length === 0) {
+    return;
+  }
+  const deleted = await services.backend.findDeletedAccounts(
+    signedOut.map(({memberId}) => memberId),
+  );
+  for (const {accountKey, memberId} of signedOut) {
+    if (deleted.includes(memberId)) {
+      await wipeAccount(services, accountKey);
+    }
+  }
 }

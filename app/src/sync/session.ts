@@ -10,7 +10,7 @@ import {createMutex} from '../utils/mutex';
 import {createObservable} from '../utils/observable';
 import {parseStored} from '../utils/stored-json';
 import {accountKeyOf} from './account-key';
-import {clearCaches, wipeAccount} from './clean-up';
+import {clearCaches, wipeAccount, wipeDeletedAccounts} from './clean-up';
 import {SESSION_KEY} from './storage-keys';
 import {
   openSyncClient,
@@ -43,7 +43,7 @@ export type SessionStore = ReturnType<typeof createSession>;
 
 /** Signs members in and out, and keeps the data of the one who is signed in open. */
 export function createSession(services: SessionServices) {
-  const {backend, keychain, signInBrowser, storage} = services;
+  const {backend, files, keychain, signInBrowser, storage} = services;
   const runExclusive = createMutex();
   const status = createObservable<SessionState>({
     state: 'loading',
@@ -81,7 +81,10 @@ export function createSession(services: SessionServices) {
     const [tokens] = await Promise.all([vault.empty(), client.close()]);
     if (!expired) {
       // What this misses goes at the next launch or sign-in.
-      await clearCaches(storage).catch(() => {});
+      await Promise.allSettled([
+        clearCaches(storage),
+        files.clearTemporaries(),
+      ]);
     }
     return tokens;
   }
@@ -126,6 +129,14 @@ export function createSession(services: SessionServices) {
         const [read] = await Promise.allSettled([storage.getItem(SESSION_KEY)]);
         const isKnown = read.status === 'fulfilled';
         const mark = isKnown ? parseStored(markSchema, read.value) : null;
+        // Not awaited, so that the launch is no slower. What fails is tried again at the next one.
+        void Promise.allSettled([
+          files.clearTemporaries(),
+          wipeDeletedAccounts(
+            services,
+            mark?.expired ? undefined : mark?.memberId,
+          ),
+        ]);
         if (!mark || mark.expired) {
           show(null, mark?.expired);
           if (isKnown && !mark) {
@@ -155,6 +166,8 @@ export function createSession(services: SessionServices) {
       const {profile, ...tokens} = await backend.openSession({...grant, nonce});
       await runExclusive(async () => {
         await leave(false);
+        // Or else a member who deleted their account and joined again would be given the old one's outbox.
+        await wipeDeletedAccounts(services, profile.id);
         const accountKey = await accountKeyOf(storage, profile);
         const identity = {accountKey, memberId: profile.id};
         await clearCaches(storage, accountKey);

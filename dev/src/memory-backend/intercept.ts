@@ -22,13 +22,10 @@ export const intercept = <Methods extends object>(
   ) as Methods;
 
 export function interceptBackend(backend: Backend, around: Around): Backend {
-  const {readPartners, openSession, refreshSession, closeSession} = backend;
+  const {address, forMember, ...calls} = backend;
   return {
-    ...intercept(
-      {readPartners, openSession, refreshSession, closeSession},
-      around,
-    ),
-    forMember: (tokens, bookId) =>
-      intercept(backend.forMember(tokens, bookId), around),
+    address,
+    ...intercept(calls, around),
+    forMember: (tokens, bookId) => intercept(forMember(tokens, bookId), around),
   };
 }

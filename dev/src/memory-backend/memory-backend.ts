@@ -67,6 +67,7 @@ export function createMemoryBackend(clock: Clock) {
     ...intercept(sessions.calls, (_name, proceed) =>
       proceed().catch(asRefusal),
     ),
+    address: 'https://api.tsumoreshi.example',
     readPartners: async () => PARTNERS,
     // Each call goes to the account that its own token opens, as on the server.
     forMember: (tokens, bookId) =>

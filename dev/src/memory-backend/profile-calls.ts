@@ -28,6 +28,7 @@ export const profileCalls: Calls<
   async deleteAccount() {
     forgetMember(account.profile.id, shared);
     shared.accounts.delete(account.profile.id);
+    shared.deletedAccounts.add(account.profile.id);
   },
 
   async linkCard(typed, language) {

@@ -27,6 +27,7 @@ export interface Account {
 export interface Shared {
   clock: Clock;
   accounts: Map<string, Account>;
+  deletedAccounts: Set<string>;
   households: Map<string, MemoryBook>;
   products: Map<string, string>;
   fingerprints: Set<string>;
@@ -55,6 +56,7 @@ export type Calls<Name extends keyof MemberApi> = (
 export const newShared = (clock: Clock): Shared => ({
   clock,
   accounts: new Map(),
+  deletedAccounts: new Set(),
   households: new Map(),
   products: new Map(),
   fingerprints: new Set(),

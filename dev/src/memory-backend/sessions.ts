@@ -1,5 +1,6 @@
 import type {Backend} from '@tsumoreshi/app/src/services/backend';
 import {
+  memberIdsSchema,
   signInSchema,
   type SignIn,
   type Tokens,
@@ -57,7 +58,7 @@ export function createSessions(shared: Shared) {
 
   const calls: Pick<
     Backend,
-    'openSession' | 'refreshSession' | 'closeSession'
+    'openSession' | 'refreshSession' | 'closeSession' | 'findDeletedAccounts'
   > = {
     async openSession(input) {
       const signIn = checked(signInSchema, input);
@@ -98,6 +99,11 @@ export function createSessions(shared: Shared) {
     },
 
     closeSession: async refreshToken => end(refreshToken),
+
+    findDeletedAccounts: async memberIds =>
+      checked(memberIdsSchema, {memberIds}).memberIds.filter(id =>
+        shared.deletedAccounts.has(id),
+      ),
   };
 
   return {

@@ -26,6 +26,7 @@ export function createMemoryFiles() {
       documents.set(name, file);
     },
     release: async temporaryUri => void temporary.delete(temporaryUri),
+    clearTemporaries: async () => temporary.clear(),
     locate: async name =>
       documents.has(name) ? `file:///documents/${name}` : null,
     formPart: async name => documents.get(name) ?? null,

@@ -20,6 +20,15 @@ export const account = {
     signIn: 'Sign in with partner account',
     failed: 'Sign-in did not finish. Please try again.',
   },
+  about: {
+    title: 'About this app',
+    open: 'Privacy and contact',
+    privacy: 'Privacy notice',
+    contact: 'Contact us',
+    licences: 'Open-source licences',
+    inBrowser: 'Opens in your browser',
+    unopened: 'The browser did not open. The page is at this address:',
+  },
   card: {
     title: 'Card link',
     replace: 'Replace your card',

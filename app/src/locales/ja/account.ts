@@ -23,6 +23,15 @@ export const account: Japanese<typeof english> = {
     signIn: '提携アカウントでログイン',
     failed: 'ログインが完了しませんでした。もう一度お試しください。',
   },
+  about: {
+    title: 'このアプリについて',
+    open: 'プライバシー・お問い合わせ',
+    privacy: 'プライバシーポリシー',
+    contact: 'お問い合わせ',
+    licences: 'ライセンス情報',
+    inBrowser: 'ブラウザで開きます',
+    unopened: 'ブラウザを開けませんでした。次のアドレスでご覧ください。',
+  },
   card: {
     title: 'カード連携',
     replace: 'カードを変更する',

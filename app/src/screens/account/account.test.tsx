@@ -84,3 +84,24 @@ it('names the programme whose account it asks for', async () => {
     await screen.findByText(/Membership of Midori Point/),
   ).toBeOnTheScreen();
 });
+
+it('lets a member who is stuck at Card Link delete their account', async () => {
+  const {backend, storage} = await openCardLink();
+  const {memberId} = JSON.parse(await storage.getItem('session'));
+  await press('Delete account');
+  await press('Delete for good');
+  await screen.findByText('Sign in with partner account');
+  expect(await backend.findDeletedAccounts([memberId])).toEqual([memberId]);
+});
+
+it('opens the privacy notice from Settings, and gives its address on a phone with no browser', async () => {
+  const services = createMemoryServices();
+  services.links.openInBrowser = jest.fn().mockRejectedValue(new Error());
+  await services.signIn();
+  renderApp(services);
+  await press('Settings', 'tab');
+  await press(/^Privacy notice/);
+  const address = 'https://api.tsumoreshi.example/privacy?language=en';
+  await screen.findByText(address, {exact: false});
+  expect(services.links.openInBrowser).toHaveBeenCalledWith(address);
+});

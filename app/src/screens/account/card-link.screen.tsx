@@ -15,7 +15,9 @@ import {usePartners} from '../../hooks/use-partners';
 import {useLinkCard} from '../../hooks/use-profile';
 import {useSchemaForm} from '../../hooks/use-schema-form';
 import type {ScreenProps} from '../../models/routes';
+import {AboutButton} from '../about/components/about-button';
 import {CardFace} from './components/card-face';
+import {DeleteAccountButton} from './components/delete-account-button';
 import {SignOutButton} from './components/sign-out-button';
 
 export function CardLinkScreen({navigation}: ScreenProps<'CardLink'>) {
@@ -91,7 +93,13 @@ export function CardLinkScreen({navigation}: ScreenProps<'CardLink'>) {
           onPress={openRegistration.mutate}
         />
         <ErrorNotice error={openRegistration.error} />
-        {isGate && <SignOutButton />}
+        {isGate && (
+          <View>
+            <SignOutButton />
+            <AboutButton />
+            <DeleteAccountButton />
+          </View>
+        )}
       </View>
     </Screen>
   );

@@ -7,6 +7,7 @@ import {GroupRow, RowGroup} from '../../components/row-group';
 import {useSession} from '../../context/session.context';
 import {useErrorText} from '../../hooks/use-error-text';
 import {Refusal, Unreachable} from '../../middleware/backend-errors';
+import {AboutButton} from '../about/components/about-button';
 import {BrandPage} from './components/brand-page';
 import {useProgrammeName} from './use-programme-name';
 
@@ -71,6 +72,7 @@ export function WelcomeScreen() {
           />
         ))}
       </RowGroup>
+      <AboutButton />
     </BrandPage>
   );
 }

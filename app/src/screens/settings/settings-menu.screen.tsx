@@ -13,6 +13,7 @@ import {useDateText} from '../../hooks/use-date-text';
 import {useHouseholdNames} from '../../hooks/use-household';
 import {useWallpaperPhoto} from '../../hooks/use-wallpaper-photo';
 import {useAppNavigation} from '../../navigations/stack';
+import {AboutGroup} from '../about/components/about-group';
 import {SharingRow} from './components/sharing-row';
 import {DeleteAccountModal} from './delete-account.modal';
 import {DisplayModal} from './display.modal';
@@ -145,6 +146,7 @@ export function SettingsMenuScreen() {
           onPress={() => setOpen('deleteAccount')}
         />
       </RowGroup>
+      <AboutGroup title={t('account.about.title')} />
       {OpenModal && <OpenModal onClose={() => setOpen(null)} />}
     </Screen>
   );

@@ -7,6 +7,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import type {Files} from './files';
+import {clearTemporaries} from './temporaries';
 
 // A folder of our own, because libraries keep files in the documents folder too.
 const FOLDER = `${DocumentDirectoryPath}/pictures`;
@@ -34,8 +35,9 @@ export const files: Files = {
     await remove(name);
     await copyFile(temporaryUri, pathOf(name));
   },
-  // The system empties the cache folder of what this misses.
+  // What this misses goes with the other temporaries.
   release: temporaryUri => unlink(temporaryUri).catch(() => {}),
+  clearTemporaries,
   locate,
   async formPart(name) {
     const uri = await locate(name);

@@ -14,6 +14,8 @@ export interface Files {
   keep(temporaryUri: string, name: string): Promise<void>;
   /** Removes a temporary picture that has been kept or is not wanted. It never fails. */
   release(temporaryUri: string): Promise<void>;
+  /** Removes every temporary picture, copy of a chosen file and export, so none may be in use. It never fails. */
+  clearTemporaries(): Promise<void>;
   /** An address for an `Image` or the text recogniser, or null if there is no such file. */
   locate(name: string): Promise<string | null>;
   /** The file for uploading, or null if there is no such file. */

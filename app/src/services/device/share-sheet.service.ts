@@ -1,26 +1,18 @@
-import {
-  CachesDirectoryPath,
-  exists,
-  mkdir,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import {exists, mkdir, unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import type {ShareSheet} from './share-sheet';
-
-// On Android, only the cache folder can be shared from.
-const FOLDER = `${CachesDirectoryPath}/export`;
+import {EXPORT_FOLDER} from './temporaries';
 
 export const shareSheet: ShareSheet = {
   async shareCsv(fileName, text) {
-    // The chosen app may read the file after the sheet closes, so it stays until the next export.
-    if (await exists(FOLDER)) {
-      await unlink(FOLDER);
+    // The chosen app may read the file after the sheet closes, so it stays until the next export or `clearTemporaries`.
+    if (await exists(EXPORT_FOLDER)) {
+      await unlink(EXPORT_FOLDER);
     }
-    await mkdir(FOLDER);
-    await writeFile(`${FOLDER}/${fileName}`, text, 'utf8');
+    await mkdir(EXPORT_FOLDER);
+    await writeFile(`${EXPORT_FOLDER}/${fileName}`, text, 'utf8');
     const {success} = await Share.open({
-      url: `file://${FOLDER}/${encodeURIComponent(fileName)}`,
+      url: `file://${EXPORT_FOLDER}/${encodeURIComponent(fileName)}`,
       type: 'text/csv',
       failOnCancel: false,
     });

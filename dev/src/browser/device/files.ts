@@ -15,6 +15,8 @@ export const files: Files = {
     addresses.delete(name);
   },
   release: async temporaryUri => URL.revokeObjectURL(temporaryUri),
+  // Temporary pictures are in the page's memory, and go with it.
+  clearTemporaries: async () => {},
   async locate(name) {
     const blob = await read(name);
     if (!blob) {

@@ -51,6 +51,19 @@ export function accountContract(server) {
     );
   });
 
+  test('a signed-out phone learns which accounts were deleted, and an unknown one is not among them', async () => {
+    const [gone, stays] = [await newMember(server), await newMember(server)];
+    await gone.api.deleteAccount();
+    const unknown = '00000000-0000-4000-8000-000000000000';
+    expect(
+      await server.backend.findDeletedAccounts([
+        stays.profile.id,
+        gone.profile.id,
+        unknown,
+      ]),
+    ).toEqual([gone.profile.id]);
+  });
+
   test('a refused access token is renewed, once', async () => {
     const {api, profile} = await newMember(server);
     server.expireAccessTokens();
