@@ -5,6 +5,9 @@ import {eventually} from '../../test/eventually';
 import {creditedTo, holdingUp, sql, stackForTests} from '../../test/harness';
 import {newMember} from '../../test/members';
 
+const LEFT_OPEN = `select from pg_stat_activity
+  where datname = current_database() and state = 'idle in transaction' and backend_xid is not null`;
+
 const stack = stackForTests({ROLE: 'api'});
 const startServer = otherServersOf(stack);
 let relay;
@@ -34,8 +37,8 @@ test('a restart that ends a connection as it leaves the pool fails that request 
   expect(await healthOf(server)).toBe(200);
 });
 
-test('after its connections go silent, one of them with a lock, the server registers and credits again', async () => {
-  const server = await behindRelay({ROLE: 'both'});
+test('after its connections go silent, all in line for one lock, the server registers and credits again', async () => {
+  const server = await behindRelay({ROLE: 'both', DATABASE_POOL_SIZE: '3'});
   const me = await newMember(stack);
   const receipt = await me.receipt();
   const register = () =>
@@ -43,8 +46,8 @@ test('after its connections go silent, one of them with a lock, the server regis
 
   let cutOff;
   await holdingUp(stack, 'counted_days', async untilStuck => {
-    cutOff = register();
-    await untilStuck(1);
+    cutOff = Promise.all([register(), register(), register()]);
+    await untilStuck(3);
     relay.goSilent();
   });
 
@@ -52,7 +55,12 @@ test('after its connections go silent, one of them with a lock, the server regis
     async () => expect(await healthOf(server)).toBe(200),
     15_000,
   );
-  expect((await cutOff).status).toBe(500);
+  expect((await cutOff).map(({status}) => status)).toEqual([500, 500, 500]);
+  // Sooner than PostgreSQL would end the last of them by itself.
+  await eventually(
+    async () => expect(await sql(stack, LEFT_OPEN)).toEqual([]),
+    1000,
+  );
   expect((await register()).body.points.result).toBe('earned');
   expect(await creditedTo(stack, me.card)).toBe(1);
 });

@@ -1,7 +1,14 @@
+import {randomUUID} from 'node:crypto';
 import {Client, type ClientConfig} from 'pg';
 
-const IS_WORKING = `select from pg_stat_activity
-  where pid = $1 and state = 'active' and wait_event_type is distinct from 'Client'`;
+const SESSION = 'from pg_stat_activity where application_name = $1';
+// An answer that was sent a moment ago may still be on its way.
+const IS_WORKING = `select ${SESSION} and (state = 'active' and wait_event_type is distinct from 'Client'
+  or state_change > now() - interval '200 ms')`;
+const END_SESSION = `select pg_terminate_backend(pid) ${SESSION}`;
+
+// Short, because lost sessions that wait for one lock come to light one after another.
+const RECHECK_MS = 1000;
 
 // The statement in hand, or the next one, fails with the same error.
 const ignore = () => {};
@@ -13,12 +20,16 @@ const ignore = () => {};
  * that is merely long. So after waiting as long as for a new connection, this asks PostgreSQL which it is.
  */
 export class WatchedClient extends Client {
-  declare readonly processID: number | null;
+  private readonly config: ClientConfig;
+  private readonly sessionName: string;
   private timer?: ReturnType<typeof setTimeout>;
   private hasEnded = false;
 
-  constructor(private readonly config: ClientConfig = {}) {
-    super(config);
+  constructor(config: ClientConfig = {}) {
+    const sessionName = `${config.application_name} ${randomUUID()}`;
+    super({...config, application_name: sessionName});
+    this.config = config;
+    this.sessionName = sessionName;
     // Nobody else listens between leaving the pool and reaching its borrower.
     this.on('error', ignore);
     this.on('drain', () => this.stopWatching());
@@ -29,17 +40,14 @@ export class WatchedClient extends Client {
   }
 
   override query<Result>(...args: unknown[]): Result {
-    this.watch();
+    this.watch(this.config.connectionTimeoutMillis);
     return Reflect.apply(super.query, this, args);
   }
 
-  private watch(): void {
+  private watch(forMs?: number): void {
     this.stopWatching();
     if (!this.hasEnded) {
-      this.timer = setTimeout(
-        () => void this.closeIfSilent(),
-        this.config.connectionTimeoutMillis,
-      );
+      this.timer = setTimeout(() => void this.closeIfSilent(), forMs);
     }
   }
 
@@ -49,30 +57,24 @@ export class WatchedClient extends Client {
   }
 
   private async closeIfSilent(): Promise<void> {
-    const {timer} = this;
-    const isWorking = await this.isWorking().catch(() => false);
-    const wasAnswered = this.timer !== timer;
-    if (wasAnswered) {
-      return;
-    }
-    if (isWorking) {
-      this.watch();
-    } else {
-      await this.end();
-    }
-  }
-
-  private async isWorking(): Promise<boolean> {
+    const {config, sessionName, timer} = this;
     const probe = new Client({
-      ...this.config,
-      query_timeout: this.config.connectionTimeoutMillis,
+      ...config,
+      query_timeout: config.connectionTimeoutMillis,
     });
     probe.on('error', ignore);
-    try {
-      await probe.connect();
-      return (await probe.query(IS_WORKING, [this.processID])).rowCount === 1;
-    } finally {
-      void probe.end();
+    const working = await probe
+      .connect()
+      .then(() => probe.query(IS_WORKING, [sessionName]))
+      .catch(() => null);
+    const isStillWaiting = this.timer === timer;
+    if (isStillWaiting && working?.rowCount) {
+      this.watch(RECHECK_MS);
+    } else if (isStillWaiting) {
+      void this.end();
+      // PostgreSQL will not hear of that, and would keep the session's locks.
+      await probe.query(END_SESSION, [sessionName]).catch(() => null);
     }
+    await probe.end();
   }
 }
