@@ -54,6 +54,7 @@ describe('a total that reads as ¥1,430 or ¥41,430', () => {
     otherTotal: {
       printedTotalYen: 41_430,
       lines: [{...read, unitPriceYen: 41_430}],
+      insteadOf: [read],
     },
   };
 
@@ -71,6 +72,24 @@ describe('a total that reads as ¥1,430 or ¥41,430', () => {
       {unitPriceYen: 5},
     ]);
     expect(withPrintedTotal(other, 1430).lines).toEqual(typed.lines);
+  });
+
+  test('leaves a line removed, and a price corrected that both readings share', () => {
+    const [removed, misread] = [line(70), line(800)];
+    const corrected = {...misread, unitPriceYen: 300};
+    const edited = {
+      ...draft,
+      lines: [...draft.lines, corrected],
+      otherTotal: {
+        printedTotalYen: 41_430,
+        lines: [...draft.otherTotal.lines, removed, misread],
+        insteadOf: [read, removed, misread],
+      },
+    };
+    expect(withPrintedTotal(edited, 41_430).lines).toMatchObject([
+      {unitPriceYen: 41_430},
+      corrected,
+    ]);
   });
 });
 

@@ -1,5 +1,5 @@
 import {lineYen} from '../api/lines';
-import type {DraftLine, ReceiptDraft} from '../receipt/draft';
+import type {DraftLine, OtherTotal, ReceiptDraft} from '../receipt/draft';
 import {isNameDoubted, linesYen, putLine, removeLine} from './lines';
 
 /** Tills round tax in their own ways. */
@@ -50,24 +50,30 @@ export function totalChoices(draft: Totalled): TotalChoice[] {
   return trustsPrinted ? [...printed, asItIs] : [asItIs, ...printed];
 }
 
-/** The amounts of another reading, with the names, categories and lines that the member has given since. */
+/** Changes what the two readings differ in, and keeps all else that the member has added, removed or corrected. */
 function rereadLines(
   lines: readonly DraftLine[],
-  reading: readonly DraftLine[],
+  {lines: reading, insteadOf}: OtherTotal,
 ): DraftLine[] {
-  const byId = new Map(lines.map(line => [line.id, line]));
-  const reread = reading.map(read => {
-    const {quantity, unitPriceYen} = read;
-    const own = byId.get(read.id) ?? read;
-    return {
-      ...own,
-      quantity,
-      unitPriceYen,
-      doubt: isNameDoubted(own) ? own.doubt : null,
-    };
-  });
+  const byId = (all: readonly DraftLine[]) =>
+    new Map(all.map(line => [line.id, line]));
+  const [now, first] = [byId(lines), byId(insteadOf)];
+  const reread = [...first.keys()]
+    .filter(id => !now.has(id))
+    .reduce(removeLine, reading)
+    .map(read => {
+      const own = now.get(read.id) ?? read;
+      const isShared = lineYen(first.get(read.id) ?? read) === lineYen(read);
+      const {quantity, unitPriceYen} = isShared ? own : read;
+      return {
+        ...own,
+        quantity,
+        unitPriceYen,
+        doubt: isNameDoubted(own) ? own.doubt : null,
+      };
+    });
   return lines
-    .filter(line => line.ocrConfidence === null && line.role !== 'adjustment')
+    .filter(({id, role}) => !first.has(id) && role !== 'adjustment')
     .reduce(putLine, reread);
 }
 
@@ -77,13 +83,18 @@ export function withPrintedTotal(
   yen: number,
 ): Totalled {
   const settled = {printedTotalYen: yen, totalDoubted: false};
-  return otherTotal?.printedTotalYen === yen
-    ? {
-        ...settled,
-        lines: rereadLines(lines, otherTotal.lines),
-        otherTotal: printedTotalYen === null ? null : {printedTotalYen, lines},
-      }
-    : {...settled, lines, otherTotal};
+  if (otherTotal?.printedTotalYen !== yen) {
+    return {...settled, lines, otherTotal};
+  }
+  const reread = rereadLines(lines, otherTotal);
+  return {
+    ...settled,
+    lines: reread,
+    otherTotal:
+      printedTotalYen === null
+        ? null
+        : {printedTotalYen, lines, insteadOf: reread},
+  };
 }
 
 /** Makes the lines come to the printed total. `blank` becomes the adjustment, unless there is one to change. */

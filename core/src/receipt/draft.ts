@@ -35,6 +35,14 @@ export interface DraftLine extends Line {
   };
 }
 
+/** What else a doubted total may be, and the lines that go with it. */
+export interface OtherTotal {
+  printedTotalYen: number;
+  lines: DraftLine[];
+  /** The draft's own lines as they began, which tells what the member has changed since. */
+  insteadOf: DraftLine[];
+}
+
 /** A receipt under review. It is plain JSON, so that it can be stored. One stored by 1.0.0 lacks the optional fields. */
 export interface ReceiptDraft extends Partial<
   Pick<
@@ -55,8 +63,7 @@ export interface ReceiptDraft extends Partial<
   date: Day | null;
   dateDoubt: DateDoubt | null;
   printedTotalYen: number | null;
-  /** What else a doubted total may be, and the lines that go with it. */
-  otherTotal?: {printedTotalYen: number; lines: DraftLine[]} | null;
+  otherTotal?: OtherTotal | null;
   lines: DraftLine[];
 }
 
@@ -136,7 +143,8 @@ export function draftFromReading(
   const {corrections, shops = []} = member;
   const store = recallStore(reading.store, corrections.stores, shops);
   const storeName = clipText(store.name, LIMITS.nameLength);
-  const lines = withIds(reading.lines, member.newId);
+  const identified = withIds(reading.lines, member.newId);
+  const lines = draftLines(identified, reading, store, member);
   return {
     storeName,
     storeDoubt: store.doubt,
@@ -149,13 +157,14 @@ export function draftFromReading(
     otherTotal: otherTotal && {
       printedTotalYen: otherTotal.totalYen,
       lines: draftLines(
-        withIds(otherTotal.lines, member.newId, lines),
+        withIds(otherTotal.lines, member.newId, identified),
         {...reading, ...otherTotal},
         store,
         member,
       ),
+      insteadOf: lines,
     },
-    lines: draftLines(lines, reading, store, member),
+    lines,
     refund: reading.refund,
     payment: reading.payment,
     mayNotBeReceipt: reading.mayNotBeReceipt,

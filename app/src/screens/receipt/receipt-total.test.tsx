@@ -63,6 +63,7 @@ describe('a total that may be ¥1,616 or ¥41,616', () => {
     otherTotal: {
       printedTotalYen: 41_616,
       lines: [{...milk, unitPriceYen: 41_000}, soap],
+      insteadOf: [milk, soap],
     },
   });
 
