@@ -138,7 +138,7 @@ export function AmountPad({control, warning, hint, onTyped}: Props) {
           maxFontSizeMultiplier={1}
           onChangeText={type}
           onBlur={() => setLastInput('key')}
-          className="min-h-[54px] min-w-0 flex-1 p-0 text-right font-heavy text-[36px] text-ink web:outline-none"
+          className="min-h-[52px] min-w-0 flex-1 p-0 text-right font-heavy text-[36px] text-ink web:outline-none"
         />
       </View>
 

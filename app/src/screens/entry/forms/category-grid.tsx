@@ -37,11 +37,11 @@ export function CategoryGrid({kind, value, onChange}: Props) {
             onPress={() => onChange(id)}
             className={`p-[3px] active:opacity-70 ${column}`}>
             <View
-              className={`min-h-12 grow items-center rounded-[10px] py-1.5 ${chosen ? 'bg-accent' : 'bg-rule/60'}`}>
+              className={`min-h-[42px] grow items-center justify-center rounded-[10px] py-0.5 ${chosen ? 'bg-accent' : 'bg-rule/60'}`}>
               {chosen ? (
-                <Icon name="checkmark-circle" tone="white" />
+                <Icon name="checkmark-circle" tone="white" size={18} />
               ) : (
-                <Icon name={categoryIcon(icon)} hex={hex} />
+                <Icon name={categoryIcon(icon)} hex={hex} size={18} />
               )}
               <AppText
                 variant="tag"
