@@ -7,7 +7,7 @@ import {Badge} from './badge';
 export function TwinBadge({entry}: {entry: BookEntry}) {
   const {t} = useTranslation();
   return (
-    useTwins(entry.id, entry, [entry.totalYen]).length > 0 && (
+    useTwins(entry.id, entry).length > 0 && (
       <Badge status="warning" icon="copy-outline" label={t('common.twin')} />
     )
   );

@@ -4,22 +4,29 @@ import {
   TWIN_DAYS,
   type TwinCandidate,
 } from '@tsumoreshi/core/twins/are-twins';
-import {useEntries} from './use-entries';
+import {twinsOfReceipt} from '@tsumoreshi/core/twins/receipt-twins';
 import type {BookEntry} from '../models/book-entry';
+import type {Draft} from '../models/draft';
+import {useEntries} from './use-entries';
+import {useRecentEntries} from './use-habits';
+import {useToday} from './use-today';
 
-/** The book's other entries that are probably that purchase, at any of the totals that it may have. */
-export function useTwins(
+const useEntriesNear = (date: Day) =>
+  useEntries({from: addDays(date, -TWIN_DAYS), to: addDays(date, TWIN_DAYS)})
+    .entries;
+
+/** The book's other entries that are probably that purchase. */
+export const useTwins = (
   entryId: string,
-  purchase: Omit<TwinCandidate, 'totalYen'>,
-  totals: readonly number[],
-): BookEntry[] {
-  const near = (days: number): Day => addDays(purchase.date, days);
-  return useEntries({
-    from: near(-TWIN_DAYS),
-    to: near(TWIN_DAYS),
-  }).entries.filter(
-    entry =>
-      entry.id !== entryId &&
-      totals.some(totalYen => areTwins({...purchase, totalYen}, entry)),
+  purchase: TwinCandidate,
+): BookEntry[] =>
+  useEntriesNear(purchase.date).filter(
+    entry => entry.id !== entryId && areTwins(purchase, entry),
   );
+
+/** Also looks through the recent months, since the same photo may be there under a corrected date. */
+export function useReceiptTwins(draft: Draft): BookEntry[] {
+  const today = useToday();
+  const near = useEntriesNear(draft.date ?? today);
+  return [...new Set(twinsOfReceipt(draft, near.concat(useRecentEntries())))];
 }

@@ -12,6 +12,7 @@ export interface BookEntry extends EntryContent {
   /** Who added it to a household. */
   authorId?: string;
   receiptImageKey: string | null;
+  imageHash?: string;
   /** The photo's file on this phone, until the server has it. */
   photoName?: string;
   recurringId: string | null;

@@ -1,5 +1,4 @@
-import type {Counting} from '@tsumoreshi/core/api/fields';
-import type {ReceiptDraft} from '@tsumoreshi/core/receipt/draft';
+import type {ScannedReceipt} from '@tsumoreshi/core/twins/receipt-twins';
 
 interface Photographed {
   /** Fixed from the start, so that registering a draft twice makes one entry. */
@@ -9,12 +8,7 @@ interface Photographed {
   book?: string;
 }
 
-/** A receipt that has been read and not yet registered. */
-export interface Draft extends ReceiptDraft, Photographed {
-  memo: string;
-  counting?: Counting;
-  payerId?: string;
-}
+export type Draft = ScannedReceipt & Photographed;
 
 export type DraftChange = (current: Draft) => Partial<Draft>;
 

@@ -128,6 +128,8 @@ export const entrySchema = content.extend({
   revision,
   status: z.literal('registered'),
   receiptImageKey: id.nullable(),
+  /** Of its photo as it was uploaded. Absent if it came without one. */
+  imageHash: imageHash.optional(),
   /** Who added it. Absent where `payerId` would be. */
   authorId: id.optional(),
   /** The recurring entry that made this one. */

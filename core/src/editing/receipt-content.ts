@@ -1,5 +1,5 @@
 import type {EntryContent} from '../api/entries';
-import type {Counting} from '../api/fields';
+import type {Counting, Payment} from '../api/fields';
 import type {ReceiptDraft} from '../receipt/draft';
 import {linesYen, reopenLines} from './lines';
 
@@ -7,7 +7,26 @@ import {linesYen, reopenLines} from './lines';
 export type ReceiptFields = Pick<
   ReceiptDraft,
   'storeName' | 'date' | 'lines' | 'refund' | 'payment'
-> & {memo: string; counting?: Counting; payerId?: string};
+> & {
+  memo: string;
+  counting?: Counting;
+  payerId?: string;
+  /** True while the payment is only the shop's usual one, and false once the member has chosen. */
+  isPaymentGuessed?: boolean;
+};
+
+/** How the paper or the member says it was paid. */
+export const statedPayment = ({
+  payment = null,
+  isPaymentGuessed,
+}: ReceiptFields): Payment | null => (isPaymentGuessed ? null : payment);
+
+/** The shop's usual payment, unless the paper or the member has spoken. */
+export const guessedPayment = (
+  {payment, isPaymentGuessed = !payment}: Partial<ReceiptFields>,
+  usual: Payment | null = null,
+): Partial<ReceiptFields> =>
+  isPaymentGuessed ? {payment: usual, isPaymentGuessed} : {};
 
 /** A saved receipt, ready for its form. */
 export const receiptFieldsOf = (entry: EntryContent): ReceiptFields => ({

@@ -3,7 +3,12 @@ import {entryContentSchema} from '../api/entries';
 import {newBookCategories} from '../book/categories';
 import {totalsByCategory} from '../book/totals';
 import {receiptContent} from './receipt-content';
-import {refundFormSchema, refundOf, returnableItems} from './refund';
+import {
+  earlierRefunds,
+  refundFormSchema,
+  refundOf,
+  returnableItems,
+} from './refund';
 import {supermarketDraft} from './test/supermarket';
 
 const purchase = receiptContent(
@@ -53,4 +58,26 @@ test.each([
   ['0', false],
 ])('%s can come back on ¥1,616: %s', (amount, valid) => {
   expect(refundFormSchema(1616).safeParse(typed(amount)).success).toBe(valid);
+});
+
+test('earlier refunds are those of its shop since the purchase, or of its category if it has no shop', () => {
+  const own = [refund(361), {...refund(5), storeName: 'ひだまり'}];
+  const others = [
+    purchase,
+    {...refund(1), date: '2027-03-09'},
+    {...refund(2), storeName: '青空薬局'},
+    {...refund(3), totalYen: 1617},
+  ];
+  expect(earlierRefunds(purchase, [...own, ...others])).toEqual(own);
+  const noShop = {
+    ...purchase,
+    source: 'manual',
+    storeName: null,
+    categoryId: randomUUID(),
+    lines: [],
+  };
+  const back = refund(500, [], noShop);
+  expect(
+    earlierRefunds(noShop, [back, {...back, categoryId: randomUUID()}, ...own]),
+  ).toEqual([back]);
 });

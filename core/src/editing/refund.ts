@@ -3,7 +3,9 @@ import type {EntryContent} from '../api/entries';
 import {day, memo, positiveYen, typedNumber} from '../api/fields';
 import {lineYen, type Line} from '../api/lines';
 import {bookedAmounts} from '../book/booked-amounts';
+import {mainCategoryId} from '../book/main-category';
 import {spreadYen} from '../money';
+import {compareShops} from '../twins/compare-shops';
 
 /** No more can come back than was paid. */
 export const refundFormSchema = (paidYen: number) =>
@@ -48,3 +50,18 @@ export function refundOf(
     })),
   };
 }
+
+/** What may have come back on a purchase already. No link says so, since a return receipt could have none. */
+export const earlierRefunds = <Entry extends EntryContent>(
+  purchase: EntryContent,
+  entries: readonly Entry[],
+): Entry[] =>
+  entries.filter(
+    entry =>
+      entry.refund &&
+      entry.date >= purchase.date &&
+      entry.totalYen <= purchase.totalYen &&
+      ((purchase.storeName ?? entry.storeName)
+        ? compareShops(purchase.storeName, entry.storeName, false) === 'same'
+        : mainCategoryId(entry) === mainCategoryId(purchase)),
+  );

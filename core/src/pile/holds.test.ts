@@ -46,6 +46,34 @@ test('a purchase that was typed in holds its receipt', () => {
   ).toEqual([['twin_in_book'], []]);
 });
 
+test('a payment that was only guessed does not speak against a twin', () => {
+  const typed = {
+    ...receiptContent(draftWith({payment: 'cash'}), 'manual'),
+    id: randomUUID(),
+  };
+  const byCard = isPaymentGuessed =>
+    holdsOf([draftWith({payment: 'card', isPaymentGuessed})], [typed]);
+  expect([byCard(true), byCard(false)]).toEqual([[['twin_in_book']], [[]]]);
+});
+
+test('the same photo, or the choice to replace an entry, holds a receipt however the two differ', () => {
+  const entry = {
+    ...receiptContent(draftWith({date: '2027-02-10'}), 'receipt'),
+    id: randomUUID(),
+    imageHash: 'a',
+  };
+  const drafts = [
+    draftWith({imageHash: 'a'}),
+    draftWith({date: '2027-03-09', replacement: {entryId: entry.id}}),
+    draftWith({date: '2027-03-08', imageHash: 'b'}),
+  ];
+  expect(holdsOf(drafts, [entry])).toEqual([
+    ['twin_in_book'],
+    ['twin_in_book'],
+    [],
+  ]);
+});
+
 test('of several photos of one receipt, only the first sound one is ready', () => {
   expect(
     holdsOf([draftWith({totalDoubted: true}), draftWith(), draftWith()]),

@@ -4,7 +4,12 @@ import type {Day} from '../dates';
 import {isMismatch} from '../editing/printed-total';
 import {receiptContent} from '../editing/receipt-content';
 import type {ReceiptDraft} from '../receipt/draft';
-import {areTwins, type TwinCandidate} from '../twins/are-twins';
+import type {TwinCandidate} from '../twins/are-twins';
+import {
+  purchaseOf,
+  twinsOfReceipt,
+  type ScannedReceipt,
+} from '../twins/receipt-twins';
 
 /** Why a receipt of the pile is not registered unseen. */
 export type Hold =
@@ -20,8 +25,6 @@ export type Hold =
   | 'incomplete'
   | 'twin_in_book'
   | 'twin_in_pile';
-
-type PiledDraft = ReceiptDraft & {entryId: string; memo: string};
 
 export interface SortedPile<Draft> {
   ready: {draft: Draft; content: EntryContent}[];
@@ -53,13 +56,13 @@ function doubtsOf(draft: ReceiptDraft, today: Day): Hold[] {
 }
 
 /** Parts a pile into what one tap may register and what waits. Of two photos of one receipt, the first sound one is ready. */
-export function sortPile<Draft extends PiledDraft>(
+export function sortPile<Draft extends ScannedReceipt>(
   drafts: readonly Draft[],
   book: readonly (TwinCandidate & {id: string})[],
   today: Day,
 ): SortedPile<Draft> {
   const sorted: SortedPile<Draft> = {ready: [], holds: new Map()};
-  const earlier: EntryContent[] = [];
+  const earlier: TwinCandidate[] = [];
   const judged = drafts.map(draft => ({draft, holds: doubtsOf(draft, today)}));
   const soundFirst = [
     ...judged.filter(({holds}) => holds.length === 0),
@@ -67,14 +70,12 @@ export function sortPile<Draft extends PiledDraft>(
   ];
   for (const {draft, holds} of soundFirst) {
     const content = receiptContent(draft, 'receipt');
-    const isTwin = (other: TwinCandidate) =>
-      draft.date !== null && areTwins(content, other);
-    if (book.some(entry => entry.id !== draft.entryId && isTwin(entry))) {
+    if (twinsOfReceipt(draft, book).length > 0) {
       holds.unshift('twin_in_book');
-    } else if (earlier.some(isTwin)) {
+    } else if (twinsOfReceipt(draft, earlier).length > 0) {
       holds.unshift('twin_in_pile');
     }
-    earlier.push(content);
+    earlier.push(purchaseOf(draft));
     if (holds.length > 0) {
       sorted.holds.set(draft.entryId, holds);
     } else if (entryContentSchema.safeParse(content).success) {

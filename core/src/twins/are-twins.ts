@@ -53,9 +53,14 @@ const mayBePayeeOf = (rule: TwinCandidate, other: TwinCandidate) =>
   rule.totalYen >= TELLING_YEN &&
   !shopKindOf(other.storeName ?? '');
 
+type Photographed = Pick<TwinCandidate, 'imageHash'>;
+
+export const isSamePhoto = (a: Photographed, b: Photographed): boolean =>
+  Boolean(a.imageHash) && a.imageHash === b.imageHash;
+
 /** Whether two records are probably the same purchase. It only ever warns: nothing is deleted for it. */
 export function areTwins(a: TwinCandidate, b: TwinCandidate): boolean {
-  if (a.imageHash && a.imageHash === b.imageHash) {
+  if (isSamePhoto(a, b)) {
     return true;
   }
   if (

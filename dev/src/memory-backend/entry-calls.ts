@@ -94,6 +94,7 @@ export const entryCalls: Calls<
       ),
       registeredAt,
       receiptImageKey: ownPhotoOf(copy)?.key ?? null,
+      imageHash: ownPhotoOf(copy)?.imageHash,
       recurringId: records.recurring.get(recurringId ?? '')?.id ?? null,
     });
     edits.set(operationId, entry);
@@ -122,17 +123,14 @@ export const entryCalls: Calls<
         points: isAuthor ? first.points : null,
       };
     }
-    checkNewEntry(
-      {...addition, imageHash},
-      ownPhotoOf(addition)?.imageHash,
-      today,
-    );
+    const uploadedHash = ownPhotoOf(addition)?.imageHash;
+    checkNewEntry({...addition, imageHash}, uploadedHash, today);
     checkIdIsFree(id);
     remember(corrections);
     const entry = insertEntry(
       book,
       shared.clock,
-      withKnownPeople(caller, addition),
+      withKnownPeople(caller, {...addition, imageHash: uploadedHash}),
     );
     const points = isPurchaseReceipt(entry)
       ? settlePoints(account, shared, {...entry, imageHash})

@@ -57,7 +57,10 @@ function takeNameAndPhotosOff(book: MemoryBook, memberId: string) {
         ...entry,
         authorId: unlessTheirs(authorId),
         payerId: unlessTheirs(payerId),
-        receiptImageKey: uploaderId === memberId ? null : receiptImageKey,
+        ...(uploaderId === memberId && {
+          receiptImageKey: null,
+          imageHash: undefined,
+        }),
       });
     }
   }

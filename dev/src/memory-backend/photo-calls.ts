@@ -7,7 +7,7 @@ const JPEG = [0xff, 0xd8];
 const PNG = [0x89, 0x50];
 
 // As long as SHA-256, but not Web Crypto's, which answers on another thread and so at a time that no seed fixes.
-const digestOf = (bytes: Uint8Array) =>
+export const digestOf = (bytes: Uint8Array) =>
   (uuidOf(bytes, uuidOf.URL) + uuidOf(bytes, uuidOf.DNS)).replace(/-/g, '');
 
 export const photoCalls: Calls<

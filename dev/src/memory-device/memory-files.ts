@@ -1,5 +1,6 @@
 import type {Files, Picture} from '@tsumoreshi/app/src/services/device/files';
 import {v4 as uuid} from 'uuid';
+import {digestOf} from '../memory-backend/photo-calls';
 
 const WHITE_PNG = atob(
   'iVBORw0KGgoAAAANSUhEUgAAAAgAAAAICAMAAADz0U65AAAAA1BMVEX///+nxBvIAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWNgoA4AAABIAAF7pRHIAAAAAElFTkSuQmCC',
@@ -30,6 +31,13 @@ export function createMemoryFiles() {
     locate: async name =>
       documents.has(name) ? `file:///documents/${name}` : null,
     formPart: async name => documents.get(name) ?? null,
+    async hash(name) {
+      const file = documents.get(name);
+      if (!file) {
+        throw new Error('There is no such file');
+      }
+      return digestOf(new Uint8Array(await file.arrayBuffer()));
+    },
     remove: async name => void documents.delete(name),
     list: async () => [...documents.keys()],
   };

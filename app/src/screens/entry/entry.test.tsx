@@ -137,6 +137,9 @@ describe('a registered receipt', () => {
         {refund: false, totalYen: 1616, version: 1},
       ],
     );
+    await press('Back');
+    await press(/Record a refund/);
+    await screen.findByText(/this is ¥616 more than you paid/);
   });
 
   test('stays editable, also into a refund, when it is over 90 days old', async () => {

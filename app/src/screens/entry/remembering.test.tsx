@@ -83,11 +83,14 @@ test('a copy is a new entry of today', async () => {
   ]);
 });
 
-test('a receipt replaces the typed entry, and keeps what was put on it', async () => {
+test('a receipt replaces the typed entry, also after leaving Review, and keeps what was put on it', async () => {
   const {book, categoryId, own} = await openWithEntry();
   await press('Scan receipt');
   await takePhoto();
   await press('Replace it with this receipt');
+  await press('Back');
+  await press(/A receipt is not registered yet/);
+  await sees('Keep both');
   await register();
   await expectBook(book, [
     {...own, source: 'receipt', lines: [{categoryId}, {categoryId}]},

@@ -1,5 +1,5 @@
-import {receiptDateFault} from '@tsumoreshi/core/book/receipt-date';
 import {addDays} from '@tsumoreshi/core/dates';
+import {LIMITS} from '@tsumoreshi/core/limits';
 import {sortPile} from '@tsumoreshi/core/pile/holds';
 import {TWIN_DAYS} from '@tsumoreshi/core/twins/are-twins';
 import {useMemo} from 'react';
@@ -13,11 +13,8 @@ export function useSortedPile() {
   const today = useToday();
   const items = usePile(pile => pile);
   const drafts = useMemo(() => items.filter(isRead), [items]);
-  const [earliest = today] = drafts
-    .flatMap(({date}) => (date && !receiptDateFault(date, today) ? date : []))
-    .sort();
   const {entries, state} = useEntries({
-    from: addDays(earliest, -TWIN_DAYS),
+    from: addDays(today, -LIMITS.receiptAgeDays - TWIN_DAYS),
     to: today,
   });
   return {

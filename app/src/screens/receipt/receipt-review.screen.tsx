@@ -1,3 +1,4 @@
+import {givenBack} from '@tsumoreshi/core/editing/take-over';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, IconButton} from '../../components/button';
@@ -25,7 +26,7 @@ function Review({draft}: {draft: Draft}) {
   const {drafts, memberId} = useSync();
   const {change, unstored} = useDraft(draft.entryId);
   const [discarding, setDiscarding] = useState(false);
-  const {entryId, photoName, date} = draft;
+  const {entryId, photoName} = draft;
   const {check, saving, registerAs, question, replacing} =
     useRegistering(draft);
   useNameLookUps(draft);
@@ -37,7 +38,7 @@ function Review({draft}: {draft: Draft}) {
       book={{
         isDestination: true,
         carry(categoryIds, bookKey) {
-          replacing.onReplace(undefined);
+          change(givenBack);
           drafts.moveTo(entryId, bookKey, categoryIds);
         },
       }}
@@ -92,13 +93,7 @@ function Review({draft}: {draft: Draft}) {
                 message={t('pile.joinDoubted')}
               />
             )}
-            {date !== null && (
-              <TwinChoice
-                draft={{...draft, date}}
-                onChange={change}
-                {...replacing}
-              />
-            )}
+            <TwinChoice onChange={change} {...replacing} />
           </>
         }
         photo={

@@ -151,8 +151,10 @@ test('the same photo again is warned of, earns nothing, and can be taken out of 
   await register();
   await press('Scan another');
   await takePhoto();
+  await fillIn('Store', '青空薬局');
   await screen.findByText('This may already be in your book.');
   expect(screen.queryByText('Replace it with this receipt')).toBeNull();
+  await fillIn('Store', 'スーパーひだまり');
   await press('Register');
 
   await screen.findByText('No points: duplicate receipt');

@@ -7,7 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSync} from '../../context/sync.context';
 import {useToast} from '../../context/toast.context';
-import type {BookEntry} from '../../models/book-entry';
+import {useReceiptTwins} from '../../hooks/use-twins';
 import type {Draft} from '../../models/draft';
 import {useAppNavigation} from '../../navigations/stack';
 import {useReceiptCheck} from '../entry/forms/use-receipt-check';
@@ -25,7 +25,8 @@ export function useRegistering(draft: Draft) {
   const toast = useToast();
   const adjusted = useAdjusting();
   const check = useReceiptCheck(draft);
-  const [replaced, setReplaced] = useState<BookEntry>();
+  const twins = useReceiptTwins(draft);
+  const replaced = twins.find(({id}) => id === draft.replacement?.entryId);
   const [askingFor, setAskingFor] = useState<Source | null>(null);
   const {entryId} = draft;
   useUsualPayment(draft);
@@ -64,7 +65,7 @@ export function useRegistering(draft: Draft) {
     check,
     saving,
     registerAs,
-    replacing: {replaced, onReplace: setReplaced},
+    replacing: {twins, replaced},
     question: askingFor && {
       onAnswer: (choice: TotalChoice) => registerAt(askingFor, choice),
       onClose: () => setAskingFor(null),

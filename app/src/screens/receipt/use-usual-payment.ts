@@ -1,3 +1,4 @@
+import {guessedPayment} from '@tsumoreshi/core/editing/receipt-content';
 import {useEffect} from 'react';
 import {useSync} from '../../context/sync.context';
 import {useShopHabits} from '../../hooks/use-habits';
@@ -15,7 +16,7 @@ export function useUsualPayment({
     storeName === filledInStoreName ? null : habits.at(storeName)?.payment;
   useEffect(() => {
     if (usual) {
-      drafts.change(entryId, ({payment}) => ({payment: payment ?? usual}));
+      drafts.change(entryId, draft => guessedPayment(draft, usual));
     }
   }, [drafts, entryId, usual]);
 }

@@ -2,6 +2,7 @@ import {
   copyFile,
   DocumentDirectoryPath,
   exists,
+  hash,
   mkdir,
   readdir,
   unlink,
@@ -43,6 +44,7 @@ export const files: Files = {
     const uri = await locate(name);
     return uri ? {uri, name, type: 'image/jpeg'} : null;
   },
+  hash: name => hash(pathOf(name), 'sha256'),
   remove,
   list: async () => ((await exists(FOLDER)) ? readdir(FOLDER) : []),
 };

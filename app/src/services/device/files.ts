@@ -20,6 +20,8 @@ export interface Files {
   locate(name: string): Promise<string | null>;
   /** The file for uploading, or null if there is no such file. */
   formPart(name: string): Promise<FilePart | null>;
+  /** The file's SHA-256 in hex, as the server works it out. */
+  hash(name: string): Promise<string>;
   /** Succeeds if the file is already gone. */
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;

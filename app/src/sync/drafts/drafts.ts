@@ -180,7 +180,8 @@ export function createDrafts(parts: DraftParts) {
           await files.remove(draft.photoName);
           await files.keep(joined.uri, draft.photoName);
         }
-        const read = {...draft, book: unread.book};
+        const imageHash = await files.hash(draft.photoName);
+        const read = {...draft, imageHash, book: unread.book};
         await records.write(read);
         show(read);
         await removeFiles(joined ? picturesOf(unread) : []);
@@ -210,6 +211,7 @@ export function createDrafts(parts: DraftParts) {
         id: draft.entryId,
         content,
         photoName: draft.photoName,
+        imageHash: draft.imageHash,
         corrections: correctionsOf(draft),
         replaces,
       });

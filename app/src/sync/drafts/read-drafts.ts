@@ -1,6 +1,7 @@
 import type {Category} from '@tsumoreshi/core/api/categories';
 import type {Corrections} from '@tsumoreshi/core/api/corrections';
 import type {Day} from '@tsumoreshi/core/dates';
+import {guessedPayment} from '@tsumoreshi/core/editing/receipt-content';
 import {draftFromReading} from '@tsumoreshi/core/receipt/draft';
 import {readShots} from '@tsumoreshi/core/receipt/joining/read-shots';
 import type {Shot} from '@tsumoreshi/core/receipt/joining/stack';
@@ -79,10 +80,9 @@ export function readDrafts(
     const {entryId, photoName} = item;
     const {habits, ...member} = known();
     const draft = draftFromReading(reading, {...member, newId: uuid});
-    const payment =
-      draft.payment ?? habits.at(draft.storeName)?.payment ?? null;
+    const usual = habits.at(draft.storeName)?.payment;
     await drafts.finishReading(
-      {...draft, payment, entryId, photoName, memo: ''},
+      {...draft, ...guessedPayment(draft, usual), entryId, photoName, memo: ''},
       joined,
     );
   }

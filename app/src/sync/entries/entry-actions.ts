@@ -30,6 +30,7 @@ interface Addition {
   content: EntryContent;
   /** A file in the documents folder. The outbox removes it once the server has the entry. */
   photoName?: string;
+  imageHash?: string;
   corrections?: Corrections;
   replaces?: BookEntry;
 }
@@ -162,6 +163,7 @@ export function createEntryActions(parts: ActionParts) {
           recurringId: null,
           receiptImageKey: null,
           photoName,
+          imageHash: addition.imageHash,
           corrections,
           replaces,
         };

@@ -36,6 +36,7 @@ export function settledAt(book: string, entry: BookEntry): EntryOperation {
     registeredAt,
     recurringId,
     receiptImageKey,
+    imageHash: entry.imageHash,
   };
 }
 

@@ -32,6 +32,7 @@ export function entryOf(operation: EntryOperation): BookEntry {
     version: operation.version,
     authorId: operation.authorId,
     receiptImageKey: operation.receiptImageKey,
+    imageHash: operation.imageHash,
     photoName: operation.photoName,
     recurringId: operation.recurringId,
     registeredAt: operation.registeredAt,

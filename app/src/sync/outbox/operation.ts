@@ -42,7 +42,11 @@ export interface EntryOperation
     Edit<EntryContent>,
     Pick<
       Entry,
-      'authorId' | 'registeredAt' | 'recurringId' | 'receiptImageKey'
+      | 'authorId'
+      | 'registeredAt'
+      | 'recurringId'
+      | 'receiptImageKey'
+      | 'imageHash'
     > {
   kind: 'entry';
   /** The version of `base`. Null until the entry has reached the server. */

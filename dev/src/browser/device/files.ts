@@ -1,3 +1,5 @@
+import {sha256} from '@noble/hashes/sha2.js';
+import {bytesToHex} from '@noble/hashes/utils.js';
 import type {Files} from '@tsumoreshi/app/src/services/device/files';
 import * as idb from 'idb-keyval';
 import {onThisPhone} from './this-phone';
@@ -27,6 +29,13 @@ export const files: Files = {
     return address;
   },
   formPart: read,
+  async hash(name) {
+    const blob = await read(name);
+    if (!blob) {
+      throw new Error('There is no such file');
+    }
+    return bytesToHex(sha256(new Uint8Array(await blob.arrayBuffer())));
+  },
   remove: name => idb.del(name, store),
   list: () => idb.keys<string>(store),
 };

@@ -35,6 +35,7 @@ export function entryContract(server) {
     const first = await api.addEntry(sent);
     const edited = await edit(api, first.entry, {memo: 'later'});
     expect(await api.addEntry(sent)).toEqual(first);
+    expect(edited.imageHash).toBe(sent.imageHash);
     expect((await api.listEntries(MARCH)).entries).toEqual([edited]);
     expect((await api.listAwards()).awards).toMatchObject(first.points.awards);
   });

@@ -32,7 +32,6 @@ import {
 } from '../changes/tombstones';
 import {rememberCorrections} from '../corrections/corrections';
 import {removePhotos} from '../media/photo-removals';
-import {Photo} from '../media/photo.entity';
 import {OccurrencesService} from '../recurring/occurrences.service';
 import {EntryEdit} from './entry-edit.entity';
 import {entryAsAnswered, entryOf} from './entry-of';
@@ -49,9 +48,8 @@ async function recordEditedReceipt(
   memberId: string,
   entry: Entry,
 ): Promise<void> {
-  const key = entry.receiptImageKey;
-  if (key && isPurchaseReceipt(entry)) {
-    const {imageHash} = await manager.findOneByOrFail(Photo, {key});
+  const {imageHash} = entry;
+  if (imageHash && isPurchaseReceipt(entry)) {
     const member = await findMember(manager, entry.authorId ?? memberId);
     await recordReceipt(manager, member, {...entry, imageHash});
   }

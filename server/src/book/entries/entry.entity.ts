@@ -66,6 +66,10 @@ export class EntryEntity extends BookRecord implements EntryContent {
   @Index('entries_by_photo', {where: 'receipt_image_key IS NOT NULL'})
   receiptImageKey!: string | null;
 
+  /** The photo's, kept here so that reading entries needs no join. */
+  @OptionalColumn('text')
+  imageHash?: string;
+
   @Column('uuid', {nullable: true})
   @ForeignKey(() => RecurringRule, {onDelete: 'SET NULL'})
   @Index('entries_by_rule', {where: 'recurring_id IS NOT NULL'})

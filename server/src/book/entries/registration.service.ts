@@ -92,7 +92,8 @@ export class RegistrationService {
       }
 
       const today = dayInJapan(now);
-      checkNewEntry(entry, await attachPhoto(write, receiptImageKey), today);
+      const uploadedHash = await attachPhoto(write, receiptImageKey);
+      checkNewEntry(entry, uploadedHash, today);
       const isPurchase = isPurchaseReceipt(entry);
       const pointOutcome = isPurchase
         ? await this.points.earn(manager, member, entry, today)
@@ -101,6 +102,7 @@ export class RegistrationService {
         ...content,
         id,
         receiptImageKey,
+        imageHash: uploadedHash,
         pointOutcome,
       });
       await insertEntries(write, [row]);

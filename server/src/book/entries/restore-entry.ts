@@ -44,7 +44,7 @@ export async function restoreEntry(
   const tombstoneKey = {bookId, id, kind: 'entry' as const};
   const tombstone = await manager.findOneBy(Tombstone, tombstoneKey);
   await manager.delete(Tombstone, tombstoneKey);
-  const hasPhoto = await attachPhoto(write, receiptImageKey);
+  const imageHash = await attachPhoto(write, receiptImageKey);
   const hasRule =
     recurringId &&
     (await manager.existsBy(RecurringRule, {id: recurringId, bookId}));
@@ -55,7 +55,8 @@ export async function restoreEntry(
     registeredAt: new Date(copy.registeredAt),
     // The answer to a late repeat of its first creation must lose to every other copy.
     registeredRevision: 0,
-    receiptImageKey: hasPhoto ? receiptImageKey : null,
+    receiptImageKey: imageHash ? receiptImageKey : null,
+    imageHash,
     recurringId: hasRule ? recurringId : null,
   });
   await insertEntries(write, [row]);

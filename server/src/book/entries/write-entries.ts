@@ -20,6 +20,7 @@ type Origin = Pick<
   | 'registeredAt'
   | 'registeredRevision'
   | 'receiptImageKey'
+  | 'imageHash'
   | 'pointOutcome'
   | 'recurringId'
   | 'importId'

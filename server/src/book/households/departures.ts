@@ -32,7 +32,7 @@ async function takeNameAndPhotosOff(
   await manager.update(
     EntryEntity,
     {receiptImageKey: Any(keys)},
-    {receiptImageKey: null, revision},
+    {receiptImageKey: null, imageHash: ABSENT, revision},
   );
   for (const role of ['authorId', 'payerId'] as const) {
     await manager.update(

@@ -4,6 +4,6 @@ import {TwinNotice} from './twin-notice';
 
 /** A rule makes its entry with no form that could warn, so the entry itself shows its twin. */
 export function RecurringTwin({entry}: {entry: BookEntry}) {
-  const [twin] = useTwins(entry.id, entry, [entry.totalYen]);
+  const [twin] = useTwins(entry.id, entry);
   return twin && <TwinNotice twin={twin} />;
 }

@@ -148,7 +148,9 @@ export function ReceiptForm({
             kind="expense"
             payment={fields.payment ?? null}
             counting={fields.counting ?? 'ordinary'}
-            onPayment={payment => onChange(() => ({payment}))}
+            onPayment={payment =>
+              onChange(() => ({payment, isPaymentGuessed: false}))
+            }
             onCounting={counting => onChange(() => ({counting}))}
           />
           <PayerField

@@ -2,11 +2,17 @@ import type {Line} from '@tsumoreshi/core/api/lines';
 import {contentOf} from '@tsumoreshi/core/book/merge';
 import {linesYen} from '@tsumoreshi/core/editing/lines';
 import {
+  earlierRefunds,
   refundFormSchema,
   refundOf,
   returnableItems,
 } from '@tsumoreshi/core/editing/refund';
-import {groupDigits, parseWhole} from '@tsumoreshi/core/money';
+import {
+  formatYen,
+  groupDigits,
+  parseWhole,
+  sumOf,
+} from '@tsumoreshi/core/money';
 import {useMemo, useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -23,6 +29,7 @@ import {FormField, YenField} from '../../../components/text-field';
 import {useToast} from '../../../context/toast.context';
 import {useDateText} from '../../../hooks/use-date-text';
 import {useEntryActions} from '../../../hooks/use-entry-actions';
+import {useRecentEntries} from '../../../hooks/use-habits';
 import {useSchemaForm} from '../../../hooks/use-schema-form';
 import {useToday} from '../../../hooks/use-today';
 import {useTwins} from '../../../hooks/use-twins';
@@ -51,11 +58,17 @@ export function RefundForm({purchase}: {purchase: BookEntry}) {
   );
   const date = useController({control, name: 'date'});
   const totalYen = parseWhole(useWatch({control, name: 'amount'})) ?? 0;
-  const [twin] = useTwins(
-    id,
-    {...contentOf(purchase), refund: true, date: date.field.value},
-    [totalYen],
+  const [twin] = useTwins(id, {
+    ...contentOf(purchase),
+    refund: true,
+    date: date.field.value,
+    totalYen,
+  });
+  const earlier = earlierRefunds(purchase, useRecentEntries()).filter(
+    refund => refund.id !== id,
   );
+  const overYen =
+    sumOf(earlier, refund => refund.totalYen) + totalYen - purchase.totalYen;
   const itemsWith = (ids: string[]) =>
     items.filter(item => ids.includes(item.id));
 
@@ -94,6 +107,14 @@ export function RefundForm({purchase}: {purchase: BookEntry}) {
     />
   );
 
+  const entryRowOf = (entry: BookEntry) => (
+    <EntryRow
+      key={entry.id}
+      entry={entry}
+      dateText={dateText.short(entry.date)}
+    />
+  );
+
   return (
     <Screen
       back
@@ -119,17 +140,24 @@ export function RefundForm({purchase}: {purchase: BookEntry}) {
         above={
           <>
             <RowGroup title={t('entry.refund.purchase')}>
-              <EntryRow
-                entry={purchase}
-                dateText={dateText.short(purchase.date)}
-              />
+              {entryRowOf(purchase)}
             </RowGroup>
+            {earlier.length > 0 && (
+              <RowGroup title={t('entry.refund.earlier')}>
+                {earlier.map(entryRowOf)}
+              </RowGroup>
+            )}
             <YenField
               selectTextOnFocus
               control={control}
               name="amount"
               label={t('entry.refund.amount')}
               hint={t('entry.refund.effect')}
+              warning={
+                earlier.length > 0 && overYen > 0
+                  ? t('entry.refund.over', {yen: formatYen(overYen)})
+                  : undefined
+              }
             />
             <DateField
               label={t('entry.refund.date')}

@@ -88,22 +88,19 @@ export function useManualForm(
     setValue('amount', yen > 0 ? String(yen) : '', {shouldValidate: yen > 0});
   }, [itemsYen, setValue]);
 
-  const [twin] = useTwins(
-    start.entryId,
-    {
-      kind,
-      refund: type === 'refund',
-      date,
-      storeName: storeName.trim(),
-      payment: chosenPayment,
-    },
-    amountYen > 0 ? [Math.max(amountYen, itemsYen)] : [],
-  );
+  const [twin] = useTwins(start.entryId, {
+    kind,
+    refund: type === 'refund',
+    date,
+    storeName: storeName.trim(),
+    payment: chosenPayment,
+    totalYen: Math.max(amountYen, itemsYen),
+  });
 
   return {
     control,
     suggestions,
-    twin,
+    twin: amountYen > 0 ? twin : undefined,
     payment,
     payerId,
     choosePayer,

@@ -1,42 +1,28 @@
-import type {Day} from '@tsumoreshi/core/dates';
-import {receiptContent} from '@tsumoreshi/core/editing/receipt-content';
-import {printedReadings} from '@tsumoreshi/core/editing/printed-total';
-import {takenOver} from '@tsumoreshi/core/editing/take-over';
+import {givenBack, takenOver} from '@tsumoreshi/core/editing/take-over';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
 import {useBook} from '../../../context/book.context';
-import {useTwins} from '../../../hooks/use-twins';
 import type {BookEntry} from '../../../models/book-entry';
-import type {Draft, DraftChange} from '../../../models/draft';
+import type {DraftChange} from '../../../models/draft';
 import {TwinNotice} from '../../entry/components/twin-notice';
 import {hasPhoto} from '../../entry/photo/photo-thumbnail';
 
 interface Props {
-  draft: Draft & {date: Day};
+  twins: readonly BookEntry[];
   replaced: BookEntry | undefined;
-  onReplace: (entry: BookEntry | undefined) => void;
   onChange: (change: DraftChange) => void;
 }
 
 /** Warns of the same purchase in the book, and offers to replace it if it was not scanned itself. */
-export function TwinChoice({draft, replaced, onReplace, onChange}: Props) {
+export function TwinChoice({twins, replaced, onChange}: Props) {
   const {t} = useTranslation();
   const {categoryOf} = useBook();
-  const content = receiptContent(draft, 'receipt');
-  const twins = useTwins(draft.entryId, content, [
-    content.totalYen,
-    ...printedReadings(draft),
-  ]);
   const replaceable = twins.find(entry => !hasPhoto(entry));
   const twin = replaceable ?? twins[0];
 
-  function replace(entry: BookEntry) {
-    onChange(current =>
-      takenOver(current, entry, categoryOf(null, 'expense').id),
-    );
-    onReplace(entry);
-  }
+  const replace = (entry: BookEntry) =>
+    onChange(draft => takenOver(draft, entry, categoryOf(null, 'expense').id));
 
   if (replaced) {
     return (
@@ -48,7 +34,7 @@ export function TwinChoice({draft, replaced, onReplace, onChange}: Props) {
           small
           variant="outline"
           label={t('forms.twin.keepBoth')}
-          onPress={() => onReplace(undefined)}
+          onPress={() => onChange(givenBack)}
         />
       </TwinNotice>
     );

@@ -6,16 +6,22 @@ const EDITED_RECEIPTS = `
   SELECT store_name AS "storeName", to_char(date, 'YYYY-MM-DD') AS date, total_yen AS "totalYen",
     image_hash AS "imageHash"
   FROM entries
-  JOIN photos ON key = receipt_image_key
   JOIN members ON members.id = entries.book_id
   WHERE version > 1 AND source = 'receipt' AND NOT refund AND card_hash IS NOT NULL
     AND date >= (SELECT max(registered_at)::date - 91 FROM entries)`;
 
-// A receipt is a duplicate also as it was edited. This records the edits that were made before that rule.
+// A receipt is a duplicate also as it was edited, so an entry keeps its photo's hash. This also records the
+// edits that were made before that rule.
 export class EditedReceipts1799280000006 implements MigrationInterface {
   name = 'EditedReceipts1799280000006';
 
   async up(runner: QueryRunner): Promise<void> {
+    // The update's deferred checks are run now, or no later migration could alter the table.
+    await runner.query(`
+      ALTER TABLE entries ADD image_hash text;
+      UPDATE entries SET image_hash = photos.image_hash FROM photos WHERE key = receipt_image_key;
+      SET CONSTRAINTS ALL IMMEDIATE;
+      SET CONSTRAINTS ALL DEFERRED`);
     const receipts: Parameters<typeof fingerprintOf>[0][] =
       await runner.query(EDITED_RECEIPTS);
     await runner.query(
@@ -26,5 +32,7 @@ export class EditedReceipts1799280000006 implements MigrationInterface {
   }
 
   // Fingerprints stay for good.
-  async down(): Promise<void> {}
+  async down(runner: QueryRunner): Promise<void> {
+    await runner.query('ALTER TABLE entries DROP image_hash');
+  }
 }
