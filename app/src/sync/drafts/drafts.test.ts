@@ -8,6 +8,7 @@ import {
   signedInPhone,
 } from '@tsumoreshi/dev/src/memory-device/test/phone';
 import {isRead} from '../../models/draft';
+import {OWN_BOOK} from '../storage-keys';
 import {readAgain, readDrafts} from './read-drafts';
 
 const TODAY = '2027-03-10';
@@ -45,6 +46,7 @@ const pileOf = phone => phone.client.drafts.pile.get();
 
 const shoot = (phone, shots = 1) =>
   phone.client.drafts.add(
+    OWN_BOOK,
     Array.from({length: shots}, () => phone.newPicture()),
   );
 

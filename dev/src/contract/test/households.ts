@@ -274,6 +274,7 @@ export function householdContract(server) {
             authorId: undefined,
             payerId: undefined,
             receiptImageKey: null,
+            imageHash: undefined,
           },
           {...his, revision, payerId: undefined},
         ]),

@@ -45,7 +45,14 @@ export function restoreContract(server) {
     const {entry, points} = await api.addEntry(copyOf(lost));
     const {revision, updatedAt} = entry;
     expect([await api.readEntry(lost.id), points]).toEqual([
-      {...lost, receiptImageKey: null, version: 2, revision, updatedAt},
+      {
+        ...lost,
+        receiptImageKey: null,
+        imageHash: undefined,
+        version: 2,
+        revision,
+        updatedAt,
+      },
       null,
     ]);
     expect(

@@ -61,6 +61,8 @@ test('every field of an entry and its lines is stored by each way of writing it,
   for (const written of [id, edited.id, importedId, restoredId]) {
     const entry = await (await me.fetch(`/entries/${written}`)).json();
     expect(entry).toEqual({...entry, ...content});
-    expect(keysOf(entry)).toEqual(keysOf(entrySchema.shape));
+    expect(keysOf(entry)).toEqual(
+      keysOf(entrySchema.omit({imageHash: true}).shape),
+    );
   }
 });

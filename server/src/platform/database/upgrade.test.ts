@@ -75,7 +75,10 @@ test('the session of release 1.0.0 reads all that it read then', async () => {
       payment: null,
       counting: 'ordinary',
       statement: null,
-    }),
+    }).map(entry => ({
+      ...entry,
+      ...(entry.receiptImageKey && {imageHash: expect.any(String)}),
+    })),
   });
   expect((await api.search({q: '牛乳'})).expenseYen).toBe(198);
   expect(await api.findKnownRows(['row-1', 'row-2'])).toEqual({
