@@ -93,6 +93,8 @@ export const newEntrySchema = entryContentSchema
     imageHash: imageHash.nullable().default(null),
     /** What the member fixed on this receipt, to be remembered for the next. */
     corrections: correctionsSchema.optional(),
+    /** The entry that it takes the place of, and whose imported rows it stands for from now on. */
+    replacesId: id.optional(),
     /** It then needs no photo, has no age limit, never earns and is never shared. */
     restored: restorationSchema.optional(),
   })

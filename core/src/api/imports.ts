@@ -26,6 +26,9 @@ export const knownRowsSchema = rowKeysSchema.extend({
       /** `paired` rows were left out as this entry's twin. */
       state: z.enum(['added', 'paired', 'deleted']),
       rowKeys: z.array(rowKey),
+      /** The import that stored them. Rows of the book's own export have none. */
+      importId: id.optional(),
+      payerId: id.optional(),
     }),
   ),
 });

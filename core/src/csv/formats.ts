@@ -28,6 +28,10 @@ const BOOK_FORMATS = ['zaim', 'moneyForward', 'tsumoreshi'] as const;
 export const isBook = (source: string): boolean =>
   BOOK_FORMATS.some(book => book === source);
 
+/** A card's rows have no time of day, and its statements divide them by when the shop reported them. */
+export const isCard = (format: Format): boolean =>
+  !isBook(format) && format !== 'payPay';
+
 /** Headings that give away a layout which is not read. */
 export const REFUSED_HEADINGS: [Format, string[]][] = [
   ['saisonCard', ['ご利用店名及び商品名', '本人・家族区分']],

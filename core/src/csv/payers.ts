@@ -1,5 +1,5 @@
 import {currentPeople, type Membership} from '../book/writes/households';
-import type {Layout} from './layout';
+import type {FileRow, Layout} from './layout';
 import type {BookFile} from './read-file';
 
 /** In a household, a row is paid by the person that it names, or else by whoever imports it. */
@@ -14,12 +14,14 @@ export function withPayers(file: BookFile, membership: Membership): BookFile {
       id,
     ]),
   );
+  const payerOf = ({payer = ''}: FileRow) =>
+    ids.get(payer) ?? membership.memberId;
   const assemble: Layout['assemble'] = (rows, outcomes) => {
-    const payerId = ids.get(rows[0].payer ?? '') ?? membership.memberId;
+    const payerId = payerOf(rows[0]);
     file.layout.assemble(rows, {
       ...outcomes,
       add: draft => outcomes.add({...draft, payerId}),
     });
   };
-  return {...file, layout: {...file.layout, assemble}};
+  return {...file, payerOf, layout: {...file.layout, assemble}};
 }

@@ -5,6 +5,7 @@ import type {Draft} from './drafts';
 import type {RowFault} from './faults';
 import type {Format} from './formats';
 import type {Adjustment, FileCategory, SkipReason} from './layout';
+import {linkRows, type RowLookup} from './link-rows';
 import {forEachPaced, noPause, type Pause} from './pace';
 import {
   purchasesNear,
@@ -13,17 +14,17 @@ import {
   type FindPurchases,
 } from './pair-twins';
 import type {BookFile} from './read-file';
-import {sortRows, type FindKnownRows, type SortedRows} from './sort-rows';
+import {sortRows, type SortedRows} from './sort-rows';
 
 /** What an import asks of the book. */
-export interface BookLookup {
-  findKnownRows: FindKnownRows;
+export interface BookLookup extends RowLookup {
   findBookedPurchases: FindPurchases;
 }
 
 const EMPTY_BOOK: BookLookup = {
   findKnownRows: async () => ({rowKeys: [], entries: []}),
   findBookedPurchases: async () => [],
+  listImports: async () => [],
 };
 
 /** A purchase that is added only if the member lets it in. */
@@ -162,9 +163,9 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const skipped = new Map(file.skipped);
   const unreadable = [...file.unreadable];
+  const linked = await linkRows(file, book, pause);
   const sorted = await sortRows(
-    file,
-    book.findKnownRows,
+    linked,
     {
       skip: (reason, rows) =>
         skipped.set(reason, (skipped.get(reason) ?? 0) + rows),
@@ -187,7 +188,7 @@ export async function planImport(
     adjusted: new Map(),
   };
   await settleTwins(plan, sorted, book.findBookedPurchases, pause);
-  return {...plan, adjusted: await adjustedRows(file, plan.drafts, pause)};
+  return {...plan, adjusted: await adjustedRows(linked, plan.drafts, pause)};
 }
 
 /** The plan once the member has let these in. */

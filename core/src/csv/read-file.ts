@@ -30,6 +30,8 @@ export interface BookFile {
   /** Whether the row may belong to a purchase of which another row is unreadable. */
   isHeldBack(row: FileRow): boolean;
   adjusted: Map<Adjustment, Set<number>>;
+  /** In a household. */
+  payerOf?(row: FileRow): string;
 }
 
 // Afresh for each file, as a statement's reader remembers where in it it is.

@@ -33,6 +33,15 @@ function lastingPart(cell: string): string {
     : text.replace(/[^0-9A-Za-z０-９Ａ-Ｚａ-ｚぁ-んァ-ヶｦ-ﾟ一-龠]/g, '');
 }
 
+const CONTENT_PREFIX = 'row1:';
+
+export const isContentKey = (key: string): boolean =>
+  key.startsWith(CONTENT_PREFIX);
+
+/** For a row whose own key another purchase has taken. */
+export const lookalikeKey = (key: string, payerId = ''): string =>
+  `like1:${hashOf(key + payerId)}`;
+
 /** Keys for one file's rows that have no id: their content, and how often it has come so far. */
 export function contentKeys(): (facts: string, texts: string[]) => string {
   const lasting = remembered(lastingPart);
@@ -41,6 +50,6 @@ export function contentKeys(): (facts: string, texts: string[]) => string {
     const hash = hashOf(`${facts}|${texts.map(lasting).join('|')}`);
     const occurrence = (occurrences.get(hash) ?? 0) + 1;
     occurrences.set(hash, occurrence);
-    return `row1:${hash}-${occurrence}`;
+    return `${CONTENT_PREFIX}${hash}-${occurrence}`;
   };
 }

@@ -1,13 +1,9 @@
-import type {KnownRows} from '../api/imports';
 import type {Draft} from './drafts';
 import {RowFault} from './faults';
 import type {FileRow, Outcomes} from './layout';
+import type {Link, LinkedFile} from './link-rows';
 import {forEachPaced, type Pause} from './pace';
-import type {BookFile} from './read-file';
 
-export type FindKnownRows = (rowKeys: string[]) => Promise<KnownRows>;
-
-type Link = KnownRows['entries'][number];
 type Rows = [FileRow, ...FileRow[]];
 
 /** A file's purchases, by what the book remembers of their rows. */
@@ -23,40 +19,15 @@ export interface SortedRows {
   knownRows: number;
 }
 
-// Few enough that a phone reads each answer in one short stretch.
-const ROWS_PER_QUERY = 2_500;
-
-/** By the row's present key. Null for a row that is known, but under no entry. */
-async function linksOf(rows: FileRow[], find: FindKnownRows, pause: Pause) {
-  const links = new Map<string, Link | null>();
-  for (let at = 0; at < rows.length; at += ROWS_PER_QUERY) {
-    await pause();
-    const presentKeys = new Map<string, string>();
-    for (const {key, releasedKey = key} of rows.slice(
-      at,
-      at + ROWS_PER_QUERY,
-    )) {
-      presentKeys.set(key, key).set(releasedKey, key);
-    }
-    const known = await find([...presentKeys.keys()]);
-    known.rowKeys.forEach(key => links.set(presentKeys.get(key) ?? key, null));
-    for (const link of known.entries) {
-      link.rowKeys.forEach(key => links.set(presentKeys.get(key) ?? key, link));
-    }
-  }
-  return links;
-}
-
 const isRows = (rows: FileRow[]): rows is Rows => rows.length > 0;
 
 /** Known rows are set apart before the rest are grouped, so an overlapping file adds only what is new. */
 export async function sortRows(
-  file: BookFile,
-  find: FindKnownRows,
+  file: LinkedFile,
   {skip, refuse}: Omit<Outcomes, 'add'>,
   pause: Pause,
 ): Promise<SortedRows> {
-  const links = await linksOf(file.rows, find, pause);
+  const {links} = file;
   const sorted: SortedRows = {
     fresh: [],
     unlinked: [],

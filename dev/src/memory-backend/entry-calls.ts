@@ -35,12 +35,16 @@ import {
   tombstoneOf,
 } from './book';
 import {entryFinder} from './entry-finder';
+import {handOverRows} from './import-calls';
 import {pageOf} from './pages';
 import {recordReceipt, settlePoints} from './point-calls';
 import type {Calls} from './records';
 import {checked, refuse} from './refusals';
 
-type Addition = Omit<NewEntry, 'corrections' | 'imageHash' | 'restored'>;
+type Addition = Omit<
+  NewEntry,
+  'corrections' | 'imageHash' | 'replacesId' | 'restored'
+>;
 
 export const entryCalls: Calls<
   | 'listEntries'
@@ -104,6 +108,7 @@ export const entryCalls: Calls<
   function add({
     corrections,
     imageHash,
+    replacesId,
     restored,
     ...addition
   }: NewEntry): Registration {
@@ -132,6 +137,9 @@ export const entryCalls: Calls<
       shared.clock,
       withKnownPeople(caller, {...addition, imageHash: uploadedHash}),
     );
+    if (replacesId) {
+      handOverRows(book, replacesId, id);
+    }
     const points = isPurchaseReceipt(entry)
       ? settlePoints(account, shared, {...entry, imageHash})
       : null;

@@ -35,6 +35,21 @@ const knownRows = ({importedRows, records}: MemoryBook, rowKeys: string[]) =>
     records.entry,
   );
 
+export function handOverRows(
+  {importedRows, records}: MemoryBook,
+  replacedId: string,
+  entryId: string,
+): void {
+  const {statement, date = null} = records.entry.get(replacedId) ?? {};
+  for (const row of importedRows.values()) {
+    const twinSource = row.twinSource ?? statement;
+    if (row.entryId === replacedId && twinSource) {
+      const twinDate = row.twinDate ?? date;
+      importedRows.set(row.rowKey, {...row, entryId, twinSource, twinDate});
+    }
+  }
+}
+
 export const importOf = ({
   categoryIds,
   entryIds,

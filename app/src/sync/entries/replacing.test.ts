@@ -43,6 +43,26 @@ test.each(['sent', 'unsent'])(
   },
 );
 
+test('a receipt stands for the rows of the entry that it replaces', async () => {
+  const replaces = await type();
+  const {id} = await api.startImport({
+    id: uuid(),
+    fileName: 'JCB',
+    categories: [],
+  });
+  const pair = {
+    entryId: replaces.id,
+    source: 'jcb',
+    date: replaces.date,
+    rowKeys: ['a'],
+  };
+  await api.addImportedEntries(id, [], [pair]);
+  await phone.add(receipt(), {replaces});
+  expect((await api.findKnownRows(['a'])).entries).toMatchObject([
+    {id: (await onServer())[0].id, state: 'paired'},
+  ]);
+});
+
 test.each([
   ['discard', 'manual'],
   ['requeue', 'receipt'],

@@ -113,6 +113,7 @@ export function createEntrySender(parts: SendingParts) {
       corrections,
       receiptImageKey: photo?.key ?? sent.receiptImageKey,
       imageHash: photo?.imageHash ?? null,
+      replacesId: replacedBy(sent)?.id,
       ...(sent.restoring && {
         restored: {
           operationId,

@@ -69,6 +69,16 @@ test('a row that the book knows claims its entry first, so two fares stay two', 
   expect(await me.spent()).toBe(1000);
 });
 
+test('a row that the card’s last statement had too is offered, and comes once', async () => {
+  await me.importFile(cardStatement([1, 2, 3].map(coffee)));
+  const next = cardStatement([3, 4, 5].map(coffee));
+  await me.importFile(next);
+  expect(await me.spent()).toBe(2500);
+  await me.letAllIn(await me.preview(next));
+  await me.letAllIn(await me.preview(next));
+  expect(await me.spent()).toBe(3000);
+});
+
 test('a twin can be let in, also on a later day, and then only once', async () => {
   await typeCoffee(2);
   const file = cardStatement([coffee(2)]);

@@ -1,17 +1,29 @@
+import {addDays} from '@tsumoreshi/core/dates';
 import {startMemoryServer} from '@tsumoreshi/dev/src/contract/test/memory-server';
 import {addManual, TODAY} from '@tsumoreshi/dev/src/contract/test/samples';
 import {newCouple} from '@tsumoreshi/dev/src/contract/test/sharing';
 import {cardStatement} from '@tsumoreshi/dev/src/csv-files/statement-files';
+import {zaimFile} from '@tsumoreshi/dev/src/csv-files/zaim-file';
 import {exportBook, WHOLE_BOOK} from './export-book';
 import {previewImport} from './preview-import';
+import {sendImport} from './send-import';
 
-async function planOf(api, text) {
+function preview(api, text) {
   const document = {
     name: 'a.csv',
     bytes: 1,
     read: async () => Buffer.from(text),
   };
-  return (await previewImport(api, document, 'ja')).plan;
+  return previewImport(api, document, 'ja');
+}
+
+const planOf = async (api, text) => (await preview(api, text)).plan;
+
+/** How many entries it adds. */
+async function importAs({shared}, text) {
+  const job = await preview(shared, text);
+  await sendImport(shared, job, {onProgress() {}});
+  return job.plan.drafts.length;
 }
 
 test('an export names who paid, as text, and an import finds them again by name', async () => {
@@ -47,4 +59,36 @@ test("a statement's row is the twin only of what its importer paid", async () =>
   expect((await planOf(ken.shared, statement)).leftOut).toMatchObject([
     {reason: 'twin'},
   ]);
+});
+
+describe.each([
+  ['statements', cardStatement],
+  [
+    'Zaim files',
+    rows => zaimFile(rows.map(([date, shop, yen]) => ({date, shop, yen}))),
+  ],
+])('two people’s %s', (_, fileOf) => {
+  const coffees = (from, to) =>
+    fileOf(
+      Array.from({length: to - from + 1}, (__, at) => [
+        addDays('2026-01-01', from + at),
+        'ドトール',
+        500,
+      ]),
+    );
+
+  test('each add a row that both have, once', async () => {
+    const {aya, ken} = await newCouple(startMemoryServer());
+    await importAs(aya, coffees(1, 3));
+    expect(await importAs(ken, coffees(3, 5))).toBe(3);
+    expect(await importAs(ken, coffees(3, 6))).toBe(1);
+    expect((await aya.shared.listEntries(WHOLE_BOOK)).entries).toHaveLength(7);
+  });
+
+  test('add only what is new if they are downloads of one', async () => {
+    const {aya, ken} = await newCouple(startMemoryServer());
+    await importAs(aya, coffees(1, 3));
+    expect(await importAs(ken, coffees(1, 50))).toBe(47);
+    expect(await importAs(aya, coffees(36, 90))).toBe(40);
+  });
 });

@@ -21,7 +21,7 @@ export interface StoredRow {
   twinDate: Day | null;
 }
 
-export type RowLink = Omit<StoredRow, 'twinDate'>;
+export type RowLink = Omit<StoredRow, 'twinDate'> & {importId: string};
 
 const exportedEntryId = (rowKey: string) =>
   rowKey.startsWith(OWN_ROW_PREFIX)
@@ -43,7 +43,7 @@ export const entryIdsOfRows = (
 export function knownRowsAmong(
   rowKeys: readonly string[],
   stored: readonly RowLink[],
-  liveEntries: Pick<ReadonlySet<string>, 'has'>,
+  liveEntries: ReadonlyMap<string, {payerId?: string | null}>,
 ): KnownRows {
   const links = new Map(stored.map(row => [row.rowKey, row]));
   const entries = new Map<string, KnownRows['entries'][number]>();
@@ -51,14 +51,20 @@ export function knownRowsAmong(
     const exported = exportedEntryId(rowKey);
     const link =
       exported && liveEntries.has(exported)
-        ? {entryId: exported, twinSource: null}
+        ? {entryId: exported, twinSource: null, importId: undefined}
         : links.get(rowKey);
     if (link?.entryId) {
       const ifLive = link.twinSource ? 'paired' : 'added';
       const state = liveEntries.has(link.entryId) ? ifLive : 'deleted';
       const key = state + link.entryId;
       if (!entries.get(key)?.rowKeys.push(rowKey)) {
-        entries.set(key, {id: link.entryId, state, rowKeys: [rowKey]});
+        entries.set(key, {
+          id: link.entryId,
+          state,
+          rowKeys: [rowKey],
+          importId: link.importId,
+          payerId: liveEntries.get(link.entryId)?.payerId ?? undefined,
+        });
       }
     }
     return link;

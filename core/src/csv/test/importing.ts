@@ -15,6 +15,7 @@ export async function planOf(file: string | Uint8Array, known: string[] = []) {
       entries: [{id: randomUUID(), state: 'added', rowKeys: known}],
     }),
     findBookedPurchases: async () => [],
+    listImports: async () => [],
   });
 }
 

@@ -38,7 +38,7 @@ export function importContract(server) {
     const {id} = await start(api);
     await api.addImportedEntries(id, [], [pair('jcb', 'a'), pair('zaim', 'b')]);
     expect((await api.findKnownRows(['a'])).entries).toEqual([
-      {id: entryId, state: 'paired', rowKeys: ['a']},
+      {id: entryId, state: 'paired', rowKeys: ['a'], importId: id},
     ]);
 
     const wanted = {...row('a', {totalYen: 1}), statement: 'jcb', letIn: true};
@@ -54,6 +54,29 @@ export function importContract(server) {
     expect(await booked()).toMatchObject([{id: entryId, pairs: []}]);
   });
 
+  test('an entry is paired with the rows of the one that it replaces', async () => {
+    const {api} = await newMember(server);
+    const first = {...row('a'), statement: 'jcb'};
+    const {id: entryId, date, totalYen} = first;
+    const {id} = await start(api);
+    await api.addImportedEntries(
+      id,
+      [first],
+      [{entryId, source: 'zaim', date, rowKeys: ['b']}],
+    );
+    await addManual((await newMember(server)).api, {replacesId: entryId});
+    await addManual(api, {replacesId: entryId});
+    await api.deleteEntry(entryId);
+    const [{pairs}] = await api.findBookedPurchases({
+      from: date,
+      to: date,
+      totalsYen: [totalYen],
+    });
+    expect(new Set(pairs)).toEqual(
+      new Set(['jcb', 'zaim'].map(source => ({source, date}))),
+    );
+  });
+
   test('a deleted entry’s row says so, and comes again once if it is let in', async () => {
     const {api} = await newMember(server);
     const first = row('a');
@@ -61,7 +84,7 @@ export function importContract(server) {
     await api.addImportedEntries(id, [first]);
     await api.deleteEntry(first.id);
     expect((await api.findKnownRows(['a'])).entries).toEqual([
-      {id: first.id, state: 'deleted', rowKeys: ['a']},
+      {id: first.id, state: 'deleted', rowKeys: ['a'], importId: id},
     ]);
 
     const again = () =>

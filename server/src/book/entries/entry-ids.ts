@@ -7,17 +7,19 @@ import {EntryEntity} from './entry.entity';
 // By the primary key alone. Naming the book could make PostgreSQL read all of it through another index.
 const inAnyBook = ({manager}: BookRead, ids: string[]) =>
   manager.find(EntryEntity, {
-    select: {id: true, bookId: true},
+    select: {id: true, bookId: true, payerId: true},
     where: {id: Any(ids)},
   });
 
-/** Those of the ids that name an entry of the book. */
-export const liveEntryIds = async (
+/** The book's entries that have one of the ids. */
+export const liveEntries = async (
   book: BookRead,
   ids: string[],
-): Promise<string[]> =>
-  (await inAnyBook(book, ids)).flatMap(row =>
-    row.bookId === book.bookId ? row.id : [],
+): Promise<Map<string, Pick<EntryEntity, 'payerId'>>> =>
+  new Map(
+    (await inAnyBook(book, ids))
+      .filter(row => row.bookId === book.bookId)
+      .map(row => [row.id, row]),
   );
 
 export const deletedEntryIds = (

@@ -16,6 +16,7 @@ import {PointsService} from '../../points/points.service';
 import type {BookAccess} from '../book-access';
 import {changeMemberAndBook, type MemberWrite} from '../change-book';
 import {rememberCorrections} from '../corrections/corrections';
+import {handOverRows} from '../imports/hand-over-rows';
 import {attachPhoto} from '../media/attach-photo';
 import {ReviewSharesService} from '../review-shares/review-shares.service';
 import {entryAsAnswered, entryOf} from './entry-of';
@@ -56,7 +57,7 @@ export class RegistrationService {
   /** Stores the entry, its points and their jobs together or not at all. */
   register(
     access: BookAccess,
-    {corrections, restored, ...sent}: NewEntry,
+    {corrections, replacesId, restored, ...sent}: NewEntry,
   ): Promise<Registration> {
     return changeMemberAndBook(this.database, access, async (write, member) => {
       const {manager} = write;
@@ -106,6 +107,9 @@ export class RegistrationService {
         pointOutcome,
       });
       await insertEntries(write, [row]);
+      if (replacesId) {
+        await handOverRows(write, replacesId, id);
+      }
       if (isPurchase) {
         await this.shares.offer(manager, member, entry);
       }

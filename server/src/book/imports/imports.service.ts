@@ -27,7 +27,7 @@ import {CategoryEntity} from '../categories/category.entity';
 import {knownCategories} from '../categories/read-categories';
 import {changeBook, type BookRead} from '../change-book';
 import {deleteRecords, wasDeleted} from '../changes/tombstones';
-import {deletedEntryIds, liveEntryIds} from '../entries/entry-ids';
+import {deletedEntryIds, liveEntries} from '../entries/entry-ids';
 import {EntryEntity} from '../entries/entry.entity';
 import {insertEntries, newEntryRow} from '../entries/write-entries';
 import {bookedPurchases} from './booked-purchases';
@@ -114,7 +114,7 @@ export class ImportsService {
       const {entries, rows, replacedKeys, rowCount} = acceptedFromBatch(batch, {
         known: await knownRows(write, rowKeysOfBatch(batch)),
         entryIds: [
-          ...(await liveEntryIds(write, ids)),
+          ...(await liveEntries(write, ids)).keys(),
           ...(await deletedEntryIds(write, ids)),
         ],
         rowCount: before.rowCount,

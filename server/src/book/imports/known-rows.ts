@@ -5,7 +5,7 @@ import {
   type RowLink,
 } from '@tsumoreshi/core/book/writes/imports';
 import type {BookRead} from '../change-book';
-import {liveEntryIds} from '../entries/entry-ids';
+import {liveEntries} from '../entries/entry-ids';
 
 /**
  * $1 book, $2 keys. The limit makes PostgreSQL look up each key on its own. A join would be planned from
@@ -13,7 +13,7 @@ import {liveEntryIds} from '../entries/entry-ids';
  */
 const STORED_ROWS = `
   SELECT stored.* FROM unnest($2::text[]) AS wanted (key), LATERAL (
-    SELECT row_key AS "rowKey", entry_id AS "entryId", twin_source AS "twinSource"
+    SELECT row_key AS "rowKey", entry_id AS "entryId", twin_source AS "twinSource", import_id AS "importId"
     FROM imported_rows WHERE book_id = $1 AND row_key = wanted.key LIMIT 1
   ) AS stored`;
 
@@ -25,6 +25,6 @@ export async function knownRows(
     book.bookId,
     rowKeys,
   ]);
-  const live = await liveEntryIds(book, entryIdsOfRows(rowKeys, stored));
-  return knownRowsAmong(rowKeys, stored, new Set(live));
+  const live = await liveEntries(book, entryIdsOfRows(rowKeys, stored));
+  return knownRowsAmong(rowKeys, stored, live);
 }
