@@ -34,8 +34,7 @@ export const search = {
     none: 'Select none',
     selected: '{{digits}} selected',
     choose: 'Choose a category',
-    tooMany:
-      'Up to {{limit}} entries can be changed at once. Narrow the dates first.',
+    tooMany: 'The newest {{limit}} move now. Do this again for the rest.',
     scope: 'Only what matched is moved. Other items keep their categories.',
     otherKind_one: '{{count}} entry under {{kind}} stays as it is.',
     otherKind_other: '{{count}} entries under {{kind}} stay as they are.',

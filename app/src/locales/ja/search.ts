@@ -35,7 +35,8 @@ export const search: Japanese<typeof english> = {
     none: '選択を解除',
     selected: '{{digits}}件を選択中',
     choose: '変更先を選ぶ',
-    tooMany: '一度に変更できるのは{{limit}}件までです。期間を絞ってください。',
+    tooMany:
+      '新しいものから{{limit}}件を変更します。残りは、同じ操作を繰り返すと変更できます。',
     scope: '該当した品目だけを変更します。ほかの品目はそのままです。',
     otherKind_other: '{{kind}}の{{count}}件は変更されません。',
     unchosen: '変更先のカテゴリを選んでください。',

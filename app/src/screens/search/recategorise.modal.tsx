@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import type {Kind} from '@tsumoreshi/core/api/fields';
+import {LIMITS} from '@tsumoreshi/core/limits';
 import {recategorise} from '@tsumoreshi/core/search/recategorise';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,6 +19,7 @@ import {PartialNotice} from './components/partial-notice';
 import type {Selection} from './use-selection';
 
 const UNDO_OFFERED_MS = 10_000;
+const AT_ONCE = LIMITS.recategorisedAtOnce;
 
 function useMove(onMoved: () => void) {
   const {t} = useTranslation();
@@ -62,13 +64,14 @@ export function RecategoriseModal({search, selection, onClose}: Props) {
   const [category, setCategory] = useState<ShownCategory>();
   const [hint, setHint] = useState<'unchosen' | 'nothing'>();
   const others = matches.filter(({entry}) => entry.kind !== kind);
-  const edits =
-    category?.kind === kind && !move.isPending
-      ? recategorise(matches, category)
-      : [];
+  const isChosen = category?.kind === kind && !move.isPending;
+  const needed = isChosen ? recategorise(matches, category) : [];
+  const edits = needed.slice(0, AT_ONCE);
+  const leavesSome = needed.length > AT_ONCE;
 
-  // Nothing is changed until every match is on the phone.
-  const lacksPages = selection.all && search.hasNextPage;
+  // Nothing is changed until every match that will move is on the phone.
+  const lacksPages =
+    selection.all && search.hasNextPage && isChosen && !leavesSome;
   useEffect(() => {
     if (lacksPages && !isFetching && !isFetchNextPageError) {
       void fetchNextPage();
@@ -111,6 +114,12 @@ export function RecategoriseModal({search, selection, onClose}: Props) {
             })}
           />
         </>
+      )}
+      {leavesSome && (
+        <Notice
+          status="warning"
+          message={t('search.refile.tooMany', {limit: AT_ONCE})}
+        />
       )}
       {hint && <Notice status="danger" message={t(`search.refile.${hint}`)} />}
       <CategoryChips

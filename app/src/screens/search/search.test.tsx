@@ -116,3 +116,18 @@ it('recategorises a chosen entry of a month that the phone lacks, and undoes tha
   await waitFor(async () => expect(await inHealth()).toEqual([]));
   expect((await api.readEntry(entry.id)).memo).toBe('別の端末');
 });
+
+it('offers to move the newest 200 of more, and says that some are left', async () => {
+  await openSearch(
+    Array(201)
+      .fill(manual({date: '2019-05-05', memo: 'バス'}))
+      .concat(manual()),
+  );
+  await fillIn(FIELD, 'バス');
+  await press('Change categories');
+  await press('Select all');
+  await press('Choose a category');
+  await press('Health', 'radio');
+  expect(await screen.findByText('Move 200 entries')).toBeOnTheScreen();
+  expect(screen.getByText(/again for the rest/)).toBeOnTheScreen();
+});

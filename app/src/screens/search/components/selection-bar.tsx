@@ -1,11 +1,9 @@
-import {LIMITS} from '@tsumoreshi/core/limits';
 import {groupDigits} from '@tsumoreshi/core/money';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/app-text';
 import {Button} from '../../../components/button';
-import {Notice} from '../../../components/notice';
 import type {Search} from '../../../hooks/use-search';
 import {RecategoriseModal} from '../recategorise.modal';
 import type {Selection} from '../use-selection';
@@ -19,7 +17,6 @@ export function SelectionBar({search, selection}: Props) {
   const {t} = useTranslation();
   const [choosing, setChoosing] = useState(false);
   const {all, count} = selection;
-  const isTooMany = count > LIMITS.recategorisedAtOnce;
 
   return (
     <>
@@ -34,14 +31,6 @@ export function SelectionBar({search, selection}: Props) {
           onPress={all ? selection.selectNone : selection.selectAll}
         />
       </View>
-      {isTooMany && (
-        <Notice
-          status="warning"
-          message={t('search.refile.tooMany', {
-            limit: groupDigits(LIMITS.recategorisedAtOnce),
-          })}
-        />
-      )}
       <View className="flex-row gap-3">
         <Button
           variant="outline"
@@ -51,7 +40,7 @@ export function SelectionBar({search, selection}: Props) {
         />
         <Button
           label={t('search.refile.choose')}
-          disabled={count === 0 || isTooMany}
+          disabled={count === 0}
           onPress={() => setChoosing(true)}
           className="flex-1"
         />
