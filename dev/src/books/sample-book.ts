@@ -20,7 +20,7 @@ const MONTHS = 36;
 
 // prettier-ignore
 const RULES = [
-  {category: 'housing', storeName: '家賃', amountYen: 82_000, dayOfMonth: 27, onHoliday: 'after', payment: 'bank'},
+  {category: 'housing', storeName: '家賃', amountYen: 82_000, dayOfMonth: 27, onHoliday: 'before', payment: 'bank'},
   {category: 'insurance', storeName: 'やすらぎ生命', amountYen: 9_800, dayOfMonth: 31, onHoliday: 'before', payment: 'bank'},
   {category: 'children', storeName: 'スイミング教室', amountYen: 7_700, dayOfMonth: 15, onHoliday: 'keep', payment: 'card'},
 ] as const;

@@ -213,6 +213,8 @@ export const transfer = {
       before: 'The working day before',
       after: 'The working day after',
     },
+    crossesPeriods:
+      'The entry of {{due}} would move to {{date}}, and count in {{month}}. Keep the date to have one in every month.',
     shortMonths: 'In a month without this day, it falls on the last day.',
     start: 'Starts',
     end: 'Ends',

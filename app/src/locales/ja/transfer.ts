@@ -198,6 +198,8 @@ export const transfer: Japanese<typeof english> = {
       before: '前の営業日',
       after: '次の営業日',
     },
+    crossesPeriods:
+      '{{due}}の分は{{date}}にずれて、{{month}}の集計に入ります。毎月1回ずつ集計するには「日付を変えない」を選んでください。',
     shortMonths: 'この日がない月は、末日に記録します。',
     start: '開始月',
     end: '終了月',

@@ -19,6 +19,7 @@ import {useSaveRecurring} from '../../hooks/use-recurring';
 import type {ScreenProps} from '../../models/routes';
 import {DayField} from './components/day-field';
 import {MonthField} from './components/month-field';
+import {PeriodNotice} from './components/period-notice';
 import {SavingNotice} from './components/saving-notice';
 import {DeleteRecurringModal} from './delete-recurring.modal';
 import {useRecurringForm} from './use-recurring-form';
@@ -117,6 +118,7 @@ export function RecurringEditorScreen({
         value={values.onHoliday}
         onChange={setOnHoliday}
       />
+      <PeriodNotice schedule={values} />
       <View className="flex-row gap-2">
         <MonthField
           label={t('transfer.recurring.start')}

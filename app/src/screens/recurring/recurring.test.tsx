@@ -58,6 +58,19 @@ it('promises no entries for months that were made before the start was moved for
   await sees('The next entry is added on Thu 1 Apr 2027.');
 });
 
+it('warns where a holiday would move an entry into another period', async () => {
+  await openEditor({
+    dayOfMonth: 31,
+    onHoliday: 'after',
+    startMonth: '2027-03',
+    endMonth: null,
+  });
+  await sees(/31 Jul would move to 2 Aug, and count in Aug 2027/);
+  await press(/^Repeats on/);
+  await press('Day 9', 'radio');
+  expect(screen.queryByText(/would move/)).toBeNull();
+});
+
 it('shows what is wrong beside its field, and saves nothing', async () => {
   const {api} = await openEditor();
   await fillIn('Amount', '12あ');

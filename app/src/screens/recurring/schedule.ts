@@ -1,11 +1,15 @@
 import {
+  addDays,
   addMonths,
   monthOf,
   type Day,
   type MonthKey,
 } from '@tsumoreshi/core/dates';
+import {isInPeriod, periodContaining} from '@tsumoreshi/core/periods';
 import {
   occurrenceDate,
+  occurrencesIn,
+  type Schedule,
   type Timing,
 } from '@tsumoreshi/core/recurring/occurrences';
 
@@ -18,3 +22,21 @@ export function firstMonthAhead(timing: Timing, today: Day): MonthKey {
   }
   return month;
 }
+
+// In two years, any day of the month has fallen on a weekend.
+const DAYS_AHEAD = 730;
+
+/** The next entry that a holiday moves out of the period in which it is due. */
+export const nextPeriodCrossing = (
+  schedule: Schedule,
+  today: Day,
+  monthStartDay: number,
+): {due: Day; date: Day} | undefined =>
+  occurrencesIn(schedule, {from: today, to: addDays(today, DAYS_AHEAD)})
+    .map(({month, date}) => ({
+      date,
+      due: occurrenceDate(month, {...schedule, onHoliday: 'keep'}),
+    }))
+    .find(
+      ({due, date}) => !isInPeriod(date, periodContaining(due, monthStartDay)),
+    );
