@@ -74,8 +74,8 @@ export async function createAdapter(
   await fastify.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
-    // A zlib stream for each short answer, such as a receipt's, holds far more memory than the answer.
-    syncThreshold: 65_536,
+    // Up to a page of matches, which takes a millisecond. A zlib stream for each would hold far more memory.
+    syncThreshold: 262_144,
   });
   fastify.register(multipart, {
     limits: {fileSize: LIMITS.photoBytes, files: 1},
