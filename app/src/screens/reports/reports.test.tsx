@@ -64,6 +64,12 @@ it('gives no total for a year with a month missing, and names that month', async
   expect(screen.getByLabelText(/^Dec 2024. Spending ¥600/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Spending/)).toBeNull();
 
+  await press(/Medical costs/);
+  expect(
+    await screen.findByText(/Totals need Jan 2024–Jun 2024,/),
+  ).toBeOnTheScreen();
+  await press('Back');
+
   services.backend.setMode('online');
   await press('Try again');
   expect(
@@ -83,4 +89,7 @@ it('totals the year so far offline, and says which months to come it leaves out'
     await screen.findByText(/Totals leave out \w+ 2027–Dec 2027,/),
   ).toBeOnTheScreen();
   expect(screen.getByRole('img', {name: 'Spending ¥300'})).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Comparisons need Jan 2026/),
+  ).toBeOnTheScreen();
 });

@@ -9,8 +9,9 @@ import {EmptyState} from '../../../components/empty-state';
 import {Notice} from '../../../components/notice';
 import {SectionHeading} from '../../../components/section-heading';
 import {Segments} from '../../../components/segments';
+import {Skeleton} from '../../../components/skeleton';
 import type {ShownCategory} from '../../../context/book.context';
-import {UnknownPeriod} from '../../history/components/period-states';
+import {MissingNotice} from '../../reports/components/missing-notice';
 import {CostModal} from '../cost.modal';
 import {useMedicalYear, type Cost} from '../use-medical-year';
 import {CostCard} from './cost-card';
@@ -38,7 +39,15 @@ export function MedicalYear({year, health}: Props) {
   const [editing, setEditing] = useState<Cost>();
 
   if (loaded.state !== 'ready') {
-    return <UnknownPeriod {...loaded} />;
+    return (
+      <View className="px-4 py-3">
+        {loaded.state === 'loading' ? (
+          <Skeleton hero />
+        ) : (
+          <MissingNotice spans={{totals: loaded}} />
+        )}
+      </View>
+    );
   }
   if (costs.length === 0) {
     return (

@@ -6,6 +6,7 @@ import type {TrendBar} from '@tsumoreshi/core/reports/trend';
 import {memo, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
 import {AppText} from '../../../components/app-text';
 import {Card} from '../../../components/card';
 import {COUNTING_ICONS} from '../../../components/counting-icons';
@@ -15,11 +16,12 @@ import {useLanguage} from '../../../context/language.context';
 import {usePalette} from '../../../context/palette.context';
 import {useDateText} from '../../../hooks/use-date-text';
 import {compactYen} from '../../history/figures/compact-yen';
+import {useColumnSlide} from '../use-column-slide';
 import type {PeriodState} from '../use-span';
 import {BAR_COLOURS} from './measure-looks';
 import {barHeight, PeriodBars} from './period-bars';
 
-/** Past this many columns there is room only for each month's number, and the tallest bar's amount. */
+/** Past this many columns there is room only for each month's number, and one bar's amount. */
 const MOST_LABELLED = 6;
 
 type Props = PropsWithChildren<{
@@ -32,7 +34,7 @@ type Props = PropsWithChildren<{
   onShowMonth: (month: MonthKey) => void;
 }>;
 
-/** A bar for each period, and a diamond where it has special entries. A tap on a bar goes to its period. */
+/** A bar for each period, and a diamond where it has special entries. A tap on a bar, or a slide to it, goes to its period. */
 export const TrendCard = memo(function Trend({
   title,
   kind,
@@ -47,13 +49,23 @@ export const TrendCard = memo(function Trend({
   const dateText = useDateText();
   const colour = usePalette()[BAR_COLOURS[kind]];
   const tallestYen = Math.max(1, ...bars.map(({yen}) => yen));
-  const tallestAt = bars.findIndex(({yen}) => yen === tallestYen);
+  const {gesture, onLayout, touched} = useColumnSlide(bars, ({period}) =>
+    onShowMonth(periodMonth(period)),
+  );
+  const marked = touched?.period ?? shown;
+  const labelled = touched ?? bars.find(({yen}) => yen === tallestYen);
   const isRoomy = bars.length <= MOST_LABELLED;
 
-  function renderColumn({period, yen, specialYen}: TrendBar, at: number) {
+  // An amount is wider than a narrow column, and must not stick out of the card.
+  const edges: Record<number, string> = isRoomy
+    ? {}
+    : {0: 'items-start self-start', [bars.length - 1]: 'items-end self-end'};
+
+  function renderColumn(bar: TrendBar, at: number) {
+    const {period, yen, specialYen} = bar;
     const state = states[at] ?? 'loading';
     const month = periodMonth(period);
-    const tone = period.from === shown.from ? 'ink' : 'muted';
+    const tone = period.from === marked.from ? 'ink' : 'muted';
     const label = [
       dateText.month(month),
       {
@@ -75,8 +87,10 @@ export const TrendCard = memo(function Trend({
           <Icon name="cloud-offline-outline" tone="muted" size={16} />
         )}
         {specialYen !== 0 && <Icon name={COUNTING_ICONS.special} size={10} />}
-        {state === 'ready' && (isRoomy || at === tallestAt) && (
-          <View pointerEvents="none" className="mb-0.5 w-16 items-center">
+        {state === 'ready' && (isRoomy || bar === labelled) && (
+          <View
+            pointerEvents="none"
+            className={`mb-0.5 w-16 ${edges[at] ?? 'items-center'}`}>
             <AppText
               variant="tag"
               tone={tone}
@@ -99,13 +113,17 @@ export const TrendCard = memo(function Trend({
       <View className="px-1 pb-1">
         <SectionHeading title={title} />
       </View>
-      <PeriodBars
-        tallestYen={tallestYen}
-        columns={bars.map(({period, yen}) => [
-          {yen, hex: period.from === shown.from ? colour : `${colour}73`},
-        ])}>
-        {bars.map(renderColumn)}
-      </PeriodBars>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View onLayout={onLayout}>
+          <PeriodBars
+            tallestYen={tallestYen}
+            columns={bars.map(({period, yen}) => [
+              {yen, hex: period.from === marked.from ? colour : `${colour}73`},
+            ])}>
+            {bars.map(renderColumn)}
+          </PeriodBars>
+        </View>
+      </GestureDetector>
       {states.includes('unavailable') && (
         <View className="flex-row items-center justify-center gap-1.5">
           <Icon name="cloud-offline-outline" tone="muted" size={16} />
