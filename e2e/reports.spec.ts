@@ -54,4 +54,11 @@ test('year view', async ({page, phone, member}) => {
 
   await row(page, 'Feb 2027. Spending ¥33,600, ¥30,600 more').click();
   await expect(page.getByRole('img', {name: 'Spending ¥3,600'})).toBeVisible();
+
+  await button(page, 'Dec 2026, ¥0').hover();
+  await page.mouse.down();
+  const {x, y} = await button(page, 'Jan 2027, ¥3,000').boundingBox();
+  await page.mouse.move(x + 20, y + 80, {steps: 8});
+  await page.mouse.up();
+  await expect(page.getByRole('img', {name: 'Spending ¥3,000'})).toBeVisible();
 });

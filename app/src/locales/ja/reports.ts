@@ -14,7 +14,7 @@ export const reports: Japanese<typeof english> = {
     short: '端末に保存されていない月',
     totals: '{{months}}が端末に保存されていないため、合計を表示できません。',
     comparison: '{{months}}が端末に保存されていないため、比較できません。',
-    ahead: '{{months}}は端末に保存されていないため、合計に含みません。',
+    ahead: 'この先の{{months}}は、合計に含みません。',
     connect: '通信できる場所でお試しください。',
     and: '、',
   },

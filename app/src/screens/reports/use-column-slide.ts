@@ -19,7 +19,8 @@ export function useColumnSlide<Column>(
     onUpdate: ({x}) => setTouched(columnAt(x)),
     onDeactivate: ({x, canceled}) => {
       const picked = columnAt(x);
-      setTouched(undefined);
+      // A browser still clicks the column where the slide began, which must find it under way.
+      setTimeout(() => setTouched(undefined), 0);
       if (picked && !canceled) {
         onPick(picked);
       }

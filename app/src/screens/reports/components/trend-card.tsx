@@ -81,8 +81,8 @@ export const TrendCard = memo(function Trend({
         key={at}
         role="button"
         aria-label={label.filter(Boolean).join(', ')}
-        onPress={() => onShowMonth(month)}
-        className="flex-1 items-center justify-end rounded-lg active:bg-link/10">
+        onPress={() => !touched && onShowMonth(month)}
+        className={`flex-1 items-center justify-end rounded-lg ${touched ? 'active:bg-transparent' : 'active:bg-link/10'}`}>
         {state === 'unavailable' && (
           <Icon name="cloud-offline-outline" tone="muted" size={16} />
         )}
