@@ -1,6 +1,7 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {App} from '../app';
+import './native-styles';
 
 // No native side reports these under Jest. The app's own provider inherits them.
 const METRICS = {

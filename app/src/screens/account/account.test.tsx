@@ -105,3 +105,12 @@ it('opens the privacy notice from Settings, and gives its address on a phone wit
   await screen.findByText(address, {exact: false});
   expect(services.links.openInBrowser).toHaveBeenCalledWith(address);
 });
+
+it("is drawn with the phone's compiled styles", async () => {
+  renderApp(createMemoryServices());
+  expect(await screen.findByText('Tsumoreshi')).toHaveStyle({
+    fontFamily: 'NotoSansJP-ExtraBold',
+    fontSize: 36,
+    color: 'rgba(255, 255, 255, 1)',
+  });
+});
