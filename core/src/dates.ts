@@ -34,7 +34,8 @@ export const dayOfMonth = (day: Day): number => Number(day.slice(8));
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
 
-export const yearOf = (day: Day): number => Number(day.slice(0, 4));
+export const yearOf = (date: Day | MonthKey): number =>
+  Number(date.slice(0, 4));
 
 export const monthOf = (day: Day): MonthKey => day.slice(0, 7);
 

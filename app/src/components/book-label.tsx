@@ -4,8 +4,8 @@ import {Keyboard, Pressable, View} from 'react-native';
 import {useSync} from '../context/sync.context';
 import type {Carry} from '../sync/books';
 import {AppText} from './app-text';
-import {BookSheet} from './book-sheet';
 import {Icon} from './icon';
+import {SwitchBookModal} from './switch-book.modal';
 
 export const BOOK_ICONS = {own: 'lock-closed', household: 'people'} as const;
 
@@ -62,7 +62,7 @@ export function BookLabel({
         {pill}
       </Pressable>
       {choosing && (
-        <BookSheet carry={carry} onClose={() => setChoosing(false)} />
+        <SwitchBookModal carry={carry} onClose={() => setChoosing(false)} />
       )}
     </>
   );

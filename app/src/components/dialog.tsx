@@ -2,9 +2,9 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Button} from './button';
+import {CentredMessage} from './centred-message';
 import {IconTile, type IconName} from './icon';
 import {Overlay} from './overlay';
-import {Statement} from './statement';
 import type {Action} from './status';
 
 export interface Confirmation extends Action {
@@ -50,7 +50,7 @@ export function Dialog({
               tone={danger ? 'danger' : 'link'}
             />
           </View>
-          <Statement title={title} message={message} />
+          <CentredMessage title={title} message={message} />
           {children}
         </ScrollView>
         <View className="gap-1">

@@ -1,8 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import type {Tone} from './app-text';
+import {CentredMessage} from './centred-message';
 import {IconTile, type IconName} from './icon';
-import {Statement} from './statement';
 
 type Props = PropsWithChildren<{
   icon: IconName;
@@ -19,7 +19,7 @@ export function EmptyState({icon, tone, title, message, low, children}: Props) {
     <View
       className={`items-center px-4 ${low ? 'gap-1.5 py-3' : 'gap-3 py-8'}`}>
       <IconTile round name={icon} tone={tone} size={low ? 36 : 64} />
-      <Statement title={title} message={message} />
+      <CentredMessage title={title} message={message} />
       {children && (
         <View className="mt-1 w-full max-w-72 gap-2">{children}</View>
       )}

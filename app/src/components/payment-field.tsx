@@ -1,5 +1,6 @@
-import {payment, type Kind, type Payment} from '@tsumoreshi/core/api/fields';
+import type {Kind, Payment} from '@tsumoreshi/core/api/fields';
 import {useTranslation} from 'react-i18next';
+import {usePaymentOptions} from '../hooks/use-payment-options';
 import {OptionField} from './option-field';
 
 interface Props {
@@ -11,17 +12,12 @@ interface Props {
 
 export function PaymentField({kind, ...field}: Props) {
   const {t} = useTranslation();
+  const options = usePaymentOptions(null);
   return (
     <OptionField
       icon="wallet-outline"
       label={t(kind === 'income' ? 'forms.receivedBy' : 'common.payment')}
-      options={[
-        ...payment.options.map(value => ({
-          value,
-          label: t(`common.payments.${value}`),
-        })),
-        {value: null, label: t('common.noPayment')},
-      ]}
+      options={options}
       {...field}
     />
   );

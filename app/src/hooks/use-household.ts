@@ -19,5 +19,5 @@ export function useHouseholdNames(): string {
   const {t} = useTranslation();
   return currentPeople(useSync().household ?? {people: NOBODY})
     .map(({name}) => name)
-    .join(t('household.nameSeparator'));
+    .join(t('common.listSeparator'));
 }

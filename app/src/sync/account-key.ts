@@ -32,7 +32,7 @@ export async function storedAccounts(storage: Storage) {
   const keys = await storage.getAllKeys();
   const accountKeys = new Set([
     ...namesUnder(ACCOUNT_ROOT, keys),
-    // One that signed out in version 1 of the app has only its outbox.
+    // One that signed out in version 1.0.0 has only its outbox.
     ...namesUnder(OUTBOX_ROOT, keys).map(name => name.replace(/\/.*/, '')),
   ]);
   return Promise.all(

@@ -31,11 +31,13 @@ type RestoreParts = BookParts & {cache: BookCache};
 const newStarterIds = (held: Category[], current: Category[]) =>
   new Map(
     held.flatMap(({id, kind, starterKey}) => {
-      const twin = current.find(
+      const counterpart = current.find(
         other =>
           starterKey && other.starterKey === starterKey && other.kind === kind,
       );
-      return twin && twin.id !== id ? [[id, twin.id] as const] : [];
+      return counterpart && counterpart.id !== id
+        ? [[id, counterpart.id] as const]
+        : [];
     }),
   );
 

@@ -23,7 +23,7 @@ import {
 const markSchema = z.object({
   format: z.literal(1),
   memberId: z.string(),
-  /** Absent where version 1 of the app signed in. */
+  /** Absent where version 1.0.0 signed in. */
   accountKey: z.string().optional(),
   /** The server ended the session. The cache stays, since a restored server may lack what is in it. */
   expired: z.boolean().optional(),
@@ -92,7 +92,7 @@ export function createSession(services: SessionServices) {
   const expire = (client: SyncClient) =>
     Promise.allSettled([keepMark(client, true), leave(true)]);
 
-  /** Ties what version 1 of the app stored to the member's partner account. */
+  /** Ties what version 1.0.0 stored to the member's partner account. */
   async function adopt(client: SyncClient) {
     const profile = (await client.books.own.cache.records())?.profile;
     if (profile) {

@@ -4,7 +4,7 @@ import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-ser
 import {signedInPhone} from '@tsumoreshi/dev/src/memory-device/test/phone';
 import {Image} from 'react-native';
 import {renderApp, sees} from '../test/render-app';
-// All that version 1 of the app left on a phone. It is never edited.
+// All that version 1.0.0 left on a phone. It is never edited.
 import VERSION_1 from './test/phone-version-1.json';
 
 const {memberId} = JSON.parse(VERSION_1.storage.session);

@@ -5,10 +5,10 @@ import {bookedParts} from '../book/booked-parts';
 import {namesakeOf} from '../book/categories';
 import {STARTER_CATEGORIES} from '../book/starter-categories';
 import {countsIn} from '../book/totals';
+import {groupsOf} from '../groups';
 import {shopKindOf} from '../receipt/store/identify-shop';
 import {newestFirst} from '../search/newest-first';
 import {foldText} from '../text';
-import {groupsOf} from './groups';
 import {statedDetails} from './stated-details';
 
 interface Candidate<E> {

@@ -1,7 +1,7 @@
+import {groupsOf} from '../groups';
 import {sumOf} from '../money';
 import {foldText} from '../text';
 import type {MedicalCost} from './costs';
-import {groupsOf} from './groups';
 
 /** Above this, medical costs usually begin to lower taxable income. */
 export const USUAL_THRESHOLD_YEN = 100_000;

@@ -1,8 +1,8 @@
 import {medicalKind} from '../api/medical';
 import {asText, BYTE_ORDER_MARK, unparse} from '../csv/spreadsheet';
+import {groupsOf} from '../groups';
 import {clipText, foldText} from '../text';
 import type {MedicalCost} from './costs';
-import {groupsOf} from './groups';
 import {sumsOf} from './summary';
 
 /** Those of the tax agency's 医療費集計フォーム, so they are Japanese in either language. */

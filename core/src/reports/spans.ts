@@ -1,4 +1,4 @@
-import {addMonths} from '../dates';
+import {addMonths, yearOf} from '../dates';
 import {periodMonth, periodOfMonth, shiftPeriod, type Period} from '../periods';
 
 /** Oldest first, ending with that period. */
@@ -6,7 +6,7 @@ export const periodsUpTo = (last: Period, length: number): Period[] =>
   Array.from({length}, (_, at) => shiftPeriod(last, at + 1 - length));
 
 export const yearOfPeriod = (period: Period): number =>
-  Number(periodMonth(period).slice(0, 4));
+  yearOf(periodMonth(period));
 
 /** A book's year is the twelve periods named for its months. */
 export const periodsOfYear = (year: number, monthStartDay: number): Period[] =>

@@ -1,6 +1,7 @@
 import type {EntryContent} from '../api/entries';
 import {mainCategoryId} from '../book/main-category';
 import {addDays, type Day} from '../dates';
+import {groupsOf} from '../groups';
 import type {TwinCandidate} from '../twins/are-twins';
 
 type Bought = EntryContent & Pick<TwinCandidate, 'recurringId' | 'statement'>;
@@ -27,14 +28,7 @@ function habitsBy(
   entries: readonly Bought[],
   keyOf: (entry: Bought) => unknown,
 ): Bought[][] {
-  const groups = new Map<unknown, Bought[]>();
-  for (const entry of entries) {
-    const key = keyOf(entry);
-    const group = groups.get(key) ?? [];
-    group.push(entry);
-    groups.set(key, group);
-  }
-  return [...groups.values()]
+  return groupsOf(entries, keyOf)
     .filter(isHabit)
     .sort((a, b) => b.length - a.length);
 }

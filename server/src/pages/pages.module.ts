@@ -3,10 +3,10 @@ import {AccountModule} from '../account/account.module';
 import {MembersModule} from '../members/members.module';
 import {PartnersModule} from '../platform/partners/partners.module';
 import {DeletionController} from './deletion.controller';
-import {NoticeController} from './notice.controller';
+import {PrivacyController} from './privacy.controller';
 
 @Module({
   imports: [AccountModule, MembersModule, PartnersModule],
-  controllers: [DeletionController, NoticeController],
+  controllers: [DeletionController, PrivacyController],
 })
 export class PagesModule {}

@@ -14,7 +14,6 @@ export const household = {
     unsent_other: '{{count}} unsent changes are in your other book.',
     open: 'Switch to {{book}}',
   },
-  nameSeparator: ', ',
   payer: {expense: 'Who paid', income: 'Who earned it'},
   paidBy: {expense: 'Paid by {{name}}', income: 'Earned by {{name}}'},
   addedBy: 'Added by {{name}}',

@@ -35,6 +35,5 @@ export const points = {
   credited: 'On your card',
   uncredited: 'Not on card yet',
   none: 'No points yet. Register a receipt to earn your first.',
-  more: 'Show more',
   how: 'How points work',
 };

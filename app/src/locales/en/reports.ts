@@ -13,7 +13,6 @@ export const reports = {
     comparison: 'Comparisons need {{months}}, not saved on this phone.',
     ahead: 'Totals leave out {{months}}, not saved on this phone.',
     connect: 'Connect to the internet to see them.',
-    and: ', ',
   },
   breakdown: {
     kind: 'Spending or income',

@@ -16,13 +16,10 @@ export const search = {
   none: 'Try a shorter word, the name as the receipt prints it, or fewer filters.',
   offline: 'Offline: only the months saved on this phone were searched.',
   partial: 'Only the months saved on this phone were searched. {{cause}}',
-  more: 'Show more',
   filters: {
     apply: 'Apply',
     remove: 'Remove the filter {{name}}',
     dates: 'Dates',
-    from: 'From',
-    to: 'To',
     minYen: 'At least',
     maxYen: 'At most',
     amountNote:

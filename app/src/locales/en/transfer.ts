@@ -177,8 +177,6 @@ export const transfer = {
       thisYear: 'This year',
       lastYear: 'Last year',
     },
-    from: 'From',
-    to: 'To',
     unsent_one:
       '{{count}} change has not been sent yet, so the file will not have it.',
     unsent_other:
@@ -201,7 +199,6 @@ export const transfer = {
     addTitle: 'New recurring entry',
     editTitle: 'Edit recurring entry',
     monthly: 'a month',
-    kind: 'Type',
     name: 'Name or store',
     examples: {expense: 'e.g. Rent', income: 'e.g. Salary'},
     day: 'Repeats on',

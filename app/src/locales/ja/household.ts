@@ -15,7 +15,6 @@ export const household: Japanese<typeof english> = {
     unsent_other: 'もう一方の家計簿に、未送信の変更が{{count}}件あります。',
     open: '{{book}}に切り替える',
   },
-  nameSeparator: '、',
   payer: {expense: '支払った人', income: '受け取った人'},
   paidBy: {expense: '支払い：{{name}}', income: '受け取り：{{name}}'},
   addedBy: '登録：{{name}}',

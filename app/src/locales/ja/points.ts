@@ -35,6 +35,5 @@ export const points: Japanese<typeof english> = {
   credited: '反映済み',
   uncredited: '反映待ち',
   none: 'ポイントはまだありません。レシートを登録して貯めましょう。',
-  more: 'もっと見る',
   how: 'ポイントのしくみ',
 };

@@ -16,7 +16,6 @@ export const reports: Japanese<typeof english> = {
     comparison: '{{months}}が端末に保存されていないため、比較できません。',
     ahead: 'この先の{{months}}は、合計に含みません。',
     connect: '通信できる場所でお試しください。',
-    and: '、',
   },
   breakdown: {
     kind: '支出と収入の切り替え',

@@ -18,13 +18,10 @@ export const search: Japanese<typeof english> = {
   none: '短い言葉やレシートに印字された商品名にするか、絞り込みを減らしてお試しください。',
   offline: 'オフラインのため、端末に保存されている月だけを検索しました。',
   partial: '端末に保存されている月だけを検索しました。{{cause}}',
-  more: 'もっと見る',
   filters: {
     apply: '絞り込む',
     remove: '{{name}}の絞り込みを解除',
     dates: '期間',
-    from: '開始日',
-    to: '終了日',
     minYen: '下限',
     maxYen: '上限',
     amountNote: '言葉やカテゴリで探すときは、該当した分の金額で絞り込みます。',

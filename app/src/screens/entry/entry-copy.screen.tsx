@@ -6,7 +6,7 @@ import {useEntry} from '../../hooks/use-entry';
 import {useToday} from '../../hooks/use-today';
 import type {ScreenProps} from '../../models/routes';
 import {EntryMissing} from './components/entry-missing';
-import {NewEntry} from './forms/new-entry';
+import {NewEntryForm} from './forms/new-entry-form';
 
 export function EntryCopyScreen({route}: ScreenProps<'EntryCopy'>) {
   const {t} = useTranslation();
@@ -19,7 +19,7 @@ export function EntryCopyScreen({route}: ScreenProps<'EntryCopy'>) {
   }
   const title = t('common.manualEntry');
   return original ? (
-    <NewEntry title={title} first={() => copyOf(original, today, uuid)} />
+    <NewEntryForm title={title} first={() => copyOf(original, today, uuid)} />
   ) : (
     <EntryMissing title={title} found={found} />
   );

@@ -4,8 +4,8 @@ import {
   invitationCodeSchema,
 } from '@tsumoreshi/core/api/households';
 import {useTranslation} from 'react-i18next';
+import {CentredMessage} from '../../components/centred-message';
 import {Sheet} from '../../components/sheet';
-import {Statement} from '../../components/statement';
 import {FormField} from '../../components/text-field';
 import {useSync} from '../../context/sync.context';
 import {useSchemaForm} from '../../hooks/use-schema-form';
@@ -48,7 +48,7 @@ export function JoinModal({onClose}: {onClose: () => void}) {
       onClose={onClose}>
       {invited ? (
         <>
-          <Statement
+          <CentredMessage
             title={t('whose', {name: invited.founderName})}
             message={t('people', {count: invited.peopleCount})}
           />

@@ -7,12 +7,12 @@ import {AppText} from '../../components/app-text';
 import {Button} from '../../components/button';
 import {CategoryField} from '../../components/category-picker';
 import {DiscardGuard} from '../../components/discard-guard';
+import {KindSegments} from '../../components/kind-segments';
 import {ErrorNotice} from '../../components/notice';
 import {OptionField} from '../../components/option-field';
 import {PayerField} from '../../components/payer-field';
 import {PaymentField} from '../../components/payment-field';
 import {Screen} from '../../components/screen';
-import {Segments} from '../../components/segments';
 import {FormField, YenField} from '../../components/text-field';
 import {useToast} from '../../context/toast.context';
 import {useSaveRecurring} from '../../hooks/use-recurring';
@@ -81,15 +81,7 @@ export function RecurringEditorScreen({
           />
         </>
       }>
-      <Segments
-        label={t('transfer.recurring.kind')}
-        options={[
-          {value: 'expense', label: t('common.expense')},
-          {value: 'income', label: t('common.income')},
-        ]}
-        value={values.kind}
-        onChange={setKind}
-      />
+      <KindSegments value={values.kind} onChange={setKind} />
       <YenField
         control={control}
         name="amountYen"

@@ -6,6 +6,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/app-text';
 import {CategoryChips} from '../../components/category-picker';
+import {KindSegments} from '../../components/kind-segments';
 import {Notice} from '../../components/notice';
 import {Sheet} from '../../components/sheet';
 import {useBook, type ShownCategory} from '../../context/book.context';
@@ -14,7 +15,6 @@ import {useEntryEdits} from '../../hooks/use-entry-edits';
 import {useErrorText} from '../../hooks/use-error-text';
 import type {Search} from '../../hooks/use-search';
 import type {EntryEdit} from '../../sync/entries/entry-actions';
-import {KindSegments} from './components/kind-segments';
 import {PartialNotice} from './components/partial-notice';
 import type {Selection} from './use-selection';
 

@@ -6,15 +6,13 @@ import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import {AppText} from '../../components/app-text';
 import {Button} from '../../components/button';
+import {KindSegments} from '../../components/kind-segments';
 import {ErrorNotice} from '../../components/notice';
 import {Screen} from '../../components/screen';
-import {Segments} from '../../components/segments';
 import {useBook, type ShownCategory} from '../../context/book.context';
 import {useOrderCategories} from '../../hooks/use-categories';
 import {CategoryModal} from './category.modal';
 import {CategoryRow} from './components/category-row';
-
-const KINDS = ['expense', 'income'] as const;
 
 export function CategoryListScreen() {
   const {t} = useTranslation();
@@ -54,9 +52,8 @@ export function CategoryListScreen() {
       scrolls={false}
       footer={footer}>
       <View className="px-4 pb-2 pt-4">
-        <Segments
+        <KindSegments
           label={t('settings.categories.kind')}
-          options={KINDS.map(value => ({value, label: t(`common.${value}`)}))}
           value={kind}
           onChange={setKind}
         />

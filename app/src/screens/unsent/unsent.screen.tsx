@@ -18,7 +18,7 @@ import {SettleButtons} from './components/settle-buttons';
 /** A restore can leave thousands, which are dealt with together. */
 const ROWS_SHOWN = 50;
 
-function Changes({
+function ChangeList({
   title,
   operations,
 }: {
@@ -70,7 +70,7 @@ export function UnsentScreen() {
             status="warning"
             message={t('unsent.restore.notice', {count: offered.length})}
           />
-          <Changes title={t('unsent.restore.title')} operations={offered} />
+          <ChangeList title={t('unsent.restore.title')} operations={offered} />
           <AppText variant="note" tone="muted" className="px-1">
             {t('unsent.restore.note')}
           </AppText>
@@ -86,11 +86,11 @@ export function UnsentScreen() {
         </View>
       )}
       {failed.length > 0 && (
-        <Changes title={t('unsent.failed')} operations={failed} />
+        <ChangeList title={t('unsent.failed')} operations={failed} />
       )}
       {queued.length > 0 && (
         <View className="gap-3">
-          <Changes title={t('unsent.queued')} operations={queued} />
+          <ChangeList title={t('unsent.queued')} operations={queued} />
           <Notice
             message={t('unsent.queuedNote')}
             action={online ? sendNow : undefined}

@@ -85,7 +85,7 @@ export function useFieldTexts(
     ],
     date: [t('common.date'), dateText.full],
     storeName: [t('common.store'), asIs],
-    kind: [t('transfer.recurring.kind'), kind => t(`common.${kind}`)],
+    kind: [t('common.type'), kind => t(`common.${kind}`)],
     categoryId: [t('common.category'), category],
     memo: [t('common.memo'), asIs],
     refund: [t('common.refund'), yesOrNo],

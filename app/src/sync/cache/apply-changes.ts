@@ -4,7 +4,7 @@ import {monthOf, type MonthKey} from '@tsumoreshi/core/dates';
 import {v4 as uuid} from 'uuid';
 import type {MemberApi} from '../../services/backend';
 
-export type Changes = Awaited<ReturnType<MemberApi['readChanges']>>;
+export type FeedPage = Awaited<ReturnType<MemberApi['readChanges']>>;
 export type ListName = 'categories' | 'budgets' | 'recurring' | 'imports';
 
 interface Cached {
@@ -18,9 +18,9 @@ interface Cached {
 export interface BookRecords
   extends
     Cached,
-    Pick<Changes, ListName | 'profile' | 'pointsMark' | 'revision'> {
+    Pick<FeedPage, ListName | 'profile' | 'pointsMark' | 'revision'> {
   book: Book;
-  household?: Changes['household'];
+  household?: FeedPage['household'];
   /** Null until a snapshot has been taken. */
   cursor: string | null;
   /** By the server's clock, the latest edit of an entry that the feed has told. */
@@ -36,7 +36,7 @@ export interface Month extends Cached {
 /** Between two copies of a record, or a copy and a tombstone, the higher revision wins. */
 export function latestCopies<Copy extends {id: string; revision: number}>(
   copies: readonly Copy[],
-  tombstones: Changes['deleted'] = [],
+  tombstones: FeedPage['deleted'] = [],
 ): Copy[] {
   const byId = new Map<string, Copy>();
   const wins = ({id, revision}: {id: string; revision: number}) =>
@@ -46,16 +46,16 @@ export function latestCopies<Copy extends {id: string; revision: number}>(
   return [...byId.values()];
 }
 
-const deletedOf = (page: Changes, kind: Changes['deleted'][number]['kind']) =>
+const deletedOf = (page: FeedPage, kind: FeedPage['deleted'][number]['kind']) =>
   page.deleted.filter(tombstone => tombstone.kind === kind);
 
-export const unreadableEntries = (page: Changes, month: MonthKey) =>
+export const unreadableEntries = (page: FeedPage, month: MonthKey) =>
   page.unreadable.filter(
     ({kind, date}) => kind === 'entry' && (!date || monthOf(date) === month),
   );
 
 /** With nothing held, the page is a snapshot. */
-export function recordsAfter(page: Changes, held?: BookRecords): BookRecords {
+export function recordsAfter(page: FeedPage, held?: BookRecords): BookRecords {
   const book = page.book ?? held?.book;
   if (!book) {
     throw new Error('A snapshot has no book');
@@ -98,7 +98,7 @@ export const latestEditOf = (entries: Entry[], since = ''): string =>
   );
 
 export const monthAfter = (
-  page: Changes,
+  page: FeedPage,
   month: MonthKey,
   held: Month,
 ): Month => ({

@@ -12,7 +12,7 @@ import {
   recordsAfter,
   unreadableEntries,
   type BookRecords,
-  type Changes,
+  type FeedPage,
   type Month,
 } from './apply-changes';
 import {readFormat1} from './cache-format-1';
@@ -148,7 +148,7 @@ export function createBookCache(
       }),
 
     /** Moves the whole cache on by one page of the feed, which was asked for when the records were `asked`. */
-    apply: (page: Changes, asked: BookRecords) =>
+    apply: (page: FeedPage, asked: BookRecords) =>
       whenOpen(async () => {
         const ids = new Set(
           [...page.entries, ...page.deleted].map(({id}) => id),
@@ -187,7 +187,7 @@ export function createBookCache(
       }),
 
     /** Starts a new generation from a snapshot. Months stay on show until they have been downloaded again. */
-    restart: (snapshot: Changes, months?: Map<MonthKey, Month>) =>
+    restart: (snapshot: FeedPage, months?: Map<MonthKey, Month>) =>
       whenOpen(() => {
         setRecords(recordsAfter(snapshot));
         values.set('corrections', snapshot.corrections);

@@ -13,7 +13,7 @@ import type {CacheStore} from './cache-store';
 
 const LISTS = ['categories', 'budgets', 'recurring', 'imports'] as const;
 
-/** The book as version 1 of the app cached it, with no cursor and no revisions. Null if there is none. */
+/** The book as version 1.0.0 cached it, with no cursor and no revisions. Null if there is none. */
 export async function readFormat1(store: CacheStore) {
   const read = async <Data>(name: string) =>
     (await store.read<Data>(name))?.data;

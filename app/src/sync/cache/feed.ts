@@ -6,7 +6,7 @@ import {coalesce} from '../../utils/mutex';
 import {
   recordsAfter,
   type BookRecords,
-  type Changes,
+  type FeedPage,
   type Month,
 } from './apply-changes';
 import type {BookCache} from './book-cache';
@@ -30,7 +30,7 @@ export function createFeed(parts: FeedParts) {
 
   /** Queries that ask the server themselves. */
   function tellQueries(
-    {entries, deleted, pointsMark}: Changes,
+    {entries, deleted, pointsMark}: FeedPage,
     held: BookRecords,
   ) {
     if (entries.length + deleted.length > 0) {

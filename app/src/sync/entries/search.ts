@@ -103,7 +103,7 @@ export async function fetchPurchases(book: OpenBook, query: PriceQuery) {
     const purchases = [
       ...purchasesOf(overlay([], operations), query),
       ...known.filter(({entryId}) => !operations.has(entryId)),
-    ].sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date));
+    ].sort(newestFirst);
     return {purchases, failure: undefined as unknown};
   } catch (failure) {
     const entries = overlay(await cachedInstead(book, failure), operations);

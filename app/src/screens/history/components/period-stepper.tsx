@@ -3,7 +3,7 @@ import {LIMITS} from '@tsumoreshi/core/limits';
 import {periodMonth} from '@tsumoreshi/core/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MonthSheet} from '../../../components/month-sheet';
+import {MonthModal} from '../../../components/month.modal';
 import {SpanStepper} from '../../../components/span-stepper';
 import {useDateText} from '../../../hooks/use-date-text';
 import type {usePeriodChoice} from '../../../hooks/use-period-choice';
@@ -42,7 +42,7 @@ export function PeriodStepper({
         }}
       />
       {jumping && (
-        <MonthSheet
+        <MonthModal
           title={t('history.jump')}
           value={month}
           onPick={show}

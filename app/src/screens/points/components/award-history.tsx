@@ -77,7 +77,7 @@ export function AwardHistory({awards}: {awards: ReturnType<typeof useAwards>}) {
             <Button
               small
               variant="outline"
-              label={t('points.more')}
+              label={t('common.showMore')}
               busy={awards.isFetchingNextPage}
               onPress={awards.fetchNextPage}
             />

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/button';
 import {ChoiceField, type FieldProps} from '../../../components/field';
-import {MonthSheet} from '../../../components/month-sheet';
+import {MonthModal} from '../../../components/month.modal';
 import {useDateText} from '../../../hooks/use-date-text';
 
 interface Props extends FieldProps {
@@ -28,7 +28,7 @@ export function MonthField({value, onChange, onClear, ...field}: Props) {
         onPress={() => setPicking(true)}
       />
       {picking && (
-        <MonthSheet
+        <MonthModal
           title={field.label}
           value={value}
           yearsAhead={8}
@@ -45,7 +45,7 @@ export function MonthField({value, onChange, onClear, ...field}: Props) {
               }}
             />
           )}
-        </MonthSheet>
+        </MonthModal>
       )}
     </>
   );

@@ -49,7 +49,7 @@ export function MissingNotice({spans}: Props) {
             ? month(to)
             : t('common.dates.range', {from: month(from), to: month(to)}),
         )
-        .join(t('reports.missing.and')),
+        .join(t('common.listSeparator')),
     }),
   );
   const cause =

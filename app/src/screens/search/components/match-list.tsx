@@ -102,7 +102,7 @@ export function MatchList({criteria, search, selection, results}: Props) {
             <Button
               small
               variant="quiet"
-              label={t('search.more')}
+              label={t('common.showMore')}
               busy={isFetching}
               onPress={fetchNextPage}
             />

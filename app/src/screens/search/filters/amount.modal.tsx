@@ -11,7 +11,7 @@ const schema = z
   .transform((typed): z.input<typeof amountRangeSchema> => typed)
   .pipe(amountRangeSchema);
 
-export function AmountModal({
+export function AmountFilterModal({
   title,
   filters,
   onApply,

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {CategoryChips} from '../../../components/category-picker';
+import {KindSegments} from '../../../components/kind-segments';
 import {Sheet} from '../../../components/sheet';
 import {useBook} from '../../../context/book.context';
-import {KindSegments} from '../components/kind-segments';
 import type {FilterModalProps} from './filter';
 
-export function CategoryModal({
+export function CategoryFilterModal({
   title,
   filters,
   onApply,

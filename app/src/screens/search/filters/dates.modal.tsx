@@ -29,7 +29,7 @@ export function useNamedRanges() {
   ];
 }
 
-export function DatesModal({
+export function DatesFilterModal({
   title,
   filters,
   onApply,
@@ -61,12 +61,12 @@ export function DatesModal({
         ))}
       </ChipGroup>
       <DateField
-        label={t('search.filters.from')}
+        label={t('common.from')}
         value={from ?? null}
         onChange={setFrom}
       />
       <DateField
-        label={t('search.filters.to')}
+        label={t('common.to')}
         value={to ?? null}
         error={isReversed ? t('errors.problems.ends_before_start') : undefined}
         onChange={setTo}

@@ -3,7 +3,7 @@ import {Sheet} from '../../../components/sheet';
 import {usePeople} from '../../../hooks/use-household';
 import type {FilterModalProps} from './filter';
 
-export function PayerModal({
+export function PayerFilterModal({
   title,
   filters,
   onApply,

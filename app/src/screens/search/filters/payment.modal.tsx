@@ -1,21 +1,9 @@
-import {payment} from '@tsumoreshi/core/api/fields';
-import {useTranslation} from 'react-i18next';
 import {Chip, ChipGroup} from '../../../components/chip';
 import {Sheet} from '../../../components/sheet';
+import {usePaymentOptions} from '../../../hooks/use-payment-options';
 import type {FilterModalProps} from './filter';
 
-export function usePaymentChoices() {
-  const {t} = useTranslation();
-  return [
-    ...payment.options.map(value => ({
-      value,
-      label: t(`common.payments.${value}`),
-    })),
-    {value: 'none' as const, label: t('common.noPayment')},
-  ];
-}
-
-export function PaymentModal({
+export function PaymentFilterModal({
   title,
   filters,
   onApply,
@@ -24,7 +12,7 @@ export function PaymentModal({
   return (
     <Sheet icon="card-outline" title={title} onClose={onClose}>
       <ChipGroup label={title}>
-        {usePaymentChoices().map(({value, label}) => (
+        {usePaymentOptions('none').map(({value, label}) => (
           <Chip
             key={value}
             label={label}

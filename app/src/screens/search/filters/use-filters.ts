@@ -3,19 +3,20 @@ import {formatYen} from '@tsumoreshi/core/money';
 import {useTranslation} from 'react-i18next';
 import {useBook} from '../../../context/book.context';
 import {usePeople} from '../../../hooks/use-household';
-import {AmountModal} from './amount.modal';
-import {CategoryModal} from './category.modal';
-import {DatesModal, useNamedRanges} from './dates.modal';
+import {usePaymentOptions} from '../../../hooks/use-payment-options';
+import {AmountFilterModal} from './amount.modal';
+import {CategoryFilterModal} from './category.modal';
+import {DatesFilterModal, useNamedRanges} from './dates.modal';
 import type {Filter} from './filter';
-import {PayerModal} from './payer.modal';
-import {PaymentModal, usePaymentChoices} from './payment.modal';
+import {PayerFilterModal} from './payer.modal';
+import {PaymentFilterModal} from './payment.modal';
 
 /** Every filter that search offers, in the order of their chips. */
 export function useFilters(filters: SearchFilters): Filter[] {
   const {t} = useTranslation();
   const {categories} = useBook();
   const namedRanges = useNamedRanges();
-  const payments = usePaymentChoices();
+  const payments = usePaymentOptions('none');
   const people = usePeople();
   const {from, to, categoryId, minYen, maxYen, payment} = filters;
 
@@ -35,7 +36,7 @@ export function useFilters(filters: SearchFilters): Filter[] {
     name: t('household.payer.expense'),
     fields: ['payerId'],
     text: people.find(({id}) => id === filters.payerId)?.name,
-    Modal: PayerModal,
+    Modal: PayerFilterModal,
   };
 
   return [
@@ -45,7 +46,7 @@ export function useFilters(filters: SearchFilters): Filter[] {
       text:
         namedRanges.find(range => range.from === from && range.to === to)
           ?.label ?? rangeText([from, to], day => day.replace(/-/g, '/')),
-      Modal: DatesModal,
+      Modal: DatesFilterModal,
     },
     {
       name: t('common.category'),
@@ -54,19 +55,19 @@ export function useFilters(filters: SearchFilters): Filter[] {
         categoryId &&
         (categories.find(({id}) => id === categoryId)?.label ??
           t('common.category')),
-      Modal: CategoryModal,
+      Modal: CategoryFilterModal,
     },
     {
       name: t('common.amount'),
       fields: ['minYen', 'maxYen'],
       text: rangeText([minYen, maxYen], formatYen),
-      Modal: AmountModal,
+      Modal: AmountFilterModal,
     },
     {
       name: t('common.payment'),
       fields: ['payment'],
       text: payments.find(({value}) => value === payment)?.label,
-      Modal: PaymentModal,
+      Modal: PaymentFilterModal,
     },
     ...(people.length > 0 ? [payer] : []),
   ];

@@ -1,8 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import type {Tone} from '../../../components/app-text';
 import {Card} from '../../../components/card';
+import {CentredMessage} from '../../../components/centred-message';
 import {IconTile, type IconName} from '../../../components/icon';
-import {Statement} from '../../../components/statement';
 
 type Props = PropsWithChildren<{
   icon: IconName;
@@ -16,7 +16,7 @@ export function HeroCard({icon, tone, title, message, children}: Props) {
     // Focusable, so that a keyboard can scroll a step that has no control of its own.
     <Card hero tabIndex={0} className="items-center gap-3 p-5">
       <IconTile name={icon} tone={tone} size={56} />
-      <Statement title={title} message={message} />
+      <CentredMessage title={title} message={message} />
       {children}
     </Card>
   );

@@ -48,12 +48,12 @@ export function RangeFields({range, onChange}: Props) {
         ))}
       </View>
       <DateField
-        label={t('transfer.export.from')}
+        label={t('common.from')}
         value={range.from}
         onChange={from => onChange({...range, from})}
       />
       <DateField
-        label={t('transfer.export.to')}
+        label={t('common.to')}
         value={range.to}
         error={
           range.to < range.from

@@ -1,7 +1,7 @@
 import {SESSION_IDLE_DAYS} from '../members/tokens.service';
-import type {NoticeWords} from './notice-words';
+import type {PrivacyWords} from './privacy-words';
 
-export const en: NoticeWords = ({operator, programme, reviewService}) => ({
+export const en: PrivacyWords = ({operator, programme, reviewService}) => ({
   title: 'Privacy notice',
   lead: `${operator} runs Tsumoreshi. We use your data to keep your account book, pay your points and prevent their misuse. The app has no advertising and does not track you.`,
   sections: [

@@ -2,7 +2,13 @@ import {View} from 'react-native';
 import {AppText} from './app-text';
 
 /** A centred title and message, as under the icon of a dialog, an empty state or a hero card. */
-export function Statement({title, message}: {title?: string; message: string}) {
+export function CentredMessage({
+  title,
+  message,
+}: {
+  title?: string;
+  message: string;
+}) {
   return (
     <View aria-live="polite" className="w-full gap-1.5">
       {!!title && (

@@ -1,22 +1,23 @@
 import {kind, type Kind} from '@tsumoreshi/core/api/fields';
 import {useTranslation} from 'react-i18next';
-import {Segments} from '../../../components/segments';
+import {Segments} from './segments';
 
 interface Props {
+  label?: string;
   value: Kind;
   onChange: (kind: Kind) => void;
 }
 
-export function KindSegments(props: Props) {
+export function KindSegments({label, ...choice}: Props) {
   const {t} = useTranslation();
   return (
     <Segments
-      label={t('transfer.recurring.kind')}
+      label={label ?? t('common.type')}
       options={kind.options.map(value => ({
         value,
         label: t(`common.${value}`),
       }))}
-      {...props}
+      {...choice}
     />
   );
 }

@@ -1,7 +1,7 @@
 import {SESSION_IDLE_DAYS} from '../members/tokens.service';
-import type {NoticeWords} from './notice-words';
+import type {PrivacyWords} from './privacy-words';
 
-export const ja: NoticeWords = ({operator, programme, reviewService}) => ({
+export const ja: PrivacyWords = ({operator, programme, reviewService}) => ({
   title: 'プライバシーポリシー',
   lead: `つもレシは${operator}が運営しています。お客様の情報は、家計簿の提供、ポイントの付与、不正利用の防止のために使います。広告の表示やトラッキングは行いません。`,
   sections: [

@@ -51,7 +51,7 @@ function OneEntry({title, start, onAnother}: FormProps) {
 }
 
 /** Adds one manual entry, or one after another with the type and date of the last. */
-export function NewEntry({
+export function NewEntryForm({
   title,
   first,
 }: {

@@ -6,13 +6,13 @@ import {Public} from '../platform/http/public.decorator';
 import {SETTINGS, type Settings} from '../platform/settings/settings';
 import {DELETION_WORDS} from './deletion-words';
 import {html} from './html';
-import {en} from './notice.en';
-import {ja} from './notice.ja';
 import {PageQueryDto, sectionOf, sendPage} from './page';
+import {en} from './privacy.en';
+import {ja} from './privacy.ja';
 
 @Controller()
 @ApiExcludeController()
-export class NoticeController {
+export class PrivacyController {
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 
   @Get('privacy')

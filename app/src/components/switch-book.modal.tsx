@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Switches between the member's two books, and says who sees each. */
-export function BookSheet({carry, onClose}: Props) {
+export function SwitchBookModal({carry, onClose}: Props) {
   const {t} = useTranslation(undefined, {keyPrefix: 'household'});
   const {book, books, drafts} = useSync();
   const names = useHouseholdNames();

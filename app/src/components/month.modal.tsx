@@ -1,4 +1,4 @@
-import {addMonths, type MonthKey} from '@tsumoreshi/core/dates';
+import {addMonths, yearOf, type MonthKey} from '@tsumoreshi/core/dates';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,7 +13,6 @@ import {Sheet} from './sheet';
 
 const YEARS_A_PAGE = 12;
 
-const yearOf = (dayOrMonth: string) => Number(dayOrMonth.slice(0, 4));
 const FIRST_YEAR = yearOf(LIMITS.firstDate);
 const LAST_YEAR = yearOf(LIMITS.lastDate);
 
@@ -33,7 +32,7 @@ interface Props extends PropsWithChildren {
   onClose: () => void;
 }
 
-export function MonthSheet({
+export function MonthModal({
   title,
   value,
   yearsAhead = 0,
