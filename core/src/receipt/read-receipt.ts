@@ -87,3 +87,8 @@ export function readingOf(verdict: Verdict, today?: Day): Reading {
 /** Reads recognised text as a receipt. `today` only helps to choose between dates. */
 export const readReceipt = (lines: readonly TextLine[], today?: Day): Reading =>
   readingOf(weighReadings(cleanLines(lines)), today);
+
+/** The first reading indexes the words and the chains. This gets that done while the recogniser is still at work. */
+export function prepareReader(): void {
+  readReceipt(['商店', '牛乳 ¥100', '合計 ¥100'].map(text => ({text})));
+}

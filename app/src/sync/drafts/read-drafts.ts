@@ -5,7 +5,10 @@ import {guessedPayment} from '@tsumoreshi/core/editing/receipt-content';
 import {draftFromReading} from '@tsumoreshi/core/receipt/draft';
 import {readShots} from '@tsumoreshi/core/receipt/joining/read-shots';
 import type {Shot} from '@tsumoreshi/core/receipt/joining/stack';
-import {readReceipt} from '@tsumoreshi/core/receipt/read-receipt';
+import {
+  prepareReader,
+  readReceipt,
+} from '@tsumoreshi/core/receipt/read-receipt';
 import type {ShopHabits} from '@tsumoreshi/core/suggestions/shop-habits';
 import {v4 as uuid} from 'uuid';
 import {isUnread, type UnreadDraft} from '../../models/draft';
@@ -71,7 +74,9 @@ export function readDrafts(
       if (!uri) {
         throw new LocalFault('photo_missing');
       }
-      shots.push({...size, uri, lines: await recognise(item, uri, at)});
+      const recognising = recognise(item, uri, at);
+      prepareReader();
+      shots.push({...size, uri, lines: await recognising});
     }
     const {reading, joined = null} =
       shots.length > 1
