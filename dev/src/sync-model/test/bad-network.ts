@@ -12,7 +12,7 @@ const FATES = {
   busy: 1,
 };
 // These are awaited by a step or by another call, so nothing else would release them.
-const NEVER_HELD = /Session|Partners/;
+const NEVER_HELD = /Session|Partners|DeletedAccounts/;
 
 const portal = createHttpBackend({
   baseUrl: '',
