@@ -184,7 +184,6 @@ export const entry = {
     scanAnother: 'Scan another',
   },
   manual: {
-    type: 'Type',
     erase: 'Erase a digit',
     payer: 'Received from',
     raised: 'Raised to {{yen}} to cover the items.',

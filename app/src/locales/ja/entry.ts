@@ -180,7 +180,6 @@ export const entry: Japanese<typeof english> = {
     scanAnother: '続けて撮る',
   },
   manual: {
-    type: '種類',
     erase: '1桁消す',
     payer: '入金元',
     raised: '明細に合わせて{{yen}}に増額します。',

@@ -109,7 +109,7 @@ export function ManualForm({
               name="type"
               render={({field}) => (
                 <Segments
-                  label={t('entry.manual.type')}
+                  label={t('common.type')}
                   options={types}
                   value={field.value}
                   onChange={field.onChange}
