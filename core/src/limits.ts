@@ -21,6 +21,9 @@ export const LIMITS = {
   shotsPerReceipt: 3,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
+  /** Of a progressive JPEG, an interlaced PNG or a WebP, which the server must hold whole to read. */
+  progressivePhotoPixels: 16_000_000,
+  photoSide: 16_384,
   jsonBytes: 1024 * 1024,
   jsonListItems: 20_000,
   importBytes: 20 * 1024 * 1024,

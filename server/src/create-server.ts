@@ -1,11 +1,11 @@
 import 'reflect-metadata';
-import {access, constants} from 'node:fs/promises';
 import {NestFactory} from '@nestjs/core';
 import type {NestFastifyApplication} from '@nestjs/platform-fastify';
 import type {Clock} from '@tsumoreshi/core/dates';
 import type {DestinationStream} from 'pino';
 import {DataSource} from 'typeorm';
 import {AppModule} from './app.module';
+import {StoreCheck} from './book/media/store-check.service';
 import {CardHasher} from './members/card-hasher.service';
 import {ConfigModule} from './platform/config.module';
 import {isBehind} from './platform/database/migrate';
@@ -39,12 +39,6 @@ export async function createServer({
   clock,
   logStream,
 }: ServerOptions): Promise<NestFastifyApplication> {
-  // Never created here: a volume that failed to mount would then lose photos unnoticed.
-  await access(settings.mediaDirectory, constants.W_OK).catch(() => {
-    throw new Error(
-      'MEDIA_DIRECTORY must be an existing directory that this user can write to.',
-    );
-  });
   const log = createLog(settings.logLevel, logStream);
   const app = await NestFactory.create<NestFastifyApplication>(
     {
@@ -58,6 +52,7 @@ export async function createServer({
   serveOpenApi(app);
   try {
     await checkDatabase(app);
+    await app.get(StoreCheck).run();
     return await app.init();
   } catch (error) {
     await app.close();

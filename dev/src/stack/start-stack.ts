@@ -119,7 +119,7 @@ async function startParts(
   return {
     url,
     databaseUrl: settings.database.url,
-    mediaDirectory: settings.mediaDirectory,
+    mediaDirectory: environment.MEDIA_DIRECTORY,
     /** The variables that start another server process on the same data and partners. */
     environment,
     /** The Nest application, whose `get(DataSource)` reaches the database. */

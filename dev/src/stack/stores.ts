@@ -1,8 +1,9 @@
 import {randomBytes} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {mkdir, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
+import {mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
+import {DirectoryStore} from '@tsumoreshi/server/src/platform/photos/directory-store';
 import {cloneDatabase, keptDatabase} from './databases';
 
 /** Where a server keeps its data, and the secrets that belong with that data. */
@@ -22,6 +23,8 @@ const newSecrets = () => ({
 export async function throwawayStores(): Promise<Stores> {
   const database = await cloneDatabase();
   const media = await mkdtemp(join(tmpdir(), 'tsumoreshi-media-'));
+  // Marked here, since a test may lay a database with photos of its own over this one.
+  await new DirectoryStore(media).mark();
   return {
     variables: {
       DATABASE_URL: database.url,
@@ -39,7 +42,8 @@ export async function keptStores(directory: string): Promise<Stores> {
   const databaseUrl = await keptDatabase();
   const media = resolve(directory, 'media');
   const secrets = join(directory, 'secrets.json');
-  await mkdir(media, {recursive: true});
+  // Marked here, since the database can outlive this directory.
+  await new DirectoryStore(media).mark();
   if (!existsSync(secrets)) {
     await writeFile(secrets, JSON.stringify(newSecrets()), {mode: 0o600});
   }

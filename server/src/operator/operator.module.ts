@@ -2,6 +2,7 @@ import {Module} from '@nestjs/common';
 import {TypeOrmModule} from '@nestjs/typeorm';
 import {AccountModule} from '../account/account.module';
 import {AppModule} from '../app.module';
+import {MediaModule} from '../book/media/media.module';
 import {ProductEntity} from '../book/products/product.entity';
 import {ProductsService} from '../book/products/products.service';
 import {MembersModule} from '../members/members.module';
@@ -12,12 +13,14 @@ import {LoadProductsCommand} from './load-products.command';
 import {MemberFinder} from './member-finder.service';
 import {MemberPointsCommand} from './member-points.command';
 import {MigrateCommand} from './migrate.command';
+import {MovePhotosCommand} from './move-photos.command';
 import {RetryJobsCommand} from './retry-jobs.command';
 
 @Module({
   imports: [
     AppModule,
     AccountModule,
+    MediaModule,
     MembersModule,
     TypeOrmModule.forFeature([ProductEntity]),
   ],
@@ -27,6 +30,7 @@ import {RetryJobsCommand} from './retry-jobs.command';
     MemberFinder,
     MigrateCommand,
     LoadProductsCommand,
+    MovePhotosCommand,
     FailedJobsCommand,
     RetryJobsCommand,
     MemberPointsCommand,

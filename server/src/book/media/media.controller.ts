@@ -24,10 +24,13 @@ import {
 import type {FastifyRequest} from 'fastify';
 import {createZodDto} from 'nestjs-zod';
 import {IdParam} from '../../platform/http/id-param';
+import {refusalFor} from '../../platform/http/refusal-for';
+import {withSpooled} from '../../platform/photos/spool';
 import {RateLimit} from '../../platform/rate-limits/rate-limit.decorator';
+import {RateLimitsService} from '../../platform/rate-limits/rate-limits.service';
 import {RequestedBook, type BookAccess} from '../book-access';
 import {MediaService} from './media.service';
-import {uploadedBytes} from './uploaded-bytes';
+import {uploadedChunks} from './uploaded-chunks';
 
 class UploadDto extends createZodDto(uploadSchema) {}
 class UploadQueryDto extends createZodDto(uploadQuerySchema) {}
@@ -37,7 +40,10 @@ const BYTES = {type: 'string', format: 'binary'};
 
 @Controller('media')
 export class MediaController {
-  constructor(private readonly media: MediaService) {}
+  constructor(
+    private readonly media: MediaService,
+    private readonly limits: RateLimitsService,
+  ) {}
 
   @Post()
   @RateLimit('upload')
@@ -51,7 +57,17 @@ export class MediaController {
     @Query() {uploadId}: UploadQueryDto,
     @Req() request: FastifyRequest,
   ): Promise<Upload> {
-    return this.media.upload(access, await uploadedBytes(request), uploadId);
+    try {
+      return await withSpooled(uploadedChunks(request), file =>
+        this.media.upload(access, file, uploadId),
+      );
+    } catch (error) {
+      // A phone keeps trying through a fault of ours, and would have no uploads left once it is mended.
+      if (!refusalFor(error)) {
+        await this.limits.giveBack('upload', access.memberId);
+      }
+      throw error;
+    }
   }
 
   @Get('uploads/:id')

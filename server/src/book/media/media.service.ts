@@ -1,4 +1,4 @@
-import {createHash, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import type {Readable} from 'node:stream';
 import {Injectable} from '@nestjs/common';
 import {InjectRepository} from '@nestjs/typeorm';
@@ -8,6 +8,7 @@ import {LessThan, Not, Repository} from 'typeorm';
 import {CronJob} from '../../platform/jobs/job.decorators';
 import {cleanPhoto} from '../../platform/photos/clean-photo';
 import {PhotoFilesService} from '../../platform/photos/photo-files.service';
+import type {Spooled} from '../../platform/photos/spool';
 import type {BookAccess} from '../book-access';
 import {changeBook} from '../change-book';
 import {removePhotos} from './photo-removals';
@@ -25,13 +26,12 @@ export class MediaService {
 
   async upload(
     {bookId, memberId}: BookAccess,
-    bytes: Buffer,
+    {read, sha256: imageHash}: Spooled,
     uploadId: string | null = null,
   ): Promise<Upload> {
-    const jpeg = await cleanPhoto(bytes);
+    const jpeg = await cleanPhoto(read);
     const key = randomUUID();
-    const imageHash = createHash('sha256').update(bytes).digest('hex');
-    // The row comes first, so that the sweep finds whatever a crash leaves on the disk.
+    // The row comes first, so that the sweep finds whatever a crash leaves in the store.
     await this.photos.insert({
       key,
       imageHash,

@@ -1,11 +1,12 @@
-import {access, constants} from 'node:fs/promises';
 import {Controller, Get, HttpCode, Inject} from '@nestjs/common';
 import {ApiError} from '@tsumoreshi/core/api/api-error';
 import {DataSource} from 'typeorm';
 import {Public} from '../http/public.decorator';
+import {PhotoFilesService} from '../photos/photo-files.service';
+import {findSpoolTrouble} from '../photos/spool';
 import {SETTINGS, type Settings} from '../settings/settings';
 
-const failWith = (reason: string) => () => {
+const fail = (reason: string) => {
   throw new ApiError('server_fault', reason);
 };
 
@@ -14,6 +15,7 @@ export class HealthController {
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
     private readonly database: DataSource,
+    private readonly photos: PhotoFilesService,
   ) {}
 
   /** Whether this process can do its work. Partners are left out, since the book works without them. */
@@ -22,10 +24,13 @@ export class HealthController {
   async check(): Promise<{status: 'ok'}> {
     await this.database
       .query('select')
-      .catch(failWith('The database is not answering'));
-    await access(this.settings.mediaDirectory, constants.W_OK).catch(
-      failWith('The media directory cannot be written'),
-    );
+      .catch(() => fail('The database is not answering'));
+    const trouble =
+      (await this.photos.findTrouble()) ??
+      (this.settings.runsApi ? await findSpoolTrouble() : null);
+    if (trouble) {
+      fail(trouble);
+    }
     return {status: 'ok'};
   }
 

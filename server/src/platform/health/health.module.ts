@@ -1,5 +1,6 @@
 import {Module} from '@nestjs/common';
+import {PhotosModule} from '../photos/photos.module';
 import {HealthController} from './health.controller';
 
-@Module({controllers: [HealthController]})
+@Module({imports: [PhotosModule], controllers: [HealthController]})
 export class HealthModule {}

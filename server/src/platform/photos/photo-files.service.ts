@@ -1,52 +1,65 @@
-import {mkdir, open, rename, rm, writeFile} from 'node:fs/promises';
-import {dirname, join} from 'node:path';
+import {randomUUID} from 'node:crypto';
 import type {Readable} from 'node:stream';
 import {Inject, Injectable} from '@nestjs/common';
 import {notFound} from '@tsumoreshi/core/api/api-error';
 import {JobHandler} from '../jobs/job.decorators';
-import {SETTINGS, type Settings} from '../settings/settings';
+import type {PhotoStore} from './photo-store';
 
+export const PHOTO_STORE = Symbol('PhotoStore');
 export const REMOVE_PHOTO_FILES = 'remove_photo_files';
 
-const UNFINISHED = '.part';
-
-/** The media directory, which every process shares. */
 @Injectable()
 export class PhotoFilesService {
-  constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
+  /** The size of the last write, if it failed. Only writing shows a full bucket or a used-up disk quota. */
+  private refusedBytes = 0;
+  private readonly probeKey = randomUUID();
+  private checking: Promise<string | null> | null = null;
 
-  /** The file gets its name only once it is whole and on the disk. */
+  constructor(@Inject(PHOTO_STORE) private readonly store: PhotoStore) {}
+
   async write(key: string, jpeg: Buffer): Promise<void> {
-    const path = this.pathOf(key);
-    await mkdir(dirname(path), {recursive: true});
-    await writeFile(path + UNFINISHED, jpeg, {flush: true, mode: 0o640});
-    await rename(path + UNFINISHED, path);
+    try {
+      await this.store.write(key, jpeg);
+      this.refusedBytes = 0;
+    } catch (error) {
+      this.refusedBytes = jpeg.length;
+      throw error;
+    }
   }
 
   async read(key: string): Promise<Readable> {
-    const file = await open(this.pathOf(key)).catch(
-      (error: NodeJS.ErrnoException) => {
-        throw error.code === 'ENOENT' ? notFound('photo') : error;
-      },
-    );
-    return file.createReadStream();
+    const photo = await this.store.read(key);
+    if (!photo) {
+      throw notFound('photo');
+    }
+    return photo;
   }
 
   @JobHandler(REMOVE_PHOTO_FILES)
   async remove({keys}: {keys: string[]}): Promise<void> {
-    for (const path of keys.map(key => this.pathOf(key))) {
-      await rm(path, {force: true});
-      await rm(path + UNFINISHED, {force: true});
+    for (const key of keys) {
+      await this.store.remove(key);
     }
   }
 
-  // 65,536 folders keep each of them small with hundreds of millions of photos.
-  private pathOf(key: string): string {
-    return join(
-      this.settings.mediaDirectory,
-      key.slice(0, 2),
-      key.slice(2, 4),
-      `${key}.jpg`,
-    );
+  /** Callers share the check in hand, so that a store that hangs does not collect them. */
+  findTrouble(): Promise<string | null> {
+    return (this.checking ??= this.store
+      .findTrouble()
+      .then(trouble => trouble ?? this.retryRefusedWrite())
+      .finally(() => (this.checking = null)));
+  }
+
+  private async retryRefusedWrite(): Promise<string | null> {
+    if (this.refusedBytes === 0) {
+      return null;
+    }
+    try {
+      await this.write(this.probeKey, Buffer.alloc(this.refusedBytes));
+      await this.store.remove(this.probeKey);
+      return null;
+    } catch {
+      return 'Photos cannot be written';
+    }
   }
 }

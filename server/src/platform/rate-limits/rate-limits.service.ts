@@ -25,18 +25,8 @@ export class RateLimitsService {
 
   /** Counts the call. Gives 0 if it may go ahead, or else the seconds until one may. */
   async count(name: RateLimitName, key: string): Promise<number> {
-    const limiter = new RateLimiterPostgres({
-      storeClient: this.database,
-      storeType: 'typeorm',
-      tableName: this.database.getMetadata(RateLimitCount).tableName,
-      tableCreated: true,
-      clearExpiredByTimeout: false,
-      keyPrefix: name,
-      points: this.settings.rateLimits[name],
-      duration: WINDOW_SECONDS[name],
-    });
     try {
-      await limiter.consume(key);
+      await this.limiter(name).consume(key);
       return 0;
     } catch (refusal) {
       if (refusal instanceof RateLimiterRes) {
@@ -46,10 +36,28 @@ export class RateLimitsService {
     }
   }
 
+  /** Takes back the count of one call. */
+  async giveBack(name: RateLimitName, key: string): Promise<void> {
+    await this.limiter(name).reward(key);
+  }
+
   @CronJob('sweep_rate_limits', '20 * * * *')
   async sweep(): Promise<void> {
     await this.database.manager.delete(RateLimitCount, {
       expire: LessThan(String(Date.now())),
+    });
+  }
+
+  private limiter(name: RateLimitName): RateLimiterPostgres {
+    return new RateLimiterPostgres({
+      storeClient: this.database,
+      storeType: 'typeorm',
+      tableName: this.database.getMetadata(RateLimitCount).tableName,
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: this.settings.rateLimits[name],
+      duration: WINDOW_SECONDS[name],
     });
   }
 }

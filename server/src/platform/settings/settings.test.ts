@@ -37,6 +37,22 @@ test('the example file shows the real defaults', () => {
   );
 });
 
+test('a bucket needs its address and keys, and then no directory', () => {
+  const begun = {...REQUIRED, MEDIA_DIRECTORY: '', S3_BUCKET: 'photos'};
+  const rest = {
+    S3_ENDPOINT: 'https://s3.example',
+    S3_ACCESS_KEY_ID: 'id',
+    S3_SECRET_ACCESS_KEY: 'secret',
+  };
+  const missing = Object.keys(rest).map(name => `  ${name}: Must be set`);
+
+  expect(() => readSettings(begun)).toThrow(missing.join('\n'));
+  expect(readSettings({...begun, ...rest}).photos).toMatchObject({
+    directory: null,
+    bucket: {name: 'photos'},
+  });
+});
+
 test('tiers may be written in any order, with spaces', () => {
   const {pointRules} = readSettings({
     ...REQUIRED,

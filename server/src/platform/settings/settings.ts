@@ -1,5 +1,10 @@
 import {pointRulesSchema} from '@tsumoreshi/core/api/points';
 import {z} from 'zod';
+import {
+  photoSettings,
+  photoVariables,
+  requirePhotoStore,
+} from './photo-settings';
 import {list, partnerUrl, proxyAddress, secret, whole} from './setting-types';
 
 export const PHONE_REDIRECT_URI = 'jp.tsumoreshi.app:/signed-in';
@@ -29,7 +34,7 @@ const variables = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Must start with postgresql://'),
   DATABASE_POOL_SIZE: whole.default(10),
   DATABASE_TIMEOUT_MS: whole.default(DATABASE_TIMEOUT_MS),
-  MEDIA_DIRECTORY: z.string(),
+  ...photoVariables.shape,
 
   ROLE: z.enum(['api', 'jobs', 'both']).default('both'),
   HOST: z.string().default('127.0.0.1'),
@@ -76,13 +81,16 @@ const variables = z.object({
   RATE_LIMIT_INVITATION: whole.default(30),
 });
 
-const settingsSchema = variables.transform(env => ({
+// It runs beside other faults too, so that all are named at once.
+const checked = variables.superRefine(requirePhotoStore, {when: () => true});
+
+const settingsSchema = checked.transform(env => ({
   database: {
     url: env.DATABASE_URL,
     poolSize: env.DATABASE_POOL_SIZE,
     timeoutMs: env.DATABASE_TIMEOUT_MS,
   },
-  mediaDirectory: env.MEDIA_DIRECTORY,
+  photos: photoSettings(env),
   runsApi: env.ROLE !== 'jobs',
   runsJobs: env.ROLE !== 'api',
   host: env.HOST,
@@ -154,8 +162,10 @@ export function readSettings(
     error: issue => (issue.input === undefined ? 'Must be set' : undefined),
   });
   if (!read.success) {
-    const lines = read.error.issues.map(
-      ({path, message}) => `  ${String(path[0])}: ${message}`,
+    const lines = Object.keys(variables.shape).flatMap(name =>
+      read.error.issues
+        .filter(({path}) => path[0] === name)
+        .map(({message}) => `  ${name}: ${message}`),
     );
     throw new Error(['These settings need attention:', ...lines].join('\n'));
   }

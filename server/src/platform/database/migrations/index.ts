@@ -9,6 +9,7 @@ import {ImportPairs1799280000008} from './1799280000008-import-pairs';
 import {MedicalAndFilters1799280000009} from './1799280000009-medical-and-filters';
 import {Households1799280000010} from './1799280000010-households';
 import {PointGuards1799280000011} from './1799280000011-point-guards';
+import {DirectoryMark1799280000012} from './1799280000012-directory-mark';
 import {DeletedAccounts1799280000013} from './1799280000013-deleted-accounts';
 
 /** In the order they run. Only ever append. */
@@ -24,5 +25,6 @@ export const migrations = [
   MedicalAndFilters1799280000009,
   Households1799280000010,
   PointGuards1799280000011,
+  DirectoryMark1799280000012,
   DeletedAccounts1799280000013,
 ];
