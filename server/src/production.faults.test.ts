@@ -6,11 +6,12 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {startBucket} from '@tsumoreshi/dev/src/buckets/start-bucket';
 import {newTestCard} from '@tsumoreshi/dev/src/partners/test-cards';
 import {call} from './test/call';
 import {eventually} from './test/eventually';
 import {everyRow, jobsDone, sql, stackForTests, TODAY} from './test/harness';
-import {newFounder} from './test/members';
+import {newFounder, newMember} from './test/members';
 
 const ROOT = join(__dirname, '../..');
 
@@ -243,4 +244,24 @@ test("an operator looks a member's points up, and deletes the account only on co
   expect((await everyRow(stack)).join()).not.toMatch(
     new RegExp(`${me.id}|${me.bookId}`),
   );
+});
+
+test('an operator moves the photos to a bucket, and is told of a wrong key', async () => {
+  await (await newMember(stack)).receipt();
+  const {variables, stop} = await startBucket();
+  servers.push({stop});
+  const move = changes =>
+    node(
+      ['dist/operate.js', 'move-photos'],
+      withVariables({...variables, ...changes}),
+    );
+
+  expect(await move({S3_ACCESS_KEY_ID: 'wrong'})).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('status 403'),
+  });
+  expect(await move()).toMatchObject({
+    code: 0,
+    stdout: expect.stringMatching(/^Moved: [1-9]/),
+  });
 });

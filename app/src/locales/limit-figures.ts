@@ -17,4 +17,6 @@ export const LIMIT_FIGURES = {
   bodyMegabytes: LIMITS.jsonBytes / MEGABYTE,
   photoMegabytes: LIMITS.photoBytes / MEGABYTE,
   megapixels: LIMITS.photoPixels / 1_000_000,
+  progressiveMegapixels: LIMITS.progressivePhotoPixels / 1_000_000,
+  photoSide: groupDigits(LIMITS.photoSide),
 };

@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import {once} from 'node:events';
-import {readdir} from 'node:fs/promises';
+import {promises as files} from 'node:fs';
 import {request} from 'node:http';
 import {json} from 'node:stream/consumers';
 import {LIMITS} from '@tsumoreshi/core/limits';
@@ -27,8 +27,8 @@ const upload = async bytes =>
 
 async function filesOf(key) {
   await jobsDone(stack);
-  return (await readdir(stack.mediaDirectory, {recursive: true})).filter(path =>
-    path.includes(key),
+  return (await files.readdir(stack.mediaDirectory, {recursive: true})).filter(
+    path => path.includes(key),
   );
 }
 
@@ -90,7 +90,7 @@ test.each([
   ).toEqual([]);
 });
 
-test('a photo is refused as it passes the limit, without waiting for the rest', async () => {
+async function stallUpload(bytes) {
   const {accessToken} = await stack.signIn();
   const unfinished = request(`${stack.url}/media`, {
     method: 'POST',
@@ -103,7 +103,33 @@ test('a photo is refused as it passes the limit, without waiting for the rest', 
   unfinished.write(
     '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
   );
-  unfinished.write(Buffer.alloc(LIMITS.photoBytes + 1024));
+  await new Promise(sent => unfinished.write(Buffer.alloc(bytes), sent));
+  return unfinished;
+}
+
+test('stalled uploads wait on disk, let another through, and are let go when their callers hang up', async () => {
+  const opening = jest.spyOn(files, 'open');
+  const stalled = await Promise.all(Array(4).fill(1_000_000).map(stallUpload));
+  const spools = () =>
+    Promise.all(opening.mock.results.slice(0, 4).map(({value}) => value));
+  await eventually(async () => {
+    const stats = await Promise.all((await spools()).map(file => file.stat()));
+    expect(stats).toMatchObject(Array(4).fill({size: 1_000_000, nlink: 0}));
+  });
+
+  expect(await refusalOf(upload(newPicture().jpeg().toBuffer()))).toBe(
+    'accepted',
+  );
+
+  await Promise.all(stalled.map(each => once(each.destroy(), 'error')));
+  await eventually(async () =>
+    expect((await spools()).map(({fd}) => fd)).toEqual(Array(4).fill(-1)),
+  );
+  opening.mockRestore();
+});
+
+test('a photo is refused as it passes the limit, without waiting for the rest', async () => {
+  const unfinished = await stallUpload(LIMITS.photoBytes + 1024);
 
   const [response] = await once(unfinished, 'response');
   const refusal = await json(response);
@@ -200,7 +226,7 @@ test('the sweep takes only old unattached uploads, and their entry still earns a
   const left = await Promise.all(
     [entry, late, fresh].map(one => filesOf(one.receiptImageKey)),
   );
-  expect(left.map(files => files.length)).toEqual([1, 0, 1]);
+  expect(left.map(found => found.length)).toEqual([1, 0, 1]);
   expect(await refusalOf(me.api.addEntry(late))).toBe('photo_missing');
   const {key} = await upload(photo);
   expect(

@@ -1,13 +1,13 @@
 import {promises as files} from 'node:fs';
 import {mkdir, readdir, rename, rm, rmdir} from 'node:fs/promises';
-import {createServer} from '../../create-server';
-import {readSettings} from '../../platform/settings/settings';
+import {otherServersOf} from '../../test/another-server';
 import {call} from '../../test/call';
 import {eventually} from '../../test/eventually';
 import {refusalOf, sql, stackForTests} from '../../test/harness';
 import {newMember, newPicture} from '../../test/members';
 
 const stack = stackForTests({RATE_LIMIT_UPLOAD: '2'});
+const startAnother = otherServersOf(stack);
 let me;
 beforeEach(async () => {
   me = await newMember(stack);
@@ -36,11 +36,6 @@ async function whileUnmounted(work) {
     await rm(directory, {recursive: true});
     await rename(`${directory}-volume`, directory);
   }
-}
-
-async function startAnother() {
-  const settings = readSettings({...stack.environment, ROLE: 'api'});
-  await (await createServer({settings, clock: stack.clock})).close();
 }
 
 test('a volume that is not mounted is unhealthy, takes no photo and costs no quota', async () => {
