@@ -21,8 +21,10 @@ export const LIMITS = {
   shotsPerReceipt: 3,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
-  /** Of a progressive JPEG, an interlaced PNG or a WebP, which the server must hold whole to read. */
+  /** Of a progressive JPEG or a PNG, which the server may have to hold whole to read. */
   progressivePhotoPixels: 16_000_000,
+  /** Of a WebP, 16-bit or CMYK picture, and of those two when they must be turned upright. */
+  heavyPhotoPixels: 6_000_000,
   photoSide: 16_384,
   jsonBytes: 1024 * 1024,
   jsonListItems: 20_000,

@@ -18,11 +18,15 @@ import {call} from './test/call';
 import {jobsDone, stackForTests} from './test/harness';
 import {newMember} from './test/members';
 
-const onBucket = {MEDIA_DIRECTORY: ''};
-const onBoth = {};
+// A SeaweedFS that has just started can take 20 seconds over a write.
+const PATIENCE_MS = 60_000;
+jest.setTimeout(3 * PATIENCE_MS);
+
+const onBoth = {PARTNER_TIMEOUT_MS: String(PATIENCE_MS)};
+const onBucket = {...onBoth, MEDIA_DIRECTORY: ''};
 let s3, bucket, directory;
 
-const bucketWith = (changes, timeoutMs = 20_000) =>
+const bucketWith = (changes, timeoutMs = PATIENCE_MS) =>
   new BucketStore({...s3.settings, ...changes}, timeoutMs);
 const unmounted = () => new DirectoryStore(join(directory.path, 'mounted'));
 
@@ -35,7 +39,7 @@ beforeAll(async () => {
     await mkdtemp(join(tmpdir(), 'tsumoreshi-media-')),
   );
   await directory.mark();
-}, 180_000);
+});
 afterAll(async () => {
   await s3.stop();
   await rm(directory.path, {recursive: true});

@@ -18,5 +18,6 @@ export const LIMIT_FIGURES = {
   photoMegabytes: LIMITS.photoBytes / MEGABYTE,
   megapixels: LIMITS.photoPixels / 1_000_000,
   progressiveMegapixels: LIMITS.progressivePhotoPixels / 1_000_000,
+  heavyMegapixels: LIMITS.heavyPhotoPixels / 1_000_000,
   photoSide: groupDigits(LIMITS.photoSide),
 };

@@ -44,7 +44,7 @@ export const errors = {
     body_too_large:
       'This is too much to send at once. The limit is {{bodyMegabytes}} MB.',
     photo_too_large:
-      'This photo is too large. The limits are {{photoMegabytes}} MB and {{megapixels}} megapixels ({{progressiveMegapixels}} for WebP and progressive pictures), with {{photoSide}} pixels on a side.',
+      'This photo is too large. The limits are {{photoMegabytes}} MB and {{megapixels}} megapixels ({{heavyMegapixels}} or {{progressiveMegapixels}} in some formats), with {{photoSide}} pixels on a side.',
     photo_unreadable:
       'This file is not a photo that can be read. Use a JPEG or PNG.',
     card_rejected: '{{reason}}',

@@ -49,7 +49,7 @@ export const errors: Japanese<typeof english> = {
     entry_deleted: 'すでに削除されています。',
     body_too_large: '一度に送れる量（{{bodyMegabytes}}MB）を超えています。',
     photo_too_large:
-      '写真が大きすぎます。上限は{{photoMegabytes}}MB、{{megapixels}}メガピクセル（WebPとプログレッシブ形式は{{progressiveMegapixels}}メガピクセル）、一辺{{photoSide}}ピクセルです。',
+      '写真が大きすぎます。上限は{{photoMegabytes}}MB、{{megapixels}}メガピクセル（形式により{{heavyMegapixels}}または{{progressiveMegapixels}}）、一辺{{photoSide}}ピクセルです。',
     photo_unreadable:
       'このファイルは写真として読み込めません。JPEGかPNGを選んでください。',
     card_rejected: '{{reason}}',

@@ -5,6 +5,7 @@ import {request} from 'node:http';
 import {json} from 'node:stream/consumers';
 import {LIMITS} from '@tsumoreshi/core/limits';
 import sharp from 'sharp';
+import {eventually} from '../../test/eventually';
 import {
   jobsDone,
   raceAt,
@@ -103,7 +104,7 @@ async function stallUpload(bytes) {
   unfinished.write(
     '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
   );
-  await new Promise(sent => unfinished.write(Buffer.alloc(bytes), sent));
+  unfinished.write(Buffer.alloc(bytes));
   return unfinished;
 }
 

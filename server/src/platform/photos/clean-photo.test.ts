@@ -27,7 +27,12 @@ it.each([
     blank(4001, 4000).png({progressive: true}),
     '16 megapixels',
   ],
-  ['a WebP', blank(4001, 4000).webp({effort: 0}), '16 megapixels'],
+  ['a WebP', blank(3001, 2000).webp({effort: 0}), ' 6 megapixels'],
+  [
+    'a 16-bit PNG',
+    blank(3001, 2000).toColourspace('rgb16').png(),
+    ' 6 megapixels',
+  ],
   ['a very wide PNG', blank(16_385, 1).png(), '16384 pixels'],
 ])(
   'refuses %s that is too costly, and names the limit',
@@ -40,7 +45,7 @@ it.each([
 );
 
 it("takes costly pictures one at a time, and lets the app's pass them", async () => {
-  const png = await blank(8, 8).png().toBuffer();
+  const png = await blank(800, 800).png().toBuffer();
   let release;
   const released = new Promise(resolve => (release = resolve));
   // Each is read for its header, and again when its turn comes.
@@ -54,4 +59,11 @@ it("takes costly pictures one at a time, and lets the app's pass them", async ()
   expect(reads.map(read => read.mock.calls.length).sort()).toEqual([1, 1, 2]);
   release(png);
   expect(await costly).toHaveLength(3);
+});
+
+it('refuses half a costly picture as unreadable', async () => {
+  const png = await blank(800, 800).png({compressionLevel: 0}).toBuffer();
+  await expect(
+    cleanPhoto(async () => png.subarray(0, png.length / 2)),
+  ).rejects.toMatchObject({code: 'photo_unreadable'});
 });
