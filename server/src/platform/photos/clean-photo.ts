@@ -24,7 +24,10 @@ const isUpright = ({orientation = 1}: Metadata) => orientation === 1;
 
 const isCheap = (header: Metadata) =>
   header.width * header.height <= SMALL_PIXELS ||
-  (isPlainJpeg(header) && isUpright(header) && header.width <= STORED_SIZE.width && header.height <= STORED_SIZE.height);
+  (isPlainJpeg(header) &&
+    isUpright(header) &&
+    header.width <= STORED_SIZE.width &&
+    header.height <= STORED_SIZE.height);
 
 function pixelLimitOf(header: Metadata) {
   const {format, depth, space} = header;
@@ -32,11 +35,17 @@ function pixelLimitOf(header: Metadata) {
     return {kind: 'A photo', most: LIMITS.photoPixels};
   }
   if (format === 'webp' || depth !== 'uchar' || space === 'cmyk') {
-    return {kind: 'A WebP, 16-bit or CMYK picture', most: LIMITS.heavyPhotoPixels};
+    return {
+      kind: 'A WebP, 16-bit or CMYK picture',
+      most: LIMITS.heavyPhotoPixels,
+    };
   }
   return isUpright(header)
     ? {kind: 'A progressive JPEG or a PNG', most: LIMITS.progressivePhotoPixels}
-    : {kind: 'A progressive JPEG or a PNG that is not upright', most: LIMITS.heavyPhotoPixels};
+    : {
+        kind: 'A progressive JPEG or a PNG that is not upright',
+        most: LIMITS.heavyPhotoPixels,
+      };
 }
 
 function checkLimits(header: Metadata): void {

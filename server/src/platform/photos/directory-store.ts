@@ -9,6 +9,7 @@ import {
 } from 'node:fs/promises';
 import {basename, dirname, join} from 'node:path';
 import type {Readable} from 'node:stream';
+import pLimit from 'p-limit';
 import {z} from 'zod';
 import {findDiskTrouble} from './disk-trouble';
 import {photoPath, type PhotoStore} from './photo-store';
@@ -30,6 +31,9 @@ const photoFolders = async (parent: string) =>
     .map(name => join(parent, name));
 
 export class DirectoryStore implements PhotoStore {
+  /** Flushing to a busy disk holds one of Node's four file threads for seconds. */
+  private readonly inTurn = pLimit(1);
+
   constructor(readonly path: string) {}
 
   async mark(): Promise<void> {
@@ -59,7 +63,9 @@ export class DirectoryStore implements PhotoStore {
     await this.requireMounted();
     await mkdir(dirname(path), {recursive: true});
     try {
-      await writeFile(path + UNFINISHED, jpeg, {flush: true, mode: 0o640});
+      await this.inTurn(() =>
+        writeFile(path + UNFINISHED, jpeg, {flush: true, mode: 0o640}),
+      );
       await rename(path + UNFINISHED, path);
     } catch (error) {
       await rm(path + UNFINISHED, {force: true});

@@ -2,7 +2,11 @@ import {createHash, randomUUID} from 'node:crypto';
 import {open, unlink} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import pLimit from 'p-limit';
 import {findDiskTrouble} from './disk-trouble';
+
+// Many uploads at once would take all of Node's file threads, and health would wait for them.
+const inTurn = pLimit(1);
 
 export interface Spooled {
   sha256: string;
@@ -24,7 +28,7 @@ export async function withSpooled<Result>(
     for await (const chunk of chunks) {
       hash.update(chunk);
       size += chunk.length;
-      await file.appendFile(chunk);
+      await inTurn(() => file.appendFile(chunk));
     }
     return await work({
       sha256: hash.digest('hex'),
