@@ -24,6 +24,7 @@ test('removes the book and photos, leaves nothing that names the member, and say
   expect(new Set(rows.map(row => row.split(' ')[0]))).toEqual(
     new Set([
       'counted_days',
+      'deleted_accounts',
       'directory_mark',
       'point_awards',
       'receipt_fingerprints',

@@ -10,7 +10,7 @@ import {saveBookSettings} from '../book/settings/book-settings.service';
 import {changeMember} from '../members/change-member';
 import {Member} from '../members/member.entity';
 import {queueNotice} from '../platform/mail/notice.jobs';
-import {DeletedAccount} from './deleted-account.entity';
+import {DeletedAccount, digestOf} from './deleted-account.entity';
 
 @Injectable()
 export class ProfileService {
@@ -47,15 +47,16 @@ export class ProfileService {
       await forgetMember(manager, id);
       await queueNotice(manager, member.email, {kind: 'account_deleted'});
       await manager.delete(Member, {id});
-      await manager.insert(DeletedAccount, {memberId: id});
+      await manager.insert(DeletedAccount, {digest: digestOf(id)});
     });
   }
 
   /** A phone wipes unsent entries on this answer, so a member who is merely missing, as after a restore, is not in it. */
   async findDeleted(ids: string[]): Promise<string[]> {
     const deleted = await this.database.manager.findBy(DeletedAccount, {
-      memberId: In(ids),
+      digest: In(ids.map(digestOf)),
     });
-    return deleted.map(({memberId}) => memberId);
+    const digests = new Set(deleted.map(({digest}) => digest));
+    return ids.filter(id => digests.has(digestOf(id)));
   }
 }

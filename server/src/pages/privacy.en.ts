@@ -55,7 +55,7 @@ export const en: PrivacyWords = ({operator, programme, reviewService}) => ({
         'Entries that you added to a household that still has other people, without your name and photos. Whatever was typed in them stays, including memos and the names in medical costs.',
         'Digests of registered receipts, linked to no one, so that a receipt cannot earn twice.',
         'The card’s hash and reference with its recent days and awards, so that none is paid twice. They go once they are credited and the following month is over.',
-        `The account’s random id, and those of its sign-ins for up to ${SESSION_IDLE_DAYS} days, so that your phones learn of the deletion.`,
+        `A digest of the account’s random id, and the random ids of its sign-ins for up to ${SESSION_IDLE_DAYS} days, so that your phones learn of the deletion.`,
         'Your e-mail address, until the mail that confirms the deletion has been sent.',
         `Your points and account at ${programme}, products already sent to ${reviewService}, files that you exported, and our backups until they are discarded.`,
       ],

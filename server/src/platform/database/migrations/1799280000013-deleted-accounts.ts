@@ -5,7 +5,7 @@ export class DeletedAccounts1799280000013 implements MigrationInterface {
 
   async up(runner: QueryRunner): Promise<void> {
     await runner.query(
-      'CREATE TABLE deleted_accounts (member_id uuid PRIMARY KEY)',
+      'CREATE TABLE deleted_accounts (digest text PRIMARY KEY)',
     );
   }
 
