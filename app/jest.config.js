@@ -1,6 +1,7 @@
 // Packages that ship ES modules or untranspiled source.
 const TRANSFORMED = [
   '@?react-native[^/]*',
+  '@dr.pogodin',
   '@react-navigation',
   '@reduxjs',
   '@shopify',
