@@ -55,27 +55,26 @@ export const convertHere = (upload: Buffer): Promise<Buffer> =>
 const MOST_SECONDS = 60;
 const UNREADABLE_STATUS = 65;
 
-const CHILD_PROGRAM = `
-  const sharp = require(process.argv[1]);
-  const {block, unblock, open, resize, flatten, jpeg} = JSON.parse(process.argv[2]);
-  sharp.block(block);
-  sharp.unblock(unblock);
+const CHILD_SETTINGS = {...DECODERS, ...STEPS, failure: UNREADABLE_STATUS};
+
+/** The child gets this function as text, so it can use nothing else of this file. */
+function convertInput(library: typeof sharp, settings: typeof CHILD_SETTINGS) {
+  const {block, unblock, open, resize, flatten, jpeg, failure} = settings;
+  library.block(block);
+  library.unblock(unblock);
   process.stdin
-    .pipe(sharp(open).resize(resize).flatten(flatten).jpeg(jpeg))
-    .on('error', () => process.exit(${UNREADABLE_STATUS}))
+    .pipe(library(open).resize(resize).flatten(flatten).jpeg(jpeg))
+    .on('error', () => process.exit(failure))
     .pipe(process.stdout);
-`;
+}
+
+const CHILD_PROGRAM = `(${convertInput})(require(process.argv[1]), ${JSON.stringify(CHILD_SETTINGS)})`;
 
 /** The same in a process of its own, which gives its memory back. Each of the server's threads would keep what it once used. */
 export async function convertApart(upload: Buffer): Promise<Buffer> {
   const run = promisify(execFile)(
     process.execPath,
-    [
-      '-e',
-      CHILD_PROGRAM,
-      require.resolve('sharp'),
-      JSON.stringify({...DECODERS, ...STEPS}),
-    ],
+    ['-e', CHILD_PROGRAM, require.resolve('sharp')],
     {encoding: 'buffer', maxBuffer: Infinity, timeout: MOST_SECONDS * 1000},
   );
   // A child that ends early breaks the pipe, and its status says why.
