@@ -21,11 +21,19 @@ export const intercept = <Methods extends object>(
     ]),
   ) as Methods;
 
+/** Names each call, since the in-memory backend also has controls, which must stay as they are. */
 export function interceptBackend(backend: Backend, around: Around): Backend {
-  const {address, forMember, ...calls} = backend;
+  const calls = {
+    readPartners: backend.readPartners,
+    openSession: backend.openSession,
+    refreshSession: backend.refreshSession,
+    closeSession: backend.closeSession,
+    findDeletedAccounts: backend.findDeletedAccounts,
+  };
   return {
-    address,
+    address: backend.address,
     ...intercept(calls, around),
-    forMember: (tokens, bookId) => intercept(forMember(tokens, bookId), around),
+    forMember: (tokens, bookId) =>
+      intercept(backend.forMember(tokens, bookId), around),
   };
 }
