@@ -11,7 +11,7 @@ import {
   type ClearingParts,
   type Ending,
 } from './household/clear-ended-books';
-import {lostEntries} from './household/lost-entries';
+import {rescueEntries} from './household/lost-household';
 import {keyOf, type EntryOperation, type Operation} from './outbox/operation';
 import {withIds} from './outbox/replace-ids';
 import {OWN_BOOK} from './storage-keys';
@@ -56,7 +56,9 @@ export function openBooks(parts: BooksParts) {
     api: apiFor(),
     onMoved: followEntry,
     lostEntries: (held, current) =>
-      loaded.then(() => lostEntries(state.get().householdBook, held, current)),
+      loaded.then(() =>
+        rescueEntries(outbox, state.get().householdBook, held, current),
+      ),
     // What fails is done after the next pull.
     onPulled: () => followFeed().catch(() => {}),
   });

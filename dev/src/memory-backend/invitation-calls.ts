@@ -16,7 +16,7 @@ import {
   previewOf,
 } from '@tsumoreshi/core/book/writes/households';
 import {parse as bytesOf, v4 as uuid} from 'uuid';
-import type {MemoryBook} from './book';
+import {changeBook, type MemoryBook} from './book';
 import {addPerson} from './household-calls';
 import {readHousehold, type Calls} from './records';
 import {checked} from './refusals';
@@ -77,7 +77,7 @@ export const invitationCalls: Calls<
       checkRoomForPerson(joined);
       checkNameIsFree({memberId, people: joined.people}, name);
       joined.invitations = joined.invitations.filter(one => one.code !== code);
-      addPerson(joined, clock, memberId, name);
+      changeBook(account.book, () => addPerson(joined, clock, memberId, name));
       account.invitationCode = code;
       return householdOf(joined.settings.id, joined.people);
     },

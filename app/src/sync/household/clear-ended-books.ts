@@ -1,5 +1,4 @@
 import type {QueryClient} from '@tanstack/query-core';
-import {paidBy} from '@tsumoreshi/core/book/payers';
 import {counterpartIds} from '@tsumoreshi/core/book/writes/moves';
 import type {Services} from '../../services/services';
 import type {OpenBook} from '../book';
@@ -9,7 +8,6 @@ import {removeKeys} from '../clean-up';
 import {bookOf, type Drafts} from '../drafts/drafts';
 import {queued, type EntryOperation, type Operation} from '../outbox/operation';
 import type {Outbox} from '../outbox/outbox';
-import {withIds} from '../outbox/replace-ids';
 import {
   bookPrefix,
   BOOKS_ROOT,
@@ -18,9 +16,11 @@ import {
   namesUnder,
   OWN_BOOK,
 } from '../storage-keys';
+import {inOwnBook} from './in-own-book';
 
 export interface ClearingParts extends Pick<Services, 'files' | 'storage'> {
   accountKey: string;
+  memberId: string;
   drafts: Drafts;
   outbox: Outbox;
   queryClient: QueryClient;
@@ -44,26 +44,13 @@ interface Clearing {
   tell: (ending: Ending) => Promise<void>;
 }
 
-const isNewEntry = (operation?: Operation): operation is EntryOperation =>
-  operation?.kind === 'entry' &&
-  operation.version === null &&
+/** An entry of the member's that the household never got, or that a restore took from it. */
+const isOnlyCopy = (operation: Operation, memberId: string) =>
+  operation.kind === 'entry' &&
   !operation.deleting &&
-  !operation.restoring;
-
-/** It keeps its id, so that the server can tell if the household did get it. */
-function inOwnBook(
-  operation: EntryOperation,
-  categoryIds: Map<string, string>,
-): EntryOperation {
-  const {value, ...rest} = withIds(operation, categoryIds);
-  return queued({
-    ...rest,
-    book: OWN_BOOK,
-    value: paidBy(value, undefined),
-    replaces: undefined,
-    fromHousehold: true,
-  });
-}
+  (operation.restoring
+    ? operation.authorId === memberId && !operation.base && !operation.failure
+    : operation.version === null);
 
 /** The cache goes last, so that after a kill the categories can still be matched. */
 async function clearBook(
@@ -75,7 +62,8 @@ async function clearBook(
   const operations = () => outbox.list().filter(({book}) => book === bookKey);
   const receipts = drafts.pile.get().filter(item => bookOf(item) === bookKey);
   const unsent = operations().filter(({state}) => state !== 'accepted');
-  const added = unsent.filter(isNewEntry);
+  const isKept = (one: Operation) => isOnlyCopy(one, parts.memberId);
+  const added = unsent.filter(isKept);
   await tell({
     kept: added.length + receipts.length,
     dropped: unsent.length - added.length,
@@ -93,10 +81,10 @@ async function clearBook(
   }
   for (const {id} of added) {
     await outbox.update<EntryOperation>(id, now =>
-      isNewEntry(now) ? inOwnBook(now, ids) : undefined,
+      now && isKept(now) ? queued(inOwnBook(now, ids)) : undefined,
     );
   }
-  const dropped = operations().filter(one => !isNewEntry(one)) as Operation[];
+  const dropped = operations().filter(one => !isKept(one));
   for (const operation of dropped) {
     if (operation.kind === 'entry' && operation.photoName) {
       await files.remove(operation.photoName);

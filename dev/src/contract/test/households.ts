@@ -110,6 +110,15 @@ export function householdContract(server) {
     await expectRefusal(aya.shared.createInvitation(), 'household_full');
   });
 
+  test('the own feed tells of a restore that undoes joining', async () => {
+    const aya = await started(await newMember(server));
+    const ken = await newMember(server);
+    const restore = await server.backUp();
+    const {cursor} = await (await joined(ken, aya)).api.readChanges();
+    await restore();
+    await expectRefusal(ken.api.readChanges(cursor), 'book_restored');
+  });
+
   test('an own book is no household', async () => {
     const {api} = await started(await newMember(server));
     await expectRefusal(api.createInvitation(), 'not_found');

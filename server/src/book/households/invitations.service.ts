@@ -22,12 +22,11 @@ import {
 } from '@tsumoreshi/core/book/writes/households';
 import type {Clock} from '@tsumoreshi/core/dates';
 import {DataSource, LessThan, MoreThan, type EntityManager} from 'typeorm';
-import {changeMember} from '../../members/change-member';
 import {findMember} from '../../members/find-member';
 import {CLOCK} from '../../platform/clock';
 import {queueNotice} from '../../platform/mail/notice.jobs';
 import type {BookAccess} from '../book-access';
-import {changeBook, lockBookIfAny} from '../change-book';
+import {changeBook, changeMemberAndBook, lockBookIfAny} from '../change-book';
 import {addPerson} from './add-person';
 import {InvitationEntity} from './invitation.entity';
 import {PersonEntity} from './person.entity';
@@ -92,9 +91,11 @@ export class InvitationsService {
     });
   }
 
+  /** It is a write to the own book too, whose feed then tells the member's phones if a restore undoes it. */
   join(memberId: string, {code, name}: Joining): Promise<Household> {
     const codeHash = hashOf(code);
-    return changeMember(this.database, memberId, async manager => {
+    const ownBook = {memberId, bookId: memberId};
+    return changeMemberAndBook(this.database, ownBook, async ({manager}) => {
       const cameByIt = {memberId, codeHash, hasLeft: false};
       if (await manager.existsBy(PersonEntity, cameByIt)) {
         return findHousehold(manager, memberId);
