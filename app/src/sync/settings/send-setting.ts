@@ -73,12 +73,17 @@ export function createSettingSender({
   ) {
     const {deleting, id, replacedIds = []} = sent;
     const rules = rulesOf(sent.kind);
-    for (const operationId of [...replacedIds, sent.operationId]) {
+    async function writeAs(operationId: string) {
       const request = {id, operationId, value, change};
       await (deleting
         ? rules.sendDelete?.(api, request).catch(nullIfGone)
         : rules.send(api, request));
     }
+    for (const operationId of replacedIds) {
+      // One that arrived as a delete has no record to be answered with.
+      await writeAs(operationId).catch(nullIfGone);
+    }
+    await writeAs(sent.operationId);
   }
 
   /** Resolves to whether the server took it. */

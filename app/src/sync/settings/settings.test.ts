@@ -2,8 +2,10 @@ import {item, manual, receipt} from '@tsumoreshi/dev/src/contract/test/samples';
 import {failing} from '@tsumoreshi/dev/src/memory-device/memory-device';
 import {
   holdReplies,
+  quiet,
   signedInPhone,
 } from '@tsumoreshi/dev/src/memory-device/test/phone';
+import {budgetKeyText} from '@tsumoreshi/core/book/budgets';
 import {v4 as uuid} from 'uuid';
 import {Unreachable} from '../../middleware/backend-errors';
 import {ONLY} from './setting-kinds';
@@ -83,6 +85,20 @@ test('a category and a rule that are corrected after a lost reply arrive as corr
   await phone.saveSetting('recurring', ruleId, rent(food.id));
   expect(await named('Travel')).toMatchObject([{id}]);
   expect(await api.listRecurring()).toMatchObject([{amountYen: 80_000}]);
+});
+
+test('a budget that is set again while its removal is on the way arrives', async () => {
+  await phone.saveBudget({categoryId: null, amountYen: 1});
+  const [budget] = await api.listBudgets();
+  const release = holdReplies(phone, /clearBudget/);
+  await phone.client.book.settings.remove('budget', budgetKeyText(budget));
+  await quiet();
+  await phone.saveBudget({categoryId: null, amountYen: 2});
+  await release();
+  expect([await api.listBudgets(), phone.unsent()]).toMatchObject([
+    [{amountYen: 2}],
+    [],
+  ]);
 });
 
 test('two phones that each make a category of one name share it', async () => {

@@ -17,6 +17,7 @@ export function FailedChange({operation}: {operation: Operation}) {
   if (isChangedElsewhere(failure) || (isEntry && isDeletedElsewhere(failure))) {
     return <ConflictChoice operation={operation} />;
   }
+  const isGone = isDeletedElsewhere(failure) || failure?.code === 'not_found';
   const discard = {
     label: t('entry.detail.discardChange'),
     title: t('entry.detail.discardTitle'),
@@ -27,7 +28,7 @@ export function FailedChange({operation}: {operation: Operation}) {
       <FailureNotice failure={failure} />
       <SettleButtons
         operations={[operation]}
-        sendLabel={t('entry.detail.resend')}
+        sendLabel={isGone ? undefined : t('entry.detail.resend')}
         // An entry that never arrived is discarded by deleting it.
         discard={isEntry && operation.version === null ? undefined : discard}
       />

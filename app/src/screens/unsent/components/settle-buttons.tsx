@@ -9,7 +9,8 @@ import type {Operation} from '../../../sync/outbox/operation';
 
 interface Props {
   operations: Operation[];
-  sendLabel: string;
+  /** Left out where the server would only refuse it again. */
+  sendLabel?: string;
   /** Left out where there is nothing to go back to. */
   discard?: {label: string; title: string; message: string};
 }
@@ -22,13 +23,15 @@ export function SettleButtons({operations, sendLabel, discard}: Props) {
   return (
     <>
       <View className="flex-row gap-2">
-        <Button
-          small
-          label={sendLabel}
-          busy={settle.isPending}
-          className="flex-1"
-          onPress={() => settle.mutate('requeue')}
-        />
+        {sendLabel && (
+          <Button
+            small
+            label={sendLabel}
+            busy={settle.isPending}
+            className="flex-1"
+            onPress={() => settle.mutate('requeue')}
+          />
+        )}
         {discard && (
           <Button
             small
