@@ -9,7 +9,7 @@ import {createBookCache} from './cache/book-cache';
 import type {CacheStore} from './cache/cache-store';
 import {createFeed} from './cache/feed';
 import {createMonths} from './cache/months';
-import {confirmAccepted} from './entries/confirm';
+import {createConfirmer} from './entries/confirm';
 import {createEntryActions} from './entries/entry-actions';
 import {createEntryPhotos} from './entries/entry-photos';
 import {operationsIn} from './entries/overlay';
@@ -48,13 +48,17 @@ export function openBook(given: BookParts) {
   const {api, bookKey, clock, files, memberId, outbox, queryClient, store} =
     given;
   const cache = createBookCache(queryClient, store, bookKey);
+  const confirmer = createConfirmer({api, cache, outbox});
   const pullFeed = createFeed({
     api,
     bookKey,
     cache,
     queryClient,
-    onRestored: (held, current) =>
-      offerDifferences({...given, cache}, held, current),
+    onPage: page => confirmer.note(page.entries),
+    onRestored(held, current) {
+      confirmer.forget();
+      return offerDifferences({...given, cache}, held, current);
+    },
   });
   const pull = () => pullFeed().then(given.onPulled);
   const months = createMonths(api, cache, pull);
@@ -133,7 +137,7 @@ export function openBook(given: BookParts) {
       await pull();
       if (accepted.length > 0) {
         // Until the next refresh, they show their entries just as well.
-        await confirmAccepted(parts, accepted).catch(() => {});
+        await confirmer.confirm(accepted).catch(() => {});
       }
     },
 

@@ -16,6 +16,7 @@ interface FeedParts {
   bookKey: string;
   cache: BookCache;
   queryClient: QueryClient;
+  onPage: (page: Changes) => void;
   /** Keeps whatever the cache has and a restored server lacks. Resolves to the server's months. */
   onRestored: (
     held: BookRecords,
@@ -91,6 +92,7 @@ export function createFeed(parts: FeedParts) {
     }
     await cache.apply(page, held);
     tellQueries(page, held);
+    parts.onPage(page);
     if (isFirstPull && held.incomplete && !page.more) {
       await fetchListsAgain();
     }

@@ -1,3 +1,4 @@
+import type {Entry} from '@tsumoreshi/core/api/entries';
 import {monthOf} from '@tsumoreshi/core/dates';
 import {isRefusal, nullIfGone} from '../../middleware/backend-errors';
 import type {MemberApi} from '../../services/backend';
@@ -12,22 +13,18 @@ interface ConfirmParts {
   outbox: Outbox;
 }
 
-/**
- * Takes operations that were accepted before the last pull began out of the outbox, now that the cache shows them.
- * One that the server has lost since, by going back to a backup, is offered again.
- */
-export async function confirmAccepted(
-  {api, cache, outbox}: ConfirmParts,
-  accepted: EntryOperation[],
-): Promise<void> {
-  await cache.save();
-  const generation = (await cache.records())?.generation;
-  const outdated = [...(await cache.indexes())].filter(
-    ([, index]) => index.generation !== generation,
-  );
-  const cached = await cache.findEntries(new Set(accepted.map(({id}) => id)));
-  const versions = new Map(cached.map(({id, version}) => [id, version]));
+/** An accepted operation leaves the outbox only once the feed has shown that the server still has its result. */
+export function createConfirmer({api, cache, outbox}: ConfirmParts) {
+  /** By entry id, the versions that the feed has told. The cache has only those of its own months. */
+  const versions = new Map<string, number>();
 
+  function note(entries: Entry[]) {
+    for (const {id, version} of entries.filter(one => outbox.find(one.id))) {
+      versions.set(id, version);
+    }
+  }
+
+  /** One that the server has lost since, by going back to a backup, is offered again. */
   async function isKept(operation: EntryOperation) {
     const {id} = operation;
     const version = operation.version ?? FIRST_VERSION;
@@ -50,15 +47,30 @@ export async function confirmAccepted(
     return false;
   }
 
-  const confirmed: EntryOperation[] = [];
-  for (const operation of accepted) {
-    const awaitsMonth = outdated.some(
-      ([month, {ids}]) =>
-        month === monthOf(operation.value.date) || ids.includes(operation.id),
-    );
-    if (!awaitsMonth && (await isKept(operation))) {
-      confirmed.push(operation);
-    }
-  }
-  await outbox.remove(confirmed);
+  return {
+    note,
+    forget: () => versions.clear(),
+
+    /** For operations that were accepted before the last pull began. */
+    async confirm(accepted: EntryOperation[]): Promise<void> {
+      await cache.save();
+      const generation = (await cache.records())?.generation;
+      const outdated = [...(await cache.indexes())].filter(
+        ([, index]) => index.generation !== generation,
+      );
+      note(await cache.findEntries(new Set(accepted.map(({id}) => id))));
+
+      const confirmed: EntryOperation[] = [];
+      for (const operation of accepted) {
+        const {id, value} = operation;
+        const awaitsMonth = outdated.some(
+          ([month, {ids}]) => month === monthOf(value.date) || ids.includes(id),
+        );
+        if (!awaitsMonth && (await isKept(operation))) {
+          confirmed.push(operation);
+        }
+      }
+      await outbox.remove(confirmed);
+    },
+  };
 }

@@ -12,16 +12,23 @@ export function createBackOff(freeFailures = 0) {
   let waitMs = 0;
   let retryAfterMs = 0;
 
+  function isWaiting() {
+    // A clock that has been set back ends the wait.
+    const elapsed = Date.now() - failedAt;
+    return elapsed >= 0 && elapsed < Math.max(waitMs, retryAfterMs);
+  }
+
   return {
     failures: () => failures,
-
-    isWaiting() {
-      // A clock that has been set back ends the wait.
-      const elapsed = Date.now() - failedAt;
-      return elapsed >= 0 && elapsed < Math.max(waitMs, retryAfterMs);
-    },
+    isWaiting,
 
     fail(error: unknown) {
+      const askedMs = error instanceof Refusal ? error.retryAfterMs : 0;
+      // Calls that were under way together fail as one.
+      if (isWaiting()) {
+        retryAfterMs = Math.max(retryAfterMs, Date.now() - failedAt + askedMs);
+        return;
+      }
       const counted = ++failures - freeFailures;
       const longest = Math.min(
         LONGEST_WAIT_MS,
@@ -29,7 +36,7 @@ export function createBackOff(freeFailures = 0) {
       );
       failedAt = Date.now();
       waitMs = counted > 0 ? (longest * (1 + Math.random())) / 2 : 0;
-      retryAfterMs = error instanceof Refusal ? error.retryAfterMs : 0;
+      retryAfterMs = askedMs;
     },
 
     /** A wait that the server asked for goes on. */

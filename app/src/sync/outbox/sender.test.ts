@@ -57,6 +57,17 @@ test('Retry-After is honoured, also after a reconnect', async () => {
   expect(await onServer()).toHaveLength(RECEIPTS);
 });
 
+test('Retry-After outlasts the failure of a call that was under way beside it', async () => {
+  const errors = [refusal(429, 600_000)];
+  serveWith((name, proceed) =>
+    name === 'uploadPhoto'
+      ? Promise.reject(errors.pop() ?? new Unreachable())
+      : proceed(),
+  );
+  await launchFor(5);
+  expect(uploads).toBe(2);
+});
+
 test.each([
   [
     'entries are answered with 500',

@@ -7,15 +7,21 @@ import type {Outbox} from './outbox';
 /** So many in a row may be faults of their own. After that it is the server's or the phone's, and the whole lane waits. */
 const FREE_FAILURES = 2;
 
-/** Photos have a lane of their own with two workers, so that a slow one holds up nothing else. */
-const WORKERS = ['plain', 'photo', 'photo'] as const;
+/**
+ * How many operations each lane sends at once. Settings and new entries keep their order. Photos go apart, so that a
+ * slow one holds up nothing else. Changes to entries that exist may arrive in any order.
+ */
+const LANE_WIDTHS = {ordered: 1, photo: 2, edit: 4};
 
-type Lane = (typeof WORKERS)[number];
-
-const laneOf = (operation: Operation): Lane =>
-  operation.kind === 'entry' && operation.photoName && !operation.deleting
-    ? 'photo'
-    : 'plain';
+function laneOf(operation: Operation): keyof typeof LANE_WIDTHS {
+  if (operation.kind !== 'entry') {
+    return 'ordered';
+  }
+  if (operation.photoName && !operation.deleting) {
+    return 'photo';
+  }
+  return operation.version === null ? 'ordered' : 'edit';
+}
 
 interface SenderParts {
   outbox: Outbox;
@@ -30,8 +36,9 @@ export function createSender({outbox, deliver, isHeld, onSent}: SenderParts) {
   const underWay = new Map<string, Promise<boolean>>();
   const backOffs = new Map<string, BackOff>();
   const lanes = {
-    plain: createBackOff(FREE_FAILURES),
+    ordered: createBackOff(FREE_FAILURES),
     photo: createBackOff(FREE_FAILURES),
+    edit: createBackOff(FREE_FAILURES),
   };
 
   function due(key: string) {
@@ -86,15 +93,17 @@ export function createSender({outbox, deliver, isHeld, onSent}: SenderParts) {
   }
 
   let sent = 0;
-  const workers = WORKERS.map(lane =>
-    coalesce(async () => {
-      const own = outbox.list().filter(one => laneOf(one) === lane);
-      for (const key of own.sort(sendingOrder).map(keyOf)) {
-        if (!underWay.has(key) && (await start(key))) {
-          sent += 1;
-        }
+  async function sendLane(lane: string) {
+    const own = outbox.list().filter(one => laneOf(one) === lane);
+    for (const key of own.sort(sendingOrder).map(keyOf)) {
+      if (!underWay.has(key) && (await start(key))) {
+        sent += 1;
       }
-    }),
+    }
+  }
+
+  const workers = Object.entries(LANE_WIDTHS).flatMap(([lane, length]) =>
+    Array.from({length}, () => coalesce(() => sendLane(lane))),
   );
 
   /** Sends whatever is not waiting, and then whatever that has freed. */
