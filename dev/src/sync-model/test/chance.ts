@@ -8,11 +8,9 @@ export function createChance(seed) {
     below,
     oneOf,
     oneIn: count => below(count) === 0,
-    weighted: weights =>
-      oneOf(
-        Object.entries(weights).flatMap(([name, weight]) =>
-          Array(weight).fill(name),
-        ),
-      ),
+    weighted(weights) {
+      let left = below(Object.values(weights).reduce((sum, one) => sum + one));
+      return Object.keys(weights).find(name => (left -= weights[name]) < 0);
+    },
   };
 }
