@@ -1,11 +1,11 @@
 import {startMemoryServer} from '../contract/test/memory-server';
-import {startRealServer} from '../contract/test/real-server';
 import {playHousehold} from './test/household/play';
+import {startRealServerWithoutSignInPage} from './test/real-server';
 import {playOwnBooks, runModel} from './test/run';
 
 const SERVERS = {
   'the in-memory backend': {start: startMemoryServer, seedsPerTest: 25},
-  'the real server': {start: startRealServer, seedsPerTest: 5},
+  'the real server': {start: startRealServerWithoutSignInPage, seedsPerTest: 5},
 };
 
 const MODELS = {
@@ -29,7 +29,7 @@ const MODELS = {
 };
 
 describe.each([
-  [500, 'own books', 'the in-memory backend', 100],
+  [1_000, 'own books', 'the in-memory backend', 100],
   [100, 'own books', 'the real server', 50],
   [100, 'a household', 'the in-memory backend', 200],
   [10, 'a household', 'the real server', 200],
