@@ -31,14 +31,22 @@ export const isFinalRefusal = (error: unknown): error is Refusal =>
   error.body.code !== 'book_not_found' &&
   !WORTH_REPEATING.includes(error.status);
 
-/** For `catch` after reading or deleting a record that may be gone already. */
-export function nullIfGone(error: unknown): null {
-  if (isRefusal(error, 'not_found') || isRefusal(error, 'entry_deleted')) {
-    return null;
-  }
-  throw error;
-}
+/** For `catch`, where those refusals are an answer and no fault. */
+export const nullIf =
+  (...codes: ErrorCode[]) =>
+  (error: unknown): null => {
+    if (codes.some(code => isRefusal(error, code))) {
+      return null;
+    }
+    throw error;
+  };
+
+/** After reading or deleting a record that may be gone already. */
+export const nullIfGone = nullIf('not_found', 'entry_deleted');
 
 /** Likewise, where an entry in the member's other book counts as gone. */
-export const nullIfGoneOrMoved = (error: unknown): null =>
-  isRefusal(error, 'entry_moved') ? null : nullIfGone(error);
+export const nullIfGoneOrMoved = nullIf(
+  'not_found',
+  'entry_deleted',
+  'entry_moved',
+);

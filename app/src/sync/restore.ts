@@ -104,6 +104,60 @@ function entryAfterRestore(
     : offered(unsent ?? held, theirs);
 }
 
+const entriesById = (months: Map<MonthKey, Month>) =>
+  new Map(
+    [...months.values()]
+      .flatMap(({entries}) => entries)
+      .map(one => [one.id, one]),
+  );
+
+async function offerEntries(
+  {api, bookKey, outbox}: RestoreParts,
+  held: Entry[],
+  onServer: Map<string, Entry>,
+) {
+  for (const entry of held) {
+    const mine = settledAt(bookKey, entry);
+    const theirs =
+      onServer.get(entry.id) ??
+      (await api.readEntry(entry.id).catch(nullIfGoneOrMoved));
+    if (!theirs || !dequal(mine.value, contentOf(theirs))) {
+      const isEditedSince =
+        theirs !== null && theirs.updatedAt > entry.updatedAt;
+      await outbox.update<EntryOperation>(entry.id, unsent =>
+        entryAfterRestore(mine, unsent, theirs, isEditedSince),
+      );
+    }
+  }
+}
+
+/** An entry that is older than the cache and not in it had been deleted, and has come back with the backup. */
+async function offerDeletes(
+  {bookKey, outbox}: RestoreParts,
+  cached: BookRecords,
+  heldMonths: Map<MonthKey, Month>,
+  months: Map<MonthKey, Month>,
+) {
+  const held = entriesById(heldMonths);
+  const knownUntil = latestEditOf([...held.values()], cached.latestEditAt);
+  for (const [month, {generation, incomplete}] of heldMonths) {
+    const isWhole = generation === cached.generation && !incomplete;
+    for (const entry of (isWhole && months.get(month)?.entries) || []) {
+      if (!held.has(entry.id) && entry.updatedAt <= knownUntil) {
+        await outbox.update<EntryOperation>(
+          entry.id,
+          unsent =>
+            unsent ?? {
+              ...settledAt(bookKey, entry),
+              deleting: true,
+              state: 'offered',
+            },
+        );
+      }
+    }
+  }
+}
+
 /**
  * For a server that has gone back to a backup. Puts whatever differs from the cache into the outbox, where it waits
  * for the member. Resolves to the cached months as the server now has them.
@@ -124,52 +178,18 @@ export async function offerDifferences(
   for (const month of heldMonths.keys()) {
     months.set(month, (await fetchMonth(api, month)).value);
   }
-  const byId = (all: Map<MonthKey, Month>) =>
-    new Map(
-      [...all.values()]
-        .flatMap(({entries}) => entries)
-        .map(one => [one.id, one]),
-    );
-  const held = byId(heldMonths);
-  const onServer = byId(months);
+  const held = entriesById(heldMonths);
   for (const entry of (await parts.lostEntries?.(cached, current)) ?? []) {
     held.set(entry.id, entry);
   }
-
-  for (const [id, entry] of held) {
-    const mine = settledAt(bookKey, withIds(entry, ids));
-    const theirs =
-      onServer.get(id) ?? (await api.readEntry(id).catch(nullIfGoneOrMoved));
-    if (!theirs || !dequal(mine.value, contentOf(theirs))) {
-      const isEditedSince =
-        theirs !== null && theirs.updatedAt > entry.updatedAt;
-      await outbox.update<EntryOperation>(id, unsent =>
-        entryAfterRestore(mine, unsent, theirs, isEditedSince),
-      );
-    }
-  }
-
+  await offerEntries(
+    parts,
+    [...held.values()].map(entry => withIds(entry, ids)),
+    entriesById(months),
+  );
   // With two books, an entry that has come back may only have been moved.
-  if (cached.household || current.household) {
-    return months;
-  }
-  // An entry that is older than the cache and not in it had been deleted, and has come back with the backup.
-  const knownUntil = latestEditOf([...held.values()], cached.latestEditAt);
-  for (const [month, {generation, incomplete}] of heldMonths) {
-    const isWhole = generation === cached.generation && !incomplete;
-    for (const entry of (isWhole && months.get(month)?.entries) || []) {
-      if (!held.has(entry.id) && entry.updatedAt <= knownUntil) {
-        await outbox.update<EntryOperation>(
-          entry.id,
-          unsent =>
-            unsent ?? {
-              ...settledAt(bookKey, entry),
-              deleting: true,
-              state: 'offered',
-            },
-        );
-      }
-    }
+  if (!cached.household && !current.household) {
+    await offerDeletes(parts, cached, heldMonths, months);
   }
   return months;
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {linesSchema} from '../api/lines';
 import {newBookCategories} from '../book/categories';
 import {
-  fileUnder,
+  withCategory,
   linesYen,
   newLine,
   putLine,
@@ -84,12 +84,12 @@ describe('removing', () => {
   });
 });
 
-test('fileUnder moves every line, or only those picked', () => {
+test('withCategory moves every line, or only those picked', () => {
   const id = randomUUID();
   const moved = after => after.filter(line => line.categoryId === id).length;
-  expect(moved(fileUnder(lines, id))).toBe(lines.length);
+  expect(moved(withCategory(lines, id))).toBe(lines.length);
   expect(
-    moved(fileUnder(lines, id, line => line.categoryId === milk.categoryId)),
+    moved(withCategory(lines, id, line => line.categoryId === milk.categoryId)),
   ).toBe(3);
 });
 

@@ -93,7 +93,7 @@ export function restoreLine(
 }
 
 /** Puts the lines that `applies` picks, or all of them, in one category. */
-export const fileUnder = (
+export const withCategory = (
   lines: readonly DraftLine[],
   categoryId: string,
   applies: (line: Line) => boolean = () => true,

@@ -1,5 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {addManual} from '@tsumoreshi/dev/src/contract/test/samples';
+import {
+  addManual,
+  newCategory,
+} from '@tsumoreshi/dev/src/contract/test/samples';
 import {createMemoryServices} from '@tsumoreshi/dev/src/memory-device/memory-services';
 import {Image, RefreshControl} from 'react-native';
 import {press, renderApp, sees} from '../../test/render-app';
@@ -27,6 +30,22 @@ it('offers to send back what a restored server lacks', async () => {
   await press('Send them back');
   await sees('Everything has been sent.');
   expect((await api.readEntry(id)).storeName).toBe('Bakery');
+});
+
+it('offers only to discard a change to a category that has been deleted', async () => {
+  const restore = services.backend.backUp();
+  const category = await api.addCategory(newCategory());
+  await addManual(api, {storeName: 'Bakery'});
+  pullDown();
+  await sees('Bakery');
+  restore();
+  await api.addCategory(category);
+  await api.deleteCategory(category.id);
+  pullDown();
+  await press('Review');
+  await press('Send them back');
+  await sees('This has been deleted.');
+  expect(screen.queryByText('Send again')).toBeNull();
 });
 
 it('says when the server does not answer, and when an update is needed', async () => {

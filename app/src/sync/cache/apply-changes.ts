@@ -16,9 +16,7 @@ interface Cached {
 
 /** All of a book but its entries and corrections, and its place in the feed. */
 export interface BookRecords
-  extends
-    Cached,
-    Pick<FeedPage, ListName | 'profile' | 'pointsMark' | 'revision'> {
+  extends Cached, Pick<FeedPage, ListName | 'profile' | 'pointsMark'> {
   book: Book;
   household?: FeedPage['household'];
   /** Null until a snapshot has been taken. */
@@ -60,14 +58,13 @@ export function recordsAfter(page: FeedPage, held?: BookRecords): BookRecords {
   if (!book) {
     throw new Error('A snapshot has no book');
   }
-  const {cursor, household, pointsMark, profile, revision} = page;
+  const {cursor, household, pointsMark, profile} = page;
   return {
     book,
     cursor,
     household,
     pointsMark,
     profile,
-    revision,
     generation: held?.generation ?? uuid(),
     incomplete:
       held?.incomplete || page.unreadable.some(({kind}) => kind !== 'entry'),

@@ -46,7 +46,6 @@ export async function readFormat1(store: CacheStore) {
     generation: null,
     incomplete: false,
     cursor: null,
-    revision: 0,
     latestEditAt: '',
     pointsMark: '',
     profile,

@@ -1,6 +1,6 @@
 import type {QueryClient} from '@tanstack/query-core';
 import type {MonthKey} from '@tsumoreshi/core/dates';
-import {isRefusal} from '../../middleware/backend-errors';
+import {nullIf} from '../../middleware/backend-errors';
 import type {MemberApi} from '../../services/backend';
 import {coalesce} from '../../utils/mutex';
 import {
@@ -16,7 +16,7 @@ interface FeedParts {
   bookKey: string;
   cache: BookCache;
   queryClient: QueryClient;
-  onPage: (page: Changes) => void;
+  onPage: (page: FeedPage) => void;
   /** Keeps whatever the cache has and a restored server lacks. Resolves to the server's months. */
   onRestored: (
     held: BookRecords,
@@ -85,7 +85,7 @@ export function createFeed(parts: FeedParts) {
     const held = await cache.records();
     const page =
       held?.cursor &&
-      (await api.readChanges(held.cursor).catch(nullIfRestored));
+      (await api.readChanges(held.cursor).catch(nullIf('book_restored')));
     if (!page) {
       await restart(held);
       return false;
@@ -108,11 +108,4 @@ export function createFeed(parts: FeedParts) {
       await cache.save().catch(() => {});
     }
   });
-}
-
-export function nullIfRestored(error: unknown): null {
-  if (isRefusal(error, 'book_restored')) {
-    return null;
-  }
-  throw error;
 }

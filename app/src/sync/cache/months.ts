@@ -4,11 +4,10 @@ import {
   lastDayOf,
   type MonthKey,
 } from '@tsumoreshi/core/dates';
-import {Unreachable} from '../../middleware/backend-errors';
+import {nullIf, Unreachable} from '../../middleware/backend-errors';
 import type {MemberApi} from '../../services/backend';
 import {latestCopies, monthAfter, type Month} from './apply-changes';
 import type {BookCache} from './book-cache';
-import {nullIfRestored} from './feed';
 
 const MONTHS_PREFETCHED = 13;
 /** A book that changes faster than the phone can follow, as during an import, is tried again later. */
@@ -53,7 +52,7 @@ export function createMonths(
     month: MonthKey,
     {value, cursor}: Download,
   ): Promise<Download> {
-    const page = await api.readChanges(cursor).catch(nullIfRestored);
+    const page = await api.readChanges(cursor).catch(nullIf('book_restored'));
     if (!page) {
       return fetchMonth(api, month);
     }

@@ -3,15 +3,10 @@ import type {
   Joining,
   NewHousehold,
 } from '@tsumoreshi/core/api/households';
-import type {ErrorCode} from '@tsumoreshi/core/api/errors';
 import {v4 as uuid} from 'uuid';
-import {isRefusal} from '../../middleware/backend-errors';
+import {nullIf} from '../../middleware/backend-errors';
 import type {MemberApi} from '../../services/backend';
 import type {Books} from '../books';
-
-/** For a refusal that means that an earlier try got through. */
-const ignoring = (code: ErrorCode) => (error: unknown) =>
-  isRefusal(error, code) ? undefined : Promise.reject(error);
 
 /** What a member can do about a household. Each needs a connection, is safe to repeat, and resolves once the phone shows it. */
 export function createHouseholdActions(books: Books, memberId: string) {
@@ -29,7 +24,7 @@ export function createHouseholdActions(books: Books, memberId: string) {
   async function change(call: (api: MemberApi) => Promise<unknown>) {
     const {householdBook} = books.get();
     if (householdBook) {
-      await call(householdBook.api).catch(ignoring('book_not_found'));
+      await call(householdBook.api).catch(nullIf('book_not_found'));
       await books.refresh();
     }
   }
@@ -49,7 +44,7 @@ export function createHouseholdActions(books: Books, memberId: string) {
         household && book === books.own ? household.id : memberId;
       await book.api
         .moveEntry(id, {operationId: uuid(), toBookId, categoryIds})
-        .catch(ignoring('entry_moved'));
+        .catch(nullIf('entry_moved'));
       await books.refresh();
     },
   };

@@ -157,6 +157,9 @@ export function createOutbox(
     updateMany: <One extends Operation>(steps: [string, Step<One>][]) =>
       whileOpen(async () => {
         const stored = await nextStates(steps);
+        if (stored.length === 0) {
+          return;
+        }
         await storage.setMany(
           Object.fromEntries(
             stored.map(one => [prefix + keyOf(one), JSON.stringify(one)]),

@@ -3,7 +3,11 @@ import type {Payment} from '@tsumoreshi/core/api/fields';
 import type {Line} from '@tsumoreshi/core/api/lines';
 import {paidBy} from '@tsumoreshi/core/book/payers';
 import {typedYen} from '@tsumoreshi/core/editing/amount-keys';
-import {fileUnder, linesYen, reopenLines} from '@tsumoreshi/core/editing/lines';
+import {
+  withCategory,
+  linesYen,
+  reopenLines,
+} from '@tsumoreshi/core/editing/lines';
 import {
   kindOfType,
   manualContent,
@@ -71,7 +75,7 @@ export function useManualForm(
   const category = categoryOf(categoryId, kind);
   const lines = useMemo(
     () =>
-      fileUnder(
+      withCategory(
         typedLines,
         category.id,
         line => categoryOf(line.categoryId, kind).kind !== kind,
@@ -130,7 +134,7 @@ export function useManualForm(
     chooseCategory(id: string) {
       setValue('categoryId', id, AS_TYPED);
       setLines(now =>
-        fileUnder(now, id, line => line.categoryId === category.id),
+        withCategory(now, id, line => line.categoryId === category.id),
       );
     },
 

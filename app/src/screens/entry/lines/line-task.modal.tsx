@@ -1,7 +1,7 @@
 import type {Kind} from '@tsumoreshi/core/api/fields';
 import {doubtedLines} from '@tsumoreshi/core/editing/doubts';
 import {
-  fileUnder,
+  withCategory,
   putLine,
   removeLine,
   withScan,
@@ -57,7 +57,7 @@ export function LineTaskModal({
         <CategoryChips
           kind={kind}
           value={null}
-          onChange={id => finish(all => fileUnder(all, id))}
+          onChange={id => finish(all => withCategory(all, id))}
         />
       </Sheet>
     );
@@ -71,7 +71,9 @@ export function LineTaskModal({
           kind={kind}
           value={line.categoryId}
           onChange={categoryId =>
-            finish(all => fileUnder(all, categoryId, ({id}) => id === line.id))
+            finish(all =>
+              withCategory(all, categoryId, ({id}) => id === line.id),
+            )
           }
         />
       </Sheet>
