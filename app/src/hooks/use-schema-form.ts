@@ -7,6 +7,9 @@ import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {LIMIT_FIGURES} from '../locales/limit-figures';
 
+/** For `setValue`, so that the value counts as the member's own change. */
+export const AS_TYPED = {shouldDirty: true};
+
 /** What a schema found wrong, in the member's language. */
 export function issueText(
   issue: z.core.$ZodRawIssue | z.core.$ZodIssue,

@@ -19,7 +19,7 @@ import {SwitchRow} from '../../components/switch-row';
 import {FormField, YenField} from '../../components/text-field';
 import {useDateText} from '../../hooks/use-date-text';
 import {useEntryEdits} from '../../hooks/use-entry-edits';
-import {useSchemaForm} from '../../hooks/use-schema-form';
+import {AS_TYPED, useSchemaForm} from '../../hooks/use-schema-form';
 import {useAppNavigation} from '../../navigations/stack';
 import {KIND_ICONS} from './components/cost-card';
 import type {Cost} from './use-medical-year';
@@ -31,7 +31,7 @@ const schema = medicalDetailsSchema.extend({
     .pipe(typedNumber(medicalDetailsSchema.shape.reimbursedYen)),
 });
 
-const AS_TYPED = {shouldDirty: true, shouldValidate: true};
+const CHECKED_AT_ONCE = {...AS_TYPED, shouldValidate: true};
 
 interface Props {
   cost: Cost;
@@ -89,7 +89,7 @@ export function CostModal({cost, people, onClose}: Props) {
           icon="calculator-outline"
           title={t('medical.qualifies')}
           on={qualifies}
-          onChange={on => form.setValue('qualifies', on, AS_TYPED)}
+          onChange={on => form.setValue('qualifies', on, CHECKED_AT_ONCE)}
         />
       </RowGroup>
       {qualifies || errors.person || errors.reimbursedYen ? (
@@ -109,7 +109,9 @@ export function CostModal({cost, people, onClose}: Props) {
                     label={name}
                     icon="person-outline"
                     selected={name === person}
-                    onPress={() => form.setValue('person', name, AS_TYPED)}
+                    onPress={() =>
+                      form.setValue('person', name, CHECKED_AT_ONCE)
+                    }
                   />
                 ))}
               </ChipGroup>
@@ -123,7 +125,7 @@ export function CostModal({cost, people, onClose}: Props) {
                   label={t(`medical.kinds.${one}`)}
                   icon={KIND_ICONS[one]}
                   selected={one === kind}
-                  onPress={() => form.setValue('kind', one, AS_TYPED)}
+                  onPress={() => form.setValue('kind', one, CHECKED_AT_ONCE)}
                 />
               ))}
             </ChipGroup>

@@ -17,7 +17,7 @@ import {groupDigits} from '@tsumoreshi/core/money';
 import {useRef} from 'react';
 import {useBook} from '../../context/book.context';
 import {usePeople} from '../../hooks/use-household';
-import {useSchemaForm} from '../../hooks/use-schema-form';
+import {AS_TYPED, useSchemaForm} from '../../hooks/use-schema-form';
 import {useToday} from '../../hooks/use-today';
 import {firstMonthAhead} from './schedule';
 
@@ -29,7 +29,6 @@ const schema = recurringFields
   .pipe(recurringChangeSchema);
 
 const USUAL_CATEGORY = {expense: 'housing', income: 'salary'};
-const EDIT = {shouldDirty: true};
 
 export function useRecurringForm(rule?: Recurring) {
   const today = useToday();
@@ -63,7 +62,11 @@ export function useRecurringForm(rule?: Recurring) {
   const startChosen = useRef(rule !== undefined);
   function followDay() {
     if (!startChosen.current) {
-      setValue('startMonth', firstMonthAhead(form.getValues(), today), EDIT);
+      setValue(
+        'startMonth',
+        firstMonthAhead(form.getValues(), today),
+        AS_TYPED,
+      );
     }
   }
 
@@ -71,27 +74,27 @@ export function useRecurringForm(rule?: Recurring) {
     form,
     setKind(kind: Kind) {
       if (kind !== form.getValues('kind')) {
-        setValue('kind', kind, EDIT);
-        setValue('categoryId', usualCategoryId(kind), EDIT);
+        setValue('kind', kind, AS_TYPED);
+        setValue('categoryId', usualCategoryId(kind), AS_TYPED);
       }
     },
-    setCategory: (id: string) => setValue('categoryId', id, EDIT),
+    setCategory: (id: string) => setValue('categoryId', id, AS_TYPED),
     setDay(day: number) {
-      setValue('dayOfMonth', day, EDIT);
+      setValue('dayOfMonth', day, AS_TYPED);
       followDay();
     },
     setOnHoliday(move: Recurring['onHoliday']) {
-      setValue('onHoliday', move, EDIT);
+      setValue('onHoliday', move, AS_TYPED);
       followDay();
     },
-    setPayment: (way: Payment | null) => setValue('payment', way, EDIT),
-    setPayer: (id: string) => setValue('payerId', id, EDIT),
+    setPayment: (way: Payment | null) => setValue('payment', way, AS_TYPED),
+    setPayer: (id: string) => setValue('payerId', id, AS_TYPED),
     setStart(month: MonthKey) {
       startChosen.current = true;
-      setValue('startMonth', month, EDIT);
+      setValue('startMonth', month, AS_TYPED);
       void form.trigger('endMonth');
     },
     setEnd: (month: MonthKey | null) =>
-      setValue('endMonth', month, {...EDIT, shouldValidate: true}),
+      setValue('endMonth', month, {...AS_TYPED, shouldValidate: true}),
   };
 }

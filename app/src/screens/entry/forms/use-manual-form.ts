@@ -20,14 +20,12 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useBook} from '../../../context/book.context';
 import {useLanguage} from '../../../context/language.context';
-import {useSchemaForm} from '../../../hooks/use-schema-form';
+import {AS_TYPED, useSchemaForm} from '../../../hooks/use-schema-form';
 import {useTwins} from '../../../hooks/use-twins';
 import {withIds} from '../../../sync/outbox/replace-ids';
 import type {LineEditorRef} from '../lines/line-editor';
 import {contentErrors} from './content-errors';
 import {useSuggestions} from './use-suggestions';
-
-const AS_TYPED = {shouldDirty: true};
 
 export interface ManualStart {
   entryId: string;

@@ -18,7 +18,7 @@ import {Field} from '../../../components/field';
 import {Notice} from '../../../components/notice';
 import {Sheet} from '../../../components/sheet';
 import {FormField} from '../../../components/text-field';
-import {useSchemaForm} from '../../../hooks/use-schema-form';
+import {AS_TYPED, useSchemaForm} from '../../../hooks/use-schema-form';
 import {BarcodeScannerModal} from '../lens/barcode-scanner.modal';
 import {PaperCrop} from '../photo/paper-crop';
 import {Chips, LineChoices} from './line-choices';
@@ -35,8 +35,6 @@ interface Props {
   onRemove: () => void;
   onClose: () => void;
 }
-
-const AS_TYPED = {shouldDirty: true};
 
 /** It stays open from one line to the next, and so does the keyboard. */
 export function LineModal({
