@@ -9,6 +9,7 @@ import {
   openFromSettings,
   openTab,
   row,
+  untilAllSent,
 } from './support/controls';
 import {expect, test} from './support/fixtures';
 import {expectSound, inEachLook} from './support/looks';
@@ -25,7 +26,7 @@ test('acceptance 10: entries of a deleted category show under Uncategorised', as
   await choice(page, 'Paw').click();
   await button(page, 'Save').click();
   await expect(button(page, 'Pets')).toBeVisible();
-  await expect(button(page, /Everything has been sent/)).toBeVisible();
+  await untilAllSent(page);
   const pets = (await member.api.listCategories()).find(
     ({name}) => name === 'Pets',
   );

@@ -11,13 +11,12 @@ import {
   openTab,
   row,
   shown,
+  untilAllSent,
 } from './support/controls';
 import {leaveDraft, resumeDraft} from './support/draft';
 import {expect, test} from './support/fixtures';
 import {expectSound} from './support/looks';
 import {Phone} from './support/phone';
-
-const ALL_SENT = /Everything has been sent/;
 
 test('two phones agree without a restart, merge their edits, and ask about a delete', async ({
   browser,
@@ -103,7 +102,7 @@ test('settings offline are kept through a restart, and sent before the entries t
     }
   });
   await phone.setNetwork('online');
-  await expect(button(page, ALL_SENT)).toBeVisible();
+  await untilAllSent(page);
   const {budgets, categories, profile} = await member.api.readChanges();
   const categoryId = categories.find(({name}) => name === 'Pets').id;
   expect(budgets).toMatchObject([{categoryId, amountYen: 8_000}]);

@@ -10,6 +10,7 @@ import {
   chooseFile,
   field,
   openFromSettings,
+  untilAllSent,
 } from './support/controls';
 import {expect, test} from './support/fixtures';
 import {createMember, type Member} from './support/member';
@@ -144,6 +145,7 @@ test('recurring', async ({page, phone, member}) => {
     ).toBeVisible();
     await button(page, 'Save').click();
     await expect(page.getByText('Next: Wed 31 Mar')).toBeVisible();
+    await untilAllSent(page);
     expect(await made()).toEqual([
       ['2027-02-28', 80_000],
       ['2027-01-31', 80_000],
@@ -158,6 +160,7 @@ test('recurring', async ({page, phone, member}) => {
     await expect(page.getByText(/^Saving adds/)).toBeHidden();
     await button(page, 'Save').click();
     await expect(button(page, rule)).toContainText('¥82,000');
+    await untilAllSent(page);
 
     await phone.setToday('2027-03-31');
     await page.reload();
@@ -174,6 +177,7 @@ test('recurring', async ({page, phone, member}) => {
     await button(page, 'Delete recurring entry').click();
     await button(page, 'Delete').click();
     await expect(page.getByText('Never type the rent again')).toBeVisible();
+    await untilAllSent(page);
     await phone.setToday('2027-05-01');
     expect(await made()).toHaveLength(2);
   });

@@ -31,6 +31,10 @@ export const shown = (page: Page, text: string | RegExp) =>
     .filter({visible: true})
     .and(page.locator(':not([aria-hidden=true] *)'));
 
+/** A screen shows a change before the server has it. */
+export const untilAllSent = (page: Page) =>
+  button(page, /Everything has been sent/).waitFor();
+
 export async function openFromSettings(page: Page, title: string) {
   await page.getByRole('tab').last().click();
   await row(page, title).click();
