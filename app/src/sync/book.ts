@@ -9,13 +9,18 @@ import {createBookCache} from './cache/book-cache';
 import type {CacheStore} from './cache/cache-store';
 import {createFeed} from './cache/feed';
 import {createMonths} from './cache/months';
+import type {Drafts} from './drafts/drafts';
 import {createConfirmer} from './entries/confirm';
 import {createEntryActions} from './entries/entry-actions';
 import {createEntryPhotos} from './entries/entry-photos';
 import {operationsIn} from './entries/overlay';
 import {createEntrySender} from './entries/send-entry';
 import type {UndoHolds} from './entries/undo-holds';
-import type {EntryOperation, Operation} from './outbox/operation';
+import type {
+  EntryOperation,
+  Operation,
+  SettingOperation,
+} from './outbox/operation';
 import type {Outbox} from './outbox/outbox';
 import {offerDifferences} from './restore';
 import {createSettingSender} from './settings/send-setting';
@@ -31,11 +36,14 @@ export interface BookParts extends Pick<Services, 'clock' | 'files'> {
   queryClient: QueryClient;
   store: CacheStore;
   outbox: Outbox;
+  drafts: Drafts;
   holds: UndoHolds;
   send: (key: string) => Promise<void>;
   onPoints: (entryId: string, points: PointOutcome) => void;
   /** The server says that the operation's entry is in the member's other book. */
   onMoved: (operation: EntryOperation) => Promise<void>;
+  /** Resolves to whether the setting's record has moved to the household's book, and the operation after it. */
+  followSetting?: (operation: SettingOperation) => Promise<boolean>;
   /** After a restore, further entries that belong in this book. */
   lostEntries?: (held: BookRecords, current: BookRecords) => Promise<Entry[]>;
   onPulled?: () => Promise<void>;
@@ -87,8 +95,7 @@ export function openBook(given: BookParts) {
     removeReplaced: entries.removeReplaced,
   });
   const sendSetting = createSettingSender({
-    api,
-    outbox,
+    ...given,
     pull: () => pull().then(records),
     saveCache: cache.save,
   });

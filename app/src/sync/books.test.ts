@@ -1,3 +1,4 @@
+import {budgetKeyText} from '@tsumoreshi/core/book/budgets';
 import {newMember} from '@tsumoreshi/dev/src/contract/test/members';
 import {
   addManual,
@@ -8,6 +9,7 @@ import {
 import {started} from '@tsumoreshi/dev/src/contract/test/sharing';
 import {
   holdReplies,
+  quiet,
   signedInPhone,
 } from '@tsumoreshi/dev/src/memory-device/test/phone';
 import {v4 as uuid} from 'uuid';
@@ -41,6 +43,53 @@ test('when another phone shares the book, a queued edit follows its entry and a 
     {id: entry.id, categoryId: await foodIn(shared)},
   ]);
   expect([phone.client.book.kind, phone.unsent()]).toEqual(['own', []]);
+});
+
+describe('when another phone shares a rule and a budget', () => {
+  const ruleId = uuid();
+  let budgetKey;
+
+  beforeEach(async () => {
+    const fields = {categoryId: await foodIn(api), amountYen: 1};
+    await phone.saveSetting('recurring', ruleId, {
+      ...fields,
+      kind: 'expense',
+      storeName: null,
+      memo: '',
+      dayOfMonth: 1,
+      startMonth: '2028-01',
+      endMonth: null,
+    });
+    await phone.saveBudget(fields);
+    budgetKey = budgetKeyText((await api.listBudgets())[0]);
+    phone.network.setOnline(false);
+  });
+
+  async function shareAndReconnect() {
+    await api.startHousehold({
+      operationId: uuid(),
+      name: 'あや',
+      withContents: true,
+    });
+    await phone.reconnect();
+    expect([await api.listBudgets(), phone.unsent()]).toEqual([[], []]);
+    const shared = phone.client.books.get().householdBook.api;
+    return [...(await shared.listRecurring()), ...(await shared.listBudgets())];
+  }
+
+  test('queued deletes follow them', async () => {
+    await phone.client.book.settings.remove('recurring', ruleId);
+    await phone.client.book.settings.remove('budget', budgetKey);
+    await quiet();
+    expect(await shareAndReconnect()).toEqual([]);
+  });
+
+  test('queued edits follow them', async () => {
+    const change = {amountYen: 2};
+    await phone.saveSetting('recurring', ruleId, change);
+    await phone.saveSetting('budget', budgetKey, change);
+    expect(await shareAndReconnect()).toMatchObject([change, change]);
+  });
 });
 
 describe('in a household', () => {

@@ -12,7 +12,12 @@ import {
   type Ending,
 } from './household/clear-ended-books';
 import {rescueEntries} from './household/lost-household';
-import {keyOf, type EntryOperation, type Operation} from './outbox/operation';
+import {
+  keyOf,
+  type EntryOperation,
+  type Operation,
+  type SettingOperation,
+} from './outbox/operation';
 import {withIds} from './outbox/replace-ids';
 import {OWN_BOOK} from './storage-keys';
 
@@ -55,6 +60,7 @@ export function openBooks(parts: BooksParts) {
     bookKey: OWN_BOOK,
     api: apiFor(),
     onMoved: followEntry,
+    followSetting,
     lostEntries: (held, current) =>
       loaded.then(() =>
         rescueEntries(outbox, state.get().householdBook, held, current),
@@ -166,6 +172,41 @@ export function openBooks(parts: BooksParts) {
     await outbox.update<EntryOperation>(id, now =>
       now?.book === book ? {...withIds(now, ids), book: to.key} : undefined,
     );
+  }
+
+  /** Rules and budgets keep their ids when they move into a household. The other settings are only copied. */
+  async function followSetting(sent: SettingOperation): Promise<boolean> {
+    const recordId = sent.kind === 'recurring' ? sent.id : sent.budgetId;
+    if (!recordId || !state.get().household) {
+      return false;
+    }
+    await refresh();
+    const to = state.get().householdBook;
+    const records = await to?.cache.records();
+    const record =
+      records &&
+      [...records.recurring, ...records.budgets].find(
+        ({id}) => id === recordId,
+      );
+    if (!to || !record) {
+      return false;
+    }
+    const ids = counterpartIds(await own.categories(), records.categories);
+    if (sent.kind === 'budget' && sent.value.categoryId && record.categoryId) {
+      ids.set(sent.value.categoryId, record.categoryId);
+    }
+    const moved = {...withIds(sent, ids), book: to.key};
+    if (moved.kind === 'recurring') {
+      // The move made the member its payer, which is no edit by another phone.
+      const payerId = parts.memberId;
+      moved.base &&= {...moved.base, payerId};
+      moved.value = {...moved.value, payerId};
+    }
+    if (outbox.find(keyOf(sent)) === sent) {
+      await outbox.update(keyOf(moved), later => later ?? moved);
+      await outbox.remove([sent]);
+    }
+    return true;
   }
 
   return {

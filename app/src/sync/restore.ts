@@ -170,7 +170,7 @@ export async function offerDifferences(
   const {api, bookKey, cache, outbox} = parts;
   const ids = newStarterIds(cached.categories, current.categories);
   await outbox.load();
-  await replaceCategoryIds(outbox, bookKey, ids);
+  await replaceCategoryIds(parts, bookKey, ids);
   await offerSettings(parts, withIds(cached, ids), current);
 
   const heldMonths = await cache.everyMonth();

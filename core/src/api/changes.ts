@@ -37,6 +37,8 @@ export const changesSchema = z.object({
   /** Another page is waiting. */
   more: z.boolean(),
   profile: profileSchema,
+  /** The operation that last turned review sharing off. */
+  lastWithdrawal: id.nullable(),
   /** The member's, whichever book is asked. */
   household: householdSchema.nullable(),
   /** Differs from the last one when the member's points need reading again. */

@@ -15,7 +15,10 @@ const choices = z.object({
   reviewSharing: z.boolean(),
 });
 
-export const profileChangeSchema = choices.partial();
+export const profileChangeSchema = choices.partial().extend({
+  /** If given, sharing is not turned on while the feed has a `lastWithdrawal` that is not among these. */
+  knownWithdrawals: z.array(id).max(20).optional(),
+});
 
 export const profileSchema = choices.extend({
   id,

@@ -32,7 +32,7 @@ function recordsAfter(book: MemoryBook, since: number) {
 function changesSince(
   book: MemoryBook,
   since?: string,
-): Omit<Changes, 'profile' | 'household' | 'pointsMark'> {
+): Omit<Changes, 'profile' | 'lastWithdrawal' | 'household' | 'pointsMark'> {
   if (since === undefined) {
     return {...recordsAfter(book, 0), ...pageOfChanges(book.head, [], [])};
   }
@@ -67,6 +67,7 @@ export const changeCalls: Calls<'readChanges' | 'changeBook'> = (
   readChanges: async since => ({
     ...changesSince(book, since),
     profile: profileOf(account),
+    lastWithdrawal: account.lastWithdrawal,
     household: readHousehold(memberId, shared),
     pointsMark: pointsMarkOf(account, shared),
     unreadable: [],

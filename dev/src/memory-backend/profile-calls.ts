@@ -2,6 +2,7 @@ import {
   cardLinkSchema,
   profileChangeSchema,
 } from '@tsumoreshi/core/api/profile';
+import {consentAfter} from '@tsumoreshi/core/book/writes/consent';
 import {rejectionOf} from '../partners/test-cards';
 import {changeBookOnce} from './book';
 import {saveSettings} from './change-calls';
@@ -15,9 +16,17 @@ export const profileCalls: Calls<
   readProfile: async () => profileOf(account),
 
   async changeProfile({operationId, ...input}) {
-    const {monthStartDay, ...choices} = checked(profileChangeSchema, input);
+    const {monthStartDay, knownWithdrawals, ...choices} = checked(
+      profileChangeSchema,
+      input,
+    );
     changeBookOnce(account.book, operationId, () => {
-      Object.assign(account.profile, choices);
+      const {reviewSharing, lastWithdrawal} = consentAfter(
+        {...account.profile, lastWithdrawal: account.lastWithdrawal},
+        {...choices, knownWithdrawals, operationId},
+      );
+      Object.assign(account.profile, choices, {reviewSharing});
+      account.lastWithdrawal = lastWithdrawal;
       if (monthStartDay) {
         saveSettings(account.book, {monthStartDay});
       }

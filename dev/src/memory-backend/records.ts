@@ -15,6 +15,7 @@ import {newBook, type MemoryBook} from './book';
 /** Everything of one member. */
 export interface Account {
   profile: Omit<Profile, 'monthStartDay'>;
+  lastWithdrawal: string | null;
   card: string | null;
   /** Newest first. */
   awards: AwardPage['awards'];
@@ -76,6 +77,7 @@ export function newAccount(authUserId: string, clock: Clock): Account {
       reviewSharing: false,
       createdAt: clock.now().toISOString(),
     },
+    lastWithdrawal: null,
     card: null,
     awards: [],
     book: newBook(id),

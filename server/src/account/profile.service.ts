@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import type {Repeatable} from '@tsumoreshi/core/api/fields';
 import type {Profile, ProfileChange} from '@tsumoreshi/core/api/profile';
+import {consentAfter} from '@tsumoreshi/core/book/writes/consent';
 import {DataSource, In} from 'typeorm';
 import {isNewOperation, lockBook} from '../book/change-book';
 import {deleteBook} from '../book/delete-book';
@@ -20,14 +21,15 @@ export class ProfileService {
     return readProfile(this.database.manager, id);
   }
 
-  change(
-    id: string,
-    {operationId, monthStartDay, ...choices}: Repeatable<ProfileChange>,
-  ): Promise<Profile> {
+  change(id: string, change: Repeatable<ProfileChange>): Promise<Profile> {
+    const {operationId, monthStartDay, wallpaperKey} = change;
     return changeMember(this.database, id, async (manager, member) => {
       const ownBook = await lockBook(manager, id);
       if (await isNewOperation(ownBook, operationId)) {
-        manager.merge(Member, member, choices);
+        manager.merge(Member, member, {
+          wallpaperKey,
+          ...consentAfter(member, change),
+        });
         member.reviewConsentAt = member.reviewSharing
           ? (member.reviewConsentAt ?? new Date())
           : null;

@@ -1,14 +1,15 @@
 import type {Profile} from '@tsumoreshi/core/api/profile';
 import type {EntityManager} from 'typeorm';
 import {findMember} from '../members/find-member';
+import type {Member} from '../members/member.entity';
 import {BookEntity} from './book.entity';
 
 /** What a phone may see of its member, with the month start day of their own book. */
-export async function readProfile(
+export async function profileOf(
   manager: EntityManager,
-  id: string,
+  member: Member,
 ): Promise<Profile> {
-  const member = await findMember(manager, id);
+  const {id} = member;
   const {monthStartDay} = await manager.findOneByOrFail(BookEntity, {id});
   return {
     id,
@@ -21,3 +22,8 @@ export async function readProfile(
     createdAt: member.createdAt.toISOString(),
   };
 }
+
+export const readProfile = async (
+  manager: EntityManager,
+  id: string,
+): Promise<Profile> => profileOf(manager, await findMember(manager, id));

@@ -34,6 +34,10 @@ export class Member {
   @Column('timestamptz', {nullable: true})
   reviewConsentAt!: Date | null;
 
+  /** The operation that last turned sharing off. */
+  @Column('uuid', {nullable: true})
+  lastWithdrawal!: string | null;
+
   /** The only name by which the review service knows the member. */
   @Column('uuid')
   reviewId!: string;

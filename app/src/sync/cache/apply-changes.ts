@@ -19,6 +19,7 @@ export interface BookRecords
   extends Cached, Pick<FeedPage, ListName | 'profile' | 'pointsMark'> {
   book: Book;
   household?: FeedPage['household'];
+  lastWithdrawal?: FeedPage['lastWithdrawal'];
   /** Null until a snapshot has been taken. */
   cursor: string | null;
   /** By the server's clock, the latest edit of an entry that the feed has told. */
@@ -58,11 +59,12 @@ export function recordsAfter(page: FeedPage, held?: BookRecords): BookRecords {
   if (!book) {
     throw new Error('A snapshot has no book');
   }
-  const {cursor, household, pointsMark, profile} = page;
+  const {cursor, household, lastWithdrawal, pointsMark, profile} = page;
   return {
     book,
     cursor,
     household,
+    lastWithdrawal,
     pointsMark,
     profile,
     generation: held?.generation ?? uuid(),

@@ -7,6 +7,7 @@ import {
   quiet,
   signedInPhone,
 } from '@tsumoreshi/dev/src/memory-device/test/phone';
+import {v4 as uuid} from 'uuid';
 import {isRead} from '../../models/draft';
 import {OWN_BOOK} from '../storage-keys';
 import {readAgain, readDrafts} from './read-drafts';
@@ -181,4 +182,26 @@ test('50 drafts of 500 lines survive a restart, in their order', async () => {
   await phone.restart();
   await quiet();
   expect(described()).toEqual(before);
+});
+
+test("a draft keeps a category that is merged with another phone's of the same name", async () => {
+  const {phone, api} = await signedInPhone();
+  const travel = {kind: 'expense', name: 'Travel', icon: 'airplane'};
+  const categoryId = uuid();
+  phone.network.setOnline(false);
+  await phone.saveSetting('category', categoryId, {...travel, hidden: false});
+  const entryId = await shoot(phone);
+  await read(phone);
+  phone.client.drafts.change(entryId, ({lines}) => ({
+    lines: lines.map(line => ({...line, categoryId})),
+  }));
+  const {id} = await api.addCategory({...travel, id: uuid()});
+
+  await phone.reconnect();
+  await phone.restart();
+
+  await phone.client.drafts.loaded;
+  expect(pileOf(phone)).toMatchObject([
+    {lines: [{categoryId: id}, {categoryId: id}]},
+  ]);
 });

@@ -78,6 +78,10 @@ export type SettingOperation<Kind extends SettingKind = SettingKind> = {
     kind: One;
     /** Those of the changes that this one replaced, which may still be on their way. */
     replacedIds?: string[];
+    /** The server's id for a budget. `id` holds only its category and month. */
+    budgetId?: string;
+    /** The withdrawals that the member can have known of when they last gave consent. */
+    knownWithdrawals?: string[];
   };
 }[Kind];
 

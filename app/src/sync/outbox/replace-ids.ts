@@ -1,3 +1,4 @@
+import {bookOf, type Drafts} from '../drafts/drafts';
 import {keyOf, type Operation} from './operation';
 import type {Outbox} from './outbox';
 
@@ -10,12 +11,18 @@ export function withIds<Value>(value: Value, ids: Map<string, string>): Value {
   return replaced === text ? value : (JSON.parse(replaced) as Value);
 }
 
-/** Points a book's unsent work at the server's own copies of those categories. One that was to be made is dropped. */
+/** Points a book's drafts and unsent work at the server's own copies of those categories. One that was to be made is dropped. */
 export async function replaceCategoryIds(
-  outbox: Outbox,
+  {drafts, outbox}: {drafts: Drafts; outbox: Outbox},
   bookKey: string,
   ids: Map<string, string>,
 ): Promise<void> {
+  await drafts.loaded;
+  for (const item of drafts.pile.get()) {
+    if (bookOf(item) === bookKey && withIds(item, ids) !== item) {
+      drafts.moveTo(item.entryId, bookKey, ids);
+    }
+  }
   const moved: Operation[] = [];
   for (const before of outbox.list().filter(({book}) => book === bookKey)) {
     const after = withIds(before, ids);

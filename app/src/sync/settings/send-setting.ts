@@ -3,7 +3,7 @@ import {namesakeOf} from '@tsumoreshi/core/book/categories';
 import {differingFields} from '@tsumoreshi/core/book/merge';
 import {dequal} from 'dequal/lite';
 import {isFinalRefusal, nullIfGone} from '../../middleware/backend-errors';
-import type {MemberApi} from '../../services/backend';
+import type {BookParts} from '../book';
 import type {BookRecords} from '../cache/apply-changes';
 import {
   CHANGED_ELSEWHERE,
@@ -13,13 +13,10 @@ import {
   type Edit,
   type SettingOperation,
 } from '../outbox/operation';
-import type {Outbox} from '../outbox/outbox';
 import {replaceCategoryIds} from '../outbox/replace-ids';
 import {mergedWith, rulesOf} from './shown-records';
 
-interface SendingParts {
-  api: MemberApi;
-  outbox: Outbox;
+interface SendingParts extends BookParts {
   /** Resolves to the server's records once the cache has them. */
   pull: () => Promise<BookRecords>;
   saveCache: () => Promise<void>;
@@ -36,12 +33,8 @@ const touchedFields = ({base, earlier, value}: Edit<object>, record: object) =>
   );
 
 /** Returns the function that sends a setting, unless another phone has changed the same field. */
-export function createSettingSender({
-  api,
-  outbox,
-  pull,
-  saveCache,
-}: SendingParts) {
+export function createSettingSender(parts: SendingParts) {
+  const {api, followSetting, outbox, pull, saveCache} = parts;
   const fail = (sent: SettingOperation, failure: ErrorBody, change?: object) =>
     outbox.update<SettingOperation>(keyOf(sent), now =>
       now === sent ? failed({...sent, ...change}, failure) : undefined,
@@ -60,7 +53,7 @@ export function createSettingSender({
       !categories.some(category => category.id === id) &&
       namesakeOf(categories, {...sent.value, id, name: sent.value.name ?? ''});
     if (namesake) {
-      await replaceCategoryIds(outbox, book, new Map([[id, namesake.id]]));
+      await replaceCategoryIds(parts, book, new Map([[id, namesake.id]]));
     }
     return Boolean(namesake);
   }
@@ -71,10 +64,10 @@ export function createSettingSender({
     value: object,
     change: object | null,
   ) {
-    const {deleting, id, replacedIds = []} = sent;
+    const {deleting, id, knownWithdrawals, replacedIds = []} = sent;
     const rules = rulesOf(sent.kind);
     async function writeAs(operationId: string) {
-      const request = {id, operationId, value, change};
+      const request = {id, operationId, value, change, knownWithdrawals};
       await (deleting
         ? rules.sendDelete?.(api, request).catch(nullIfGone)
         : rules.send(api, request));
@@ -96,6 +89,9 @@ export function createSettingSender({
     }
     const records = await pull();
     const theirs = rules.list(records).get(id);
+    if (!theirs && (await followSetting?.(sent))) {
+      return false;
+    }
     const {merged, conflict} = mergedWith(sent, theirs);
     const isUnseen =
       theirs && !dequal(commonBase<object>(sent, theirs), theirs);
@@ -122,6 +118,10 @@ export function createSettingSender({
     if (isAccepted) {
       await pull();
       await saveCache();
+      // A record that moved while its delete was on the way answers as if it were gone.
+      if (sent.deleting) {
+        await followSetting?.(sent);
+      }
       await outbox.remove([sent]);
     }
   };

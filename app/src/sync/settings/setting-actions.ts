@@ -1,3 +1,4 @@
+import {budgetKeyText} from '@tsumoreshi/core/book/budgets';
 import {differingFields} from '@tsumoreshi/core/book/merge';
 import {dequal} from 'dequal/lite';
 import type {BookRecords} from '../cache/apply-changes';
@@ -40,16 +41,22 @@ export function createSettingActions({
     const key = keyOf({book: bookKey, kind, id});
     const cached = await records();
     await outbox.update<SettingOperation>(key, operation => {
-      const next = step(
-        shownRecords(cached, bookKey, outbox.get().settings),
-        operation,
-      );
+      const shown = shownRecords(cached, bookKey, outbox.get().settings);
+      const next = step(shown, operation);
       const replacedIds =
         operation &&
         [...(operation.replacedIds ?? []), operation.operationId].slice(
           -EARLIER_KEPT,
         );
-      return next && ({...next, kind, replacedIds} as SettingOperation);
+      const budgetId =
+        cached.budgets.find(budget => budgetKeyText(budget) === id)?.id ??
+        operation?.budgetId;
+      const knownWithdrawals =
+        kind === 'profile' && !shown.profile.reviewSharing
+          ? [cached.lastWithdrawal ?? [], replacedIds ?? []].flat()
+          : operation?.knownWithdrawals;
+      const notes = {replacedIds, budgetId, knownWithdrawals};
+      return next && ({...next, ...notes, kind} as SettingOperation);
     });
     void send(key);
   }

@@ -36,6 +36,7 @@ interface Write<Value> {
   value: Value;
   /** The fields to change. Null if the server does not have the record. */
   change: Partial<Value> | null;
+  knownWithdrawals?: string[];
 }
 
 /** All that the outbox needs to know about one kind of setting. `put` and `drop` throw what the server would refuse. */
@@ -84,8 +85,8 @@ export const SETTING_KINDS: {
     list: ({profile: {reviewSharing, wallpaperKey}}) =>
       new Map([[ONLY, {reviewSharing, wallpaperKey}]]),
     put: ({profile}, _id, value) => ({profile: {...profile, ...value}}),
-    send: (api, {change, operationId}) =>
-      api.changeProfile({...change, operationId}),
+    send: (api, {change, knownWithdrawals, operationId}) =>
+      api.changeProfile({...change, knownWithdrawals, operationId}),
   },
 
   book: {

@@ -173,6 +173,31 @@ describe('turning sharing off', () => {
     expect(await onServer()).toEqual([]);
   });
 
+  test('on another phone beats a consent that was given without knowing of it', async () => {
+    phone.network.setOnline(false);
+    await turn(true);
+    await phone.saveSetting('profile', ONLY, {wallpaperKey: 'sea'});
+    await api.changeProfile({reviewSharing: true});
+    await api.changeProfile({reviewSharing: false});
+    await phone.reconnect();
+    expect([await api.readProfile(), phone.unsent()]).toMatchObject([
+      {reviewSharing: false, wallpaperKey: 'sea'},
+      [],
+    ]);
+    await turn(true);
+    expect((await api.readProfile()).reviewSharing).toBe(true);
+  });
+
+  test('can be taken back on the same phone, though its reply was lost', async () => {
+    await turn(true);
+    phone.faults.backend = (_name, proceed) =>
+      proceed().then(() => Promise.reject(new Unreachable()));
+    await turn(false);
+    delete phone.faults.backend;
+    await turn(true);
+    expect((await api.readProfile()).reviewSharing).toBe(true);
+  });
+
   test('is not undone by the earlier consent arriving late', async () => {
     let arriveLate;
     phone.faults.backend = (_name, proceed) => {

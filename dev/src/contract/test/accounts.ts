@@ -95,6 +95,19 @@ export function accountContract(server) {
     expect(await api.readProfile()).toEqual(changed);
   });
 
+  test('consent is taken only from a phone that knows of the last withdrawal', async () => {
+    const {api} = await newMember(server);
+    const give = async knownWithdrawals =>
+      (await api.changeProfile({reviewSharing: true, knownWithdrawals}))
+        .reviewSharing;
+    await api.changeProfile({reviewSharing: false});
+    const {lastWithdrawal} = await api.readChanges();
+    expect([await give([]), await give([lastWithdrawal])]).toEqual([
+      false,
+      true,
+    ]);
+  });
+
   test('a card belongs to one account at a time', async () => {
     const [first, second] = [
       await newMember(server, {card: false}),

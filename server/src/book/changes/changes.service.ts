@@ -10,6 +10,7 @@ import {
   type RevisionMark,
 } from '@tsumoreshi/core/book/feed';
 import {DataSource, MoreThan, Not, type ObjectType} from 'typeorm';
+import {findMember} from '../../members/find-member';
 import {PointsService} from '../../points/points.service';
 import type {BookAccess} from '../book-access';
 import {BookEntity} from '../book.entity';
@@ -23,14 +24,17 @@ import {withLines} from '../entries/read-entries';
 import {readHousehold} from '../households/read-people';
 import {importOf} from '../imports/import-of';
 import {ImportEntity} from '../imports/import.entity';
-import {readProfile} from '../read-profile';
+import {profileOf} from '../read-profile';
 import {OccurrencesService} from '../recurring/occurrences.service';
 import {RecurringRule} from '../recurring/recurring-rule.entity';
 import {BookRevision} from './book-revision.entity';
 import {latestRevision} from './latest-revision';
 import {Tombstone} from './tombstone.entity';
 
-type BookChanges = Omit<Changes, 'profile' | 'household' | 'pointsMark'>;
+type BookChanges = Omit<
+  Changes,
+  'profile' | 'lastWithdrawal' | 'household' | 'pointsMark'
+>;
 
 const NO_RECORDS = {
   book: null,
@@ -123,11 +127,16 @@ export class ChangesService {
   /** Read from one snapshot, so that the cursor covers exactly what is told. */
   async read({memberId, bookId}: BookAccess, since?: string): Promise<Changes> {
     await this.occurrences.catchUp(bookId);
-    return this.database.transaction('REPEATABLE READ', async manager => ({
-      ...(await changesSince({manager, bookId}, since)),
-      profile: await readProfile(manager, memberId),
-      household: await readHousehold(manager, memberId),
-      pointsMark: await this.points.mark(manager, memberId),
-    }));
+    return this.database.transaction('REPEATABLE READ', async manager => {
+      const changes = await changesSince({manager, bookId}, since);
+      const member = await findMember(manager, memberId);
+      return {
+        ...changes,
+        profile: await profileOf(manager, member),
+        lastWithdrawal: member.lastWithdrawal,
+        household: await readHousehold(manager, memberId),
+        pointsMark: await this.points.mark(manager, memberId),
+      };
+    });
   }
 }

@@ -11,6 +11,7 @@ import {Households1799280000010} from './1799280000010-households';
 import {PointGuards1799280000011} from './1799280000011-point-guards';
 import {DirectoryMark1799280000012} from './1799280000012-directory-mark';
 import {DeletedAccounts1799280000013} from './1799280000013-deleted-accounts';
+import {LastWithdrawal1799280000014} from './1799280000014-last-withdrawal';
 
 /** In the order they run. Only ever append. */
 export const migrations = [
@@ -27,4 +28,5 @@ export const migrations = [
   PointGuards1799280000011,
   DirectoryMark1799280000012,
   DeletedAccounts1799280000013,
+  LastWithdrawal1799280000014,
 ];
