@@ -5,6 +5,7 @@ import {changeContract} from './test/changes';
 import {entryContract} from './test/entries';
 import {householdContract} from './test/households';
 import {importContract} from './test/imports';
+import {leavingContract} from './test/leaving';
 import {lookUpContract} from './test/look-ups';
 import {startMemoryServer} from './test/memory-server';
 import {moveContract} from './test/moves';
@@ -36,5 +37,6 @@ describe.each([
   describe('repeated writes', () => repeatContract(server));
   describe('restores', () => restoreContract(server));
   describe('households', () => householdContract(server));
+  describe('leaving a household', () => leavingContract(server));
   describe('moving between books', () => moveContract(server));
 });

@@ -33,3 +33,6 @@ export async function newCouple(server) {
 }
 
 export const householdOf = async ({api}) => (await api.readChanges()).household;
+
+export const namesIn = ({people}) =>
+  people.map(({name, hasLeft}) => (hasLeft ? `(${name})` : name));
