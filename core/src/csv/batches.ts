@@ -2,7 +2,7 @@ import type {ImportBatch, TwinPair} from '../api/imports';
 import {LIMITS} from '../limits';
 import {sumOf} from '../money';
 import type {CategoryMapping} from './category-mapping';
-import {toEntry, type Draft} from './drafts';
+import {toEntry, type FileEntry} from './file-entries';
 import type {FileCategory} from './layout';
 import type {ImportPlan} from './plan';
 
@@ -14,7 +14,7 @@ const MEDICAL_BYTES = 200;
 const ROW_KEY_BYTES = 63;
 const CHARACTER_BYTES = 6;
 
-const entryBytes = ({lines, medical, rowKeys, memo, storeName}: Draft) =>
+const entryBytes = ({lines, medical, rowKeys, memo, storeName}: FileEntry) =>
   ENTRY_BYTES +
   LINE_BYTES * lines.length +
   MEDICAL_BYTES * (medical?.length ?? 0) +
@@ -53,7 +53,7 @@ function* withinLimit<Item>(
  * an import which is cut off finds the same twins when it is taken up again.
  */
 export function* batchesOf(
-  {drafts, leftOut}: ImportPlan,
+  {fileEntries, leftOut}: ImportPlan,
   mappings: readonly CategoryMapping[],
   idSeed: string,
 ): Generator<ImportBatch> {
@@ -70,9 +70,9 @@ export function* batchesOf(
     yield {entries: [], pairs};
   }
   let position = 0;
-  for (const batch of withinLimit(drafts, entryBytes)) {
-    const entries = batch.map(draft =>
-      toEntry(draft, idSeed, position++, categoryIdOf),
+  for (const batch of withinLimit(fileEntries, entryBytes)) {
+    const entries = batch.map(fileEntry =>
+      toEntry(fileEntry, idSeed, position++, categoryIdOf),
     );
     yield {entries, pairs: []};
   }

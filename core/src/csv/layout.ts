@@ -2,7 +2,7 @@ import type {Kind} from '../api/fields';
 import type {StarterKey} from '../book/starter-categories';
 import type {Day} from '../dates';
 import type {Cells} from './cells';
-import type {Draft} from './drafts';
+import type {FileEntry} from './file-entries';
 import type {RowFault} from './faults';
 import type {Format} from './formats';
 
@@ -35,7 +35,7 @@ export interface FileCategory {
 }
 
 export interface FileRow extends Pick<
-  Draft,
+  FileEntry,
   'date' | 'kind' | 'payment' | 'counting' | 'statement'
 > {
   number: number;
@@ -68,7 +68,7 @@ export interface UnreadableRow {
 
 /** Takes what becomes of a group's rows. Each row goes to exactly one of these. */
 export interface Outcomes {
-  add(draft: Draft): void;
+  add(fileEntry: FileEntry): void;
   skip(reason: SkipReason, rows: number): void;
   refuse(fault: RowFault): void;
 }

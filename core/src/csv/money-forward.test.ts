@@ -18,7 +18,11 @@ test('the sign and the category tell spending, refund and income apart', async (
     ),
   );
   expect(
-    plan.drafts.map(each => [each.kind, each.refund, each.category.starter]),
+    plan.fileEntries.map(each => [
+      each.kind,
+      each.refund,
+      each.category.starter,
+    ]),
   ).toEqual([
     ['expense', false, 'clothing'],
     ['expense', true, 'clothing'],
@@ -28,7 +32,10 @@ test('the sign and the category tell spending, refund and income apart', async (
   ]);
   expect(plan).toMatchObject({expenseYen: 3000, incomeYen: 250_700});
   expect(Object.fromEntries(plan.skipped)).toEqual({transfer: 1});
-  expect(plan.drafts[4]).toMatchObject({counting: 'excluded', payment: 'card'});
+  expect(plan.fileEntries[4]).toMatchObject({
+    counting: 'excluded',
+    payment: 'card',
+  });
 });
 
 test('a row is known by its ID, even after it was edited there', async () => {

@@ -3,17 +3,17 @@ import {lineYen} from '../api/lines';
 import type {MedicalDetails} from '../api/medical';
 import {sumOf} from '../money';
 import {foldText} from '../text';
-import {toEntry, type Draft, type DraftLine} from './drafts';
+import {toEntry, type FileEntry, type FileLine} from './file-entries';
 import {RowFault, type RowFaultCode} from './faults';
 import type {FileCategory, FileRow, Outcomes} from './layout';
 import {assemblePurchase} from './purchases';
 
-interface OwnLine extends Omit<DraftLine, 'name' | 'category' | 'parent'> {
+interface OwnLine extends Omit<FileLine, 'name' | 'category' | 'parent'> {
   number: number;
   parentNumber: number | null;
 }
 
-export interface OwnRow extends FileRow, Pick<Draft, 'refund' | 'source'> {
+export interface OwnRow extends FileRow, Pick<FileEntry, 'refund' | 'source'> {
   entryCategory: FileCategory | null;
   /** Null for an entry without lines. */
   line: OwnLine | null;
@@ -34,15 +34,15 @@ const isLineOf = (first: OwnRow, row: OwnRow): row is LineRow =>
   row.counting === first.counting &&
   SHARED.every(field => isSame(row[field], first[field]));
 
-/** The rows are in the order of the draft's lines. */
-function withMedical(draft: Draft, rows: OwnRow[]): Draft {
+/** The rows are in the order of the entry's lines. */
+function withMedical(fileEntry: FileEntry, rows: OwnRow[]): FileEntry {
   const medical = rows.flatMap((row, at) =>
-    row.medical ? {...row.medical, line: draft.lines[at] ? at : null} : [],
+    row.medical ? {...row.medical, line: fileEntry.lines[at] ? at : null} : [],
   );
-  return medical.length > 0 ? {...draft, medical} : draft;
+  return medical.length > 0 ? {...fileEntry, medical} : fileEntry;
 }
 
-function draftOf(all: [OwnRow, ...OwnRow[]]): Draft | RowFaultCode {
+function fileEntryOf(all: [OwnRow, ...OwnRow[]]): FileEntry | RowFaultCode {
   const [first] = all;
   // By number, since the rows may have been sorted in a spreadsheet.
   const rows = all
@@ -64,7 +64,7 @@ function draftOf(all: [OwnRow, ...OwnRow[]]): Draft | RowFaultCode {
   if (totalYen !== sumOf(rows, row => (row.refund ? -row.yen : row.yen))) {
     return 'total_mismatch';
   }
-  const draft: Draft = {
+  const fileEntry: FileEntry = {
     kind: first.kind,
     source: first.source,
     date: first.date,
@@ -78,9 +78,9 @@ function draftOf(all: [OwnRow, ...OwnRow[]]): Draft | RowFaultCode {
     lines,
     rowKeys: [first.key],
   };
-  const entry = toEntry(draft, ANY_ID, 0, () => ANY_ID);
+  const entry = toEntry(fileEntry, ANY_ID, 0, () => ANY_ID);
   return entryContentSchema.safeParse(entry).success
-    ? withMedical(draft, rows)
+    ? withMedical(fileEntry, rows)
     : 'rows_disagree';
 }
 
@@ -90,14 +90,15 @@ export function assembleOwnEntry(
   outcomes: Outcomes,
 ): void {
   if (rows.length === 1 && !rows[0].line) {
-    const add = (draft: Draft) => outcomes.add(withMedical(draft, rows));
+    const add = (fileEntry: FileEntry) =>
+      outcomes.add(withMedical(fileEntry, rows));
     return assemblePurchase(rows, {...outcomes, add});
   }
-  const draft = draftOf(rows);
-  if (typeof draft !== 'string') {
-    return outcomes.add(draft);
+  const fileEntry = fileEntryOf(rows);
+  if (typeof fileEntry !== 'string') {
+    return outcomes.add(fileEntry);
   }
   for (const row of rows) {
-    outcomes.refuse(new RowFault(draft, {row: row.number}));
+    outcomes.refuse(new RowFault(fileEntry, {row: row.number}));
   }
 }

@@ -2,26 +2,26 @@ import type {BookedPurchase, TwinQuery} from '../api/imports';
 import {addDays, daysBetween, type Day} from '../dates';
 import {LIMITS} from '../limits';
 import {areTwins, mayBeOnBoth, TWIN_DAYS} from '../twins/are-twins';
-import type {Draft} from './drafts';
+import type {FileEntry} from './file-entries';
 import {isBook, type Format} from './formats';
 import {forEachPaced, remembered, type Pause} from './pace';
 
 export type FindPurchases = (query: TwinQuery) => Promise<BookedPurchase[]>;
 
 // Few enough that a phone reads each answer in one short stretch.
-const DRAFTS_PER_QUERY = 1_000;
+const ENTRIES_PER_QUERY = 1_000;
 
 const clamped = (day: Day) =>
   [LIMITS.firstDate, day, LIMITS.lastDate].sort()[1] ?? day;
 
-/** The book's entries that are near enough in date and total to be these drafts' twins, by id. */
+/** The book's entries that are near enough in date and total to be twins of the file's, by id. */
 export async function purchasesNear(
-  drafts: readonly Draft[],
+  fileEntries: readonly FileEntry[],
   find: FindPurchases,
   pause: Pause,
 ): Promise<Map<string, BookedPurchase>> {
   const totalsByDay = new Map<Day, number[]>();
-  await forEachPaced(drafts, pause, ({date, totalYen}) => {
+  await forEachPaced(fileEntries, pause, ({date, totalYen}) => {
     if (!totalsByDay.get(date)?.push(totalYen)) {
       totalsByDay.set(date, [totalYen]);
     }
@@ -31,9 +31,9 @@ export async function purchasesNear(
     .flatMap(day => totalsByDay.get(day)?.map(yen => ({day, yen})) ?? []);
 
   const found = new Map<string, BookedPurchase>();
-  for (let at = 0; at < wanted.length; at += DRAFTS_PER_QUERY) {
+  for (let at = 0; at < wanted.length; at += ENTRIES_PER_QUERY) {
     await pause();
-    const part = wanted.slice(at, at + DRAFTS_PER_QUERY);
+    const part = wanted.slice(at, at + ENTRIES_PER_QUERY);
     const purchases = await find({
       from: clamped(addDays(part[0]?.day ?? '', -TWIN_DAYS)),
       to: clamped(addDays(part.at(-1)?.day ?? '', TWIN_DAYS)),
@@ -44,8 +44,8 @@ export async function purchasesNear(
   return found;
 }
 
-export const sourceOf = (draft: Draft, format: Format): string =>
-  draft.statement ?? format;
+export const sourceOf = (fileEntry: FileEntry, format: Format): string =>
+  fileEntry.statement ?? format;
 
 /** An entry stands for one row of each source. A row of the same day may be that row, worded anew. */
 const isFreeFor = ({pairs}: BookedPurchase, source: string, date: Day) =>
@@ -63,14 +63,16 @@ const OFFSETS = Array.from({length: TWIN_DAYS}, (_, at) => [
   at + 1,
 ]).flat();
 
-/** Gives a function that pairs drafts with these entries. No entry is paired twice, also across its calls. */
+/** Gives a function that pairs a file's entries with these. No entry is paired twice, also across its calls. */
 export async function twinPairer(
   purchases: Iterable<BookedPurchase>,
   format: Format,
   pause: Pause,
-): Promise<(drafts: Draft[]) => Promise<Map<Draft, BookedPurchase>>> {
+): Promise<
+  (fileEntries: FileEntry[]) => Promise<Map<FileEntry, BookedPurchase>>
+> {
   const dayNumber = remembered(day => daysBetween(LIMITS.firstDate, day));
-  const slotOf = ({date, totalYen}: Draft | BookedPurchase, offset = 0) =>
+  const slotOf = ({date, totalYen}: FileEntry | BookedPurchase, offset = 0) =>
     `${totalYen} ${dayNumber(date) + offset}`;
   const free = new Map<string, Set<BookedPurchase>>();
   let hasStatement = !isBook(format);
@@ -80,18 +82,22 @@ export async function twinPairer(
     free.set(slot, (free.get(slot) ?? new Set()).add(purchase));
   });
 
-  return async drafts => {
-    const twins = new Map<Draft, BookedPurchase>();
+  return async fileEntries => {
+    const twins = new Map<FileEntry, BookedPurchase>();
     const pass = (offset: number, needsSameDetail = false) =>
-      forEachPaced(free.size > 0 ? drafts : [], pause, draft => {
-        const slot = twins.has(draft) ? null : free.get(slotOf(draft, offset));
+      forEachPaced(free.size > 0 ? fileEntries : [], pause, fileEntry => {
+        const slot = twins.has(fileEntry)
+          ? null
+          : free.get(slotOf(fileEntry, offset));
         for (const purchase of slot ?? []) {
           if (
-            !(needsSameDetail && !draft.storeName !== !purchase.storeName) &&
-            isFreeFor(purchase, sourceOf(draft, format), draft.date) &&
-            areTwins(draft, purchase)
+            !(
+              needsSameDetail && !fileEntry.storeName !== !purchase.storeName
+            ) &&
+            isFreeFor(purchase, sourceOf(fileEntry, format), fileEntry.date) &&
+            areTwins(fileEntry, purchase)
           ) {
-            twins.set(draft, purchase);
+            twins.set(fileEntry, purchase);
             slot?.delete(purchase);
             return;
           }

@@ -20,7 +20,7 @@ export function withPayers(file: BookFile, membership: Membership): BookFile {
     const payerId = payerOf(rows[0]);
     file.layout.assemble(rows, {
       ...outcomes,
-      add: draft => outcomes.add({...draft, payerId}),
+      add: fileEntry => outcomes.add({...fileEntry, payerId}),
     });
   };
   return {...file, payerOf, layout: {...file.layout, assemble}};

@@ -1,7 +1,7 @@
 import type {BookedPurchase, TwinPair} from '../api/imports';
 import {totalsOf, type Totals} from '../book/totals';
 import type {Period} from '../periods';
-import type {Draft} from './drafts';
+import type {FileEntry} from './file-entries';
 import type {RowFault} from './faults';
 import type {Format} from './formats';
 import type {Adjustment, FileCategory, SkipReason} from './layout';
@@ -29,7 +29,7 @@ const EMPTY_BOOK: BookLookup = {
 
 /** A purchase that is added only if the member lets it in. */
 export interface LeftOut {
-  draft: Draft;
+  fileEntry: FileEntry;
   /** `missing`: release 1.0.0 imported it, and the book has nothing like it now. */
   reason: 'twin' | 'deleted' | 'missing';
   twin?: BookedPurchase;
@@ -40,7 +40,7 @@ export interface LeftOut {
 /** What importing a file would do to a book. The totals hold special entries, but none that is not counted. */
 export interface ImportPlan extends Totals {
   format: Format;
-  drafts: Draft[];
+  fileEntries: FileEntry[];
   leftOut: LeftOut[];
   /** Null when there is nothing to add. */
   range: Period | null;
@@ -57,24 +57,30 @@ export interface ImportPlan extends Totals {
   adjusted: Map<Adjustment, number[]>;
 }
 
-function countCategories(plan: ImportPlan, draft: Draft, entries: number) {
-  const used = new Set(draft.lines.map(line => line.category));
-  for (const category of draft.category ? used.add(draft.category) : used) {
+function countCategories(
+  plan: ImportPlan,
+  fileEntry: FileEntry,
+  entries: number,
+) {
+  const used = new Set(fileEntry.lines.map(line => line.category));
+  for (const category of fileEntry.category
+    ? used.add(fileEntry.category)
+    : used) {
     const before = plan.categories.get(category) ?? 0;
     plan.categories.set(category, before + entries);
   }
 }
 
-function tally(plan: ImportPlan, draft: Draft): void {
-  const {date} = draft;
+function tally(plan: ImportPlan, fileEntry: FileEntry): void {
+  const {date} = fileEntry;
   const {from, to} = plan.range ?? {from: date, to: date};
-  const {expenseYen, incomeYen} = totalsOf([draft], 'year');
-  plan.drafts.push(draft);
+  const {expenseYen, incomeYen} = totalsOf([fileEntry], 'year');
+  plan.fileEntries.push(fileEntry);
   plan.range = {from: date < from ? date : from, to: date > to ? date : to};
   plan.expenseYen += expenseYen;
   plan.incomeYen += incomeYen;
-  plan.excluded += Number(draft.counting === 'excluded');
-  countCategories(plan, draft, 1);
+  plan.excluded += Number(fileEntry.counting === 'excluded');
+  countCategories(plan, fileEntry, 1);
 }
 
 /** Rows that the book knows claim their entries first, so that a second fare is no twin of the first. */
@@ -97,8 +103,8 @@ async function settleTwins(
   );
   const leaveOut = (left: LeftOut) => {
     plan.leftOut.push(left);
-    plan.knownRows -= left.pair ? 0 : left.draft.rowKeys.length;
-    countCategories(plan, left.draft, 0);
+    plan.knownRows -= left.pair ? 0 : left.fileEntry.rowKeys.length;
+    countCategories(plan, left.fileEntry, 0);
   };
 
   const knownTwins = await pairUp(known);
@@ -106,44 +112,50 @@ async function settleTwins(
   await forEachPaced(fresh, pause, ({rowKeys}) =>
     rowKeys.forEach(key => freshKeys.add(key)),
   );
-  await forEachPaced(unlinked, pause, draft => {
-    if (knownTwins.has(draft)) {
+  await forEachPaced(unlinked, pause, fileEntry => {
+    if (knownTwins.has(fileEntry)) {
       // The book has the whole purchase, so any row of it that looks new was only edited.
-      plan.knownRows += draft.rowKeys.filter(key =>
+      plan.knownRows += fileEntry.rowKeys.filter(key =>
         freshKeys.delete(key),
       ).length;
-    } else if (!draft.rowKeys.some(key => freshKeys.has(key))) {
-      leaveOut({draft, reason: 'missing'});
+    } else if (!fileEntry.rowKeys.some(key => freshKeys.has(key))) {
+      leaveOut({fileEntry, reason: 'missing'});
     }
   });
-  await forEachPaced(deleted, pause, draft => {
-    const twin = knownTwins.get(draft);
-    leaveOut({draft, twin, reason: twin ? 'twin' : 'deleted'});
+  await forEachPaced(deleted, pause, fileEntry => {
+    const twin = knownTwins.get(fileEntry);
+    leaveOut({fileEntry, twin, reason: twin ? 'twin' : 'deleted'});
   });
-  await forEachPaced(paired, pause, ([draft, id]) =>
-    leaveOut({draft, twin: near.get(id), reason: 'twin'}),
+  await forEachPaced(paired, pause, ([fileEntry, id]) =>
+    leaveOut({fileEntry, twin: near.get(id), reason: 'twin'}),
   );
 
   const unseen = fresh.filter(({rowKeys: [key = '']}) => freshKeys.has(key));
   const twins = await pairUp(unseen);
-  await forEachPaced(unseen, pause, draft => {
-    const twin = twins.get(draft);
+  await forEachPaced(unseen, pause, fileEntry => {
+    const twin = twins.get(fileEntry);
     if (!twin) {
-      return tally(plan, draft);
+      return tally(plan, fileEntry);
     }
-    const {date, rowKeys} = draft;
-    const source = sourceOf(draft, plan.format);
+    const {date, rowKeys} = fileEntry;
+    const source = sourceOf(fileEntry, plan.format);
     const pair = {entryId: twin.id, source, date, rowKeys};
-    leaveOut({draft, twin, pair, reason: 'twin'});
+    leaveOut({fileEntry, twin, pair, reason: 'twin'});
   });
 }
 
 /** The rows of the new entries that were adjusted, by how. */
-async function adjustedRows(file: BookFile, drafts: Draft[], pause: Pause) {
+async function adjustedRows(
+  file: BookFile,
+  fileEntries: FileEntry[],
+  pause: Pause,
+) {
   const adjusted = new Map<Adjustment, number[]>();
   const keys = new Set<string>();
-  await forEachPaced(file.adjusted.size > 0 ? drafts : [], pause, draft =>
-    draft.rowKeys.forEach(key => keys.add(key)),
+  await forEachPaced(
+    file.adjusted.size > 0 ? fileEntries : [],
+    pause,
+    fileEntry => fileEntry.rowKeys.forEach(key => keys.add(key)),
   );
   for (const [adjustment, numbers] of file.adjusted) {
     await forEachPaced(file.rows, pause, ({number, key}) => {
@@ -175,7 +187,7 @@ export async function planImport(
   );
   const plan: ImportPlan = {
     format: file.layout.format,
-    drafts: [],
+    fileEntries: [],
     leftOut: [],
     expenseYen: 0,
     incomeYen: 0,
@@ -188,7 +200,10 @@ export async function planImport(
     adjusted: new Map(),
   };
   await settleTwins(plan, sorted, book.findBookedPurchases, pause);
-  return {...plan, adjusted: await adjustedRows(linked, plan.drafts, pause)};
+  return {
+    ...plan,
+    adjusted: await adjustedRows(linked, plan.fileEntries, pause),
+  };
 }
 
 /** The plan once the member has let these in. */
@@ -198,10 +213,10 @@ export function withLetIn(
 ): ImportPlan {
   const plan = {
     ...offered,
-    drafts: [...offered.drafts],
+    fileEntries: [...offered.fileEntries],
     leftOut: offered.leftOut.filter(left => !letIn.has(left)),
     categories: new Map(offered.categories),
   };
-  letIn.forEach(({draft}) => tally(plan, {...draft, letIn: true}));
+  letIn.forEach(({fileEntry}) => tally(plan, {...fileEntry, letIn: true}));
   return plan;
 }

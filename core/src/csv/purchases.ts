@@ -1,11 +1,11 @@
 import {LIMITS} from '../limits';
 import {sumOf} from '../money';
 import type {Cells} from './cells';
-import type {Draft, DraftLine} from './drafts';
+import type {FileEntry, FileLine} from './file-entries';
 import type {FileRow, Outcomes} from './layout';
 
 /** A discount goes to the nearest item of its category that can bear it, so category totals stay as they were. */
-function attachDiscounts(lines: DraftLine[]): void {
+function attachDiscounts(lines: FileLine[]): void {
   const items = lines.map((line, at) => ({line, at, left: line.unitPriceYen}));
   for (const {line: discount, at} of items) {
     if (discount.role === 'discount') {
@@ -21,8 +21,8 @@ function attachDiscounts(lines: DraftLine[]): void {
   }
 }
 
-function linesOf(rows: FileRow[], refund: boolean): DraftLine[] {
-  const lines = rows.map((row): DraftLine => ({
+function linesOf(rows: FileRow[], refund: boolean): FileLine[] {
+  const lines = rows.map((row): FileLine => ({
     role: row.yen < 0 && !refund ? 'discount' : 'item',
     name: row.itemName || row.subcategory || row.category.name || row.storeName,
     barcode: null,
@@ -38,7 +38,7 @@ function linesOf(rows: FileRow[], refund: boolean): DraftLine[] {
   return lines;
 }
 
-function draftOf(rows: FileRow[], yen: number): Draft {
+function fileEntryOf(rows: FileRow[], yen: number): FileEntry {
   const main = rows.reduce((a, b) =>
     Math.abs(b.yen) > Math.abs(a.yen) ? b : a,
   );
@@ -91,7 +91,7 @@ export function assemblePurchase(rows: FileRow[], outcomes: Outcomes): void {
     if (yen === 0) {
       outcomes.skip('zero', part.length);
     } else {
-      outcomes.add(draftOf(part, yen));
+      outcomes.add(fileEntryOf(part, yen));
     }
   }
 }

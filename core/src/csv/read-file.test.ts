@@ -61,7 +61,7 @@ test.each([
   '24-Mar-26',
   'Tuesday, March 24, 2026',
 ])('%s is 24 March 2026', async spelling => {
-  expect((await planOf(dated(spelling))).drafts[0].date).toBe(date);
+  expect((await planOf(dated(spelling))).fileEntries[0].date).toBe(date);
 });
 
 test('the other dates of a file settle the order of day and month', async () => {

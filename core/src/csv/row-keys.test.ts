@@ -13,7 +13,7 @@ test('two ¥230 fares on one day are ¥460, also when imported twice', async () 
   const file = zaimFile([fare, fare]);
   expect((await planOf(file)).expenseYen).toBe(460);
   expect(await planOf(file, await keysOf(file))).toMatchObject({
-    drafts: [],
+    fileEntries: [],
     knownRows: 2,
   });
 });
@@ -26,7 +26,9 @@ test('an overlapping file adds only its new rows, also within a receipt', async 
     known,
   );
   expect(plan.knownRows).toBe(2);
-  expect(plan.drafts.map(draft => draft.totalYen)).toEqual([230, 150]);
+  expect(plan.fileEntries.map(fileEntry => fileEntry.totalYen)).toEqual([
+    230, 150,
+  ]);
 });
 
 test('keys outlast Excel rereading cells and saving as Shift-JIS', async () => {

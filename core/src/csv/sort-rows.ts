@@ -1,4 +1,4 @@
-import type {Draft} from './drafts';
+import type {FileEntry} from './file-entries';
 import {RowFault} from './faults';
 import type {FileRow, Outcomes} from './layout';
 import type {Link, LinkedFile} from './link-rows';
@@ -8,12 +8,12 @@ type Rows = [FileRow, ...FileRow[]];
 
 /** A file's purchases, by what the book remembers of their rows. */
 export interface SortedRows {
-  fresh: Draft[];
+  fresh: FileEntry[];
   /** Imported by release 1.0.0, which did not keep what became of them. Each includes any fresh rows of its group. */
-  unlinked: Draft[];
-  deleted: Draft[];
+  unlinked: FileEntry[];
+  deleted: FileEntry[];
   /** Left out before, each with its twin's id. */
-  paired: Map<Draft, string>;
+  paired: Map<FileEntry, string>;
   /** The entries that the file's known rows stand for. */
   claimed: Set<string>;
   knownRows: number;
@@ -58,17 +58,17 @@ export async function sortRows(
 
   const assembleKnown = (rows: Rows, add: Outcomes['add']) =>
     file.layout.assemble(rows, {add, skip() {}, refuse() {}});
-  const addFresh = (draft: Draft) => sorted.fresh.push(draft);
+  const addFresh = (fileEntry: FileEntry) => sorted.fresh.push(fileEntry);
   await forEachPaced(groups.values(), pause, ({rows, link}) => {
     const fresh = rows.filter(row => !links.has(row.key));
     if (isRows(fresh)) {
       file.layout.assemble(fresh, {add: addFresh, skip, refuse});
     }
     if (link?.state === 'paired') {
-      assembleKnown(rows, draft => sorted.paired.set(draft, link.id));
+      assembleKnown(rows, fileEntry => sorted.paired.set(fileEntry, link.id));
     } else if (fresh.length < rows.length) {
-      const drafts = link ? sorted.deleted : sorted.unlinked;
-      assembleKnown(rows, draft => drafts.push(draft));
+      const fileEntries = link ? sorted.deleted : sorted.unlinked;
+      assembleKnown(rows, fileEntry => fileEntries.push(fileEntry));
     }
   });
   return sorted;

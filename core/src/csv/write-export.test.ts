@@ -102,7 +102,7 @@ describe('an exported month', () => {
     const entries = [{...book.entries[1], memo: '\u001b=1+\u00071'}];
     const text = exported({...book, entries});
     expect(text).toContain(",'=1+1,");
-    expect((await planOf(text)).drafts[0].memo).toBe('=1+1');
+    expect((await planOf(text)).fileEntries[0].memo).toBe('=1+1');
   });
 
   test('may be sorted', async () => {

@@ -11,8 +11,10 @@ const date = '2026-03-24';
 const month = zaimFile(zaimMonth('2026-03'));
 const basket = (...amounts) =>
   zaimFile(amounts.map(yen => ({date, shop: 'こだま市場', item: '品', yen})));
-const signedTotals = ({drafts}) =>
-  drafts.map(draft => (draft.refund ? -draft.totalYen : draft.totalYen));
+const signedTotals = ({fileEntries}) =>
+  fileEntries.map(fileEntry =>
+    fileEntry.refund ? -fileEntry.totalYen : fileEntry.totalYen,
+  );
 
 test('counts entries, totals and skipped rows by reason', async () => {
   const plan = await planOf(month);
@@ -33,8 +35,8 @@ test('counts entries, totals and skipped rows by reason', async () => {
 });
 
 test('rows keep how they count, and how their account pays', async () => {
-  const {drafts} = await planOf(month);
-  expect(drafts.map(draft => draft.counting).slice(3, 6)).toEqual([
+  const {fileEntries} = await planOf(month);
+  expect(fileEntries.map(fileEntry => fileEntry.counting).slice(3, 6)).toEqual([
     'ordinary',
     'excluded',
     'special',
@@ -51,7 +53,7 @@ test('rows keep how they count, and how their account pays', async () => {
   const paid = await planOf(
     zaimFile(Object.keys(accounts).map(account => ({date, yen: 1, account}))),
   );
-  expect(paid.drafts.map(draft => draft.payment)).toEqual(
+  expect(paid.fileEntries.map(fileEntry => fileEntry.payment)).toEqual(
     Object.values(accounts),
   );
 });
@@ -81,11 +83,11 @@ test.each([
 );
 
 test('UTF-8 and Shift-JIS give the same entries, with 髙﨑 and ① intact', async () => {
-  const {drafts} = await planOf(asShiftJis(month));
-  expect(drafts).toEqual((await planOf(month)).drafts);
-  expect(drafts[0].storeName).toBe('こだま市場 髙﨑店');
-  expect(drafts[0].lines[1].name).toBe('ﾄﾘﾓﾓ①');
-  expect(drafts[6].memo).toBe('1～2月分, "満タン"\n2回目');
+  const {fileEntries} = await planOf(asShiftJis(month));
+  expect(fileEntries).toEqual((await planOf(month)).fileEntries);
+  expect(fileEntries[0].storeName).toBe('こだま市場 髙﨑店');
+  expect(fileEntries[0].lines[1].name).toBe('ﾄﾘﾓﾓ①');
+  expect(fileEntries[6].memo).toBe('1～2月分, "満タン"\n2回目');
 });
 
 test('a discount stays in its own category', async () => {
@@ -95,7 +97,7 @@ test('a discount stays in its own category', async () => {
 });
 
 test('a subcategory stands in for a missing memo', async () => {
-  expect((await planOf(month)).drafts[1].memo).toBe('バス');
+  expect((await planOf(month)).fileEntries[1].memo).toBe('バス');
 });
 
 test('rows group only with the same day, account, shop and memo', async () => {
@@ -125,7 +127,7 @@ test.each([
 });
 
 test('a free item stays on its receipt, and is skipped when alone', async () => {
-  expect((await planOf(basket(100, 0))).drafts[0].lines).toHaveLength(2);
+  expect((await planOf(basket(100, 0))).fileEntries[0].lines).toHaveLength(2);
   expect((await planOf(basket(0))).skipped.get('zero')).toBe(1);
 });
 

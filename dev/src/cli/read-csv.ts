@@ -30,7 +30,7 @@ async function main([name, ...others]: string[]): Promise<void> {
   if (plan.unreadable.length === 0) {
     console.log(
       JSON.stringify({
-        entries: plan.drafts.length,
+        entries: plan.fileEntries.length,
         expenseYen: plan.expenseYen,
         incomeYen: plan.incomeYen,
         skippedRows: sumOf([...plan.skipped.values()], rows => rows),

@@ -35,7 +35,7 @@ beforeEach(async () => {
 test.each(REARRANGED)('a Zaim file with %s adds nothing', async (_, rows) => {
   await me.importFile(zaimFile(MARCH));
   expect((await me.preview(zaimFile(rows))).plan).toMatchObject({
-    drafts: [],
+    fileEntries: [],
     leftOut: [],
     knownRows: 10,
   });
@@ -48,7 +48,7 @@ test('deleted entries are offered, and come back under their first import', asyn
   }
   const job = await me.preview(zaimFile(MARCH));
   expect(job.plan).toMatchObject({
-    drafts: [],
+    fileEntries: [],
     leftOut: Array(7).fill({reason: 'deleted'}),
     knownRows: 0,
   });
@@ -66,7 +66,7 @@ test('one undo takes back a file that was cut off and chosen again', async () =>
     onProgress: () => cut.abort(),
   });
   const rest = await me.importFile(file);
-  expect(rest.plan.drafts.length).toBeGreaterThan(0);
+  expect(rest.plan.fileEntries.length).toBeGreaterThan(0);
   expect(await me.api.listImports()).toMatchObject([{entryCount: entries}]);
 
   await me.api.undoImport(rest.id);
@@ -83,7 +83,7 @@ test('reading stops once it is cancelled', async () => {
 
 describe('a file that release 1.0.0 imported', () => {
   beforeEach(async () => {
-    const {drafts} = (await me.preview(zaimFile(MARCH))).plan;
+    const {fileEntries} = (await me.preview(zaimFile(MARCH))).plan;
     const {id} = await me.api.startImport({
       id: uuid(),
       fileName: 'a.csv',
@@ -91,7 +91,7 @@ describe('a file that release 1.0.0 imported', () => {
     });
     await me.api.addImportedEntries(
       id,
-      drafts
+      fileEntries
         .filter(({counting}) => counting !== 'excluded')
         .map(({kind, date, storeName, totalYen}, at) =>
           manual({
@@ -116,7 +116,7 @@ describe('a file that release 1.0.0 imported', () => {
     'with %s adds only the row that is not counted',
     async (_, rows) => {
       const {plan} = await me.preview(zaimFile(rows));
-      expect(plan.drafts).toMatchObject([{counting: 'excluded'}]);
+      expect(plan.fileEntries).toMatchObject([{counting: 'excluded'}]);
     },
   );
 
@@ -124,7 +124,7 @@ describe('a file that release 1.0.0 imported', () => {
     await me.api.deleteEntry((await me.entries())[0].id);
     expect((await me.preview(zaimFile(MARCH))).plan).toMatchObject({
       knownRows: 8,
-      leftOut: [{reason: 'missing', draft: {totalYen: 4500}}],
+      leftOut: [{reason: 'missing', fileEntry: {totalYen: 4500}}],
     });
   });
 });

@@ -41,7 +41,7 @@ test('a salary that two apps hold is a twin', async () => {
   const {plan} = await me.preview(
     moneyForwardFile([{...salary, id: 'a', category: '収入', content: '給与'}]),
   );
-  expect(plan).toMatchObject({drafts: [], leftOut: [{reason: 'twin'}]});
+  expect(plan).toMatchObject({fileEntries: [], leftOut: [{reason: 'twin'}]});
 });
 
 test('an entry stands for one coffee, also across statements', async () => {
@@ -57,7 +57,7 @@ test('the row of the entry’s own day is its twin, and the others are added', a
   const {plan} = await me.preview(
     cardStatement([coffee(1), coffee(2), coffee(2)]),
   );
-  expect(plan.drafts.map(({date}) => date)).toEqual([
+  expect(plan.fileEntries.map(({date}) => date)).toEqual([
     '2027-03-01',
     '2027-03-02',
   ]);
@@ -96,7 +96,7 @@ test('a card’s statement repeats only what PayPay charged to a card', async ()
       ['2026-03-28', 'こだま食堂', 3000],
     ]),
   );
-  expect(plan.drafts).toMatchObject([{totalYen: 1280}]);
+  expect(plan.fileEntries).toMatchObject([{totalYen: 1280}]);
 });
 
 test('a shop goes where the book has put it, or else where its trade belongs', async () => {

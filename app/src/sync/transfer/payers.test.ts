@@ -23,7 +23,7 @@ const planOf = async (api, text) => (await preview(api, text)).plan;
 async function importAs({shared}, text) {
   const job = await preview(shared, text);
   await sendImport(shared, job, {onProgress() {}});
-  return job.plan.drafts.length;
+  return job.plan.fileEntries.length;
 }
 
 test('an export names who paid, as text, and an import finds them again by name', async () => {
@@ -44,8 +44,8 @@ test('an export names who paid, as text, and an import finds them again by name'
     () => {},
   );
   expect(text).toMatch(/支払った人.*\r\n.*,ママ,.*\r\n.*[^,]=けん,/);
-  const {drafts} = await planOf(after.aya.shared, text);
-  expect(drafts.map(({payerId}) => payerId)).toEqual([
+  const {fileEntries} = await planOf(after.aya.shared, text);
+  expect(fileEntries.map(({payerId}) => payerId)).toEqual([
     after.aya.profile.id,
     after.ken.profile.id,
   ]);

@@ -5,14 +5,14 @@ import {
 } from '@tsumoreshi/dev/src/csv-files/statement-files';
 import {faultsOf, keysOf, planOf} from '../test/importing';
 
-const summary = draft =>
+const summary = fileEntry =>
   [
-    draft.date.slice(5),
-    draft.storeName,
-    draft.refund ? -draft.totalYen : draft.totalYen,
-    draft.counting === 'excluded'
-      ? `excluded ${draft.kind}`
-      : (draft.category.starter ?? '?'),
+    fileEntry.date.slice(5),
+    fileEntry.storeName,
+    fileEntry.refund ? -fileEntry.totalYen : fileEntry.totalYen,
+    fileEntry.counting === 'excluded'
+      ? `excluded ${fileEntry.kind}`
+      : (fileEntry.category.starter ?? '?'),
   ].join('|');
 
 // prettier-ignore
@@ -32,14 +32,14 @@ test.each([
   const plan = await planOf(asShiftJis(STATEMENT_FILES[name]));
   expect(plan.unreadable).toEqual([]);
   expect(plan.format).toBe(name.replace('Unsettled', ''));
-  expect(plan.drafts.map(summary)).toEqual(entries);
+  expect(plan.fileEntries.map(summary)).toEqual(entries);
   expect(Object.fromEntries(plan.skipped)).toEqual(skipped);
-  expect(JSON.stringify(plan.drafts)).not.toMatch(/見本|4321|4980|やまびこ/);
+  expect(JSON.stringify(plan.fileEntries)).not.toMatch(/見本|4321|4980|やまびこ/);
 });
 
 test('PayPay’s rows say whether a card’s statement has them too', async () => {
-  const {drafts} = await planOf(STATEMENT_FILES.payPay);
-  expect(drafts.slice(0, 2)).toMatchObject([
+  const {fileEntries} = await planOf(STATEMENT_FILES.payPay);
+  expect(fileEntries.slice(0, 2)).toMatchObject([
     {payment: 'qr', statement: 'payPay'},
     {payment: 'qr', statement: 'payPayByCard'},
   ]);
@@ -80,8 +80,10 @@ test.each([
   ['ﾛ-ｿﾝｼﾝｼﾞﾕｸ', 'ローソン シンジュク'],
   ['年会費 1234-5678-9012-3456', '年会費'],
 ])('%s is the shop %s', async (printed, name) => {
-  const {drafts} = await planOf(cardStatement([['2026-03-14', printed, 500]]));
-  expect(drafts[0].storeName).toBe(name);
+  const {fileEntries} = await planOf(
+    cardStatement([['2026-03-14', printed, 500]]),
+  );
+  expect(fileEntries[0].storeName).toBe(name);
 });
 
 // prettier-ignore

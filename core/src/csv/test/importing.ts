@@ -20,7 +20,7 @@ export async function planOf(file: string | Uint8Array, known: string[] = []) {
 }
 
 export const keysOf = async (file: string | Uint8Array) =>
-  (await planOf(file)).drafts.flatMap(draft => draft.rowKeys);
+  (await planOf(file)).fileEntries.flatMap(fileEntry => fileEntry.rowKeys);
 
 export const faultsOf = async (file: string) =>
   (await planOf(file)).unreadable.map(fault => [fault.place.row, fault.code]);

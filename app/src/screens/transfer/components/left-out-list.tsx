@@ -24,12 +24,16 @@ interface RowProps {
   onChange: (on: boolean) => void;
 }
 
-function LeftOutRow({left: {draft, twin, reason}, ...toggle}: RowProps) {
+function LeftOutRow({left: {fileEntry, twin, reason}, ...toggle}: RowProps) {
   const {t} = useTranslation();
   const {full, short} = useDateText();
   const name =
-    draft.storeName || draft.category?.name || t(`common.${draft.kind}`);
-  const yen = formatYen(draft.refund ? -draft.totalYen : draft.totalYen);
+    fileEntry.storeName ||
+    fileEntry.category?.name ||
+    t(`common.${fileEntry.kind}`);
+  const yen = formatYen(
+    fileEntry.refund ? -fileEntry.totalYen : fileEntry.totalYen,
+  );
   const inBook =
     twin &&
     t(`transfer.import.twinIs.${originOf(twin)}`, {
@@ -44,7 +48,7 @@ function LeftOutRow({left: {draft, twin, reason}, ...toggle}: RowProps) {
       }
       tone={toggle.on ? undefined : 'muted'}
       title={`${name}  ${yen}`}
-      note={[full(draft.date), inBook].filter(Boolean).join('\n')}
+      note={[full(fileEntry.date), inBook].filter(Boolean).join('\n')}
       {...toggle}
     />
   );
@@ -92,7 +96,7 @@ export function LeftOutList({job, reason, onChange}: Props) {
         atFirst={10}>
         {left => (
           <LeftOutRow
-            key={left.draft.rowKeys[0]}
+            key={left.fileEntry.rowKeys[0]}
             left={left}
             on={job.letIn.has(left)}
             onChange={on => set([left], on)}

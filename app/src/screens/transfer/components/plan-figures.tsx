@@ -14,7 +14,7 @@ export function PlanFigures({plan}: {plan: ImportPlan}) {
     <>
       <View className="w-full">
         <AppText variant="hero" className="text-center">
-          {t('transfer.entries', {count: plan.drafts.length})}
+          {t('transfer.entries', {count: plan.fileEntries.length})}
         </AppText>
         {range && (
           <AppText variant="note" tone="muted" className="text-center">

@@ -23,7 +23,7 @@ interface Props {
 
 function StartButton({job, onStart}: Pick<Props, 'job' | 'onStart'>) {
   const {t} = useTranslation();
-  const count = job.plan.drafts.length;
+  const count = job.plan.fileEntries.length;
   const made = categoriesToMake(job.mappings).length;
   return (
     <>
@@ -50,7 +50,7 @@ export function PreviewStep({job, onChange, onChoose, onStart}: Props) {
   const language = useLanguage();
   const unsent = useUnsent().count;
   const {plan, offered} = job;
-  const hasEntries = plan.drafts.length > 0;
+  const hasEntries = plan.fileEntries.length > 0;
   const canStart = hasEntries || plan.leftOut.some(({pair}) => pair);
   const another = {label: t('transfer.import.another'), onPress: onChoose};
   const footer = canStart ? (

@@ -17,7 +17,7 @@ interface Progress {
 
 function Arrived({job, arrived, halted}: Progress & {halted?: boolean}) {
   const {t} = useTranslation();
-  const all = job.plan.drafts.length;
+  const all = job.plan.fileEntries.length;
   const label = t('transfer.import.progress', {arrived, all});
   return (
     <>

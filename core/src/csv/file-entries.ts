@@ -3,7 +3,7 @@ import type {Line} from '../api/lines';
 import type {MedicalDetails} from '../api/medical';
 import type {FileCategory} from './layout';
 
-export interface DraftLine extends Omit<
+export interface FileLine extends Omit<
   Line,
   'id' | 'categoryId' | 'parentLineId'
 > {
@@ -13,12 +13,12 @@ export interface DraftLine extends Omit<
 }
 
 /** An entry before its categories are mapped to the book's and it is given ids. */
-export interface Draft extends Omit<
+export interface FileEntry extends Omit<
   ImportedEntry,
   'id' | 'categoryId' | 'lines' | 'medical'
 > {
   category: FileCategory | null;
-  lines: DraftLine[];
+  lines: FileLine[];
   /** Each with the position of its line, or null for the entry itself. */
   medical?: (MedicalDetails & {line: number | null})[];
 }
@@ -31,7 +31,7 @@ const hex = (number: number, digits: number) =>
  * entries keep the file's order, and a phone is spared a native call for each.
  */
 export function toEntry(
-  {category, lines, medical, ...content}: Draft,
+  {category, lines, medical, ...content}: FileEntry,
   idSeed: string,
   position: number,
   categoryIdOf: (category: FileCategory) => string,
