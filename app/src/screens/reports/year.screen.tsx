@@ -1,7 +1,7 @@
 import type {Kind} from '@tsumoreshi/core/api/fields';
 import {periodsOfYear} from '@tsumoreshi/core/reports/spans';
 import {yearReport} from '@tsumoreshi/core/reports/year';
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Card} from '../../components/card';
@@ -43,6 +43,8 @@ function YearFigures({year}: {year: number}) {
     () => (isLoading ? null : yearReport(known, year, monthStartDay, today)),
     [isLoading, known, year, monthStartDay, today],
   );
+  // The breakdown lies below the table, so the year is drawn without waiting for it.
+  const showsBreakdown = useDeferredValue(true, false);
 
   if (!report) {
     return <Skeleton hero />;
@@ -72,7 +74,7 @@ function YearFigures({year}: {year: number}) {
         <YearChart periods={report.periods} missing={missing} />
         <YearTable periods={report.periods} missing={missing} />
       </Card>
-      {hasTotals && (
+      {hasTotals && showsBreakdown && (
         <BreakdownCard
           scope="year"
           days={report.days}
