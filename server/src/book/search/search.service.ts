@@ -39,8 +39,8 @@ export class SearchService {
     ]);
     const rule = searchRule(criteria, categories);
     const {sums, isMatch, parameters} = matchSql(bookId, rule, exclude);
-    // The page ends its scan early, and is read while the sums go through the whole book.
-    const [groups, {entries, nextCursor}] = await Promise.all([
+    // The page ends its scan early, and is read and matched while the sums go through the whole book.
+    const [groups, page] = await Promise.all([
       manager
         .createQueryBuilder()
         .select('*')
@@ -52,13 +52,12 @@ export class SearchService {
         new Brackets(query => query.where(isMatch, parameters)),
         MATCHES_PER_PAGE,
         cursor,
-      ),
+      ).then(({entries, nextCursor}) => ({
+        matches: entries.flatMap(entry => matchEntry(entry, rule) ?? []),
+        nextCursor,
+      })),
     ]);
-    return {
-      matches: entries.flatMap(entry => matchEntry(entry, rule) ?? []),
-      ...figuresOfGroups(groups),
-      nextCursor,
-    };
+    return {...page, ...figuresOfGroups(groups)};
   }
 
   listPurchases(

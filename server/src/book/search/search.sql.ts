@@ -9,6 +9,11 @@ const CATEGORIES = `
     category_id, CAST(CASE kind WHEN 'income' THEN :income ELSE :expense END AS uuid)
   )] END`;
 
+/** The amount of the item where `:onlyWord` first occurs, or null if that is in the heading's two fields. */
+const FIRST_HOLDER_YEN = `booked_yen[
+  cardinality(string_to_array(split_part(folded_text, :onlyWord, 1), '${FIELD_BREAK}')) - 2
+]`;
+
 /** Each is named for the filter that switches it on, and takes that as its parameter. */
 type Conditions = Partial<Record<keyof SearchRule, string>>;
 
@@ -64,10 +69,16 @@ export function matchSql(bookId: string, rule: SearchRule, exclude: string[]) {
   )`;
 
   const whole = rule.categoryId ? sumOfParts() : 'total_yen::float8';
-  const found = sumOfParts(
+  const sumOfHolders = sumOfParts(
     `(${words.map(word => `${word.inPart} AND NOT ${word.inStore}`).join(' OR ')})`,
     ...words.map(word => `(${word.inPart} OR ${word.inHeading})`),
   );
+  // The usual search is for one word, which most entries hold just once. Its place then names the item.
+  const onlyWord =
+    words.length === 1 && !usesCategories ? searched[0]?.folded : undefined;
+  const found = onlyWord
+    ? `CASE WHEN folded_text LIKE (:word0 || :word0) THEN ${sumOfHolders} ELSE ${FIRST_HOLDER_YEN} END`
+    : sumOfHolders;
   // Null when no single item holds the words.
   const matchedYen =
     words.length === 0
@@ -91,6 +102,7 @@ export function matchSql(bookId: string, rule: SearchRule, exclude: string[]) {
     parameters: {
       bookId,
       exclude,
+      onlyWord,
       ...filters,
       ...uncategorised,
       ...Object.fromEntries(words.flatMap(word => word.parameters)),
