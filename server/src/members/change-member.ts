@@ -1,5 +1,5 @@
 import type {DataSource, EntityManager} from 'typeorm';
-import {findMember} from './find-member';
+import {lockMember} from './find-member';
 import type {Member} from './member.entity';
 
 /**
@@ -12,5 +12,5 @@ export const changeMember = <Result>(
   work: (manager: EntityManager, member: Member) => Promise<Result>,
 ): Promise<Result> =>
   database.transaction(async manager =>
-    work(manager, await findMember(manager, id, {mode: 'for_no_key_update'})),
+    work(manager, await lockMember(manager, id)),
   );

@@ -10,6 +10,7 @@ import {
   Repository,
   type EntityManager,
 } from 'typeorm';
+import {builtOnce} from '../platform/database/built-once';
 import type {Caller, SessionCheck} from '../platform/http/caller';
 import {CronJob} from '../platform/jobs/job.decorators';
 import {MemberSession} from './session.entity';
@@ -17,6 +18,13 @@ import {SESSION_IDLE_DAYS, TokensService} from './tokens.service';
 
 const sessionEnded = () =>
   new ApiError('session_ended', 'This session has ended. Sign in again');
+
+const findSession = builtOnce<Caller, unknown[]>(manager =>
+  manager
+    .createQueryBuilder(MemberSession, 'session')
+    .select('session.id')
+    .where('session.id = :sessionId AND session.memberId = :memberId'),
+);
 
 @Injectable()
 export class SessionsService implements SessionCheck {
@@ -66,8 +74,8 @@ export class SessionsService implements SessionCheck {
     }
   }
 
-  isOpen({sessionId: id, memberId}: Caller): Promise<boolean> {
-    return this.sessions.existsBy({id, memberId});
+  async isOpen(caller: Caller): Promise<boolean> {
+    return (await findSession(this.sessions.manager, caller)).length > 0;
   }
 
   @CronJob('sweep_sessions', '10 18 * * *')

@@ -8,6 +8,7 @@ import {
 } from '@tsumoreshi/core/dates';
 import {EntityManager, IsNull, LessThan, Not} from 'typeorm';
 import {CLOCK} from '../platform/clock';
+import {builtOnce} from '../platform/database/built-once';
 import {CronJob, PartnerJobHandler} from '../platform/jobs/job.decorators';
 import {LoyaltyClient} from '../platform/partners/loyalty.client';
 import {Award} from './award.entity';
@@ -15,6 +16,25 @@ import {CountedDay} from './counted-day.entity';
 import {PointMetrics} from './point-metrics.service';
 
 export const CREDIT_AWARD = 'credit_award';
+
+const findUncredited = builtOnce<
+  {id: string},
+  Pick<Award, 'cardReference' | 'points'>[]
+>(manager =>
+  manager
+    .createQueryBuilder(Award, 'award')
+    .select('award.cardReference', 'cardReference')
+    .addSelect('award.points', 'points')
+    .where('award.id = :id AND award.creditedAt IS NULL'),
+);
+
+const markCredited = builtOnce<{id: string; now: Date}>(manager =>
+  manager
+    .createQueryBuilder()
+    .update(Award)
+    .set({creditedAt: () => ':now'})
+    .where('id = :id'),
+);
 
 @Injectable()
 export class CreditJobs {
@@ -28,13 +48,10 @@ export class CreditJobs {
   /** The award's id is the idempotency key, so a retry after a lost reply pays nothing more. */
   @PartnerJobHandler(CREDIT_AWARD)
   async credit({awardId: id}: {awardId: string}): Promise<void> {
-    const award = await this.manager.findOne(Award, {
-      select: {id: true, cardReference: true, points: true},
-      where: {id, creditedAt: IsNull()},
-    });
+    const [award] = await findUncredited(this.manager, {id});
     if (award) {
       await this.loyalty.creditPoints(id, award);
-      await this.manager.update(Award, {id}, {creditedAt: new Date()});
+      await markCredited(this.manager, {id, now: new Date()});
       this.metrics.credited.inc(award.points);
     }
   }

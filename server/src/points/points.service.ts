@@ -25,20 +25,22 @@ import {z} from 'zod';
 import {findMember} from '../members/find-member';
 import type {Member} from '../members/member.entity';
 import {CLOCK} from '../platform/clock';
-import {bulkInsert, insertBoth} from '../platform/database/insert-rows';
+import {jointInsert} from '../platform/database/insert-rows';
 import {cutPage, readCursor} from '../platform/database/pages';
 import {queueJob} from '../platform/jobs/queue-job';
 import {Award} from './award.entity';
 import {CountedDay} from './counted-day.entity';
 import {CREDIT_AWARD} from './credit.jobs';
 import {MonthRules} from './month-rules.service';
-import {readStanding, recordReceipt} from './standing';
+import {claimReceipt, readStanding} from './standing';
 
 const AWARDS_PER_PAGE = 50;
 
 // A day has one registration award, and at most one bonus for each tier.
 const TIER = 'coalesce(award.tier_days, 0)';
 const awardKeySchema = z.tuple([day, z.string().regex(/^\d\d?$/)]);
+
+const insertDayWithAwards = jointInsert(CountedDay, Award);
 
 @Injectable()
 export class PointsService {
@@ -57,10 +59,7 @@ export class PointsService {
   ): Promise<PointOutcome> {
     const {id: memberId, cardHash, cardReference} = member;
     const rules = await this.rules.of(monthOf(today), manager);
-    const standing = {
-      ...(await recordReceipt(manager, member, receipt)),
-      ...(await readStanding(manager, member, today)),
-    };
+    const standing = await claimReceipt(manager, member, receipt, today);
     const {countsDay, ...outcome} = settleReceipt(rules, today, standing);
     if (!countsDay || cardHash === null || cardReference === null) {
       return {...outcome, awards: []};
@@ -71,13 +70,10 @@ export class PointsService {
       entryId: receipt.id,
     }));
     const earner = {memberId, cardHash, cardReference};
-    await insertBoth(
-      bulkInsert(manager, CountedDay, [{memberId, cardHash, day: today}]),
-      bulkInsert(
-        manager,
-        Award,
-        awards.map(award => ({...award, ...earner, creditedAt: null})),
-      ),
+    await insertDayWithAwards(
+      manager,
+      [{memberId, cardHash, day: today}],
+      awards.map(award => ({...award, ...earner, creditedAt: null})),
     );
     await queueJob(
       manager,

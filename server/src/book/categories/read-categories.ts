@@ -1,6 +1,6 @@
 import type {Category} from '@tsumoreshi/core/api/categories';
 import type {KnownCategories} from '@tsumoreshi/core/book/writes/known-categories';
-import type {SelectQueryBuilder} from 'typeorm';
+import type {EntityManager, SelectQueryBuilder} from 'typeorm';
 import type {BookRead} from '../change-book';
 import {CategoryEntity} from './category.entity';
 
@@ -14,17 +14,19 @@ export const readCategories = ({
     order: {kind: 'ASC', sortOrder: 'ASC'},
   });
 
-/** Selects only what it takes to check an entry's categories. */
-export const knownCategoriesQuery = ({
-  manager,
-  bookId,
-}: BookRead): SelectQueryBuilder<CategoryEntity> =>
+/** Selects only what it takes to check an entry's categories, from the book `:bookId`. */
+export const knownCategoriesQuery = (
+  manager: EntityManager,
+): SelectQueryBuilder<CategoryEntity> =>
   manager
     .createQueryBuilder(CategoryEntity, 'category')
     .select('category.id', 'id')
     .addSelect('category.kind', 'kind')
     .addSelect('category.starterKey', 'starterKey')
-    .where('category.bookId = :bookId', {bookId});
+    .where('category.bookId = :bookId');
 
-export const knownCategories = (book: BookRead): Promise<KnownCategories> =>
-  knownCategoriesQuery(book).getRawMany();
+export const knownCategories = ({
+  manager,
+  bookId,
+}: BookRead): Promise<KnownCategories> =>
+  knownCategoriesQuery(manager).setParameters({bookId}).getRawMany();

@@ -10,6 +10,7 @@ import type {
 } from 'typeorm';
 import {z} from 'zod';
 import {cutPage, readCursor} from '../../platform/database/pages';
+import {selectProperties} from '../../platform/database/select-properties';
 import {hasAccess} from '../book-access';
 import type {BookRead} from '../change-book';
 import {wasDeleted} from '../changes/tombstones';
@@ -41,15 +42,9 @@ export async function withLines(
   manager: EntityManager,
   picked: SelectQueryBuilder<EntryEntity>,
 ): Promise<EntryEntity[]> {
-  const lines = manager
-    .createQueryBuilder(LineItem, 'line')
-    .select([])
+  const lines = selectProperties(manager, LineItem, 'line')
     .where('line.entryId = entry.id')
     .orderBy('line.position');
-  for (const {propertyName} of manager.dataSource.getMetadata(LineItem)
-    .columns) {
-    lines.addSelect(`line.${propertyName}`, propertyName);
-  }
   const {entities, raw} = await picked
     .addSelect(`(SELECT json_agg(own) FROM (${lines.getQuery()}) own)`, 'lines')
     .getRawAndEntities<{lines: LineItem[] | null}>();

@@ -17,10 +17,9 @@ import type {BookAccess} from '../book-access';
 import {changeMemberAndBook, type MemberWrite} from '../change-book';
 import {rememberCorrections} from '../corrections/corrections';
 import {handOverRows} from '../imports/hand-over-rows';
-import {attachPhoto} from '../media/attach-photo';
 import {ReviewSharesService} from '../review-shares/review-shares.service';
 import {entryAsAnswered, entryOf} from './entry-of';
-import {readBeforeInsert} from './read-before-insert';
+import {prepareInsert} from './prepare-insert';
 import {checkNotMoved, entriesWithLines} from './read-entries';
 import {restoreEntry} from './restore-entry';
 import {insertEntries, newEntryRow} from './write-entries';
@@ -62,9 +61,11 @@ export class RegistrationService {
     return changeMemberAndBook(this.database, access, async (write, member) => {
       const {manager} = write;
       const now = this.clock.now();
-      const {categories, stored, deleted} = await readBeforeInsert(
+      const {categories, stored, deleted, ...photo} = await prepareInsert(
         write,
         sent.id,
+        // A restoration sees to its own photo.
+        restored ? null : sent.receiptImageKey,
       );
       const entry = withKnownPeople(write, {
         ...withKnownCategories(categories, sent),
@@ -93,7 +94,7 @@ export class RegistrationService {
       }
 
       const today = dayInJapan(now);
-      const uploadedHash = await attachPhoto(write, receiptImageKey);
+      const uploadedHash = photo.uploadedHash ?? undefined;
       checkNewEntry(entry, uploadedHash, today);
       const isPurchase = isPurchaseReceipt(entry);
       const pointOutcome = isPurchase

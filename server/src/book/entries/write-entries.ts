@@ -1,10 +1,6 @@
 import type {Entry, EntryContent} from '@tsumoreshi/core/api/entries';
 import {contentOf} from '@tsumoreshi/core/book/merge';
-import {
-  bulkInsert,
-  insertBoth,
-  insertRows,
-} from '../../platform/database/insert-rows';
+import {insertRows, jointInsert} from '../../platform/database/insert-rows';
 import {ABSENT} from '../../platform/database/optional-column';
 import {refuseTakenId} from '../../platform/database/taken-id';
 import type {BookWrite} from '../change-book';
@@ -64,18 +60,17 @@ export const newEntryRow = (
   ...contentColumns(write, entry.id, entry),
 });
 
+const insertWithLines = jointInsert(EntryEntity, LineItem);
+
 /** The one way to make an entry. */
 export async function insertEntries(
   {manager}: BookWrite,
   rows: EntryEntity[],
 ): Promise<void> {
-  await insertBoth(
-    bulkInsert(manager, EntryEntity, rows),
-    bulkInsert(
-      manager,
-      LineItem,
-      rows.flatMap(row => row.lines),
-    ),
+  await insertWithLines(
+    manager,
+    rows,
+    rows.flatMap(row => row.lines),
   ).catch(refuseTakenId);
 }
 
