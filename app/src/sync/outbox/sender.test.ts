@@ -20,7 +20,10 @@ beforeEach(async () => {
   }
   uploads = 0;
 });
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 function serveWith(fault = (_name, proceed) => proceed()) {
   phone.faults.backend = (name, ...rest) => {
@@ -36,16 +39,23 @@ async function launchFor(minutes) {
   await jest.advanceTimersByTimeAsync(minutes * 60_000);
 }
 
-test('while uploads fail, few are tried, and a reconnect tries at once', async () => {
-  serveWith(failing(/uploadPhoto/, refusal(500)));
-  await launchFor(2);
-  expect(uploads).toBeGreaterThan(4);
-  expect(uploads).toBeLessThan(12);
-  serveWith();
-  phone.network.setOnline(true);
-  await jest.advanceTimersByTimeAsync(1_000);
-  expect(await onServer()).toHaveLength(RECEIPTS);
-});
+// Four go before the first wait, and two after each wait that ends within the two minutes.
+test.each([
+  ['shortest', 0, 4 + 2 * 4],
+  ['longest', 0.99, 4 + 2 * 3],
+])(
+  'while uploads fail, few are tried with the %s waits, and a reconnect tries at once',
+  async (_waits, jitter, tries) => {
+    jest.spyOn(Math, 'random').mockReturnValue(jitter);
+    serveWith(failing(/uploadPhoto/, refusal(500)));
+    await launchFor(2);
+    expect(uploads).toBe(tries);
+    serveWith();
+    phone.network.setOnline(true);
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(await onServer()).toHaveLength(RECEIPTS);
+  },
+);
 
 test('Retry-After is honoured, also after a reconnect', async () => {
   serveWith(failing(/uploadPhoto/, refusal(429, 600_000)));
