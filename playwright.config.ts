@@ -8,7 +8,8 @@ export default defineConfig({
   // Left to SWC: see e2e/support/compile-server.ts.
   build: {external: ['**/server/src/**']},
   fullyParallel: true,
-  workers: Math.max(1, Math.min(4, Math.floor(availableParallelism() / 2))),
+  // One worker leaves two cores idle for a third of the time.
+  workers: Math.max(2, Math.min(4, Math.floor(availableParallelism() / 2))),
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: {timeout: 20_000},
