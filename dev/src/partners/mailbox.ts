@@ -1,8 +1,9 @@
 import {once} from 'node:events';
 import type {AddressInfo, Socket} from 'node:net';
+import type {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
-import {SMTPServer} from 'smtp-server';
+import {SMTPServer, type SMTPServerSession} from 'smtp-server';
 import {FaultSwitch} from './fault-switch';
 
 interface ReceivedMail {
@@ -22,6 +23,33 @@ export async function startMailbox() {
   const messages: ReceivedMail[] = [];
   const socketsByPort = new Map<number | undefined, Socket>();
 
+  async function receive(
+    stream: Readable,
+    {envelope, remotePort}: SMTPServerSession,
+  ) {
+    const {mode} = faults;
+    const {
+      messageId: id = '',
+      subject = '',
+      text = '',
+    } = await PostalMime.parse(await buffer(stream));
+    if (!messages.some(message => message.id === id)) {
+      const to = envelope.rcptTo.map(({address}) => address).join();
+      messages.push({
+        id,
+        to,
+        subject,
+        text,
+        receivedAt: new Date().toISOString(),
+      });
+    }
+    if (mode === 'reply-lost') {
+      socketsByPort.get(remotePort)?.destroy();
+    } else if (mode === 'slow') {
+      await faults.dawdle();
+    }
+  }
+
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -34,30 +62,8 @@ export async function startMailbox() {
         greet(mode === 'refusing' ? new Error('No mail is accepted') : null);
       }
     },
-    async onData(stream, {envelope, remotePort}, accept) {
-      const {mode} = faults;
-      const {
-        messageId: id = '',
-        subject = '',
-        text = '',
-      } = await PostalMime.parse(await buffer(stream));
-      if (!messages.some(message => message.id === id)) {
-        const to = envelope.rcptTo.map(({address}) => address).join();
-        messages.push({
-          id,
-          to,
-          subject,
-          text,
-          receivedAt: new Date().toISOString(),
-        });
-      }
-      if (mode === 'reply-lost') {
-        socketsByPort.get(remotePort)?.destroy();
-      } else if (mode === 'slow') {
-        await faults.dawdle();
-      }
-      accept();
-    },
+    onData: (stream, session, answer) =>
+      void receive(stream, session).then(() => answer(), answer),
   });
   // A sender that times out resets its connection, which is no fault of the mailbox.
   smtp.on('error', () => {});
